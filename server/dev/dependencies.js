@@ -1,0 +1,18 @@
+import { ApiError } from '../src/errors.js';
+
+function capitalizeWord(word) {
+  return word.charAt(0).toUpperCase() + word.slice(1);
+}
+
+/** Accepts `dev:<email>`. The name comes from the address: `maya.ortiz@…` is Maya Ortiz. */
+async function verifyDevToken(idToken) {
+  const match = idToken.match(/^dev:(([^@\s]{1,64})@\S{1,190})$/);
+  if (!match) throw new ApiError(401, 'invalid_id_token', 'idToken does not have the form dev:<email>');
+  const [, email, localPart] = match;
+  return { googleSub: idToken, email, name: localPart.split('.').map(capitalizeWord).join(' ') };
+}
+
+/** Returns the server's dependencies, with stand-ins for outside services. */
+export function createDevDependencies({ database, logger }) {
+  return { database, logger, getCurrentTime: () => new Date(), verifyGoogleToken: verifyDevToken };
+}

@@ -1,0 +1,26 @@
+import { cors } from 'hono/cors';
+import pretty from 'pino-pretty';
+import { openDatabase } from '../src/db/database.js';
+import { createLogger } from '../src/logger.js';
+import { closeOnSignals, startServer } from '../src/server.js';
+import { getDatabaseUrl, prepareDatabase } from './database.js';
+import { seedDemoCompany } from './demo/index.js';
+import { createDevDependencies } from './dependencies.js';
+
+if (process.env.NODE_ENV === 'production') {
+  console.error('The dev entry accepts test logins, so it does not start when NODE_ENV is "production".');
+  process.exit(1);
+}
+
+// Request logs are off by default, because they would scroll Expo's QR code out of view.
+const logger = createLogger(process.env.LOG_LEVEL ?? 'warn', pretty({ ignore: 'pid,hostname' }));
+await prepareDatabase(getDatabaseUrl());
+const database = openDatabase(getDatabaseUrl(), logger);
+
+// The browser preview is served from Expo's origin.
+const dependencies = { ...createDevDependencies({ database, logger }), middleware: [cors()] };
+await seedDemoCompany(dependencies);
+
+const server = await startServer(dependencies, { port: Number(process.env.PORT ?? 3000) });
+closeOnSignals(server, dependencies);
+console.log(`Truckside dev server: http://localhost:${server.port}`);

@@ -1,0 +1,34 @@
+import { TZDate } from '@date-fns/tz';
+import { addDays } from 'date-fns/addDays';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+
+// A "date" is a YYYY-MM-DD string with no time zone. An "instant" is an ISO 8601 UTC string or a Date.
+const DATE_PATTERN = 'yyyy-MM-dd';
+
+export function convertToZonedTime(instant, timeZone) {
+  return new TZDate(new Date(instant), timeZone);
+}
+
+export function getDateInZone(instant, timeZone) {
+  return lightFormat(convertToZonedTime(instant, timeZone), DATE_PATTERN);
+}
+
+export function addDaysToDate(date, dayCount) {
+  return lightFormat(addDays(parseISO(date), dayCount), DATE_PATTERN);
+}
+
+/** Returns the instant at which the wall clock in `timeZone` shows `time` (HH:mm) on `date`. */
+export function getInstantInZone(date, time, timeZone) {
+  const [year, month, day] = date.split('-').map(Number);
+  const [hours, minutes] = time.split(':').map(Number);
+  return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime()).toISOString();
+}
+
+/** Returns the instants that bound `date` in `timeZone`; `end` is exclusive. */
+export function getDayInterval(date, timeZone) {
+  return {
+    start: getInstantInZone(date, '00:00', timeZone),
+    end: getInstantInZone(addDaysToDate(date, 1), '00:00', timeZone),
+  };
+}

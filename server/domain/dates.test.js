@@ -1,0 +1,17 @@
+import { expect, test } from 'vitest';
+import { addDaysToDate, getDateInZone, getDayInterval } from './dates.js';
+
+test('the date of an instant follows the time zone', () => {
+  expect(getDateInZone('2027-03-02T03:00:00Z', 'America/Los_Angeles')).toBe('2027-03-01');
+});
+
+test('the day on which daylight saving starts has 23 hours', () => {
+  expect(getDayInterval('2027-03-14', 'America/New_York')).toEqual({
+    start: '2027-03-14T05:00:00.000Z',
+    end: '2027-03-15T04:00:00.000Z',
+  });
+});
+
+test('adding days crosses a year boundary', () => {
+  expect(addDaysToDate('2026-12-30', 3)).toBe('2027-01-02');
+});

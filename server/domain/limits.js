@@ -1,0 +1,11 @@
+export const MAX_NAME_LENGTH = 200;
+export const MAX_ADDRESS_LENGTH = 500;
+export const MAX_TEXT_LENGTH = 10_000;
+export const MAX_ADDRESS_COUNT = 100;
+export const MAX_HELPER_COUNT = 200;
+export const MAX_TRADE_COUNT = 20;
+export const MAX_PAGE_SIZE = 200;
+export const MAX_JSON_BODY_BYTES = 1_000_000;
+
+/** Closed records stay on the phone for this many days. */
+export const WORKING_SET_DAYS = 45;

@@ -1,0 +1,39 @@
+import js from '@eslint/js';
+import globals from 'globals';
+
+const devImports = { group: ['**/dev/**', '**/test/**'], message: 'Production code must not import dev or test code.' };
+const honoImports = { group: ['hono', 'hono/*', '**/routes.js'], message: 'Services must not depend on HTTP.' };
+const featureImports = {
+  regex: 'features/.*(?<!tables\\.js)$',
+  message: 'db/ may import only the tables of features.',
+};
+
+function restrictImports(files, ignores, patterns) {
+  return { files, ignores: ['**/*.test.js', ...ignores], rules: { 'no-restricted-imports': ['error', { patterns }] } };
+}
+
+export default [
+  js.configs.recommended,
+  {
+    languageOptions: { globals: globals.node },
+    rules: {
+      eqeqeq: 'error',
+      'no-shadow': 'error',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  restrictImports(['src/**', 'scripts/**'], [], [devImports]),
+  restrictImports(['src/features/**'], ['**/routes.js', '**/*Routes.js'], [devImports, honoImports]),
+  restrictImports(['src/db/**'], [], [devImports, honoImports, featureImports]),
+  restrictImports(['domain/**'], [], [{ group: ['../*', 'node:*'], message: 'domain/ also runs on the phone.' }]),
+  {
+    files: ['domain/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        ...['toSorted', 'groupBy'].map((property) => ({ property, message: 'Hermes does not implement it.' })),
+      ],
+    },
+  },
+];

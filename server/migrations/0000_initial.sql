@@ -1,0 +1,225 @@
+CREATE TABLE "mutations" (
+	"company_id" uuid NOT NULL,
+	"sync_version" bigint NOT NULL,
+	"sync_nonce" uuid NOT NULL,
+	"member_id" uuid,
+	"idempotency_key" text,
+	"operation" text,
+	"result" json,
+	CONSTRAINT "mutations_company_id_sync_version_pk" PRIMARY KEY("company_id","sync_version")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "activity_events" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"actor_id" uuid,
+	"type" text NOT NULL,
+	"target_id" uuid NOT NULL,
+	"summary" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "activity_events_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"token_hash" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL,
+	"member_id" uuid,
+	"last_used_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "users" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"google_sub" text NOT NULL,
+	"name" text NOT NULL,
+	"email" text NOT NULL,
+	CONSTRAINT "users_google_sub_unique" UNIQUE("google_sub")
+);
+--> statement-breakpoint
+CREATE TABLE "clients" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"address" text DEFAULT '' NOT NULL,
+	"additional_addresses" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || address || additional_addresses::text, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "clients_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "clock_actions" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"time_entry_id" uuid NOT NULL,
+	"work_order_id" uuid,
+	"type" text NOT NULL,
+	"occurred_at" timestamp (3) with time zone NOT NULL,
+	"device_time" timestamp (3) with time zone,
+	"location" jsonb,
+	"note" text,
+	"rejection" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "clock_actions_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "companies" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"name" text NOT NULL,
+	"trades" text[] NOT NULL,
+	"city" text NOT NULL,
+	"slug" text NOT NULL,
+	"phone" text,
+	"email" text,
+	"address" text DEFAULT '' NOT NULL,
+	"country" text NOT NULL,
+	"time_zone" text NOT NULL,
+	"currency" text NOT NULL,
+	"week_starts_on" smallint NOT NULL,
+	"portal_enabled" boolean DEFAULT true NOT NULL,
+	"plan_tier" text NOT NULL,
+	"seat_limit" integer NOT NULL,
+	"ai_quota_monthly" integer NOT NULL,
+	"ai_used_this_month" integer DEFAULT 0 NOT NULL,
+	"ai_topup_balance" integer DEFAULT 0 NOT NULL,
+	"storage_quota_bytes" bigint NOT NULL,
+	"storage_used_bytes" bigint DEFAULT 0 NOT NULL,
+	"period_start" date NOT NULL,
+	"next_work_order_number" integer DEFAULT 1001 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"sync_version" bigint DEFAULT 0 NOT NULL,
+	"sync_nonce" uuid DEFAULT gen_random_uuid() NOT NULL,
+	CONSTRAINT "companies_slug_unique" UNIQUE("slug")
+);
+--> statement-breakpoint
+CREATE TABLE "members" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"user_id" uuid,
+	"name" text NOT NULL,
+	"phone" text,
+	"role" text NOT NULL,
+	"hourly_rate" numeric(14, 2),
+	"active" boolean DEFAULT true NOT NULL,
+	"invite_code" text,
+	"invite_expires_at" timestamp (3) with time zone,
+	"accepted_invite_code" text,
+	"visibility_version" integer DEFAULT 0 NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "members_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "members_invite_code_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "time_entries" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"clock_in" timestamp (3) with time zone NOT NULL,
+	"clock_in_loc" jsonb,
+	"clock_out" timestamp (3) with time zone,
+	"clock_out_loc" jsonb,
+	"breaks" jsonb NOT NULL,
+	"note" text NOT NULL,
+	"flags" jsonb NOT NULL,
+	"corrections" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "time_entries_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "time_entries_order_check" CHECK (clock_out >= clock_in)
+);
+--> statement-breakpoint
+CREATE TABLE "work_order_notes" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"author_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"written_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "work_order_notes_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "work_orders" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"number" integer NOT NULL,
+	"client_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"address" text NOT NULL,
+	"lat" double precision,
+	"lng" double precision,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"lead_id" uuid NOT NULL,
+	"helper_ids" jsonb NOT NULL,
+	"status" text DEFAULT 'scheduled' NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(number::text || ' ' || title || ' ' || address, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "work_orders_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+ALTER TABLE "mutations" ADD CONSTRAINT "mutations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_actor_fk" FOREIGN KEY ("company_id","actor_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_author_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_lead_fk" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "mutations_idempotency_index" ON "mutations" USING btree ("member_id","idempotency_key");--> statement-breakpoint
+CREATE INDEX "activity_events_sync_index" ON "activity_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "clients_sync_index" ON "clients" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "clients_name_index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "clock_actions_sync_index" ON "clock_actions" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "clock_actions_time_entry_index" ON "clock_actions" USING btree ("company_id","time_entry_id");--> statement-breakpoint
+CREATE INDEX "clock_actions_rejected_index" ON "clock_actions" USING btree ("company_id","time_entry_id") WHERE rejection is not null;--> statement-breakpoint
+CREATE INDEX "members_sync_index" ON "members" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "members_user_index" ON "members" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "members_one_active_per_user_index" ON "members" USING btree ("user_id") WHERE active;--> statement-breakpoint
+CREATE UNIQUE INDEX "members_one_owner_index" ON "members" USING btree ("company_id") WHERE role = 'owner';--> statement-breakpoint
+CREATE INDEX "time_entries_sync_index" ON "time_entries" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "time_entries_one_open_index" ON "time_entries" USING btree ("company_id","member_id") WHERE clock_out is null and deleted_at is null;--> statement-breakpoint
+CREATE INDEX "time_entries_clock_in_index" ON "time_entries" USING btree ("company_id","clock_in","id");--> statement-breakpoint
+CREATE INDEX "time_entries_member_index" ON "time_entries" USING btree ("company_id","member_id","clock_out");--> statement-breakpoint
+CREATE INDEX "time_entries_work_order_index" ON "time_entries" USING btree ("company_id","work_order_id");--> statement-breakpoint
+CREATE INDEX "work_order_notes_sync_index" ON "work_order_notes" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "work_order_notes_work_order_index" ON "work_order_notes" USING btree ("company_id","work_order_id");--> statement-breakpoint
+CREATE INDEX "work_orders_sync_index" ON "work_orders" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "work_orders_number_index" ON "work_orders" USING btree ("company_id","number");--> statement-breakpoint
+CREATE INDEX "work_orders_start_index" ON "work_orders" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "work_orders_client_index" ON "work_orders" USING btree ("company_id","client_id","start");

@@ -1,0 +1,26 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import { apiRoutes } from './features/routes.js';
+import { registerRoute } from './http/registerRoute.js';
+import { createErrorHandler, handleNotFound, rejectInvalidRequest } from './middleware/errorHandlers.js';
+import { createRequestLogger } from './middleware/requestLogger.js';
+
+/**
+ * @typedef {object} Dependencies
+ * @property {ReturnType<typeof import('./db/database.js').openDatabase>} database
+ * @property {import('pino').Logger} logger
+ * @property {() => Date} getCurrentTime
+ * @property {(idToken: string) => Promise<{ googleSub: string, name: string, email: string }>} verifyGoogleToken
+ * @property {import('hono').MiddlewareHandler[]} [middleware] Runs before every route.
+ */
+
+/** @param {Dependencies} dependencies */
+export function createApp(dependencies) {
+  const app = new OpenAPIHono({ defaultHook: rejectInvalidRequest });
+  app.openAPIRegistry.registerComponent('securitySchemes', 'sessionToken', { type: 'http', scheme: 'bearer' });
+
+  app.use(createRequestLogger(dependencies.logger), ...(dependencies.middleware ?? []));
+  for (const route of apiRoutes) registerRoute(app, route, dependencies);
+  app.notFound(handleNotFound);
+  app.onError(createErrorHandler(dependencies.logger));
+  return app;
+}

@@ -1,0 +1,72 @@
+import { getSearchTerms } from '@truckside/domain/search';
+import { and, asc, desc, isNull, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { createValidationError } from '../errors.js';
+import { decodeCursor, encodeCursor } from './cursor.js';
+import { getPlaceholderViewer, getViewer, getVisibilityCondition } from './entity.js';
+import { definePreparedQueryVariants } from './preparedQuery.js';
+
+const { placeholder } = sql;
+
+const likePatternEncoder = {
+  mapToDriverValue: (query) => getSearchTerms(query).map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`),
+};
+
+/** Matches rows whose `searchText` contains every term of `query`, which may be a placeholder. */
+export function matchesSearchQuery(searchText, query) {
+  return sql`${searchText} like all (${sql.param(query, likePatternEncoder)}::text[])`;
+}
+
+/**
+ * Returns `list(context, { cursor, limit, ...filterValues })`, which pages through `entity` by (`sortField`, id).
+ *
+ * @param {object} definition
+ * @param {object} definition.entity
+ * @param {string} definition.sortField A non-null field of the entity's schema.
+ * @param {boolean} [definition.isDescending]
+ * @param {Record<string, Function>} [definition.filters] Each takes its value's placeholder and returns a condition.
+ */
+export function defineListQuery({ entity, sortField, isDescending = false, filters = {} }) {
+  const { table } = entity;
+  const positionSchema = z.object({ lastSortValue: entity.schema.shape[sortField], lastId: z.uuid() });
+  const sortKey = sql`(${table[sortField]}, ${table.id})`;
+  const lastSortKey = sql`(${placeholder('lastSortValue')}, ${placeholder('lastId')})`;
+  const cursorCondition = isDescending ? sql`${sortKey} < ${lastSortKey}` : sql`${sortKey} > ${lastSortKey}`;
+  const sortColumns = [table[sortField], table.id].map(isDescending ? desc : asc);
+
+  const selectRows = definePreparedQueryVariants((db, { isRestricted, filterNames, hasCursor }) =>
+    db
+      .select(entity.columns)
+      .from(table)
+      .where(
+        and(
+          getVisibilityCondition(entity, getPlaceholderViewer(isRestricted)),
+          isNull(table.deletedAt),
+          hasCursor ? cursorCondition : undefined,
+          ...filterNames.map((filterName) => filters[filterName](placeholder(filterName))),
+        ),
+      )
+      .orderBy(...sortColumns)
+      .limit(placeholder('rowLimit')),
+  );
+
+  return async function listRecords(context, { cursor, limit, ...filterValues }) {
+    const position = cursor ? decodeCursor(cursor, positionSchema) : undefined;
+    if (cursor && !position) throw createValidationError({ cursor: 'Expected a nextCursor value from this list' });
+
+    const viewer = getViewer(context);
+    const filterNames = Object.keys(filters).filter((filterName) => filterValues[filterName] !== undefined);
+    const variant = { isRestricted: viewer.isRestricted, filterNames, hasCursor: Boolean(position) };
+    const rows = await selectRows(context.db, variant, {
+      ...filterValues,
+      ...position,
+      ...viewer,
+      rowLimit: limit + 1,
+    });
+
+    const items = rows.slice(0, limit).map((row) => entity.toRecord(row, context.member));
+    if (rows.length <= limit) return { items, nextCursor: null };
+    const lastRow = rows[limit - 1];
+    return { items, nextCursor: encodeCursor({ lastSortValue: lastRow[sortField], lastId: lastRow.id }) };
+  };
+}

@@ -1,0 +1,85 @@
+import { randomUUID } from 'node:crypto';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { ApiError } from '../errors.js';
+import { getViewer, getVisibilityCondition } from './entity.js';
+
+/** Matches the undeleted rows of `table` that belong to the context's company and satisfy `conditions`. */
+export function scopeToCompany(context, table, ...conditions) {
+  return and(eq(table.companyId, context.companyId), isNull(table.deletedAt), ...conditions);
+}
+
+function createNotFoundError(entity, id) {
+  return new ApiError(404, 'not_found', `${entity.name} has no record with id ${id}`);
+}
+
+/** Returns the undeleted records that satisfy `condition` and that the context's member may see. */
+export async function selectRecords(context, entity, condition) {
+  const rows = await context.db
+    .select(entity.columns)
+    .from(entity.table)
+    .where(and(getVisibilityCondition(entity, getViewer(context)), isNull(entity.table.deletedAt), condition));
+  return rows.map((row) => entity.toRecord(row, context.member));
+}
+
+export async function findRecord(context, entity, id) {
+  const [record] = await selectRecords(context, entity, eq(entity.table.id, id));
+  return record;
+}
+
+/** Like `findRecord`, but throws a 404 when the record is missing, deleted or hidden. */
+export async function getRecord(context, entity, id) {
+  const record = await findRecord(context, entity, id);
+  if (!record) throw createNotFoundError(entity, id);
+  return record;
+}
+
+/** Tells whether any undeleted row of the company satisfies `conditions`, whoever may see it. */
+export async function hasRows(context, table, ...conditions) {
+  const rows = await context.db
+    .select({ exists: sql`true` })
+    .from(table)
+    .where(scopeToCompany(context, table, ...conditions))
+    .limit(1);
+  return rows.length > 0;
+}
+
+/** Adds the company, an id if there is none, and the mutation's time and sync version to `values`. */
+export function buildNewRow(context, values) {
+  return {
+    ...values,
+    id: values.id ?? randomUUID(),
+    companyId: context.companyId,
+    createdAt: context.now.toISOString(),
+    syncVersion: context.syncVersion,
+  };
+}
+
+export async function insertRecord(context, entity, values) {
+  const [row] = await context.db
+    .insert(entity.table)
+    .values(buildNewRow(context, values))
+    .onConflictDoNothing({ target: [entity.table.companyId, entity.table.id] })
+    .returning(entity.columns);
+  if (!row) throw new ApiError(409, 'id_in_use', `${entity.name} already has a record with id ${values.id}`);
+  return entity.toRecord(row, context.member);
+}
+
+/** Applies `changes` to the matching rows and stamps them, so that the next pull sends them. */
+export function updateRows(context, table, condition, changes) {
+  return context.db
+    .update(table)
+    .set({ ...changes, syncVersion: context.syncVersion })
+    .where(scopeToCompany(context, table, condition));
+}
+
+export async function updateRecord(context, entity, id, changes) {
+  const [row] = await updateRows(context, entity.table, eq(entity.table.id, id), changes).returning(entity.columns);
+  if (!row) throw createNotFoundError(entity, id);
+  return entity.toRecord(row, context.member);
+}
+
+/** Leaves a tombstone, which tells phones to drop the record. */
+export async function softDeleteRecord(context, entity, id) {
+  await updateRecord(context, entity, id, { deletedAt: context.now.toISOString() });
+  return { id, deleted: true };
+}

@@ -1,0 +1,64 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
+import { ApiError } from '../../errors.js';
+import { members } from '../members/tables.js';
+import { membershipColumns } from './memberships.js';
+import { sessions } from './tables.js';
+
+const IDLE_TIMEOUT_MILLISECONDS = 90 * millisecondsInDay;
+// lastUsedAt is written at most this often, so that reads do not become writes.
+const REFRESH_INTERVAL_MILLISECONDS = millisecondsInHour;
+
+function hashToken(token) {
+  return createHash('sha256').update(token).digest('base64url');
+}
+
+const selectSession = definePreparedQuery((db) =>
+  db
+    .select({ userId: sessions.userId, lastUsedAt: sessions.lastUsedAt, ...membershipColumns })
+    .from(sessions)
+    .leftJoin(members, and(eq(members.userId, sessions.userId), eq(members.id, sessions.memberId)))
+    .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+/** Creates a session, removes the user's expired ones, and returns the token. Only its hash is stored. */
+export async function createSession({ db, now, userId, member }) {
+  const expiryCutoff = new Date(now - IDLE_TIMEOUT_MILLISECONDS).toISOString();
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), lt(sessions.lastUsedAt, expiryCutoff)));
+
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insert(sessions)
+    .values({ tokenHash: hashToken(token), userId, memberId: member?.id, lastUsedAt: now.toISOString() });
+  return token;
+}
+
+/** Returns the request context's identity fields for `token`, or throws a 401. */
+export async function authenticateToken({ db, now }, token) {
+  if (!token) throw new ApiError(401, 'unauthenticated', 'The Authorization header has no bearer token');
+  const tokenHash = hashToken(token);
+  const [session] = await selectSession(db, { tokenHash });
+  const idleMilliseconds = session ? now - new Date(session.lastUsedAt) : Infinity;
+  if (idleMilliseconds > IDLE_TIMEOUT_MILLISECONDS) {
+    throw new ApiError(401, 'unauthenticated', 'The session token is unknown or expired');
+  }
+  if (idleMilliseconds > REFRESH_INTERVAL_MILLISECONDS) {
+    await db.update(sessions).set({ lastUsedAt: now.toISOString() }).where(eq(sessions.tokenHash, tokenHash));
+  }
+  return { tokenHash, userId: session.userId, companyId: session.companyId, member: session.member };
+}
+
+/** Binds the current session, and the user's sessions that have no member, to `memberId`. */
+export async function bindSessionsToMember({ db, userId, tokenHash }, memberId) {
+  await db
+    .update(sessions)
+    .set({ memberId })
+    .where(and(eq(sessions.userId, userId), or(eq(sessions.tokenHash, tokenHash), isNull(sessions.memberId))));
+}
+
+export async function deleteSession({ db, tokenHash }) {
+  await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+  return { ok: true };
+}

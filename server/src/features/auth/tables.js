@@ -1,0 +1,23 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../db/columns.js';
+
+export const users = pgTable('users', {
+  id: uuid().primaryKey().defaultRandom(),
+  googleSub: text().notNull().unique('users_google_sub_unique'),
+  name: text().notNull(),
+  email: text().notNull(),
+});
+
+export const sessions = pgTable(
+  'sessions',
+  {
+    tokenHash: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: 'cascade' }),
+    // A session stays bound to its member after deactivation, so that it can still deliver clock actions for review.
+    memberId: uuid(),
+    lastUsedAt: instantColumn().notNull(),
+  },
+  (table) => [index('sessions_user_index').on(table.userId)],
+);

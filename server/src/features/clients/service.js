@@ -1,0 +1,30 @@
+import { eq } from 'drizzle-orm';
+import { defineListQuery, matchesSearchQuery } from '../../db/listQuery.js';
+import { hasRows, insertRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
+import { normalizePhoneField } from '../companies/phoneField.js';
+import { workOrders } from '../workOrders/tables.js';
+import { clientEntity } from './entity.js';
+import { clients } from './tables.js';
+
+export const listClients = defineListQuery({
+  entity: clientEntity,
+  sortField: 'name',
+  filters: { query: (query) => matchesSearchQuery(clients.searchText, query) },
+});
+
+export function createClient(context, fields) {
+  return insertRecord(context, clientEntity, { ...fields, phone: normalizePhoneField(fields.phone, context.country) });
+}
+
+export function updateClient(context, clientId, changes) {
+  const phone = normalizePhoneField(changes.phone, context.country);
+  return updateRecord(context, clientEntity, clientId, { ...changes, phone });
+}
+
+export async function deleteClient(context, clientId) {
+  if (await hasRows(context, workOrders, eq(workOrders.clientId, clientId))) {
+    throw new ApiError(409, 'client_in_use', `clientId ${clientId} is referenced by work orders`);
+  }
+  return softDeleteRecord(context, clientEntity, clientId);
+}

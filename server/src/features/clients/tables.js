@@ -1,0 +1,19 @@
+import { index, jsonb, text } from 'drizzle-orm/pg-core';
+import { searchTextColumn } from '../../db/columns.js';
+import { defineTenantTable } from '../../db/tenantTable.js';
+
+export const clients = defineTenantTable(
+  'clients',
+  {
+    name: text().notNull(),
+    phone: text(),
+    email: text(),
+    address: text().notNull().default(''),
+    additionalAddresses: jsonb().notNull().default([]),
+    notes: text().notNull().default(''),
+    searchText: searchTextColumn(
+      `name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || address || additional_addresses::text`,
+    ),
+  },
+  (table) => [index('clients_name_index').on(table.companyId, table.name, table.id)],
+);

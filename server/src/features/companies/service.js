@@ -1,0 +1,38 @@
+import { eq, sql } from 'drizzle-orm';
+import { recordActivity } from '../activity/service.js';
+import { normalizePhoneField } from './phoneField.js';
+import { companySchema } from './schemas.js';
+import { companies } from './tables.js';
+
+const companyColumns = Object.fromEntries(Object.keys(companySchema.shape).map((field) => [field, companies[field]]));
+
+export async function getCompany({ db, companyId }) {
+  const [company] = await db.select(companyColumns).from(companies).where(eq(companies.id, companyId));
+  return company;
+}
+
+export async function updateCompanyRow({ db, companyId, syncVersion }, changes) {
+  const [company] = await db
+    .update(companies)
+    .set({ ...changes, syncVersion })
+    .where(eq(companies.id, companyId))
+    .returning(companyColumns);
+  return company;
+}
+
+export async function updateCompanyProfile(context, changes) {
+  const phone = normalizePhoneField(changes.phone, changes.country ?? context.country);
+  const company = await updateCompanyRow(context, { ...changes, phone });
+  await recordActivity(context, { type: 'company.updated', targetId: company.id, summary: company.name });
+  return company;
+}
+
+/** Returns the value of the company's counter `counterField`, and increments the counter. */
+export async function allocateNumber({ db, companyId }, counterField) {
+  const [{ nextNumber }] = await db
+    .update(companies)
+    .set({ [counterField]: sql`${companies[counterField]} + 1` })
+    .where(eq(companies.id, companyId))
+    .returning({ nextNumber: companies[counterField] });
+  return nextNumber - 1;
+}

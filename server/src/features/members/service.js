@@ -1,0 +1,102 @@
+import { and, eq, isNotNull, ne } from 'drizzle-orm';
+import { defineListQuery } from '../../db/listQuery.js';
+import { getRecord, hasRows, insertRecord, updateRecord, updateRows } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
+import { recordActivity } from '../activity/service.js';
+import { assertAccess } from '../auth/access.js';
+import { lockActiveMembership } from '../auth/memberships.js';
+import { getUser } from '../auth/users.js';
+import { updateCompanyRow } from '../companies/service.js';
+import { normalizePhoneField } from '../companies/phoneField.js';
+import { memberEntity } from './entity.js';
+import { assertSeatAvailable } from './seats.js';
+import { members } from './tables.js';
+import { invalidateCaches } from './visibility.js';
+
+const DEACTIVATED_FIELDS = { active: false, inviteCode: null, inviteExpiresAt: null };
+
+export const listMembers = defineListQuery({ entity: memberEntity, sortField: 'name' });
+
+export async function recordMemberActivity(context, eventName, member) {
+  await recordActivity(context, { type: `member.${eventName}`, targetId: member.id, summary: member.name });
+}
+
+export async function createOwner(context) {
+  const { id: userId, name } = await getUser(context);
+  const owner = await insertRecord(context, memberEntity, { userId, name, role: 'owner' });
+  await recordMemberActivity({ ...context, member: owner }, 'joined', owner);
+  return owner;
+}
+
+function assertHasJoined(member) {
+  if (!member.userId) throw new ApiError(409, 'member_not_joined', `memberId ${member.id} has not accepted an invite`);
+}
+
+function assertOwnerChangeAllowed(context, owner, changes) {
+  if (context.member.id !== owner.id) {
+    throw new ApiError(403, 'forbidden', `memberId ${owner.id} is the owner; only the owner can change that record`);
+  }
+  if (changes.role || changes.active === false) {
+    throw new ApiError(409, 'owner_must_transfer', `memberId ${owner.id} is the owner; transfer ownership first`);
+  }
+}
+
+async function assertReactivationAllowed(context, member) {
+  assertHasJoined(member);
+  await assertSeatAvailable(context);
+  if (await lockActiveMembership({ ...context, userId: member.userId })) {
+    throw new ApiError(409, 'member_active_elsewhere', `The user of memberId ${member.id} has an active membership`);
+  }
+}
+
+export async function updateMember(context, memberId, changes) {
+  const previous = await getRecord(context, memberEntity, memberId);
+  const isRoleChanged = changes.role !== undefined && changes.role !== previous.role;
+  if (previous.role === 'owner') assertOwnerChangeAllowed(context, previous, changes);
+  if (isRoleChanged) assertHasJoined(previous);
+  if (changes.active && !previous.active) await assertReactivationAllowed(context, previous);
+
+  const member = await updateRecord(context, memberEntity, memberId, {
+    ...changes,
+    ...(changes.active === false && DEACTIVATED_FIELDS),
+    phone: normalizePhoneField(changes.phone, context.country),
+  });
+
+  const isActiveChanged = member.active !== previous.active;
+  if (isRoleChanged || isActiveChanged) await invalidateCaches(context, eq(members.id, memberId));
+  const activationEventName = member.active ? 'reactivated' : 'deactivated';
+  await recordMemberActivity(context, isActiveChanged ? activationEventName : 'updated', member);
+  return member;
+}
+
+export async function transferOwnership(context, memberId) {
+  // context.member was read before the company lock, so a concurrent transfer may have changed its role.
+  assertAccess({ member: await getRecord(context, memberEntity, context.member.id) }, 'owner');
+  const recipient = await getRecord(context, memberEntity, memberId);
+  assertHasJoined(recipient);
+  if (!recipient.active) throw new ApiError(409, 'member_unavailable', `memberId ${memberId} is deactivated`);
+
+  await updateRecord(context, memberEntity, context.member.id, { role: 'admin' });
+  const owner = await updateRecord(context, memberEntity, memberId, { role: 'owner' });
+  await invalidateCaches(context, eq(members.id, memberId));
+  await recordMemberActivity(context, 'became_owner', owner);
+  return owner;
+}
+
+/** Revokes open invites and turns the portal off, since nobody will be left to answer either. */
+async function closeCompany(context) {
+  const isOtherActiveMember = and(eq(members.active, true), ne(members.id, context.member.id));
+  if (await hasRows(context, members, isOtherActiveMember, isNotNull(members.userId))) {
+    const message = `memberId ${context.member.id} owns a company with other active members; transfer ownership first`;
+    throw new ApiError(409, 'owner_must_transfer', message);
+  }
+  await updateRows(context, members, isOtherActiveMember, DEACTIVATED_FIELDS);
+  await updateCompanyRow(context, { portalEnabled: false });
+}
+
+/** Deactivates the context's member and removes its link to the user, whose account is being deleted. */
+export async function detachMemberFromUser(context) {
+  const member = await updateRecord(context, memberEntity, context.member.id, { ...DEACTIVATED_FIELDS, userId: null });
+  if (member.role === 'owner') await closeCompany(context);
+  await recordMemberActivity(context, 'account_deleted', member);
+}

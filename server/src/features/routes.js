@@ -1,0 +1,22 @@
+import { authRoutes } from './auth/routes.js';
+import { clientRoutes } from './clients/routes.js';
+import { clockActionRoutes } from './clockActions/routes.js';
+import { companyRoutes } from './companies/routes.js';
+import { healthRoutes } from './health/routes.js';
+import { memberRoutes } from './members/routes.js';
+import { syncRoutes } from './sync/routes.js';
+import { timeEntryRoutes } from './timeEntries/routes.js';
+import { workOrderRoutes } from './workOrders/routes.js';
+
+/** @type {import('../http/registerRoute.js').Route[]} */
+export const apiRoutes = [
+  ...authRoutes,
+  ...clientRoutes,
+  ...clockActionRoutes,
+  ...companyRoutes,
+  ...healthRoutes,
+  ...memberRoutes,
+  ...syncRoutes,
+  ...timeEntryRoutes,
+  ...workOrderRoutes,
+];

@@ -1,0 +1,62 @@
+import { and, isNull, sql } from 'drizzle-orm';
+import { getPlaceholderViewer, getViewer, getVisibilityCondition } from '../../db/entity.js';
+import { definePreparedQueryVariants } from '../../db/preparedQuery.js';
+import { syncedEntities } from './entities.js';
+import { getWorkingSetCutoff } from './workingSet.js';
+
+const { placeholder } = sql;
+const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
+
+export const SYNC_PAGE_SIZE = 2_000;
+
+const selectChangedRows = definePreparedQueryVariants((db, { entityIndex, isRestricted, isReset }) => {
+  const entity = syncedEntities[entityIndex];
+  const { table } = entity;
+  return db
+    .select({ ...entity.columns, syncVersion: table.syncVersion, isTombstone: sql`${table.deletedAt} is not null` })
+    .from(table)
+    .where(
+      and(
+        getVisibilityCondition(entity, getPlaceholderViewer(isRestricted)),
+        sql`(${table.syncVersion}, ${table.id}) > (${placeholder('lastVersion')}, ${placeholder('lastId')})`,
+        isReset ? and(isNull(table.deletedAt), entity.getWorkingSetCondition(placeholder('cutoff'))) : undefined,
+      ),
+    )
+    .orderBy(table.syncVersion, table.id)
+    .limit(placeholder('rowLimit'));
+});
+
+/** Returns the page position before the first row of `syncedEntities[entityIndex]` that changed after `sinceVersion`. */
+export function createPagePosition({ isReset, sinceVersion }, entityIndex = 0) {
+  return { isReset, sinceVersion, entityIndex, lastVersion: sinceVersion, lastId: MAX_UUID };
+}
+
+/** Reads up to SYNC_PAGE_SIZE changes after `startPage`. `nextPage` is undefined when none remain. */
+export async function readChanges(context, startPage) {
+  const viewer = getViewer(context);
+  const cutoff = getWorkingSetCutoff(context);
+  const records = {};
+  const deletedIds = {};
+  let rowLimit = SYNC_PAGE_SIZE;
+  let page = startPage;
+
+  while (page.entityIndex < syncedEntities.length) {
+    const { entityIndex, isReset, lastVersion, lastId } = page;
+    const entity = syncedEntities[entityIndex];
+    const variant = { entityIndex, isRestricted: viewer.isRestricted, isReset };
+    const rows = await selectChangedRows(context.db, variant, { ...viewer, cutoff, lastVersion, lastId, rowLimit });
+
+    for (const { syncVersion, isTombstone, ...fields } of rows) {
+      if (isTombstone) (deletedIds[entity.name] ??= []).push(fields.id);
+      else (records[entity.name] ??= []).push(entity.toRecord(fields, context.member));
+    }
+
+    rowLimit -= rows.length;
+    if (rowLimit === 0) {
+      const lastRow = rows.at(-1);
+      return { records, deletedIds, nextPage: { ...page, lastVersion: lastRow.syncVersion, lastId: lastRow.id } };
+    }
+    page = createPagePosition(page, entityIndex + 1);
+  }
+  return { records, deletedIds, nextPage: undefined };
+}

@@ -1,0 +1,48 @@
+import {
+  canCompleteWorkOrder,
+  getClockInChanges,
+  getReopenedStatus,
+  isWorkOrderOpen,
+} from '@truckside/domain/workOrders';
+import { getRecord, updateRecord } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
+import { workOrderEntity } from './entity.js';
+import { hasTimeEntries, recordWorkOrderActivity, saveWorkOrderChanges } from './service.js';
+
+async function closeWorkOrder(context, workOrder, { status, eventName }) {
+  // Two phones can queue the same change offline; the second one has nothing left to do.
+  if (workOrder.status === status) return workOrder;
+  if (!isWorkOrderOpen(workOrder)) {
+    const message = `workOrderId ${workOrder.id} has status "${workOrder.status}"; expected an open status`;
+    throw new ApiError(409, 'work_order_closed', message);
+  }
+  return saveWorkOrderChanges(context, workOrder.id, { status, closedAt: context.now.toISOString() }, eventName);
+}
+
+export async function completeWorkOrder(context, workOrderId) {
+  const workOrder = await getRecord(context, workOrderEntity, workOrderId);
+  if (!canCompleteWorkOrder(workOrder, context.member)) {
+    throw new ApiError(403, 'not_lead', `memberId ${context.member.id} is not the lead of workOrderId ${workOrderId}`);
+  }
+  return closeWorkOrder(context, workOrder, { status: 'done', eventName: 'completed' });
+}
+
+export async function cancelWorkOrder(context, workOrderId) {
+  const workOrder = await getRecord(context, workOrderEntity, workOrderId);
+  return closeWorkOrder(context, workOrder, { status: 'cancelled', eventName: 'cancelled' });
+}
+
+export async function reopenWorkOrder(context, workOrderId) {
+  const workOrder = await getRecord(context, workOrderEntity, workOrderId);
+  if (isWorkOrderOpen(workOrder)) return workOrder;
+  const status = getReopenedStatus({ hasTimeEntries: await hasTimeEntries(context, workOrderId) });
+  return saveWorkOrderChanges(context, workOrderId, { status, closedAt: null }, 'reopened');
+}
+
+/** Applies the effects of a clock-in at `location` (nullable) to `workOrder`. */
+export async function startWorkOrder(context, workOrder, location) {
+  const changes = getClockInChanges(workOrder, location);
+  if (Object.keys(changes).length === 0) return;
+  await updateRecord(context, workOrderEntity, workOrder.id, changes);
+  if (changes.status) await recordWorkOrderActivity(context, 'started', workOrder);
+}

@@ -1,0 +1,47 @@
+import { doublePrecision, index, integer, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn, searchTextColumn } from '../../db/columns.js';
+import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
+import { clients } from '../clients/tables.js';
+import { members } from '../members/tables.js';
+
+export const workOrders = defineTenantTable(
+  'work_orders',
+  {
+    number: integer().notNull(),
+    clientId: uuid().notNull(),
+    title: text().notNull(),
+    address: text().notNull(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    start: instantColumn().notNull(),
+    end: instantColumn().notNull(),
+    leadId: uuid().notNull(),
+    helperIds: jsonb().notNull(),
+    status: text().notNull().default('scheduled'),
+    notes: text().notNull().default(''),
+    closedAt: instantColumn(),
+    searchText: searchTextColumn(`number::text || ' ' || title || ' ' || address`),
+  },
+  (table) => [
+    defineTenantReference('work_orders_client_fk', table, 'clientId', clients),
+    defineTenantReference('work_orders_lead_fk', table, 'leadId', members),
+    uniqueIndex('work_orders_number_index').on(table.companyId, table.number),
+    index('work_orders_start_index').on(table.companyId, table.start, table.id),
+    index('work_orders_client_index').on(table.companyId, table.clientId, table.start),
+  ],
+);
+
+export const workOrderNotes = defineTenantTable(
+  'work_order_notes',
+  {
+    workOrderId: uuid().notNull(),
+    authorId: uuid().notNull(),
+    text: text().notNull(),
+    writtenAt: instantColumn().notNull(),
+  },
+  (table) => [
+    defineTenantReference('work_order_notes_work_order_fk', table, 'workOrderId', workOrders),
+    defineTenantReference('work_order_notes_author_fk', table, 'authorId', members),
+    index('work_order_notes_work_order_index').on(table.companyId, table.workOrderId),
+  ],
+);

@@ -1,0 +1,82 @@
+import { createRoute } from '@hono/zod-openapi';
+import { MAX_JSON_BODY_BYTES } from '@truckside/domain/limits';
+import { executeMutation } from '../db/executeMutation.js';
+import { createValidationError } from '../errors.js';
+import { createAuthorizer } from '../middleware/authorize.js';
+import { createBodyLimiter } from '../middleware/bodyLimit.js';
+import { errorSchema } from './schemas.js';
+
+/**
+ * A route has either `mutate`, which runs inside `executeMutation`, or `handle`. Both take the request context and
+ * the validated `{ params, query, body }`, and return the response body.
+ *
+ * @typedef {object} Route
+ * @property {'get' | 'post' | 'patch' | 'delete'} method
+ * @property {string} path OpenAPI path, such as `/clients/{id}`.
+ * @property {string} operationId
+ * @property {string} summary
+ * @property {import('../features/auth/access.js').AccessLevel} access
+ * @property {import('hono').MiddlewareHandler[]} [middleware] Runs after authorization and before validation.
+ * @property {import('zod').ZodType} [params]
+ * @property {import('zod').ZodType} [query]
+ * @property {import('zod').ZodType} [body]
+ * @property {import('zod').ZodType} response
+ * @property {number} [status] Status on success; 200 by default.
+ * @property {Function} [mutate]
+ * @property {Function} [handle]
+ */
+
+const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
+
+const idempotencyKeyParameter = {
+  name: 'Idempotency-Key',
+  in: 'header',
+  description: 'A repeated request with the same key returns the first response and changes nothing',
+  schema: { type: 'string', maxLength: MAX_IDEMPOTENCY_KEY_LENGTH },
+};
+
+function describeJsonContent(schema) {
+  return { 'application/json': { schema } };
+}
+
+function describeRoute({ method, path, operationId, summary, access, params, query, body, response, status = 200 }) {
+  return {
+    method,
+    path,
+    operationId,
+    summary,
+    'x-access': access,
+    security: access === 'public' ? [] : [{ sessionToken: [] }],
+    parameters: method === 'get' ? [] : [idempotencyKeyParameter],
+    request: { params, query, body: body && { required: true, content: describeJsonContent(body) } },
+    responses: {
+      [status]: { description: 'Success', content: describeJsonContent(response) },
+      default: { description: 'Error', content: describeJsonContent(errorSchema) },
+    },
+  };
+}
+
+function readIdempotency(request) {
+  const key = request.header('Idempotency-Key');
+  if (!key) return undefined;
+  if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {
+    throw createValidationError({ 'Idempotency-Key': `Expected at most ${MAX_IDEMPOTENCY_KEY_LENGTH} characters` });
+  }
+  return { key, operation: `${request.method} ${request.path}` };
+}
+
+/** Adds `route` to `app` and to its OpenAPI document. */
+export function registerRoute(app, route, dependencies) {
+  const middleware = [createAuthorizer(dependencies, route.access), ...(route.middleware ?? [])];
+  if (route.body) middleware.push(createBodyLimiter(MAX_JSON_BODY_BYTES));
+
+  app.openapi(createRoute({ ...describeRoute(route), middleware }), async (honoContext) => {
+    const request = honoContext.req;
+    const context = { ...honoContext.get('requestContext'), idempotency: readIdempotency(request) };
+    const input = { params: request.valid('param'), query: request.valid('query'), body: request.valid('json') };
+    const result = route.mutate
+      ? await executeMutation(context, (mutationContext) => route.mutate(mutationContext, input))
+      : await route.handle(context, input);
+    return honoContext.json(result, route.status ?? 200);
+  });
+}

@@ -1,0 +1,22 @@
+import { createGoogleTokenVerifier } from './adapters/googleTokenVerifier.js';
+import { parseConfig } from './config.js';
+import { openDatabase } from './db/database.js';
+import { migrateDatabase } from './db/migrate.js';
+import { createLogger } from './logger.js';
+import { closeOnSignals, startServer } from './server.js';
+
+const config = parseConfig(process.env);
+const logger = createLogger(config.LOG_LEVEL);
+
+await migrateDatabase(config.DATABASE_URL);
+const database = openDatabase(config.DATABASE_URL, logger);
+
+const dependencies = {
+  database,
+  logger,
+  getCurrentTime: () => new Date(),
+  verifyGoogleToken: createGoogleTokenVerifier({ clientIds: config.GOOGLE_CLIENT_IDS }),
+};
+
+const server = await startServer(dependencies, { port: config.PORT });
+closeOnSignals(server, dependencies);

@@ -1,0 +1,33 @@
+import { once } from 'node:events';
+import { serve } from '@hono/node-server';
+import { createApp } from './app.js';
+
+const SHUTDOWN_TIMEOUT_MILLISECONDS = 10_000;
+const IDLE_SWEEP_INTERVAL_MILLISECONDS = 100;
+
+/** Starts listening. The returned `close` resolves after the requests in progress have been answered. */
+export async function startServer(dependencies, { port, hostname }) {
+  const httpServer = serve({ fetch: createApp(dependencies).fetch, port, hostname });
+  await once(httpServer, 'listening');
+  const boundPort = httpServer.address().port;
+  dependencies.logger.info({ port: boundPort }, 'Server is listening');
+
+  async function closeServer() {
+    // httpServer.close() does not close a keep-alive connection that becomes idle after the call.
+    const sweepTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_SWEEP_INTERVAL_MILLISECONDS);
+    const timeoutTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MILLISECONDS);
+    await new Promise((resolve) => httpServer.close(resolve));
+    clearInterval(sweepTimer);
+    clearTimeout(timeoutTimer);
+  }
+
+  return { port: boundPort, close: closeServer };
+}
+
+export function closeOnSignals(server, { database, logger }) {
+  Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]).then(async ([signal]) => {
+    logger.info({ signal }, 'Server is shutting down');
+    await server.close();
+    await database.close();
+  });
+}

@@ -1,0 +1,66 @@
+import { describe, expect, test, vi } from 'vitest';
+import { createApiSession } from '../dev/apiSession.js';
+import { createOwner } from './fixtures.js';
+import { spawnNodeProcess, startProductionServer } from './serverProcess.js';
+import { createTestApp, expectApiError, queryRows, testDatabase } from './testApp.js';
+
+describe('production entry', () => {
+  test('answers /health', async () => {
+    const { fetchPath } = await startProductionServer();
+
+    expect(await createApiSession(fetchPath).get('/health')).toEqual({ ok: true });
+  });
+
+  test('refuses a dev: token', async () => {
+    const { fetchPath } = await startProductionServer();
+
+    const response = await createApiSession(fetchPath).send('POST', '/auth/google', { idToken: 'dev:a.b@example.com' });
+
+    expectApiError(response, 401, 'invalid_id_token');
+  });
+
+  test('names a missing environment variable', async () => {
+    const serverProcess = spawnNodeProcess(['src/index.js'], { GOOGLE_CLIENT_IDS: undefined });
+
+    expect(await serverProcess.waitForExit()).toBe(1);
+    expect(serverProcess.getOutput()).toContain('GOOGLE_CLIENT_IDS');
+  });
+
+  test('answers the request in progress before exiting on SIGTERM', async () => {
+    const owner = await createOwner(createTestApp({ getCurrentTime: () => new Date() }));
+    const server = await startProductionServer();
+    const lockClient = await testDatabase.pool.connect();
+    await lockClient.query('begin');
+    await lockClient.query('select from companies where id = $1 for update', [owner.company.id]);
+    const responsePromise = createApiSession(server.fetchPath, owner.token).send('POST', '/clients', { name: 'Elm' });
+    const blockedQuery = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
+    await vi.waitUntil(async () => (await queryRows(blockedQuery, [lockClient.processID])).length > 0, 5_000);
+
+    server.child.kill('SIGTERM');
+    await vi.waitUntil(() => server.getOutput().includes('shutting down'), 5_000);
+    await lockClient.query('commit');
+    lockClient.release();
+
+    expect((await responsePromise).status).toBe(201);
+    expect(await server.waitForExit()).toBe(0);
+  });
+});
+
+describe('dev entry', () => {
+  test('refuses to start when NODE_ENV is production', async () => {
+    const serverProcess = spawnNodeProcess(['dev/index.js'], { NODE_ENV: 'production' });
+
+    expect(await serverProcess.waitForExit()).toBe(1);
+    expect(serverProcess.getOutput()).toContain('NODE_ENV');
+  });
+
+  test('prints one line that names DATABASE_URL when PostgreSQL refuses the connection', async () => {
+    const databaseUrl = new URL(testDatabase.pool.options.connectionString);
+    databaseUrl.username = 'truckside_missing_role';
+    const serverProcess = spawnNodeProcess(['dev/index.js'], { DATABASE_URL: databaseUrl.href });
+
+    await serverProcess.waitForExit();
+
+    expect(serverProcess.getOutput()).toMatch(/^Cannot connect to PostgreSQL .* set DATABASE_URL=.*\n$/);
+  });
+});

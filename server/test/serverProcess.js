@@ -1,0 +1,29 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { fileURLToPath } from 'node:url';
+import { inject, onTestFinished, vi } from 'vitest';
+
+const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
+const START_TIMEOUT_MILLISECONDS = 25_000;
+
+/** Runs `node <args>` in the server directory, with valid production settings unless `environment` overrides them. */
+export function spawnNodeProcess(args, environment) {
+  const child = spawn(process.execPath, args, {
+    cwd: SERVER_DIRECTORY,
+    env: { DATABASE_URL: inject('databaseUrl'), PORT: '0', GOOGLE_CLIENT_IDS: 'test-client-id', ...environment },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));
+  const exitCodePromise = once(child, 'close').then(([exitCode]) => exitCode);
+  onTestFinished(() => child.kill('SIGKILL'));
+  return { child, getOutput: () => output, waitForExit: () => exitCodePromise };
+}
+
+export async function startProductionServer(environment) {
+  const serverProcess = spawnNodeProcess(['src/index.js'], environment);
+  const [, port] = await vi.waitUntil(
+    () => serverProcess.getOutput().match(/"port":(\d+)/),
+    START_TIMEOUT_MILLISECONDS,
+  );
+  return { ...serverProcess, port, fetchPath: (path, init) => fetch(`http://127.0.0.1:${port}${path}`, init) };
+}
