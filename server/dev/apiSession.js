@@ -1,22 +1,27 @@
 /**
  * Creates an API client for seed data and tests. `send` returns `{ status, headers, body }` for any response; `get`,
- * `post`, `patch` and `delete` return the body of a success and throw on an error.
+ * `post`, `patch` and `delete` return the body of a success and throw on an error. A request body is JSON or FormData;
+ * a response body is JSON or a Buffer.
  *
  * @param {(path: string, init: RequestInit) => Promise<Response>} fetchPath
  * @param {string} [token]
  */
 export function createApiSession(fetchPath, token) {
   async function sendRequest(method, path, body, headers) {
+    // The app's tests run in another realm, where instanceof FormData is false.
+    const isJsonRequest = body !== undefined && body?.[Symbol.toStringTag] !== 'FormData';
     const response = await fetchPath(path, {
       method,
       headers: {
         ...(token && { Authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'Content-Type': 'application/json' }),
+        ...(isJsonRequest && { 'Content-Type': 'application/json' }),
         ...headers,
       },
-      body: body === undefined ? undefined : JSON.stringify(body),
+      body: isJsonRequest ? JSON.stringify(body) : body,
     });
-    return { status: response.status, headers: response.headers, body: await response.json() };
+    const isJsonResponse = response.headers.get('Content-Type')?.startsWith('application/json');
+    const responseBody = isJsonResponse ? await response.json() : Buffer.from(await response.arrayBuffer());
+    return { status: response.status, headers: response.headers, body: responseBody };
   }
 
   async function requestBody(method, path, body, headers) {

@@ -14,6 +14,11 @@ export function getDateInZone(instant, timeZone) {
   return lightFormat(convertToZonedTime(instant, timeZone), DATE_PATTERN);
 }
 
+/** Returns the wall-clock time of `instant` in `timeZone`, as HH:mm. */
+export function getTimeInZone(instant, timeZone) {
+  return lightFormat(convertToZonedTime(instant, timeZone), 'HH:mm');
+}
+
 export function addDaysToDate(date, dayCount) {
   return lightFormat(addDays(parseISO(date), dayCount), DATE_PATTERN);
 }

@@ -3,11 +3,14 @@ import { serve } from '@hono/node-server';
 import { createApp } from './app.js';
 
 const SHUTDOWN_TIMEOUT_MILLISECONDS = 10_000;
+// Longer than the 60 s after which common proxies drop idle connections, so that they never reuse a closed one.
+const KEEP_ALIVE_TIMEOUT_MILLISECONDS = 65_000;
 const IDLE_SWEEP_INTERVAL_MILLISECONDS = 100;
 
 /** Starts listening. The returned `close` resolves after the requests in progress have been answered. */
 export async function startServer(dependencies, { port, hostname }) {
   const httpServer = serve({ fetch: createApp(dependencies).fetch, port, hostname });
+  httpServer.keepAliveTimeout = KEEP_ALIVE_TIMEOUT_MILLISECONDS;
   await once(httpServer, 'listening');
   const boundPort = httpServer.address().port;
   dependencies.logger.info({ port: boundPort }, 'Server is listening');

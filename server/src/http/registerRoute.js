@@ -8,7 +8,7 @@ import { errorSchema } from './schemas.js';
 
 /**
  * A route has either `mutate`, which runs inside `executeMutation`, or `handle`. Both take the request context and
- * the validated `{ params, query, body }`, and return the response body.
+ * `{ params, query, body, honoContext }`, of which the first three are validated, and return the response body.
  *
  * @typedef {object} Route
  * @property {'get' | 'post' | 'patch' | 'delete'} method
@@ -20,7 +20,9 @@ import { errorSchema } from './schemas.js';
  * @property {import('zod').ZodType} [params]
  * @property {import('zod').ZodType} [query]
  * @property {import('zod').ZodType} [body]
- * @property {import('zod').ZodType} response
+ * @property {import('zod').ZodType} [response]
+ * @property {string} [responseType] Media type of a route that returns a file. It has no `response`, and `handle`
+ *   returns a Response.
  * @property {number} [status] Status on success; 200 by default.
  * @property {Function} [mutate]
  * @property {Function} [handle]
@@ -39,7 +41,23 @@ function describeJsonContent(schema) {
   return { 'application/json': { schema } };
 }
 
-function describeRoute({ method, path, operationId, summary, access, params, query, body, response, status = 200 }) {
+function describeRoute(route) {
+  const {
+    method,
+    path,
+    operationId,
+    summary,
+    access,
+    params,
+    query,
+    body,
+    response,
+    responseType,
+    status = 200,
+  } = route;
+  const content = responseType
+    ? { [responseType]: { schema: { type: 'string', format: 'binary' } } }
+    : describeJsonContent(response);
   return {
     method,
     path,
@@ -50,7 +68,7 @@ function describeRoute({ method, path, operationId, summary, access, params, que
     parameters: method === 'get' ? [] : [idempotencyKeyParameter],
     request: { params, query, body: body && { required: true, content: describeJsonContent(body) } },
     responses: {
-      [status]: { description: 'Success', content: describeJsonContent(response) },
+      [status]: { description: 'Success', content },
       default: { description: 'Error', content: describeJsonContent(errorSchema) },
     },
   };
@@ -73,10 +91,15 @@ export function registerRoute(app, route, dependencies) {
   app.openapi(createRoute({ ...describeRoute(route), middleware }), async (honoContext) => {
     const request = honoContext.req;
     const context = { ...honoContext.get('requestContext'), idempotency: readIdempotency(request) };
-    const input = { params: request.valid('param'), query: request.valid('query'), body: request.valid('json') };
+    const input = {
+      params: request.valid('param'),
+      query: request.valid('query'),
+      body: request.valid('json'),
+      honoContext,
+    };
     const result = route.mutate
       ? await executeMutation(context, (mutationContext) => route.mutate(mutationContext, input))
       : await route.handle(context, input);
-    return honoContext.json(result, route.status ?? 200);
+    return route.responseType ? result : honoContext.json(result, route.status ?? 200);
   });
 }

@@ -1,5 +1,11 @@
 import { z } from '@hono/zod-openapi';
-import { MAX_ADDRESS_LENGTH, MAX_NAME_LENGTH, MAX_PAGE_SIZE, MAX_TEXT_LENGTH } from '@truckside/domain/limits';
+import {
+  MAX_ADDRESS_LENGTH,
+  MAX_MONEY_DIGITS,
+  MAX_NAME_LENGTH,
+  MAX_PAGE_SIZE,
+  MAX_TEXT_LENGTH,
+} from '@truckside/domain/limits';
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2200;
@@ -36,7 +42,10 @@ export const instantSchema = z.iso
 
 export const moneySchema = z
   .string()
-  .regex(/^\d{1,10}(\.\d{1,2})?$/, 'Expected a non-negative decimal string with at most 2 places')
+  .regex(
+    new RegExp(`^\\d{1,${MAX_MONEY_DIGITS}}(\\.\\d{1,2})?$`),
+    'Expected a non-negative decimal string with at most 2 places',
+  )
   .openapi({ example: '49.98' });
 
 export const idParamsSchema = z.object({ id: idSchema });
