@@ -1,0 +1,51 @@
+const brandColors = require('./src/themes/brandColors.json');
+
+const APPLICATION_ID = 'com.truckside.app';
+
+// The plugin only registers the iOS URL scheme, which is the reversed client id.
+const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
+const googleSignInPlugins = iosClientId
+  ? [['react-native-nitro-google-signin', { iosUrlScheme: iosClientId.split('.').reverse().join('.') }]]
+  : [];
+
+module.exports = {
+  name: 'Truckside',
+  slug: 'truckside',
+  scheme: 'truckside',
+  version: '1.0.0',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { es: './assets/locales/es.json' },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: brandColors.gold,
+    },
+    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+  },
+  plugins: [
+    '@react-native-community/datetimepicker',
+    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Truckside saves your location only when you clock in, take a break or clock out.',
+        locationAlwaysPermission: false,
+        locationAlwaysAndWhenInUsePermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: brandColors.navy }],
+    ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
+    ...googleSignInPlugins,
+  ],
+};

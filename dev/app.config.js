@@ -1,0 +1,12 @@
+const { name, slug, scheme, version, orientation, userInterfaceStyle } = require('../app.config');
+
+module.exports = {
+  name,
+  slug,
+  scheme,
+  version,
+  orientation,
+  userInterfaceStyle,
+  platforms: ['ios', 'android', 'web'],
+  extra: { serverPort: process.env.PORT ?? '3000' },
+};

@@ -1,0 +1,20 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import { loadAsync } from 'expo-font';
+import BrowserDateTimePicker from './BrowserDateTimePicker';
+
+const TOKEN_KEY = 'truckside-preview/token';
+
+/** Stand-ins for the native modules that do not work in the browser preview. */
+export function createBrowserServices() {
+  loadAsync({ MaterialDesignIcons: iconFont });
+  return {
+    DateTimePicker: BrowserDateTimePicker,
+    shareText: async (text) => window.alert(text),
+    tokenStorage: {
+      getToken: () => AsyncStorage.getItem(TOKEN_KEY),
+      setToken: (token) => AsyncStorage.setItem(TOKEN_KEY, token),
+      deleteToken: () => AsyncStorage.removeItem(TOKEN_KEY),
+    },
+  };
+}

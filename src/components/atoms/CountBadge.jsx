@@ -1,0 +1,23 @@
+import { StyleSheet, View } from 'react-native';
+import { useStyles } from '@hooks/useStyles';
+import { radii, spacing } from '@themes/metrics';
+import AppText from './AppText';
+
+const MAX_SHOWN_COUNT = 99;
+
+export default function CountBadge({ count }) {
+  const styles = useStyles(buildStyles);
+  if (!count) return null;
+  return (
+    <View style={styles.badge}>
+      <AppText isBold isCentered variant="caption" color="onStatus">
+        {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
+      </AppText>
+    </View>
+  );
+}
+
+const buildStyles = (colors) =>
+  StyleSheet.create({
+    badge: { minWidth: spacing.xxl, padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.danger },
+  });

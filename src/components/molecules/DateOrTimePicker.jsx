@@ -1,0 +1,32 @@
+import { useState } from 'react';
+import { useFormatter } from '@context/FormatterContext';
+import { useServices } from '@context/ServicesContext';
+import PickerButton from './PickerButton';
+
+/** A field that opens the system picker. `value` is YYYY-MM-DD when `mode` is "date", and HH:mm when it is "time". */
+export default function DateOrTimePicker({ mode, label, value, error, hint, onChange }) {
+  const { DateTimePicker } = useServices();
+  const { formatDate, formatWallTime } = useFormatter();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function handleConfirm(selectedValue) {
+    setIsOpen(false);
+    onChange(selectedValue);
+  }
+
+  const text = mode === 'date' ? formatDate(value) : formatWallTime(value);
+  return (
+    <>
+      <PickerButton label={label} text={text} icon={null} error={error} hint={hint} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <DateTimePicker
+          title={label}
+          mode={mode}
+          value={value}
+          onConfirm={handleConfirm}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

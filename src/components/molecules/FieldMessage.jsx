@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+import AppText from '@components/atoms/AppText';
+import { spacing } from '@themes/metrics';
+
+/** The line under a field: its error, or else its hint. */
+export default function FieldMessage({ error, hint }) {
+  if (!error && !hint) return null;
+  return (
+    <AppText aria-live="polite" variant="caption" color={error ? 'danger' : 'secondaryText'} style={styles.message}>
+      {error || hint}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({ message: { marginTop: spacing.xs, marginHorizontal: spacing.lg } });

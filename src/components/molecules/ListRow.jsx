@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import AppIcon from '@components/atoms/AppIcon';
+import AppText from '@components/atoms/AppText';
+import Fill from '@components/atoms/Fill';
+import Touchable from '@components/atoms/Touchable';
+import { useStyles } from '@hooks/useStyles';
+import { spacing, targetSizes } from '@themes/metrics';
+import { getCardStyle } from '@themes/surfaces';
+
+/** A row inside a card, or with `isCard` a card of its own. `children` go under the subtitle. */
+export default function ListRow({ icon, leading, title, subtitle, trailing, isCard, onPress, children }) {
+  const styles = useStyles(buildStyles);
+  const Container = onPress ? Touchable : View;
+  return (
+    <Container style={[styles.row, isCard && styles.card]} onPress={onPress}>
+      {icon ? <AppIcon name={icon} /> : leading}
+      <Fill>
+        <AppText isBold={isCard} numberOfLines={2}>
+          {title}
+        </AppText>
+        {Boolean(subtitle) && (
+          <AppText variant="label" color="secondaryText" numberOfLines={2}>
+            {subtitle}
+          </AppText>
+        )}
+        {children}
+      </Fill>
+      {trailing}
+      {onPress && <AppIcon name="chevron-right" color="primary" />}
+    </Container>
+  );
+}
+
+const buildStyles = (colors) =>
+  StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: targetSizes.standard },
+    card: { ...getCardStyle(colors), paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  });

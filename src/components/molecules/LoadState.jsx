@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useAppearance } from '@context/AppearanceContext';
+import { translateError } from '@i18n/translations';
+import { spacing } from '@themes/metrics';
+import { isRefusal } from '@utils/errors';
+import EmptyState from './EmptyState';
+
+/** Stands in for content that has not arrived: a spinner, or `error` with a retry button. */
+export default function LoadState({ error, onRetry }) {
+  const { t } = useTranslation();
+  const { colors } = useAppearance();
+  if (!error)
+    return <ActivityIndicator aria-label={t('loading')} size="large" color={colors.primary} style={styles.spinner} />;
+  return (
+    <EmptyState
+      icon={error.code === 'unreachable' ? 'cloud-off-outline' : 'alert-circle-outline'}
+      title={t('loadFailed')}
+      message={translateError(error)}
+      action={isRefusal(error) ? undefined : { label: t('retry'), icon: 'refresh', onPress: onRetry }}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { flexGrow: 1, padding: spacing.xxxl } });

@@ -1,0 +1,71 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { FormikProvider, setNestedObjectValues, useFormik } from 'formik';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import AppButton from '@components/atoms/AppButton';
+import ActionBar from '@components/molecules/ActionBar';
+import { useConfirmation } from '@context/ConfirmationContext';
+import { useAsyncAction } from '@hooks/useAsyncAction';
+import { pickChangedFields } from '@utils/collections';
+import { showWarningToast } from '@utils/toasts';
+import ScreenFrame from './ScreenFrame';
+import ScrollContent from './ScrollContent';
+
+/**
+ * A screen that holds one Formik form, and asks before typed input is discarded.
+ *
+ * `onSubmit(fields, changedFields)` gets the values as cast by the Yup `schema`, and those among them that the user
+ * changed. It navigates away when it succeeds; an error that it throws goes to `onError` (a toast by default), and the
+ * input stays.
+ */
+export default function FormScreen({ title, initialValues, schema, submitLabel, onSubmit, onError, children }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmation();
+  const form = useFormik({ initialValues, validationSchema: schema });
+  const isSavingRef = useRef(false);
+
+  usePreventRemove(form.dirty, async ({ data }) => {
+    const confirmation = {
+      title: t('discard.title'),
+      message: t('discard.message'),
+      confirmLabel: t('discard.confirm'),
+      cancelLabel: t('discard.cancel'),
+      isDestructive: true,
+    };
+    if (isSavingRef.current || (await requestConfirmation(confirmation))) navigation.dispatch(data.action);
+  });
+
+  const [submitForm, isSubmitting] = useAsyncAction(async () => {
+    Keyboard.dismiss();
+    const errors = await form.validateForm();
+    if (Object.keys(errors).length > 0) {
+      await form.setTouched(setNestedObjectValues(errors, true), false);
+      showWarningToast(t('validation.summary'));
+      return;
+    }
+
+    const fields = schema.cast(form.values);
+    isSavingRef.current = true;
+    try {
+      await onSubmit(fields, pickChangedFields(schema.cast(form.initialValues, { assert: false }), fields));
+    } finally {
+      isSavingRef.current = false;
+    }
+  }, onError);
+
+  const footer = (
+    <ActionBar>
+      <AppButton label={submitLabel ?? t('save')} isLoading={isSubmitting} onPress={submitForm} />
+    </ActionBar>
+  );
+
+  return (
+    <FormikProvider value={form}>
+      <ScreenFrame title={title}>
+        <ScrollContent footer={footer}>{children}</ScrollContent>
+      </ScreenFrame>
+    </FormikProvider>
+  );
+}

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import EmptyState from '@components/molecules/EmptyState';
+import LoadState from '@components/molecules/LoadState';
+import { useWorkspace } from '@context/SessionContext';
+import { useBottomInset } from '@hooks/useBottomInset';
+import { useRefreshControl } from '@hooks/useRefreshControl';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+import { spacing } from '@themes/metrics';
+import OlderRecordsFooter from './OlderRecordsFooter';
+
+const FLOATING_BUTTON_CLEARANCE = 88;
+
+/**
+ * A virtualized list of cached records, with pull to refresh and its loading, error and empty states. `emptyState`
+ * holds EmptyState's props, `query` is the search text if any, and `olderRecords` is the result of `useOlderRecords`.
+ */
+export default function RecordList({ emptyState, query, olderRecords, ...listProps }) {
+  const { t } = useTranslation();
+  const { engine } = useWorkspace();
+  const { hasPulled, errorCode } = useSyncStatus();
+
+  function renderPlaceholder() {
+    if (!hasPulled) return <LoadState error={errorCode && { code: errorCode }} onRetry={engine.runSync} />;
+    if (query) return <EmptyState icon="magnify" title={t('noMatches.title')} message={t('noMatches.message')} />;
+    return <EmptyState {...emptyState} />;
+  }
+
+  return (
+    <FlatList
+      keyExtractor={(record) => record.id}
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={useRefreshControl()}
+      contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() + FLOATING_BUTTON_CLEARANCE }]}
+      ListEmptyComponent={renderPlaceholder()}
+      ListFooterComponent={olderRecords && hasPulled ? <OlderRecordsFooter {...olderRecords} /> : null}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});

@@ -1,0 +1,41 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import AppIcon from '@components/atoms/AppIcon';
+import { useAppearance } from '@context/AppearanceContext';
+import { fontSizes } from '@themes/metrics';
+
+const Tab = createBottomTabNavigator();
+const TAB_BAR_HEIGHT = 60;
+
+/** The tabs under a list. `tabs` are `{ name, label, icon }`, and `children(name)` renders one tab's content. */
+export default function StatusTabs({ tabs, children }) {
+  const { colors } = useAppearance();
+  const screenOptions = {
+    headerShown: false,
+    tabBarInactiveTintColor: colors.secondaryText,
+    tabBarLabelPosition: 'below-icon',
+    tabBarLabelStyle: styles.label,
+    tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
+  };
+
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      {tabs.map(({ name, label, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            title: label,
+            tabBarAccessibilityLabel: label,
+            tabBarIcon: ({ color }) => <AppIcon name={icon} color={color} />,
+          }}
+        >
+          {() => children(name)}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({ label: { fontSize: fontSizes.caption, lineHeight: 16 } });

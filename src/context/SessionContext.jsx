@@ -1,0 +1,48 @@
+import { createContext, use, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { AppState } from 'react-native';
+import { i18n, translateError } from '@i18n/translations';
+import { isStoredForReview } from '@repositories/clockActions';
+import { createSessionStore } from '@repositories/session';
+import { showErrorToast, showWarningToast } from '@utils/toasts';
+import { useServices } from './ServicesContext';
+
+const SessionContext = createContext(null);
+
+function showRefusalToast(mutation) {
+  const key = isStoredForReview(mutation) ? 'sync:reviewToast' : 'sync:refusalToast';
+  showWarningToast(i18n.t(key, { reason: translateError(mutation.failure) }));
+}
+
+export function SessionProvider({ children }) {
+  const services = useServices();
+  const [store] = useState(() =>
+    createSessionStore(services, { onError: showErrorToast, onMutationRefused: showRefusalToast }),
+  );
+  const state = useSyncExternalStore(store.subscribe, store.getValue);
+  const [restoreError, setRestoreError] = useState(null);
+
+  useEffect(() => {
+    store.restoreSession().catch(setRestoreError);
+    const subscription = AppState.addEventListener('change', (appState) => {
+      if (appState === 'active') store.getValue()?.workspace?.engine.runSync();
+    });
+    return () => {
+      subscription.remove();
+      store.getValue()?.workspace?.closeWorkspace();
+    };
+  }, [store]);
+
+  const value = useMemo(() => state && { ...store, ...state }, [store, state]);
+  if (restoreError) throw restoreError;
+  return value && <SessionContext value={value}>{children}</SessionContext>;
+}
+
+/** Returns `session`, `workspace`, `signOutCode` and the session store's actions. */
+export function useSession() {
+  return use(SessionContext);
+}
+
+/** @returns {import('@sync/workspace').Workspace} */
+export function useWorkspace() {
+  return useSession().workspace;
+}

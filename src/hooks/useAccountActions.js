@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@context/SessionContext';
+import { AppError } from '@utils/errors';
+import { useConfirmedAction } from './useConfirmedAction';
+
+/** Returns `confirmSignOut` and `confirmAccountDeletion`. Both work with or without a company. */
+export function useAccountActions() {
+  const { t } = useTranslation('account');
+  const { workspace, signOut, deleteAccount } = useSession();
+  const [runAction] = useConfirmedAction();
+
+  const countPendingMutations = () =>
+    workspace?.queue.getValue().filter(({ status }) => status === 'pending').length ?? 0;
+
+  function confirmSignOut() {
+    const count = countPendingMutations();
+    const message = count > 0 ? t('signOut.unsent', { count }) : t('signOut.message');
+    const confirmation = {
+      title: t('signOut.title'),
+      message,
+      confirmLabel: t('signOut.label'),
+      isDestructive: count > 0,
+    };
+    return runAction({ confirmation, action: signOut });
+  }
+
+  // Nobody can send this member's queue once the account is gone.
+  async function deleteAccountAfterSync() {
+    await workspace?.engine.runSync();
+    const count = countPendingMutations();
+    if (count > 0) throw new AppError('unsent_changes', `The queue has ${count} pending mutations; expected 0`);
+    await deleteAccount();
+  }
+
+  function confirmAccountDeletion() {
+    return runAction({
+      confirmation: {
+        title: t('delete.title'),
+        message: t('delete.message'),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      },
+      action: deleteAccountAfterSync,
+      successMessage: t('delete.done'),
+    });
+  }
+
+  return { confirmSignOut, confirmAccountDeletion };
+}

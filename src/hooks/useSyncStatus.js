@@ -1,0 +1,17 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { useWorkspace } from '@context/SessionContext';
+
+/** Returns the sync engine's status, and `hasPulled`, which is false until the cache is first filled. */
+export function useSyncStatus() {
+  const { engine, cache } = useWorkspace();
+  const status = useSyncExternalStore(engine.status.subscribe, engine.status.getValue);
+  const hasPulled = useSyncExternalStore(cache.subscribe, () => cache.getValue().cursor !== null);
+  return { ...status, hasPulled, isOffline: status.errorCode === 'unreachable' };
+}
+
+/** @param {'pending' | 'failed'} status */
+export function useMutations(status) {
+  const { queue } = useWorkspace();
+  const mutations = useSyncExternalStore(queue.subscribe, queue.getValue);
+  return useMemo(() => mutations.filter((mutation) => mutation.status === status), [mutations, status]);
+}

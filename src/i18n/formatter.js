@@ -1,0 +1,86 @@
+import { addDaysToDate, convertToZonedTime, getDateInZone } from '@truckside/domain/dates';
+import { formatPhoneNumber } from '@truckside/domain/phoneNumbers';
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { es } from 'date-fns/locale/es';
+import { parseISO } from 'date-fns/parseISO';
+import { joinDetails } from '@utils/text';
+import { i18n } from './translations';
+
+export const DATE_LOCALES = { en: enUS, es };
+
+/** Creates the functions that turn API values into text. A date is YYYY-MM-DD; instants are shown in `timeZone`. */
+export function createFormatter({ language, country, timeZone, currency, uses24HourClock }) {
+  const t = i18n.getFixedT(language);
+  const locale = DATE_LOCALES[language];
+  const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm a';
+  const moneyFormat = new Intl.NumberFormat(`${language}-${country}`, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
+
+  const getDate = (instant) => getDateInZone(instant, timeZone);
+  const formatTime = (instant) => format(convertToZonedTime(instant, timeZone), timePattern, { locale });
+
+  /** Formats `date` with a date-fns pattern. */
+  function formatDateAs(date, pattern) {
+    const text = format(parseISO(date), pattern, { locale });
+    return text.charAt(0).toUpperCase() + text.slice(1);
+  }
+
+  function formatDate(date) {
+    const isCurrentYear = date.slice(0, 4) === getDate(new Date()).slice(0, 4);
+    return formatDateAs(date, t(isCurrentYear ? 'formats.date' : 'formats.dateWithYear'));
+  }
+
+  function formatDayHeading(date, today) {
+    const relativeNames = {
+      [addDaysToDate(today, -1)]: t('yesterday'),
+      [today]: t('today'),
+      [addDaysToDate(today, 1)]: t('tomorrow'),
+    };
+    return joinDetails(relativeNames[date], formatDate(date));
+  }
+
+  function formatDateTime(instant) {
+    return joinDetails(formatDate(getDate(instant)), formatTime(instant));
+  }
+
+  /** Omits the date of an instant that is today. */
+  function formatRecentTime(instant) {
+    return getDate(instant) === getDate(new Date()) ? formatTime(instant) : formatDateTime(instant);
+  }
+
+  function formatTimeRange(start, end) {
+    const [startText, endText] = [formatTime(start), formatTime(end)];
+    if (getDate(start) !== getDate(end)) return `${startText} – ${formatDateTime(end)}`;
+    const [startDigits, startPeriod] = startText.split(' ');
+    return `${endText.split(' ')[1] === startPeriod ? startDigits : startText} – ${endText}`;
+  }
+
+  function formatDuration(milliseconds) {
+    const totalMinutes = Math.round(milliseconds / 60_000);
+    const [hours, minutes] = [Math.floor(totalMinutes / 60), totalMinutes % 60];
+    if (hours === 0) return t('formats.minutes', { minutes });
+    return t(minutes === 0 ? 'formats.hours' : 'formats.hoursAndMinutes', { hours, minutes });
+  }
+
+  return {
+    formatDate,
+    formatDateAs,
+    formatDateTime,
+    formatDayHeading,
+    formatDuration,
+    formatRecentTime,
+    formatTime,
+    formatTimeRange,
+    formatInstantDate: (instant) => formatDate(getDate(instant)),
+    formatSchedule: (start, end) => joinDetails(formatDate(getDate(start)), formatTimeRange(start, end)),
+    /** Formats a wall-clock time given as HH:mm. */
+    formatWallTime: (time) => formatDateAs(`2000-01-01T${time}`, timePattern),
+    formatMoney: (amount) => moneyFormat.format(Number(amount)),
+    formatPhone: (e164Number) => (e164Number ? formatPhoneNumber(e164Number, country) : ''),
+  };
+}

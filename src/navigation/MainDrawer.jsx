@@ -1,0 +1,31 @@
+import { createDrawerNavigator } from '@react-navigation/drawer';
+import { StyleSheet } from 'react-native';
+import { useCurrentMember } from '@hooks/useMembership';
+import DrawerMenu from './DrawerMenu';
+import { filterRoutesByRole } from './routes/access';
+import { drawerRoutes, getHomeRouteName } from './routes/drawerRoutes';
+
+const Drawer = createDrawerNavigator();
+
+export default function MainDrawer() {
+  const member = useCurrentMember();
+  const routes = filterRoutesByRole(drawerRoutes, member.role);
+  return (
+    <Drawer.Navigator
+      initialRouteName={getHomeRouteName(member)}
+      backBehavior="initialRoute"
+      screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer }}
+      drawerContent={({ state, navigation }) => (
+        <DrawerMenu routes={routes} activeRouteName={state.routes[state.index].name} navigation={navigation} />
+      )}
+    >
+      {routes.map(({ name, component }) => (
+        <Drawer.Screen key={name} name={name} component={component} />
+      ))}
+    </Drawer.Navigator>
+  );
+}
+
+const styles = StyleSheet.create({
+  drawer: { width: 288, borderTopRightRadius: 0, borderBottomRightRadius: 0 },
+});

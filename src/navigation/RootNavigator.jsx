@@ -1,0 +1,23 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo } from 'react';
+import { useAppearance } from '@context/AppearanceContext';
+import { useSession } from '@context/SessionContext';
+import { createNavigationTheme } from '@themes/libraryThemes';
+import MemberNavigator from './MemberNavigator';
+import { onboardingRoutes, signedOutRoutes } from './routes/authRoutes';
+import RouteStack from './RouteStack';
+
+export default function RootNavigator() {
+  const { colors, isDark } = useAppearance();
+  const { session, workspace } = useSession();
+  const theme = useMemo(() => createNavigationTheme(colors, isDark), [colors, isDark]);
+
+  // The key discards navigation state when the person changes.
+  return (
+    <NavigationContainer key={workspace?.memberId ?? session?.user.id} theme={theme}>
+      <StatusBar style="light" />
+      {workspace ? <MemberNavigator /> : <RouteStack routes={session ? onboardingRoutes : signedOutRoutes} />}
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,53 @@
+import { ADMIN_ROLES, isAdmin } from '@truckside/domain/members';
+import { hasFieldWork } from '@repositories/workOrders';
+import AccountScreen from '@screens/App/Account/AccountScreen';
+import ClientListScreen from '@screens/App/Clients/ClientListScreen';
+import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
+import TeamSettingsScreen from '@screens/App/Team/TeamSettingsScreen';
+import WorkOrderListScreen from '@screens/App/WorkOrders/WorkOrderListScreen';
+
+/**
+ * The drawer, in order. `isListed(view, member)` and `getBadgeCount(view, member)` are optional, and run on every
+ * change to the records.
+ */
+export const drawerRoutes = [
+  {
+    name: 'DailySchedule',
+    component: DailyScheduleScreen,
+    labelKey: 'clock:myDay.title',
+    icon: 'timer-outline',
+    isListed: (view, member) => !isAdmin(member) || hasFieldWork(view, member.id),
+  },
+  {
+    name: 'WorkOrderList',
+    component: WorkOrderListScreen,
+    labelKey: 'workOrders:title',
+    icon: 'clipboard-text-outline',
+  },
+  {
+    name: 'ClientList',
+    component: ClientListScreen,
+    labelKey: 'clients:title',
+    icon: 'account-box-outline',
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: 'TeamSettings',
+    component: TeamSettingsScreen,
+    labelKey: 'team:title',
+    icon: 'cog-outline',
+    section: 'team',
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: 'Account',
+    component: AccountScreen,
+    labelKey: 'account:title',
+    icon: 'account-circle-outline',
+    section: 'team',
+  },
+];
+
+export function getHomeRouteName(member) {
+  return isAdmin(member) ? 'WorkOrderList' : 'DailySchedule';
+}

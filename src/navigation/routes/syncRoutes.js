@@ -1,0 +1,3 @@
+import FailedMutationsScreen from '@screens/App/Sync/FailedMutationsScreen';
+
+export const syncRoutes = [{ name: 'FailedMutations', component: FailedMutationsScreen }];

@@ -1,0 +1,10 @@
+import { ADMIN_ROLES } from '@truckside/domain/members';
+import CompanyFormScreen from '@screens/App/Team/CompanyFormScreen';
+import MemberFormScreen from '@screens/App/Team/MemberFormScreen';
+import MemberScreen from '@screens/App/Team/MemberScreen';
+
+export const teamRoutes = [
+  { name: 'CompanyForm', component: CompanyFormScreen, roles: ADMIN_ROLES },
+  { name: 'Member', component: MemberScreen, roles: ADMIN_ROLES },
+  { name: 'MemberForm', component: MemberFormScreen, roles: ADMIN_ROLES },
+];

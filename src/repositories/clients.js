@@ -1,0 +1,36 @@
+import { sortByKey } from '@utils/collections';
+import { defineSearchText } from '@utils/search';
+import { defineRecordMutations } from './recordMutations';
+
+/** @typedef {import('@services/api/apiClient').ApiSchemas['Client']} Client */
+
+export const {
+  types: clientMutationTypes,
+  createRecord: createClient,
+  updateRecord: updateClient,
+  deleteRecord: deleteClient,
+} = defineRecordMutations({
+  entityName: 'clients',
+  path: '/clients',
+  defaults: { phone: null, email: null, address: '', additionalAddresses: [], notes: '' },
+  contentFields: ['phone', 'email', 'address', 'additionalAddresses', 'notes'],
+  getLabel: (client) => client.name,
+});
+
+/** @param {Client} client */
+export function getClientAddresses(client) {
+  return [...new Set([client.address, ...client.additionalAddresses])].filter(Boolean);
+}
+
+export const getClientSearchText = defineSearchText((client) => [
+  client.name,
+  client.phone,
+  client.email,
+  ...getClientAddresses(client),
+]);
+
+/** @param {Client[]} clients */
+export function sortClients(clients) {
+  // The search text starts with the name, without case or accents.
+  return sortByKey(clients, getClientSearchText);
+}

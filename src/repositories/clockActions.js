@@ -1,0 +1,87 @@
+import { applyClockAction, findClockActionConflict, getLastActionTime } from '@truckside/domain/clock';
+import { getClockInChanges } from '@truckside/domain/workOrders';
+import { captureLocation } from '@services/device/captureLocation';
+
+const CLOCK_MUTATION_TYPE = 'clockActions.create';
+const STORED_FOR_REVIEW_STATUSES = [403, 404, 409];
+
+export function isClockMutation(mutation) {
+  return mutation.type === CLOCK_MUTATION_TYPE;
+}
+
+/** Tells whether the server rejected this clock action, and so stored it for the office to review. */
+export function isStoredForReview(mutation) {
+  return isClockMutation(mutation) && STORED_FOR_REVIEW_STATUSES.includes(mutation.failure?.status);
+}
+
+function markWorkOrderStarted(draft, { workOrderId, location }) {
+  const workOrder = draft.getRecord('workOrders', workOrderId);
+  if (workOrder?.status === 'scheduled')
+    draft.patchRecord('workOrders', workOrderId, getClockInChanges(workOrder, location));
+}
+
+// After a rejected clock-in the clock keeps running on this phone, marked `isUnderReview`, so that the rest of the
+// shift is recorded and reaches the office too.
+function applyClockMutation(draft, mutation) {
+  const action = { ...mutation.payload, timeEntryId: mutation.recordId, memberId: draft.memberId };
+  const timeEntry = draft.getRecord('timeEntries', action.timeEntryId);
+  const isUnderReview = action.type === 'clock_in' ? mutation.status === 'failed' : timeEntry?.isUnderReview;
+  if (mutation.status === 'failed' && !isUnderReview) return;
+  if (findClockActionConflict(timeEntry, action)) return;
+
+  const nextTimeEntry = { corrections: [], ...applyClockAction(timeEntry, action), isUnderReview };
+  if (mutation.isHeld) Object.assign(nextTimeEntry, { isLocating: true, flags: timeEntry?.flags ?? [] });
+
+  if (isUnderReview && nextTimeEntry.clockOut) draft.removeRecord('timeEntries', action.timeEntryId);
+  else draft.putRecord('timeEntries', nextTimeEntry);
+  if (action.type === 'clock_in' && !isUnderReview) markWorkOrderStarted(draft, action);
+}
+
+export const clockMutationTypes = {
+  [CLOCK_MUTATION_TYPE]: {
+    titleKey: 'clock:mutation',
+    contentFields: ['note'],
+    appliesWhenFailed: true,
+    apply: applyClockMutation,
+    buildRequest: ({ recordId, payload }) => ({
+      method: 'POST',
+      url: '/clock-actions',
+      /** @type {import('@services/api/apiClient').ApiSchemas['ClockAction']} */
+      data: { ...payload, timeEntryId: recordId, deviceTime: new Date().toISOString() },
+    }),
+  },
+};
+
+function enqueueClockAction(workspace, { timeEntryId, ...payload }, options) {
+  const label = workspace.view.getRecord('workOrders', payload.workOrderId)?.title ?? '';
+  return workspace.enqueueMutation({ type: CLOCK_MUTATION_TYPE, recordId: timeEntryId, payload, label, ...options });
+}
+
+export function buildClockIn(workspace, workOrder, occurredAt) {
+  return { type: 'clock_in', timeEntryId: workspace.services.createId(), workOrderId: workOrder.id, occurredAt };
+}
+
+/** The action is never dated before the previous one, so an entry can be closed after the phone's clock is set back. */
+export function buildEntryAction(timeEntry, type, tappedAt) {
+  const lastActionTime = getLastActionTime(timeEntry);
+  const occurredAt = tappedAt > lastActionTime ? tappedAt : lastActionTime;
+  return { type, timeEntryId: timeEntry.id, workOrderId: timeEntry.workOrderId, occurredAt };
+}
+
+/**
+ * Stores `actions` at once, and adds the location when GPS answers; so closing the app meanwhile loses no time.
+ * `onLocationError` gets a failure to store the location, after which the action is sent without one.
+ */
+export async function recordClockActions(workspace, actions, onLocationError) {
+  const locationPromise = captureLocation(workspace.services.location);
+  for (const action of actions) {
+    const { id, payload } = await enqueueClockAction(workspace, { ...action, location: null }, { isHeld: true });
+    locationPromise
+      .then((location) => workspace.updateMutation(id, { payload: { ...payload, location } }))
+      .catch(onLocationError);
+  }
+}
+
+export function saveTimeEntryNote(workspace, timeEntry, note) {
+  return enqueueClockAction(workspace, { ...buildEntryAction(timeEntry, 'set_note', new Date().toISOString()), note });
+}

@@ -1,0 +1,36 @@
+import { groupByKey } from '@utils/collections';
+import { isClockMutation, isStoredForReview } from './clockActions';
+import { mutationTypes } from './mutationTypes';
+
+/** Groups the clock actions of each time entry, which only make sense together. Other mutations stand alone. */
+export function groupMutations(mutations) {
+  const getGroupKey = (mutation) =>
+    isClockMutation(mutation) ? `${mutation.recordId} ${isStoredForReview(mutation)}` : mutation.id;
+  return [...groupByKey(mutations, getGroupKey).values()];
+}
+
+export function getMutationTitleKey(mutation) {
+  return mutationTypes[mutation.type].titleKey;
+}
+
+/** Returns the text that the user typed into `mutation`. */
+export function getMutationContent({ type, payload }) {
+  const { contentFields = [] } = mutationTypes[type];
+  return contentFields
+    .flatMap((field) => payload[field])
+    .filter(Boolean)
+    .join('\n');
+}
+
+export async function retryMutations(workspace, mutations) {
+  await Promise.all(mutations.map(({ id }) => workspace.updateMutation(id, { status: 'pending', failure: undefined })));
+}
+
+export function discardMutations(workspace, mutations) {
+  return workspace.queue.removeMutations(mutations.map((mutation) => mutation.id));
+}
+
+/** Moves a mutation that keeps getting 500s to "Not sent", so that those after it can be sent. */
+export function skipBlockedMutation(workspace, mutationId) {
+  return workspace.updateMutation(mutationId, { status: 'failed', failure: { status: 500, code: 'internal_error' } });
+}

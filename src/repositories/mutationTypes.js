@@ -1,0 +1,14 @@
+import { clientMutationTypes } from './clients';
+import { clockMutationTypes } from './clockActions';
+import { workOrderMutationTypes } from './workOrders';
+
+/**
+ * The keys and their payloads are stored in phones' queues, so a released one must stay readable.
+ *
+ * @type {Record<string, import('@sync/recordView').MutationType>}
+ */
+export const mutationTypes = {
+  ...clientMutationTypes,
+  ...clockMutationTypes,
+  ...workOrderMutationTypes,
+};

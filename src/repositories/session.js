@@ -1,0 +1,103 @@
+import { createApiClient } from '@services/api/apiClient';
+import { createSessionStorage } from '@services/storage/sessionStorage';
+import { openWorkspace } from '@sync/workspace';
+import { createObservable } from '@utils/observable';
+import { mutationTypes } from './mutationTypes';
+
+/**
+ * Owns the session and its workspace. Its value is null until `restoreSession` resolves, and then
+ * `{ session, workspace, signOutCode }`. `workspace` is null for a user with no company; `signOutCode` is the error
+ * code that ended the last session.
+ *
+ * @param {import('@context/ServicesContext').Services} services
+ * @param {{ onError: (error: Error) => void, onMutationRefused: Function }} listeners
+ */
+export function createSessionStore(services, { onError, onMutationRefused }) {
+  const storage = createSessionStorage(services);
+  const { getValue, setValue, subscribe } = createObservable(null);
+
+  const createSessionApiClient = () => createApiClient({ apiUrl: services.apiUrl, token: getValue().session?.token });
+  const sendRequest = (request) => createSessionApiClient().sendRequest(request);
+
+  /** Removes the session and its cache from the phone. The queue stays, for that member's next sign-in. */
+  async function endSession(signOutCode = null) {
+    const { workspace } = getValue();
+    await storage.deleteSession();
+    await workspace?.closeWorkspace();
+    setValue({ session: null, workspace: null, signOutCode });
+    await workspace?.cache.clearCache();
+  }
+
+  async function handleDeactivation() {
+    const { session, workspace } = getValue();
+    const inactiveSession = { ...session, member: { ...session.member, active: false } };
+    setValue({ ...getValue(), session: inactiveSession });
+    await Promise.all([workspace.cache.clearCache(), storage.saveSession(inactiveSession)]);
+  }
+
+  function handleSyncError(error) {
+    if (error.status === 401) endSession(error.code).catch(onError);
+    else if (error.code === 'member_inactive') handleDeactivation().catch(onError);
+    else if (!error.code) onError(error);
+  }
+
+  async function activateSession(session) {
+    await getValue()?.workspace?.closeWorkspace();
+    const listeners = { onSyncError: handleSyncError, onMutationRefused };
+    const workspace = session?.member
+      ? await openWorkspace({ services, token: session.token, memberId: session.member.id, mutationTypes, listeners })
+      : null;
+    setValue({ session, workspace, signOutCode: null });
+  }
+
+  async function startSession(session) {
+    await storage.saveSession(session);
+    await activateSession(session);
+  }
+
+  async function sendAuthenticatedRequest(request) {
+    try {
+      return await sendRequest(request);
+    } catch (error) {
+      if (error.status === 401) await endSession(error.code);
+      throw error;
+    }
+  }
+
+  async function requestMembership(url, data) {
+    const membership = await sendAuthenticatedRequest({ method: 'POST', url, data });
+    await startSession({ ...getValue().session, ...membership });
+  }
+
+  return {
+    getValue,
+    subscribe,
+    restoreSession: async () => activateSession(await storage.loadSession()),
+    createCompany: (fields) => requestMembership('/companies', fields),
+    acceptInvite: (inviteCode) => requestMembership('/invites/accept', { inviteCode }),
+
+    /** Picks up a company that the user joined on another phone, or in a request whose response was lost. */
+    async refreshMembership() {
+      const { session } = getValue();
+      const account = await sendAuthenticatedRequest({ url: '/me' });
+      if (account.company && getValue().session === session) await startSession({ ...session, ...account });
+    },
+
+    async signIn() {
+      const idToken = await services.googleSignIn.requestIdToken();
+      if (idToken) await startSession(await sendRequest({ method: 'POST', url: '/auth/google', data: { idToken } }));
+    },
+
+    async signOut() {
+      const api = createSessionApiClient();
+      await endSession();
+      // Signing out must work offline. A token that could not be revoked is gone from the phone, and expires unused.
+      Promise.allSettled([api.sendRequest({ method: 'POST', url: '/auth/sign-out' }), services.googleSignIn.signOut()]);
+    },
+
+    async deleteAccount() {
+      await sendAuthenticatedRequest({ method: 'DELETE', url: '/me' });
+      await endSession();
+    },
+  };
+}

@@ -1,0 +1,122 @@
+import { WORKING_SET_DAYS } from '@truckside/domain/limits';
+import { getReopenedStatus, isOnCrew, isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { subDays } from 'date-fns/subDays';
+import { sortByKey } from '@utils/collections';
+import { defineSearchText, filterByQuery } from '@utils/search';
+import { getClientSearchText } from './clients';
+import { defineRecordMutations } from './recordMutations';
+import { findOpenTimeEntry } from './timeEntries';
+
+/** @typedef {import('@services/api/apiClient').ApiSchemas['WorkOrder']} WorkOrder */
+
+const recordMutations = defineRecordMutations({
+  entityName: 'workOrders',
+  path: '/work-orders',
+  defaults: { number: null, status: 'scheduled', lat: null, lng: null, closedAt: null },
+  contentFields: ['address', 'notes'],
+  getLabel: (workOrder) => workOrder.title,
+});
+
+export const {
+  createRecord: createWorkOrder,
+  updateRecord: updateWorkOrder,
+  deleteRecord: deleteWorkOrder,
+} = recordMutations;
+
+function defineTransition(transition, getStatus) {
+  return {
+    titleKey: `workOrders:mutations.${transition}`,
+    buildRequest: ({ recordId }) => ({ method: 'POST', url: `/work-orders/${recordId}/${transition}` }),
+    apply: (draft, { recordId }) => draft.patchRecord('workOrders', recordId, { status: getStatus(draft, recordId) }),
+  };
+}
+
+export const workOrderMutationTypes = {
+  ...recordMutations.types,
+  'workOrders.complete': defineTransition('complete', () => 'done'),
+  'workOrders.cancel': defineTransition('cancel', () => 'cancelled'),
+  'workOrders.reopen': defineTransition('reopen', (draft, workOrderId) => {
+    const hasTimeEntries = draft.listRecords('timeEntries').some((timeEntry) => timeEntry.workOrderId === workOrderId);
+    return getReopenedStatus({ hasTimeEntries });
+  }),
+  'workOrderNotes.create': {
+    titleKey: 'workOrders:mutations.addNote',
+    contentFields: ['text'],
+    buildRequest: ({ recordId, payload: { workOrderId, text }, createdAt }) => ({
+      method: 'POST',
+      url: `/work-orders/${workOrderId}/notes`,
+      data: { id: recordId, text, writtenAt: createdAt },
+    }),
+    apply: (draft, { recordId, payload, createdAt }) =>
+      draft.insertRecord('workOrderNotes', {
+        ...payload,
+        id: recordId,
+        authorId: draft.memberId,
+        writtenAt: createdAt,
+      }),
+  },
+};
+
+/** @param {'complete' | 'cancel' | 'reopen'} transition */
+export function transitionWorkOrder(workspace, workOrder, transition) {
+  return workspace.enqueueMutation({
+    type: `workOrders.${transition}`,
+    recordId: workOrder.id,
+    label: workOrder.title,
+  });
+}
+
+export function addWorkOrderNote(workspace, workOrder, text) {
+  return workspace.enqueueMutation({
+    type: 'workOrderNotes.create',
+    recordId: workspace.services.createId(),
+    payload: { workOrderId: workOrder.id, text },
+    label: workOrder.title,
+  });
+}
+
+/** @param {WorkOrder} workOrder One that was created offline has no number yet. */
+export function getWorkOrderHeading({ number, title }) {
+  return number ? `#${number} ${title}` : title;
+}
+
+/** Tells whether the work order's notes and hours may be missing from the cache. */
+export function isOutsideWorkingSet({ closedAt }) {
+  return closedAt !== null && new Date(closedAt) < subDays(new Date(), WORKING_SET_DAYS - 1);
+}
+
+export function sortWorkOrders(workOrders, options) {
+  return sortByKey(workOrders, (workOrder) => workOrder.start + workOrder.id, options);
+}
+
+const getWorkOrderSearchText = defineSearchText(({ number, title, address }) => [number, title, address]);
+
+/** @param {Map<string, import('./clients').Client>} clientsById */
+export function searchWorkOrders(workOrders, query, clientsById) {
+  return filterByQuery(workOrders, query, (workOrder) => {
+    const client = clientsById.get(workOrder.clientId);
+    return `${getWorkOrderSearchText(workOrder)} ${client ? getClientSearchText(client) : ''}`;
+  });
+}
+
+/** Splits a member's work orders around `day`, which is `{ start, end }`. Each list is in order of start. */
+export function selectDailySchedule(workOrders, memberId, day) {
+  const ownWorkOrders = sortWorkOrders(
+    workOrders.filter((workOrder) => workOrder.status !== 'cancelled' && isOnCrew(workOrder, memberId)),
+  );
+  return {
+    today: ownWorkOrders.filter(({ start, end }) => start < day.end && end > day.start),
+    unfinished: ownWorkOrders.filter((workOrder) => workOrder.end <= day.start && isWorkOrderOpen(workOrder)),
+    upcoming: ownWorkOrders.filter((workOrder) => workOrder.start >= day.end && isWorkOrderOpen(workOrder)),
+  };
+}
+
+/** Tells whether the member is on the crew of an open work order, or on the clock. */
+export function hasFieldWork(view, memberId) {
+  if (findOpenTimeEntry(view.getRecords('timeEntries'), memberId)) return true;
+  return selectOpenWorkOrders([...view.getRecords('workOrders').values()], memberId).length > 0;
+}
+
+export function selectOpenWorkOrders(workOrders, memberId) {
+  return sortWorkOrders(workOrders.filter((workOrder) => isWorkOrderOpen(workOrder) && isOnCrew(workOrder, memberId)));
+}

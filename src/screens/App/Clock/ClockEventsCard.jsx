@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import DetailRow from '@components/molecules/DetailRow';
+import SectionCard from '@components/molecules/SectionCard';
+import { useFormatter } from '@context/FormatterContext';
+import { useExternalLinks } from '@hooks/useExternalLinks';
+import { listClockEvents } from '@repositories/timeEntries';
+import { joinDetails } from '@utils/text';
+
+const EVENT_ICONS = {
+  clock_in: 'play-circle-outline',
+  start_break: 'coffee-outline',
+  end_break: 'coffee-off-outline',
+  clock_out: 'stop-circle-outline',
+};
+
+export default function ClockEventsCard({ timeEntry }) {
+  const { t } = useTranslation('clock');
+  const { formatTime } = useFormatter();
+  const { openMapPin } = useExternalLinks();
+
+  function describeLocation(location) {
+    if (!location) return t('location.missing');
+    const accuracyText = location.accuracy > 0 && t('location.accuracy', { meters: Math.round(location.accuracy) });
+    return joinDetails(`${location.lat.toFixed(4)}, ${location.lng.toFixed(4)}`, accuracyText);
+  }
+
+  return (
+    <SectionCard title={t('timesAndLocations')}>
+      {listClockEvents(timeEntry).map(({ type, occurredAt, location }, index) => (
+        <DetailRow
+          key={index}
+          icon={EVENT_ICONS[type]}
+          label={t(`events.${type}`)}
+          value={formatTime(occurredAt)}
+          description={describeLocation(location)}
+          action={
+            location && {
+              icon: 'map-marker-radius-outline',
+              label: t('location.openMap'),
+              onPress: () => openMapPin(location),
+            }
+          }
+        />
+      ))}
+    </SectionCard>
+  );
+}

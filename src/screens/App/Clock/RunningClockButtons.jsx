@@ -1,0 +1,33 @@
+import { getClockState } from '@truckside/domain/clock';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppButton from '@components/atoms/AppButton';
+import Row from '@components/atoms/Row';
+import { useClockActions } from '@hooks/useClockActions';
+
+export default function RunningClockButtons({ timeEntry }) {
+  const { t } = useTranslation('clock');
+  const { applyEntryAction } = useClockActions();
+
+  const renderButton = (type, variant, icon) => (
+    <AppButton
+      isLarge
+      variant={variant}
+      icon={icon}
+      label={t(`actions.${type}`)}
+      style={styles.button}
+      onPress={() => applyEntryAction(timeEntry, type)}
+    />
+  );
+
+  return (
+    <Row wraps gap="md">
+      {getClockState(timeEntry) === 'on_break'
+        ? renderButton('end_break', 'success', 'play-circle-outline')
+        : renderButton('start_break', 'outlined', 'coffee-outline')}
+      {renderButton('clock_out', 'danger', 'stop-circle-outline')}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 136 } });

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import AppButton from '@components/atoms/AppButton';
+import AppText from '@components/atoms/AppText';
+import ActionBar from '@components/molecules/ActionBar';
+import SectionCard from '@components/molecules/SectionCard';
+import RecordScreen from '@components/organisms/RecordScreen';
+import ScrollContent from '@components/organisms/ScrollContent';
+import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { useWorkspace } from '@context/SessionContext';
+import { useIsAdmin } from '@hooks/useMembership';
+import { useRefreshControl } from '@hooks/useRefreshControl';
+import ClockEventsCard from './ClockEventsCard';
+import CorrectionsCard from './CorrectionsCard';
+import TimeEntryNoteCard from './TimeEntryNoteCard';
+import TimeEntrySummaryCard from './TimeEntrySummaryCard';
+
+function TimeEntryDetails({ timeEntry }) {
+  const { t } = useTranslation('clock');
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const isOwnEntry = useWorkspace().memberId === timeEntry.memberId;
+
+  const footer = isAdmin && !timeEntry.clockOut && (
+    <ActionBar>
+      <AppButton
+        variant="outlined"
+        icon="stop-circle-outline"
+        label={t('close.title')}
+        onPress={() => navigation.navigate('CloseTimeEntry', { timeEntryId: timeEntry.id })}
+      />
+    </ActionBar>
+  );
+
+  return (
+    <WorkspaceScreen title={t('timeEntry')}>
+      <ScrollContent refreshControl={useRefreshControl()} footer={footer}>
+        <TimeEntrySummaryCard timeEntry={timeEntry} />
+        <ClockEventsCard timeEntry={timeEntry} />
+        {isOwnEntry && <TimeEntryNoteCard timeEntry={timeEntry} />}
+        {!isOwnEntry && timeEntry.note !== '' && (
+          <SectionCard title={t('common:fields.note')}>
+            <AppText selectable>{timeEntry.note}</AppText>
+          </SectionCard>
+        )}
+        {timeEntry.corrections.length > 0 && <CorrectionsCard corrections={timeEntry.corrections} />}
+      </ScrollContent>
+    </WorkspaceScreen>
+  );
+}
+
+export default function TimeEntryScreen({ route }) {
+  const { t } = useTranslation('clock');
+  return (
+    <RecordScreen entityName="timeEntries" path="/time-entries" id={route.params.timeEntryId} title={t('timeEntry')}>
+      {(timeEntry) => <TimeEntryDetails timeEntry={timeEntry} />}
+    </RecordScreen>
+  );
+}

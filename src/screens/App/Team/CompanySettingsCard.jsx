@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import ListRow from '@components/molecules/ListRow';
+import SectionCard from '@components/molecules/SectionCard';
+import { useCompany } from '@hooks/useMembership';
+
+const SETTINGS_LINKS = [
+  {
+    routeName: 'CompanyForm',
+    icon: 'storefront-outline',
+    titleKey: 'team:company.title',
+    hintKey: 'team:company.hint',
+  },
+];
+
+export default function CompanySettingsCard() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <SectionCard title={useCompany().name}>
+      {SETTINGS_LINKS.map(({ routeName, icon, titleKey, hintKey }) => (
+        <ListRow
+          key={routeName}
+          icon={icon}
+          title={t(titleKey)}
+          subtitle={t(hintKey)}
+          onPress={() => navigation.navigate(routeName)}
+        />
+      ))}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,26 @@
+import { useNavigation } from '@react-navigation/native';
+import { isAdmin } from '@truckside/domain/members';
+import { useTranslation } from 'react-i18next';
+import InitialsAvatar from '@components/atoms/InitialsAvatar';
+import ListRow from '@components/molecules/ListRow';
+import { useFormatter } from '@context/FormatterContext';
+import { joinDetails } from '@utils/text';
+import MemberStatusBadge from './MemberStatusBadge';
+
+export default function MemberRow({ member }) {
+  const { t } = useTranslation('team');
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatter();
+  return (
+    <ListRow
+      leading={<InitialsAvatar isLarge name={member.name} isHighlighted={isAdmin(member)} />}
+      title={member.name}
+      subtitle={joinDetails(
+        t(`roles.${member.role}`),
+        member.hourlyRate && t('perHour', { rate: formatMoney(member.hourlyRate) }),
+      )}
+      trailing={member.inviteExpiresAt && <MemberStatusBadge member={member} />}
+      onPress={() => navigation.navigate('Member', { memberId: member.id })}
+    />
+  );
+}

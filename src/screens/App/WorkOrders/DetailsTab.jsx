@@ -1,0 +1,25 @@
+import { canCompleteWorkOrder, isWorkOrderOpen } from '@truckside/domain/workOrders';
+import ScrollContent from '@components/organisms/ScrollContent';
+import { useCurrentMember, useIsAdmin } from '@hooks/useMembership';
+import { useRefreshControl } from '@hooks/useRefreshControl';
+import CrewCard from './CrewCard';
+import JobCard from './JobCard';
+import NotesCard from './NotesCard';
+import StatusActionBar from './StatusActionBar';
+
+export default function DetailsTab({ workOrder }) {
+  const member = useCurrentMember();
+  const isAdmin = useIsAdmin();
+  const canChangeStatus = isWorkOrderOpen(workOrder) ? canCompleteWorkOrder(workOrder, member) : isAdmin;
+
+  return (
+    <ScrollContent
+      refreshControl={useRefreshControl()}
+      footer={canChangeStatus && <StatusActionBar workOrder={workOrder} />}
+    >
+      <JobCard workOrder={workOrder} />
+      <CrewCard workOrder={workOrder} />
+      <NotesCard workOrder={workOrder} />
+    </ScrollContent>
+  );
+}

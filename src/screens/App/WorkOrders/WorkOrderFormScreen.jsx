@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+import FormScreen from '@components/organisms/FormScreen';
+import { useWorkspace } from '@context/SessionContext';
+import { useInitialRecord } from '@hooks/useInitialRecord';
+import { useCompany } from '@hooks/useMembership';
+import { createWorkOrder, updateWorkOrder } from '@repositories/workOrders';
+import { showSuccessToast } from '@utils/toasts';
+import WorkOrderFields from './WorkOrderFields';
+import { getEditableValues, getNewWorkOrderValues, workOrderSchema } from './workOrderForm';
+
+export default function WorkOrderFormScreen({ navigation, route }) {
+  const { t } = useTranslation('workOrders');
+  const workspace = useWorkspace();
+  const { timeZone } = useCompany();
+  const workOrder = useInitialRecord('workOrders', route.params?.workOrderId);
+  const client = useInitialRecord('clients', route.params?.clientId);
+
+  async function saveWorkOrder(fields, changedFields) {
+    if (workOrder) {
+      await updateWorkOrder(workspace, workOrder, changedFields);
+      navigation.goBack();
+    } else {
+      navigation.replace('WorkOrder', { workOrderId: await createWorkOrder(workspace, fields) });
+    }
+    showSuccessToast(t('saved'));
+  }
+
+  return (
+    <FormScreen
+      title={workOrder ? t('edit') : t('new')}
+      initialValues={workOrder ? getEditableValues(workOrder) : getNewWorkOrderValues({ client, timeZone })}
+      schema={workOrderSchema}
+      onSubmit={saveWorkOrder}
+    >
+      <WorkOrderFields />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import RecordScreen from '@components/organisms/RecordScreen';
+import ScreenFrame from '@components/organisms/ScreenFrame';
+import { useIsAdmin } from '@hooks/useMembership';
+import { getWorkOrderHeading } from '@repositories/workOrders';
+import { useWorkOrderMenuItems } from './useWorkOrderMenuItems';
+import WorkOrderTabs from './WorkOrderTabs';
+
+function WorkOrderFrame({ workOrder }) {
+  const { t } = useTranslation('workOrders');
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const menuItems = useWorkOrderMenuItems(workOrder);
+  const openForm = () => navigation.navigate('WorkOrderForm', { workOrderId: workOrder.id });
+
+  return (
+    <ScreenFrame
+      title={getWorkOrderHeading(workOrder)}
+      actions={[isAdmin && { icon: 'pencil-outline', label: t('edit'), onPress: openForm }]}
+      menuItems={isAdmin ? menuItems : []}
+    >
+      <WorkOrderTabs workOrder={workOrder} />
+    </ScreenFrame>
+  );
+}
+
+export default function WorkOrderScreen({ route }) {
+  const { t } = useTranslation('workOrders');
+  return (
+    <RecordScreen entityName="workOrders" path="/work-orders" id={route.params.workOrderId} title={t('workOrder')}>
+      {(workOrder) => <WorkOrderFrame workOrder={workOrder} />}
+    </RecordScreen>
+  );
+}

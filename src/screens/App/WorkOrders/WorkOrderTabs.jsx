@@ -1,0 +1,60 @@
+import { createMaterialTopTabNavigator, MaterialTopTabBar } from '@react-navigation/material-top-tabs';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import AppIcon from '@components/atoms/AppIcon';
+import SyncBanner from '@components/organisms/SyncBanner';
+import { useAppearance } from '@context/AppearanceContext';
+import { useStyles } from '@hooks/useStyles';
+import ClockTab from '@screens/App/Clock/ClockTab';
+import DetailsTab from './DetailsTab';
+import { buildStyles } from './WorkOrderTabs.styles';
+
+const Tab = createMaterialTopTabNavigator();
+
+const TABS = [
+  { name: 'Details', labelKey: 'workOrders:details', icon: 'information-outline', Content: DetailsTab },
+  { name: 'Clock', labelKey: 'clock:tab', icon: 'clock-outline', Content: ClockTab },
+];
+
+function renderTabBar(props) {
+  return (
+    <>
+      <MaterialTopTabBar {...props} />
+      <SyncBanner />
+    </>
+  );
+}
+
+export default function WorkOrderTabs({ workOrder }) {
+  const { t } = useTranslation();
+  const { colors } = useAppearance();
+  const styles = useStyles(buildStyles);
+  const { width } = useWindowDimensions();
+  const screenOptions = {
+    lazy: true,
+    tabBarActiveTintColor: colors.accent,
+    tabBarInactiveTintColor: colors.onToolbar,
+    tabBarStyle: styles.tabBar,
+    tabBarItemStyle: styles.tab,
+    tabBarLabelStyle: styles.label,
+    tabBarIndicatorStyle: styles.indicator,
+  };
+
+  return (
+    <Tab.Navigator backBehavior="none" initialLayout={{ width }} screenOptions={screenOptions} tabBar={renderTabBar}>
+      {TABS.map(({ name, labelKey, icon, Content }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          options={{
+            title: t(labelKey),
+            tabBarAccessibilityLabel: t(labelKey),
+            tabBarIcon: ({ color }) => <AppIcon name={icon} color={color} />,
+          }}
+        >
+          {() => <Content workOrder={workOrder} />}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  );
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@context/SessionContext';
+import { useConfirmedAction } from '@hooks/useConfirmedAction';
+import { useWorkOrderRecords } from '@hooks/useWorkOrderRecords';
+import { deleteWorkOrder, transitionWorkOrder } from '@repositories/workOrders';
+
+/** Returns an admin's overflow menu for `workOrder`. */
+export function useWorkOrderMenuItems(workOrder) {
+  const { t } = useTranslation('workOrders');
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const [runAction] = useConfirmedAction();
+  const hasTimeEntries = useWorkOrderRecords('timeEntries', workOrder.id).length > 0;
+
+  const confirmCancellation = () =>
+    runAction({
+      confirmation: {
+        title: t('cancel.title'),
+        message: t('cancel.message'),
+        confirmLabel: t('cancel.label'),
+        cancelLabel: t('cancel.keep'),
+        isDestructive: true,
+      },
+      action: () => transitionWorkOrder(workspace, workOrder, 'cancel'),
+      successMessage: t('cancel.done'),
+    });
+
+  const confirmDeletion = () =>
+    runAction({
+      confirmation: {
+        title: t('delete.title'),
+        message: t('common:cannotUndo'),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      },
+      action: () => deleteWorkOrder(workspace, workOrder).then(() => navigation.goBack()),
+      successMessage: t('delete.done'),
+    });
+
+  return [
+    isWorkOrderOpen(workOrder) && { icon: 'cancel', label: t('cancel.label'), onPress: confirmCancellation },
+    !hasTimeEntries && {
+      icon: 'delete-outline',
+      label: t('delete.label'),
+      isDestructive: true,
+      onPress: confirmDeletion,
+    },
+  ];
+}

@@ -1,0 +1,60 @@
+import { createApiClient } from '@services/api/apiClient';
+import { createMutationQueue } from './mutationQueue';
+import { createOnlineRequestSender } from './onlineRequests';
+import { createRecordCache } from './recordCache';
+import { createRecordView } from './recordView';
+import { createSyncEngine } from './syncEngine';
+
+/** @typedef {Awaited<ReturnType<typeof openWorkspace>>} Workspace */
+
+/**
+ * Loads one member's cache and queue from the phone, and starts syncing them. It awaits no network request.
+ *
+ * @param {object} options
+ * @param {import('@context/ServicesContext').Services} options.services
+ * @param {string} options.token
+ * @param {string} options.memberId
+ * @param {Record<string, import('./recordView').MutationType>} options.mutationTypes
+ * @param {{ onSyncError: Function, onMutationRefused: Function }} options.listeners
+ */
+export async function openWorkspace({ services, token, memberId, mutationTypes, listeners }) {
+  const api = createApiClient({ apiUrl: services.apiUrl, token });
+  const cache = createRecordCache(services.keyValueStorage, memberId);
+  const queue = createMutationQueue(services, memberId);
+  await Promise.all([cache.loadCache(), queue.loadQueue()]);
+
+  const engine = createSyncEngine({ api, cache, queue, mutationTypes, listeners });
+  const unsubscribeFromConnectivity = services.subscribeToConnectivity(engine.handleConnectivityChange);
+  engine.runSync();
+
+  return {
+    services,
+    memberId,
+    api,
+    cache,
+    queue,
+    engine,
+    view: createRecordView({ cache, queue, mutationTypes, memberId }),
+    sendOnlineRequest: createOnlineRequestSender({ api, queue, engine, createId: services.createId }),
+
+    /** Resolves with the mutation once it is stored on the phone. */
+    async enqueueMutation(fields) {
+      const mutation = await queue.addMutation(fields);
+      if (!fields.isHeld) engine.runSync();
+      return mutation;
+    },
+
+    async updateMutation(mutationId, changes) {
+      try {
+        await queue.updateMutation(mutationId, changes);
+      } finally {
+        engine.runSync();
+      }
+    },
+
+    async closeWorkspace() {
+      unsubscribeFromConnectivity();
+      await engine.stopSync();
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import brandColors from './brandColors.json';
+
+const sharedColors = {
+  toolbar: brandColors.navy,
+  tabStrip: '#1B3F5C',
+  onToolbar: '#FFFFFF',
+  accent: brandColors.gold,
+  onAccent: '#111827',
+  leadAvatar: '#2C6088',
+  avatar: '#6B7280',
+  onAvatar: '#FFFFFF',
+  backdrop: 'rgba(0, 0, 0, 0.55)',
+  shadow: 'rgba(17, 24, 39, 0.08)',
+};
+
+// A tone colors a status: `strong` for stripes and icons on a surface, `text` on `background` for badges and banners.
+export const lightColors = {
+  ...sharedColors,
+  primary: brandColors.navy,
+  onPrimary: '#FFFFFF',
+  selection: '#DBEAFE',
+  background: '#F3F4F6',
+  surface: '#FFFFFF',
+  raisedSurface: '#FFFFFF',
+  inverseSurface: '#1F2937',
+  onInverseSurface: '#FFFFFF',
+  border: '#E5E7EB',
+  outline: '#868E9C',
+  text: '#111827',
+  secondaryText: '#4B5563',
+  success: '#2E7D32',
+  warning: '#B45309',
+  danger: '#CD060E',
+  onStatus: '#FFFFFF',
+  tones: {
+    primary: { strong: '#2563EB', background: '#DBEAFE', text: '#1E40AF' },
+    success: { strong: '#2E7D32', background: '#DCFCE7', text: '#166534' },
+    warning: { strong: '#B45309', background: '#FEF3C7', text: '#92400E' },
+    danger: { strong: '#CD060E', background: '#FEE2E2', text: '#991B1B' },
+    info: { strong: '#087F8C', background: '#CFFAFE', text: '#155E75' },
+    neutral: { strong: '#6B7280', background: '#E5E7EB', text: '#374151' },
+  },
+};
+
+export const darkColors = {
+  ...sharedColors,
+  primary: '#5B9BD8',
+  onPrimary: '#04182B',
+  selection: '#12283F',
+  background: '#121212',
+  surface: '#1F1F1F',
+  raisedSurface: '#2A2A2A',
+  inverseSurface: '#E5E7EB',
+  onInverseSurface: '#111827',
+  border: '#374151',
+  outline: '#6B7280',
+  text: '#FFFFFF',
+  secondaryText: '#9CA3AF',
+  success: '#6FCF74',
+  warning: '#F5B454',
+  danger: '#F87171',
+  onStatus: '#121212',
+  tones: {
+    primary: { strong: '#60A5FA', background: '#172F52', text: '#BFDBFE' },
+    success: { strong: '#6FCF74', background: '#14391F', text: '#BBF7D0' },
+    warning: { strong: '#F5B454', background: '#432C0A', text: '#FDE68A' },
+    danger: { strong: '#F87171', background: '#4C1717', text: '#FECACA' },
+    info: { strong: '#4CC6D4', background: '#0E3A43', text: '#A5F3FC' },
+    neutral: { strong: '#9CA3AF', background: '#374151', text: '#E5E7EB' },
+  },
+};

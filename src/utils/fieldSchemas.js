@@ -1,0 +1,56 @@
+import { MAX_MONEY_DIGITS, MAX_NAME_LENGTH } from '@truckside/domain/limits';
+import { normalizePhoneNumber } from '@truckside/domain/phoneNumbers';
+import { string } from 'yup';
+import { i18n } from '@i18n/translations';
+import { parseDecimalInput } from './decimalInput';
+
+// Each schema validates a field's typed text and casts it to the API's value.
+
+/** Returns a Yup message that is translated at validation time. */
+export function deferTranslation(key) {
+  return ({ max, min }) => i18n.t(key, { max, min });
+}
+
+export function createTextSchema(maxLength = MAX_NAME_LENGTH) {
+  return string().trim().max(maxLength, deferTranslation('validation.tooLong')).default('');
+}
+
+export function createRequiredTextSchema(maxLength) {
+  return createTextSchema(maxLength).required(deferTranslation('validation.required'));
+}
+
+export function createChoiceSchema() {
+  return string().required(deferTranslation('validation.choose'));
+}
+
+function createNullableTextSchema() {
+  return string()
+    .transform((text) => text?.trim() || null)
+    .nullable()
+    .default(null);
+}
+
+/** `parseText` returns the canonical form of valid text, and null otherwise. Empty text casts to null. */
+function createParsedSchema(parseText, messageKey) {
+  return createNullableTextSchema()
+    .transform((text) => text && (parseText(text) ?? text))
+    .test('format', deferTranslation(messageKey), (text) => !text || parseText(text) !== null);
+}
+
+export function createPhoneSchema(country) {
+  return createParsedSchema((text) => normalizePhoneNumber(text, country), 'validation.phone');
+}
+
+export function createEmailSchema() {
+  return createNullableTextSchema()
+    .email(deferTranslation('validation.email'))
+    .max(MAX_NAME_LENGTH, deferTranslation('validation.tooLong'));
+}
+
+export function createMoneySchema() {
+  return createParsedSchema((text) => parseDecimalInput(text, 2), 'validation.money').test(
+    'range',
+    deferTranslation('validation.tooLarge'),
+    (amount) => !(Number(amount) >= 10 ** MAX_MONEY_DIGITS),
+  );
+}

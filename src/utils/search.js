@@ -1,0 +1,16 @@
+import { getSearchTerms, normalizeSearchText } from '@truckside/domain/search';
+import { memoizeByReference } from './collections';
+
+/** Returns `getSearchText(record)`, the normalized text of the values that `getValues(record)` lists. */
+export function defineSearchText(getValues) {
+  return memoizeByReference((record) => normalizeSearchText(getValues(record).join(' ')));
+}
+
+export function filterByQuery(items, query, getSearchText) {
+  const terms = getSearchTerms(query);
+  if (terms.length === 0) return items;
+  return items.filter((item) => {
+    const searchText = getSearchText(item);
+    return terms.every((term) => searchText.includes(term));
+  });
+}
