@@ -1,0 +1,21 @@
+function createProject(platform) {
+  return {
+    preset: `jest-expo/${platform}`,
+    displayName: platform,
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.test.js?(x)'],
+    testEnvironment: '<rootDir>/test/support/environment.js',
+    setupFilesAfterEnv: ['<rootDir>/test/support/nativeMocks.js', '<rootDir>/test/support/consoleGuard.js'],
+    // The Node build of axios makes real requests; React Native's XMLHttpRequest is mocked.
+    moduleNameMapper: { '^axios$': require.resolve('axios') },
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/support/globalSetup.js',
+  globalTeardown: '<rootDir>/test/support/globalTeardown.js',
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '2GB',
+  testTimeout: 120_000,
+};

@@ -1,0 +1,199 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createCrew, createEmail } from '../../server/test/fixtures';
+import {
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  tapButton,
+  tapControl,
+  tapDialogButton,
+  typeText,
+} from '../support/interactions';
+import { createPhone, launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+async function launchSignedOut() {
+  const phone = await createPhone(await startTestServer());
+  phone.launchApp();
+  return phone;
+}
+
+async function launchAsHelper() {
+  const server = await startTestServer();
+  const crew = await createCrew(server);
+  return { server, ...crew, phone: await launchSignedIn(server, crew.helper) };
+}
+
+async function queueClockIn(phone) {
+  await phone.network.setMode('offline');
+  await tapButton('Clock in');
+  await expectText('No signal. 1 change saved on this phone.');
+}
+
+async function expireSessionWithQueuedClockIn() {
+  const setup = await launchAsHelper();
+  await queueClockIn(setup.phone);
+  await setup.server.queryRows("update sessions set last_used_at = '2026-01-01' where member_id = $1", [
+    setup.helper.member.id,
+  ]);
+  await setup.phone.network.setMode('online');
+  await expectText(/You were signed out/);
+  return setup;
+}
+
+function expectEmptyCache({ services }) {
+  return waitFor(() =>
+    expect([...services.keyValueStorage.values.keys()].filter((key) => key.includes('/cache/'))).toEqual([]),
+  );
+}
+
+describe('sign-in', () => {
+  test('a slow sign-in shows that it is busy', async () => {
+    const phone = await launchSignedOut();
+    phone.services.googleSignIn.requestIdToken.mockReturnValue(new Promise(() => {}));
+
+    await tapButton('Continue with Google');
+
+    expect(screen.getByRole('button', { name: 'Continue with Google' })).toBeBusy();
+  });
+
+  test('a refused token returns to sign-in with a message', async () => {
+    const phone = await launchSignedOut();
+
+    await phone.tapSignIn('not-an-address');
+
+    await expectText(/Google didn't confirm who you are/);
+  });
+
+  test('an unreachable server offers a retry', async () => {
+    const phone = await launchSignedOut();
+    await phone.network.setMode('offline');
+    await phone.tapSignIn(createEmail());
+    await expectText(/This needs a connection/);
+
+    await phone.network.setMode('online');
+    await tapButton('Try again');
+
+    await expectText('Welcome, Sam Baker');
+  });
+
+  test('a wrong invite code is explained', async () => {
+    const phone = await launchSignedOut();
+    await phone.tapSignIn(createEmail());
+    await tapButton('Join a company');
+
+    await typeText('Invite code', 'AAAA-BBBB');
+    await tapButton('Join');
+
+    await expectText(/That code isn't valid/);
+  });
+
+  test('a signed-in app opens offline', async () => {
+    const { phone } = await launchAsHelper();
+    await phone.network.setMode('offline');
+
+    phone.launchApp();
+
+    await expectText('Irrigation repair');
+  });
+
+  test('a keychain token left by an earlier install is ignored', async () => {
+    const { phone } = await launchAsHelper();
+    phone.closeApp();
+    phone.services.keyValueStorage.values.clear();
+
+    phone.launchApp();
+
+    await expectText('Continue with Google');
+  });
+});
+
+describe('expired token', () => {
+  test('the queue is sent when the same member signs in again', async () => {
+    const { owner, helper, phone } = await expireSessionWithQueuedClockIn();
+
+    await phone.signIn(helper);
+
+    await expectServerItems(owner, '/time-entries', [{ memberId: helper.member.id }]);
+  });
+
+  test('the next person on the phone neither sees nor sends the queue', async () => {
+    const { server, owner, lead, phone } = await expireSessionWithQueuedClockIn();
+
+    await phone.signIn(lead);
+    expect(screen.queryByText('On the clock')).toBeNull();
+    await server.setCurrentTime('09:00');
+    await tapButton('Clock in');
+
+    await expectServerItems(owner, '/time-entries', [
+      { memberId: lead.member.id, clockIn: expect.stringContaining('T09:00') },
+    ]);
+  });
+});
+
+describe('deactivation', () => {
+  test('clears the cache and says why', async () => {
+    const { owner, helper, phone } = await launchAsHelper();
+
+    await owner.patch(`/members/${helper.member.id}`, { active: false });
+    phone.launchApp();
+
+    await expectText('Your access has ended');
+    await expectEmptyCache(phone);
+  });
+
+  test('still delivers queued clock actions for review', async () => {
+    const { owner, helper, phone } = await launchAsHelper();
+    await queueClockIn(phone);
+    await owner.patch(`/members/${helper.member.id}`, { active: false });
+
+    await phone.network.setMode('online');
+
+    await expectServerItems(owner, '/time-entry-reviews', [{ actions: [{ rejectionCode: 'member_inactive' }] }]);
+  });
+});
+
+describe('account', () => {
+  test('sign-out warns of unsent work', async () => {
+    const { phone } = await launchAsHelper();
+    await queueClockIn(phone);
+    await openDrawerScreen('Account');
+
+    await tapButton('Sign out');
+
+    await expectText(/1 change hasn't been sent/);
+  });
+
+  test('sign-out removes the token and the cache', async () => {
+    const { phone } = await launchAsHelper();
+    await openDrawerScreen('Account');
+
+    await tapButton('Sign out');
+    await tapDialogButton('Sign out');
+
+    await expectEmptyCache(phone);
+    expect(await phone.services.tokenStorage.getToken()).toBeNull();
+  });
+
+  test('deleting the account ends its other sessions too', async () => {
+    const { helper } = await launchAsHelper();
+    await openDrawerScreen('Account');
+
+    await tapButton('Delete account');
+    await tapDialogButton('Delete');
+
+    await expectText('Continue with Google');
+    expect((await helper.send('GET', '/me')).status).toBe(401);
+  });
+
+  test('the language choice survives a restart', async () => {
+    const { phone } = await launchAsHelper();
+    await openDrawerScreen('Account');
+    await tapControl('radio', 'Español');
+    await expectText('Idioma');
+
+    phone.launchApp();
+
+    await expectText('Marcar entrada');
+  });
+});

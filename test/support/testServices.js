@@ -1,0 +1,47 @@
+import { randomUUID } from 'node:crypto';
+import NativeDateTimePicker from '@services/device/NativeDateTimePicker';
+import { SITE_LOCATION } from '../../server/test/fixtures';
+import { createMemoryStorage } from './memoryStorage';
+
+function createMemoryTokenStorage() {
+  let storedToken = null;
+  return {
+    getToken: async () => storedToken,
+    setToken: async (token) => {
+      storedToken = token;
+    },
+    deleteToken: async () => {
+      storedToken = null;
+    },
+  };
+}
+
+/** The services of one test phone, which reaches the server through `network`. */
+export function createTestServices(network) {
+  return {
+    DateTimePicker: NativeDateTimePicker,
+    apiUrl: network.url,
+    createId: randomUUID,
+    googleSignIn: { requestIdToken: jest.fn(), signOut: jest.fn() },
+    keyValueStorage: createMemoryStorage(),
+    location: {
+      requestPermission: jest.fn(async () => true),
+      isPermissionDenied: jest.fn(async () => false),
+      getPosition: jest.fn(async () => SITE_LOCATION),
+    },
+    openSettings: jest.fn(),
+    openUrl: jest.fn(async () => {}),
+    playSuccessHaptic: jest.fn(),
+    regionSettings: {
+      language: 'en',
+      country: 'US',
+      currency: 'USD',
+      timeZone: 'UTC',
+      weekStartsOn: 0,
+      uses24HourClock: false,
+    },
+    shareText: jest.fn(),
+    subscribeToConnectivity: network.subscribeToConnectivity,
+    tokenStorage: createMemoryTokenStorage(),
+  };
+}

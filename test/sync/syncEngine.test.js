@@ -1,0 +1,101 @@
+import { createClient, updateClient } from '@repositories/clients';
+import { retryMutations, skipBlockedMutation } from '@repositories/failedMutations';
+import { inviteMember } from '@repositories/members';
+import { createOwner } from '../../server/test/fixtures';
+import { startTestServer } from '../support/testServer';
+import { openTestWorkspace } from '../support/testWorkspace';
+
+async function openOwnerWorkspace() {
+  const server = await startTestServer();
+  const owner = await createOwner(server);
+  const listServerNames = async (path = '/clients') => (await owner.get(path)).items.map((item) => item.name);
+  return { owner, listServerNames, ...(await openTestWorkspace(server, owner)) };
+}
+
+function createErrorResponse(status, code) {
+  return { status, contentType: 'application/json', body: JSON.stringify({ error: { code, message: code } }) };
+}
+
+const listStatuses = (workspace) => workspace.queue.getValue().map((mutation) => mutation.status);
+
+test.each([
+  ['no response', 'offline'],
+  ['a Wi-Fi login page', { status: 200, contentType: 'text/html', body: '<h1>Accept the terms</h1>' }],
+  ["a proxy's 403 page", { status: 403, contentType: 'text/html', body: '<h1>Forbidden</h1>' }],
+  ['a 401', createErrorResponse(401, 'unauthenticated')],
+  ['a 429', createErrorResponse(429, 'rate_limited')],
+  ['a 503', createErrorResponse(503, 'database_unavailable')],
+])('a mutation stays queued after %s', async (description, networkMode) => {
+  const { workspace, network } = await openOwnerWorkspace();
+  await network.setMode(networkMode);
+
+  await createClient(workspace, { name: 'Elm' });
+  await workspace.engine.runSync();
+
+  expect(listStatuses(workspace)).toEqual(['pending']);
+});
+
+test('mutations keep their order across a restart', async () => {
+  const { workspace, network, reopenWorkspace, listServerNames } = await openOwnerWorkspace();
+  await network.setMode('offline');
+  const id = await createClient(workspace, { name: 'Name 0' });
+  for (let index = 1; index <= 11; index += 1) await updateClient(workspace, { id }, { name: `Name ${index}` });
+  const restartedWorkspace = await reopenWorkspace();
+
+  await network.setMode('online');
+  await restartedWorkspace.engine.runSync();
+
+  expect(await listServerNames()).toEqual(['Name 11']);
+  expect(listStatuses(restartedWorkspace)).toEqual([]);
+});
+
+test('resending a create after a lost response does not restore the deleted record', async () => {
+  const { owner, workspace, network, listServerNames } = await openOwnerWorkspace();
+  await network.setMode('losesResponses');
+  const id = await createClient(workspace, { name: 'Elm' });
+  await workspace.engine.runSync();
+  await owner.delete(`/clients/${id}`);
+
+  await network.setMode('online');
+  await workspace.engine.runSync();
+
+  expect(workspace.view.getRecord('clients', id)).toBeUndefined();
+  expect(await listServerNames()).toEqual([]);
+});
+
+test('a refusal does not hold back later mutations', async () => {
+  const { workspace, listServerNames } = await openOwnerWorkspace();
+
+  await createClient(workspace, { name: '' });
+  await createClient(workspace, { name: 'Elm' });
+  await workspace.engine.runSync();
+
+  expect(listStatuses(workspace)).toEqual(['failed']);
+  expect(await listServerNames()).toEqual(['Elm']);
+});
+
+test('a mutation set aside after repeated 500s can be retried', async () => {
+  const { workspace, network, listServerNames } = await openOwnerWorkspace();
+  await network.setMode(createErrorResponse(500, 'internal_error'));
+  await createClient(workspace, { name: 'Elm' });
+  for (let attempt = 0; attempt < 3; attempt += 1) await workspace.engine.runSync();
+  await skipBlockedMutation(workspace, workspace.engine.status.getValue().blockedMutationId);
+  await network.setMode('online');
+  expect(listStatuses(workspace)).toEqual(['failed']);
+
+  await retryMutations(workspace, workspace.queue.getValue());
+  await workspace.engine.runSync();
+
+  expect(await listServerNames()).toEqual(['Elm']);
+});
+
+test('retrying an online request after a lost response applies it once', async () => {
+  const { workspace, network, listServerNames } = await openOwnerWorkspace();
+  await network.setMode('losesResponses');
+  await expect(inviteMember(workspace, { name: 'Sam' })).rejects.toMatchObject({ code: 'unreachable' });
+
+  await network.setMode('online');
+  await inviteMember(workspace, { name: 'Sam' });
+
+  expect(await listServerNames('/members')).toEqual(['Maya Ortiz', 'Sam']);
+});
