@@ -8,5 +8,5 @@ export const MAX_MONEY_DIGITS = 10;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_JSON_BODY_BYTES = 1_000_000;
 
-/** Closed records stay on the phone for this many days. */
+/** Closed records stay in the record cache for this many days. */
 export const WORKING_SET_DAYS = 45;
