@@ -126,6 +126,26 @@ CREATE TABLE "members" (
 	CONSTRAINT "members_invite_code_unique" UNIQUE("invite_code")
 );
 --> statement-breakpoint
+CREATE TABLE "requests" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"phone" text,
+	"address" text NOT NULL,
+	"details" text NOT NULL,
+	"status" text NOT NULL,
+	"source" text NOT NULL,
+	"status_token" text NOT NULL,
+	"unsaved_photo_count" smallint DEFAULT 0 NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name || ' ' || coalesce(phone, '') || ' ' || address || ' ' || details, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "requests_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "time_entries" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -164,6 +184,7 @@ CREATE TABLE "work_orders" (
 	"id" uuid NOT NULL,
 	"number" integer NOT NULL,
 	"client_id" uuid NOT NULL,
+	"request_id" uuid,
 	"title" text NOT NULL,
 	"address" text NOT NULL,
 	"lat" double precision,
@@ -191,6 +212,8 @@ ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_company_id_companies_i
 ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "requests" ADD CONSTRAINT "requests_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -200,6 +223,7 @@ ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_author_fk" FOREI
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_lead_fk" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_request_fk" FOREIGN KEY ("company_id","request_id") REFERENCES "public"."requests"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "mutations_idempotency_index" ON "mutations" USING btree ("member_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "activity_events_sync_index" ON "activity_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
@@ -212,6 +236,12 @@ CREATE INDEX "members_sync_index" ON "members" USING btree ("company_id","sync_v
 CREATE INDEX "members_user_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_active_per_user_index" ON "members" USING btree ("user_id") WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_owner_index" ON "members" USING btree ("company_id") WHERE role = 'owner';--> statement-breakpoint
+CREATE INDEX "requests_sync_index" ON "requests" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "requests_status_token_index" ON "requests" USING btree ("status_token");--> statement-breakpoint
+CREATE INDEX "requests_created_index" ON "requests" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "requests_status_index" ON "requests" USING btree ("company_id","status","created_at");--> statement-breakpoint
+CREATE INDEX "requests_client_index" ON "requests" USING btree ("company_id","client_id");--> statement-breakpoint
+CREATE INDEX "requests_phone_index" ON "requests" USING btree ("phone","created_at");--> statement-breakpoint
 CREATE INDEX "time_entries_sync_index" ON "time_entries" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open_index" ON "time_entries" USING btree ("company_id","member_id") WHERE clock_out is null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "time_entries_clock_in_index" ON "time_entries" USING btree ("company_id","clock_in","id");--> statement-breakpoint
@@ -220,6 +250,7 @@ CREATE INDEX "time_entries_work_order_index" ON "time_entries" USING btree ("com
 CREATE INDEX "work_order_notes_sync_index" ON "work_order_notes" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "work_order_notes_work_order_index" ON "work_order_notes" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "work_orders_sync_index" ON "work_orders" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "work_orders_request_index" ON "work_orders" USING btree ("company_id","request_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "work_orders_number_index" ON "work_orders" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "work_orders_start_index" ON "work_orders" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "work_orders_client_index" ON "work_orders" USING btree ("company_id","client_id","start");

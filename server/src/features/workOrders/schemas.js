@@ -27,6 +27,7 @@ export const workOrderSchema = editableFieldsSchema
     id: idSchema,
     companyId: idSchema,
     number: z.int(),
+    requestId: idSchema.nullable(),
     status: z.enum(WORK_ORDER_STATUSES),
     lat: z.number().nullable(),
     lng: z.number().nullable(),
@@ -36,6 +37,7 @@ export const workOrderSchema = editableFieldsSchema
 
 export const createWorkOrderSchema = editableFieldsSchema.partial({ notes: true }).extend({
   id: idSchema.optional(),
+  requestId: idSchema.nullish(),
   address: addressSchema.optional().describe("Defaults to the client's address"),
   helperIds: editableFieldsSchema.shape.helperIds.default([]),
 });

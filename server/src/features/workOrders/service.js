@@ -18,6 +18,8 @@ import { allocateNumber } from '../companies/service.js';
 import { memberEntity } from '../members/entity.js';
 import { members } from '../members/tables.js';
 import { invalidateCaches, invalidateEmployeeCaches } from '../members/visibility.js';
+import { requestEntity } from '../requests/entity.js';
+import { refreshRequestStatus } from '../requests/status.js';
 import { getWorkingSetCutoff } from '../sync/workingSet.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { hasCrewMember, isWorkOrderInWorkingSet } from './conditions.js';
@@ -67,6 +69,7 @@ export async function createWorkOrder(context, fields) {
   assertEndAfterStart(fields);
   const client = await restampClient(context, fields.clientId);
   await assertActiveMembers(context, getCrewIds(fields));
+  if (fields.requestId) await getRecord(context, requestEntity, fields.requestId);
   const workOrder = await insertRecord(context, workOrderEntity, {
     ...fields,
     address: fields.address ?? client.address,
@@ -74,6 +77,7 @@ export async function createWorkOrder(context, fields) {
     number: await allocateNumber(context, 'nextWorkOrderNumber'),
   });
   await recordWorkOrderActivity(context, 'created', workOrder);
+  await refreshRequestStatus(context, workOrder.requestId);
   return workOrder;
 }
 
@@ -87,6 +91,7 @@ export async function saveWorkOrderChanges(context, workOrderId, changes, eventN
   // Phones have dropped an old work order's child records, and only a reset sends unchanged rows.
   if (!wasInWorkingSet && (await isInWorkingSet())) await invalidateCaches(context);
   await recordWorkOrderActivity(context, eventName, workOrder);
+  if (changes.status) await refreshRequestStatus(context, workOrder.requestId);
   return workOrder;
 }
 
@@ -121,5 +126,7 @@ export async function deleteWorkOrder(context, workOrderId) {
   await updateRows(context, workOrderNotes, eq(workOrderNotes.workOrderId, workOrderId), { deletedAt });
   await invalidateEmployeeCaches(context, getCrewIds(workOrder));
   await recordWorkOrderActivity(context, 'deleted', workOrder);
-  return softDeleteRecord(context, workOrderEntity, workOrderId);
+  const deletedRecord = await softDeleteRecord(context, workOrderEntity, workOrderId);
+  await refreshRequestStatus(context, workOrder.requestId);
+  return deletedRecord;
 }

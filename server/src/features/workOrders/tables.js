@@ -3,12 +3,14 @@ import { instantColumn, searchTextColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { clients } from '../clients/tables.js';
 import { members } from '../members/tables.js';
+import { requests } from '../requests/tables.js';
 
 export const workOrders = defineTenantTable(
   'work_orders',
   {
     number: integer().notNull(),
     clientId: uuid().notNull(),
+    requestId: uuid(),
     title: text().notNull(),
     address: text().notNull(),
     lat: doublePrecision(),
@@ -25,6 +27,8 @@ export const workOrders = defineTenantTable(
   (table) => [
     defineTenantReference('work_orders_client_fk', table, 'clientId', clients),
     defineTenantReference('work_orders_lead_fk', table, 'leadId', members),
+    defineTenantReference('work_orders_request_fk', table, 'requestId', requests),
+    index('work_orders_request_index').on(table.companyId, table.requestId),
     uniqueIndex('work_orders_number_index').on(table.companyId, table.number),
     index('work_orders_start_index').on(table.companyId, table.start, table.id),
     index('work_orders_client_index').on(table.companyId, table.clientId, table.start),

@@ -1,0 +1,28 @@
+import { z } from '@hono/zod-openapi';
+import { PORTAL_REQUEST_SOURCES, REQUEST_STATUSES } from '@truckside/domain/requests';
+import {
+  addressSchema,
+  idSchema,
+  instantSchema,
+  longTextSchema,
+  nameSchema,
+  phoneInputSchema,
+} from '../../http/schemas.js';
+
+export const requestSchema = z
+  .object({
+    id: idSchema,
+    companyId: idSchema,
+    clientId: idSchema,
+    name: nameSchema.describe("As typed, so it can differ from the client's"),
+    phone: phoneInputSchema.nullable(),
+    address: addressSchema,
+    details: longTextSchema.min(1),
+    status: z.enum(REQUEST_STATUSES),
+    source: z.enum([...PORTAL_REQUEST_SOURCES, 'admin']),
+    statusToken: z.string().describe('Opens the status page, /r/{statusToken}'),
+    unsavedPhotoCount: z.int().describe('Photos that were sent when no storage was available'),
+    createdAt: instantSchema,
+    closedAt: instantSchema.nullable().describe('When the request was completed or declined'),
+  })
+  .openapi('Request');
