@@ -1,3 +1,6 @@
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import pg from 'pg';
 import { migrateDatabase } from '../src/db/migrate.js';
 
@@ -12,6 +15,10 @@ export function getDatabaseUrl(databaseName) {
 
 function getDatabaseName(databaseUrl) {
   return decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
+}
+
+export function getMediaDirectory(databaseUrl) {
+  return join(tmpdir(), `${getDatabaseName(databaseUrl)}_media`);
 }
 
 async function runOnMaintenanceDatabase(callback) {
@@ -43,7 +50,9 @@ export async function prepareDatabase(databaseUrl) {
   await migrateDatabase(databaseUrl);
 }
 
-export function dropDatabase(databaseUrl) {
+/** Drops the database, and deletes its media files. */
+export async function dropDatabase(databaseUrl) {
   const quotedName = pg.escapeIdentifier(getDatabaseName(databaseUrl));
-  return runOnMaintenanceDatabase((client) => client.query(`drop database if exists ${quotedName} with (force)`));
+  await runOnMaintenanceDatabase((client) => client.query(`drop database if exists ${quotedName} with (force)`));
+  await rm(getMediaDirectory(databaseUrl), { recursive: true, force: true });
 }

@@ -1,4 +1,6 @@
+import { createMediaStorage } from '../src/adapters/mediaStorage.js';
 import { ApiError } from '../src/errors.js';
+import { getMediaDirectory } from './database.js';
 
 function capitalizeWord(word) {
   return word.charAt(0).toUpperCase() + word.slice(1);
@@ -14,5 +16,11 @@ async function verifyDevToken(idToken) {
 
 /** Returns the server's dependencies, with stand-ins for outside services. */
 export function createDevDependencies({ database, logger }) {
-  return { database, logger, getCurrentTime: () => new Date(), verifyGoogleToken: verifyDevToken };
+  return {
+    database,
+    logger,
+    mediaStorage: createMediaStorage(getMediaDirectory(database.pool.options.connectionString)),
+    getCurrentTime: () => new Date(),
+    verifyGoogleToken: verifyDevToken,
+  };
 }

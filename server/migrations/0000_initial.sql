@@ -106,6 +106,39 @@ CREATE TABLE "companies" (
 	CONSTRAINT "companies_slug_unique" UNIQUE("slug")
 );
 --> statement-breakpoint
+CREATE TABLE "documents" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"folder" text DEFAULT '' NOT NULL,
+	"name" text NOT NULL,
+	"shared_with_crew" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "documents_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "media" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"owner_type" text NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"phase" text,
+	"key" text NOT NULL,
+	"mime" text NOT NULL,
+	"size_bytes" integer NOT NULL,
+	"width" integer,
+	"height" integer,
+	"uploaded_by" text NOT NULL,
+	"added_at" timestamp (3) with time zone NOT NULL,
+	"sequence_number" bigint GENERATED ALWAYS AS IDENTITY (sequence name "media_sequence_number_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 9223372036854775807 START WITH 1 CACHE 1),
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "media_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "media_key_unique" UNIQUE("key")
+);
+--> statement-breakpoint
 CREATE TABLE "members" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -210,6 +243,8 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "documents" ADD CONSTRAINT "documents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -232,6 +267,10 @@ CREATE INDEX "clients_name_index" ON "clients" USING btree ("company_id","name",
 CREATE INDEX "clock_actions_sync_index" ON "clock_actions" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "clock_actions_time_entry_index" ON "clock_actions" USING btree ("company_id","time_entry_id");--> statement-breakpoint
 CREATE INDEX "clock_actions_rejected_index" ON "clock_actions" USING btree ("company_id","time_entry_id") WHERE rejection is not null;--> statement-breakpoint
+CREATE INDEX "documents_sync_index" ON "documents" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "documents_name_index" ON "documents" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "media_sync_index" ON "media" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "media_owner_index" ON "media" USING btree ("company_id","owner_id","added_at");--> statement-breakpoint
 CREATE INDEX "members_sync_index" ON "members" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "members_user_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_active_per_user_index" ON "members" USING btree ("user_id") WHERE active;--> statement-breakpoint

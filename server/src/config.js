@@ -9,6 +9,7 @@ const environmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   GOOGLE_CLIENT_IDS: commaSeparatedSchema,
+  MEDIA_DIRECTORY: z.string().min(1),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -1,4 +1,5 @@
 import { createGoogleTokenVerifier } from './adapters/googleTokenVerifier.js';
+import { createMediaStorage } from './adapters/mediaStorage.js';
 import { parseConfig } from './config.js';
 import { openDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
@@ -14,6 +15,7 @@ const database = openDatabase(config.DATABASE_URL, logger);
 const dependencies = {
   database,
   logger,
+  mediaStorage: createMediaStorage(config.MEDIA_DIRECTORY),
   getCurrentTime: () => new Date(),
   verifyGoogleToken: createGoogleTokenVerifier({ clientIds: config.GOOGLE_CLIENT_IDS }),
 };

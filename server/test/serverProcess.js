@@ -2,6 +2,7 @@ import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
 import { inject, onTestFinished, vi } from 'vitest';
+import { getMediaDirectory } from '../dev/database.js';
 
 const SERVER_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 const START_TIMEOUT_MILLISECONDS = 25_000;
@@ -10,7 +11,13 @@ const START_TIMEOUT_MILLISECONDS = 25_000;
 export function spawnNodeProcess(args, environment) {
   const child = spawn(process.execPath, args, {
     cwd: SERVER_DIRECTORY,
-    env: { DATABASE_URL: inject('databaseUrl'), PORT: '0', GOOGLE_CLIENT_IDS: 'test-client-id', ...environment },
+    env: {
+      DATABASE_URL: inject('databaseUrl'),
+      PORT: '0',
+      GOOGLE_CLIENT_IDS: 'test-client-id',
+      MEDIA_DIRECTORY: getMediaDirectory(inject('databaseUrl')),
+      ...environment,
+    },
   });
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (chunk) => (output += chunk));

@@ -2,7 +2,9 @@ import { authRoutes } from './auth/routes.js';
 import { clientRoutes } from './clients/routes.js';
 import { clockActionRoutes } from './clockActions/routes.js';
 import { companyRoutes } from './companies/routes.js';
+import { documentRoutes } from './documents/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { mediaRoutes } from './media/routes.js';
 import { memberRoutes } from './members/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
@@ -14,7 +16,9 @@ export const apiRoutes = [
   ...clientRoutes,
   ...clockActionRoutes,
   ...companyRoutes,
+  ...documentRoutes,
   ...healthRoutes,
+  ...mediaRoutes,
   ...memberRoutes,
   ...syncRoutes,
   ...timeEntryRoutes,

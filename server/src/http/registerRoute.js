@@ -4,6 +4,8 @@ import { executeMutation } from '../db/executeMutation.js';
 import { createValidationError } from '../errors.js';
 import { createAuthorizer } from '../middleware/authorize.js';
 import { createBodyLimiter } from '../middleware/bodyLimit.js';
+import { rejectInvalidRequest } from '../middleware/errorHandlers.js';
+import { describeMultipartContent, readMultipartForm } from './multipart.js';
 import { errorSchema } from './schemas.js';
 
 /**
@@ -20,6 +22,8 @@ import { errorSchema } from './schemas.js';
  * @property {import('zod').ZodType} [params]
  * @property {import('zod').ZodType} [query]
  * @property {import('zod').ZodType} [body]
+ * @property {import('./multipart.js').MultipartLimits} [multipart] Makes the request a form, whose text fields `body`
+ *   describes. The route's input gains `files`.
  * @property {import('zod').ZodType} [response]
  * @property {string} [responseType] Media type of a route that returns a file. It has no `response`, and `handle`
  *   returns a Response.
@@ -39,6 +43,10 @@ const idempotencyKeyParameter = {
 
 function describeJsonContent(schema) {
   return { 'application/json': { schema } };
+}
+
+function describeRequestContent({ body, multipart }) {
+  return multipart ? describeMultipartContent(body, multipart) : describeJsonContent(body);
 }
 
 function describeRoute(route) {
@@ -66,7 +74,7 @@ function describeRoute(route) {
     'x-access': access,
     security: access === 'public' ? [] : [{ sessionToken: [] }],
     parameters: method === 'get' ? [] : [idempotencyKeyParameter],
-    request: { params, query, body: body && { required: true, content: describeJsonContent(body) } },
+    request: { params, query, body: body && { required: true, content: describeRequestContent(route) } },
     responses: {
       [status]: { description: 'Success', content },
       default: { description: 'Error', content: describeJsonContent(errorSchema) },
@@ -83,23 +91,30 @@ function readIdempotency(request) {
   return { key, operation: `${request.method} ${request.path}` };
 }
 
+/** Returns the result of `handleContent({ body, files })`. */
+function readRequestContent(route, request, handleContent) {
+  if (!route.multipart) return handleContent({ body: request.valid('json') });
+  return readMultipartForm(request.raw, route.multipart, ({ fields, files }) => {
+    const result = route.body.safeParse(fields);
+    rejectInvalidRequest(result);
+    return handleContent({ body: result.data, files });
+  });
+}
+
 /** Adds `route` to `app` and to its OpenAPI document. */
 export function registerRoute(app, route, dependencies) {
   const middleware = [createAuthorizer(dependencies, route.access), ...(route.middleware ?? [])];
-  if (route.body) middleware.push(createBodyLimiter(MAX_JSON_BODY_BYTES));
+  if (route.body && !route.multipart) middleware.push(createBodyLimiter(MAX_JSON_BODY_BYTES));
 
   app.openapi(createRoute({ ...describeRoute(route), middleware }), async (honoContext) => {
     const request = honoContext.req;
     const context = { ...honoContext.get('requestContext'), idempotency: readIdempotency(request) };
-    const input = {
-      params: request.valid('param'),
-      query: request.valid('query'),
-      body: request.valid('json'),
-      honoContext,
-    };
-    const result = route.mutate
-      ? await executeMutation(context, (mutationContext) => route.mutate(mutationContext, input))
-      : await route.handle(context, input);
+    const result = await readRequestContent(route, request, (content) => {
+      const input = { ...content, params: request.valid('param'), query: request.valid('query'), honoContext };
+      return route.mutate
+        ? executeMutation(context, (mutationContext) => route.mutate(mutationContext, input))
+        : route.handle(context, input);
+    });
     return route.responseType ? result : honoContext.json(result, route.status ?? 200);
   });
 }

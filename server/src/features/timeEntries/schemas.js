@@ -34,6 +34,7 @@ export const timeEntrySchema = z
     clockOutLoc: locationSchema,
     breaks: z.array(breakSchema),
     note: z.string(),
+    photoIds: z.array(idSchema),
     flags: z.array(z.enum(TIME_ENTRY_FLAGS)),
     corrections: z.array(correctionSchema),
     workedHours: z.string().nullable().describe('Decimal hours without breaks; null while the entry is open'),

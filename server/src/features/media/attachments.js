@@ -1,0 +1,62 @@
+// These functions run inside a mutation, whose company lock keeps storageUsedBytes exact. They check no permission.
+import { and, eq } from 'drizzle-orm';
+import { insertRecord, scopeToCompany, updateRows } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
+import { getCompany, updateCompanyRow } from '../companies/service.js';
+import { mediaEntity } from './entity.js';
+import { deleteUnreferencedFiles } from './files.js';
+import { mediaOwnerTypes } from './ownerTypes.js';
+import { media } from './tables.js';
+
+function hasOwner({ ownerType, ownerId }) {
+  return and(eq(media.ownerType, ownerType), eq(media.ownerId, ownerId));
+}
+
+async function changeStorageUsage(context, deltaBytes) {
+  const { storageUsedBytes, storageQuotaBytes } = await getCompany(context);
+  if (deltaBytes > 0 && storageUsedBytes + deltaBytes > storageQuotaBytes) {
+    const message = `storageUsedBytes ${storageUsedBytes} plus ${deltaBytes} exceeds storageQuotaBytes ${storageQuotaBytes}`;
+    throw new ApiError(413, 'storage_quota_exceeded', message);
+  }
+  await updateCompanyRow(context, { storageUsedBytes: storageUsedBytes + deltaBytes });
+}
+
+/**
+ * Makes `storedFile` a media record of its owner. It throws `storage_quota_exceeded` or `too_many_files` before it
+ * writes anything, so a caller may catch those and continue the mutation.
+ *
+ * @param {import('./files.js').StoredFile} storedFile
+ * @param {{ ownerType: string, ownerId: string, id?: string, phase?: string, addedAt?: string }} fields
+ */
+export async function attachFile(context, storedFile, fields) {
+  const { ownerType, ownerId } = fields;
+  const { maxFileCount, defaultPhase, stampOwner } = mediaOwnerTypes[ownerType];
+  if ((await context.db.$count(media, scopeToCompany(context, media, hasOwner(fields)))) >= maxFileCount) {
+    throw new ApiError(409, 'too_many_files', `${ownerType} ${ownerId} already has ${maxFileCount} files`);
+  }
+  await changeStorageUsage(context, storedFile.sizeBytes);
+  const mediaRecord = await insertRecord(context, mediaEntity, {
+    ...fields,
+    ...storedFile,
+    phase: defaultPhase ? (fields.phase ?? defaultPhase) : null,
+    addedAt: fields.addedAt ?? context.now.toISOString(),
+    uploadedBy: context.member?.id ?? 'client',
+  });
+  await stampOwner(context, ownerId);
+  return mediaRecord;
+}
+
+/**
+ * Deletes the media of `owner` that satisfy `condition`, or all of them, and frees their quota.
+ *
+ * @param {{ ownerType: string, ownerId: string }} owner
+ */
+export async function deleteOwnerMedia(context, owner, condition) {
+  const changes = { deletedAt: context.now.toISOString() };
+  const rows = await updateRows(context, media, and(hasOwner(owner), condition), changes).returning();
+  if (rows.length === 0) return;
+  await changeStorageUsage(context, -rows.reduce((totalBytes, row) => totalBytes + row.sizeBytes, 0));
+  await mediaOwnerTypes[owner.ownerType].stampOwner(context, owner.ownerId);
+  const keys = rows.map((row) => row.key);
+  context.runAfterCommit(() => deleteUnreferencedFiles(context.dependencies, keys));
+}

@@ -1,0 +1,51 @@
+import { isUploaderOrAdmin } from '@truckside/domain/media';
+import { isAdmin } from '@truckside/domain/members';
+import { and, eq, sql } from 'drizzle-orm';
+import { getRecord, updateRows } from '../../db/records.js';
+import { documentEntity } from '../documents/entity.js';
+import { timeEntryEntity } from '../timeEntries/entity.js';
+import { workOrderEntity } from '../workOrders/entity.js';
+import { media } from './tables.js';
+
+/**
+ * @typedef {object} MediaOwnerType
+ * @property {'photo' | 'graphic' | 'document'} fileKind Selects the processing; see `processFile`.
+ * @property {number} maxFileCount For one owner.
+ * @property {string} [defaultPhase] Set when the owner's photos have a `phase`.
+ * @property {boolean} [replacesPrevious] An upload deletes the files that the owner had.
+ * @property {(context: object, ownerId: string) => Promise<object>} getOwner Throws a 404 unless the member may see it.
+ * @property {(context: object, ownerId: string) => Promise<unknown>} stampOwner Runs after the owner's media changed.
+ * @property {(member: object, owner: object) => boolean} canAdd
+ * @property {(member: object, mediaRecord: object) => boolean} canDelete
+ * @property {Function} getEmployeeCondition As in `defineEntity`, for the media rows of this type.
+ * @property {Function} getWorkingSetCondition As in `defineEntity`, for the media rows of this type.
+ */
+
+/** Defaults for photos that are visible with their record of `entity`, to which anyone who sees it may add. */
+function defineEntityOwner(entity, overrides) {
+  const { table } = entity;
+  const isOwnerRow = and(eq(table.companyId, media.companyId), eq(table.id, media.ownerId));
+  const hasOwnerWhere = (condition) => sql`exists (select from ${table} where ${and(isOwnerRow, condition)})`;
+  return {
+    fileKind: 'photo',
+    getOwner: (context, ownerId) => getRecord(context, entity, ownerId),
+    stampOwner: (context, ownerId) => updateRows(context, table, eq(table.id, ownerId), {}),
+    canAdd: () => true,
+    canDelete: isUploaderOrAdmin,
+    getEmployeeCondition: (memberId) => hasOwnerWhere(entity.getEmployeeCondition(memberId)),
+    getWorkingSetCondition: (cutoff) => hasOwnerWhere(entity.getWorkingSetCondition(cutoff)),
+    ...overrides,
+  };
+}
+
+/** @type {Record<string, MediaOwnerType>} */
+export const mediaOwnerTypes = {
+  document: defineEntityOwner(documentEntity, {
+    fileKind: 'document',
+    maxFileCount: 1,
+    canAdd: isAdmin,
+    canDelete: isAdmin,
+  }),
+  timeEntry: defineEntityOwner(timeEntryEntity, { maxFileCount: 200 }),
+  workOrder: defineEntityOwner(workOrderEntity, { maxFileCount: 1_000, defaultPhase: 'before' }),
+};

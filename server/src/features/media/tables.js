@@ -1,0 +1,22 @@
+import { index, integer, text, uuid } from 'drizzle-orm/pg-core';
+import { counterColumn, instantColumn } from '../../db/columns.js';
+import { defineTenantTable } from '../../db/tenantTable.js';
+
+export const media = defineTenantTable(
+  'media',
+  {
+    ownerType: text().notNull(),
+    ownerId: uuid().notNull(),
+    phase: text(),
+    key: text().notNull().unique(),
+    mime: text().notNull(),
+    sizeBytes: integer().notNull(),
+    width: integer(),
+    height: integer(),
+    uploadedBy: text().notNull(),
+    addedAt: instantColumn().notNull(),
+    // Orders the files of one mutation, which share addedAt.
+    sequenceNumber: counterColumn().generatedAlwaysAsIdentity(),
+  },
+  (table) => [index('media_owner_index').on(table.companyId, table.ownerId, table.addedAt)],
+);
