@@ -33,6 +33,14 @@ module.exports = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    [
+      'expo-image-picker',
+      {
+        cameraPermission: 'Truckside uses the camera to take photos of jobs and to scan QR codes.',
+        photosPermission: 'Truckside adds the photos that you choose to jobs, messages and requests.',
+        microphonePermission: false,
+      },
+    ],
     ['expo-localization', { supportedLocales: ['en', 'es'] }],
     [
       'expo-location',
