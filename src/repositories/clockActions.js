@@ -1,6 +1,7 @@
 import { applyClockAction, findClockActionConflict, getLastActionTime } from '@truckside/domain/clock';
 import { getClockInChanges } from '@truckside/domain/workOrders';
 import { captureLocation } from '@services/device/captureLocation';
+import { isSkippedMutation } from '@sync/mutationQueue';
 
 const CLOCK_MUTATION_TYPE = 'clockActions.create';
 const STORED_FOR_REVIEW_STATUSES = [403, 404, 409];
@@ -25,8 +26,9 @@ function markWorkOrderStarted(draft, { workOrderId, location }) {
 function applyClockMutation(draft, mutation) {
   const action = { ...mutation.payload, timeEntryId: mutation.recordId, memberId: draft.memberId };
   const timeEntry = draft.getRecord('timeEntries', action.timeEntryId);
-  const isUnderReview = action.type === 'clock_in' ? mutation.status === 'failed' : timeEntry?.isUnderReview;
-  if (mutation.status === 'failed' && !isUnderReview) return;
+  const isRefused = mutation.status === 'failed' && !isSkippedMutation(mutation);
+  const isUnderReview = action.type === 'clock_in' ? isRefused : timeEntry?.isUnderReview;
+  if (isRefused && !isUnderReview) return;
   if (findClockActionConflict(timeEntry, action)) return;
 
   const nextTimeEntry = { corrections: [], ...applyClockAction(timeEntry, action), isUnderReview };

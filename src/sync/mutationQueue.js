@@ -17,6 +17,21 @@ import { createObservable } from '@utils/observable';
  * @property {{ status?: number, code: string }} [failure]
  */
 
+/** Tells whether the user set `mutation` aside after repeated 500s, so the server neither applied nor refused it. */
+export function isSkippedMutation(mutation) {
+  return mutation.failure?.status === 500;
+}
+
+/** Returns the first pending mutation whose record has no earlier skipped mutation. */
+export function findSendableMutation(mutations) {
+  const blockedRecordIds = new Set();
+  for (const mutation of mutations) {
+    if (isSkippedMutation(mutation)) blockedRecordIds.add(mutation.recordId);
+    if (mutation.status === 'pending' && !blockedRecordIds.has(mutation.recordId)) return mutation;
+  }
+  return undefined;
+}
+
 /** One member's durable queue. Its value is the mutations in order. Storage is written before the value changes. */
 export function createMutationQueue({ keyValueStorage, createId }, memberId) {
   const storage = createJsonStorage(keyValueStorage, `queue/v1/${memberId}`);

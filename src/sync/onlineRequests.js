@@ -24,15 +24,17 @@ export function createOnlineRequestSender({ api, queue, engine, createId }) {
   return async function sendOnlineRequest({ recordId, ...request }) {
     if (recordId) await waitForQueuedMutations(recordId);
     const requestKey = JSON.stringify(request);
-    if (!idempotencyKeysByRequest.has(requestKey)) idempotencyKeysByRequest.set(requestKey, createId());
+    const idempotencyKey = idempotencyKeysByRequest.get(requestKey) ?? createId();
 
     try {
-      const body = await api.sendRequest({ ...request, idempotencyKey: idempotencyKeysByRequest.get(requestKey) });
-      idempotencyKeysByRequest.delete(requestKey);
+      const body = await api.sendRequest({ ...request, idempotencyKey });
+      // The pull shows every earlier outcome, so an identical request after it is a new write, not a retry.
+      idempotencyKeysByRequest.clear();
       await engine.runSync();
       return body;
     } catch (error) {
       if (isRefusal(error)) idempotencyKeysByRequest.delete(requestKey);
+      else idempotencyKeysByRequest.set(requestKey, idempotencyKey);
       // The failure may mean a stale cache, a lost connection or an ended session; a sync cycle handles each.
       engine.runSync();
       throw error;

@@ -2,6 +2,7 @@ import { getBackoffMilliseconds } from '@network/backoff';
 import { isSameJson } from '@utils/collections';
 import { isRefusal } from '@utils/errors';
 import { createObservable } from '@utils/observable';
+import { findSendableMutation } from './mutationQueue';
 
 const POLL_INTERVAL_MILLISECONDS = 60_000;
 const PULL_TIMEOUT_MILLISECONDS = 60_000;
@@ -23,7 +24,7 @@ export function createSyncEngine({ api, cache, queue, mutationTypes, listeners }
   let runningCycle = Promise.resolve();
   let nextCycle = null;
 
-  const findNextMutation = () => queue.getValue().find((mutation) => mutation.status === 'pending');
+  const findNextMutation = () => findSendableMutation(queue.getValue());
 
   function setErrorCode(errorCode) {
     const mutationId = findNextMutation()?.id;

@@ -1,4 +1,5 @@
 import { createClient, updateClient } from '@repositories/clients';
+import { updateCompany } from '@repositories/company';
 import { retryMutations, skipBlockedMutation } from '@repositories/failedMutations';
 import { inviteMember } from '@repositories/members';
 import { createOwner } from '../../server/test/fixtures';
@@ -98,4 +99,16 @@ test('retrying an online request after a lost response applies it once', async (
   await inviteMember(workspace, { name: 'Sam' });
 
   expect(await listServerNames('/members')).toEqual(['Maya Ortiz', 'Sam']);
+});
+
+test('an online request with a lost response is applied again when repeated after another one', async () => {
+  const { owner, workspace, network } = await openOwnerWorkspace();
+  await network.setMode('losesResponses');
+  await expect(updateCompany(workspace, { city: 'Salem' })).rejects.toMatchObject({ code: 'unreachable' });
+  await network.setMode('online');
+  await updateCompany(workspace, { city: 'Bend' });
+
+  await updateCompany(workspace, { city: 'Salem' });
+
+  expect((await owner.get('/company')).city).toBe('Salem');
 });
