@@ -15,8 +15,15 @@ export function getLastActionTime(timeEntry) {
   return timeEntry.clockOut ?? lastBreak?.end ?? lastBreak?.start ?? timeEntry.clockIn;
 }
 
-export function hasClockSkew(deviceTime, serverTime) {
-  return Math.abs(new Date(deviceTime) - serverTime) > MAX_CLOCK_SKEW_MILLISECONDS;
+/** Tells whether `instant` is after `now` by more than the tolerated clock skew. */
+export function isFutureInstant(instant, now) {
+  return new Date(instant) - new Date(now) > MAX_CLOCK_SKEW_MILLISECONDS;
+}
+
+// A phone often corrects its clock when the network returns. `deviceTime` is then right, and `occurredAt` is not.
+export function hasClockSkew({ deviceTime, occurredAt }, serverTime) {
+  const skewMilliseconds = Math.abs(new Date(deviceTime) - serverTime);
+  return skewMilliseconds > MAX_CLOCK_SKEW_MILLISECONDS || isFutureInstant(occurredAt, serverTime);
 }
 
 /** Returns the error code that forbids `action` on `timeEntry` (undefined before clock-in), or null. */

@@ -90,6 +90,7 @@ describe('flags', () => {
     [['no_location'], { location: null }],
     [['mocked_location'], { location: { ...SITE_LOCATION, mocked: true } }],
     [['clock_skew'], { deviceTime: '2027-03-01T18:05:01Z' }],
+    [['clock_skew'], { deviceTime: TEST_START_TIME, occurredAt: '2027-03-01T18:05:01Z' }],
     [[], { deviceTime: TEST_START_TIME }],
   ])('flags are %j after a clock-in with %j', async (expectedFlags, fields) => {
     const { sendAction } = await createHelperClock();

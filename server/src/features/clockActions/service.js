@@ -99,7 +99,7 @@ async function storeClockAction(context, fields) {
   if (duplicate?.rejection) return { rejection: duplicate.rejection };
   if (duplicate) return { timeEntry: await getRecord(context, timeEntryEntity, action.timeEntryId) };
 
-  const isClockSkewed = action.deviceTime !== undefined && hasClockSkew(action.deviceTime, context.now);
+  const isClockSkewed = action.deviceTime !== undefined && hasClockSkew(action, context.now);
   const outcome = await getOutcome(context, { ...action, isClockSkewed });
   await context.db.insert(clockActions).values(buildNewRow(context, { ...action, rejection: outcome.rejection }));
   return outcome;

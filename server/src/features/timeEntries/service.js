@@ -1,8 +1,8 @@
-import { addFlags, closeOpenBreak, findClockActionConflict } from '@truckside/domain/clock';
+import { addFlags, closeOpenBreak, findClockActionConflict, isFutureInstant } from '@truckside/domain/clock';
 import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, updateRecord } from '../../db/records.js';
-import { ApiError } from '../../errors.js';
+import { ApiError, createValidationError } from '../../errors.js';
 import { recordActivity } from '../activity/service.js';
 import { memberEntity } from '../members/entity.js';
 import { timeEntryEntity } from './entity.js';
@@ -21,6 +21,9 @@ export const listTimeEntries = defineListQuery({
 /** Clocks a member out on their behalf, and keeps the previous values with the admin's `reason`. */
 export async function closeTimeEntry(context, timeEntryId, { clockOut, reason }) {
   const timeEntry = await getRecord(context, timeEntryEntity, timeEntryId);
+  if (isFutureInstant(clockOut, context.now)) {
+    throw createValidationError({ clockOut: `Expected an instant before ${context.now.toISOString()}` });
+  }
   const conflictCode = findClockActionConflict(timeEntry, { type: 'clock_out', occurredAt: clockOut });
   if (conflictCode) throw new ApiError(409, conflictCode, `timeEntryId ${timeEntryId} cannot be closed at ${clockOut}`);
 

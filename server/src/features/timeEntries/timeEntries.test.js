@@ -34,3 +34,11 @@ test('an entry cannot be closed before its clock-in', async () => {
 
   expectApiError(response, 409, 'action_out_of_order');
 });
+
+test('an entry cannot be closed at a future time', async () => {
+  const { owner, path } = await createOpenTimeEntry();
+
+  const response = await owner.send('POST', `${path}/close`, { clockOut: '2027-03-02T12:00:00Z', reason: 'Typo' });
+
+  expect([response.status, Object.keys(response.body.error.fields)]).toEqual([422, ['clockOut']]);
+});
