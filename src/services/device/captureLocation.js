@@ -1,17 +1,21 @@
 const GPS_TIMEOUT_MILLISECONDS = 5_000;
+// The permission prompt can stay open for hours. It must not hold the queue, or add a much later position to the tap.
+const TOTAL_TIMEOUT_MILLISECONDS = 60_000;
 
-/** Returns the phone's position, or null when permission is denied, location is off, or GPS times out. */
-export async function captureLocation(locationService) {
+function raceWithTimeout(promise, timeoutMilliseconds) {
   let timeoutId;
-  try {
-    if (!(await locationService.requestPermission())) return null;
-    const timeoutPromise = new Promise((resolve) => {
-      timeoutId = setTimeout(() => resolve(null), GPS_TIMEOUT_MILLISECONDS);
-    });
-    return await Promise.race([locationService.getPosition(), timeoutPromise]);
-  } catch {
-    return null;
-  } finally {
-    clearTimeout(timeoutId);
-  }
+  const timeoutPromise = new Promise((resolve) => {
+    timeoutId = setTimeout(() => resolve(null), timeoutMilliseconds);
+  });
+  return Promise.race([promise, timeoutPromise]).finally(() => clearTimeout(timeoutId));
+}
+
+async function requestPosition(locationService) {
+  if (!(await locationService.requestPermission())) return null;
+  return raceWithTimeout(locationService.getPosition(), GPS_TIMEOUT_MILLISECONDS);
+}
+
+/** Returns the phone's position, or null when permission is not granted, location is off, or GPS times out. */
+export function captureLocation(locationService) {
+  return raceWithTimeout(requestPosition(locationService), TOTAL_TIMEOUT_MILLISECONDS).catch(() => null);
 }

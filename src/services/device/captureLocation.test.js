@@ -18,3 +18,12 @@ test('gives null when location services are off', async () => {
 
   expect(await captureLocation({ requestPermission, getPosition })).toBeNull();
 });
+
+test('gives null after 60 seconds without an answer to the permission prompt', async () => {
+  jest.useFakeTimers();
+  const locationPromise = captureLocation({ requestPermission: () => new Promise(() => {}) });
+
+  await jest.advanceTimersByTimeAsync(60_000);
+
+  expect(await locationPromise).toBeNull();
+});
