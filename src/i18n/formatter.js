@@ -9,14 +9,18 @@ import { i18n } from './translations';
 
 export const DATE_LOCALES = { en: enUS, es };
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** Creates the functions that turn API values into text. A date is YYYY-MM-DD; instants are shown in `timeZone`. */
 export function createFormatter({ language, country, timeZone, currency, uses24HourClock }) {
   const t = i18n.getFixedT(language);
   const locale = DATE_LOCALES[language];
-  const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm a';
+  const timePattern = uses24HourClock ? 'HH:mm' : `h:mm${NO_BREAK_SPACE}a`;
   const moneyFormat = new Intl.NumberFormat(`${language}-${country}`, {
     style: 'currency',
     currency,
+    // The polyfill has no data for regions such as en-CA, where the default symbol would be "CA$".
+    currencyDisplay: 'narrowSymbol',
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
   });
@@ -56,8 +60,8 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
   function formatTimeRange(start, end) {
     const [startText, endText] = [formatTime(start), formatTime(end)];
     if (getDate(start) !== getDate(end)) return `${startText} – ${formatDateTime(end)}`;
-    const [startDigits, startPeriod] = startText.split(' ');
-    return `${endText.split(' ')[1] === startPeriod ? startDigits : startText} – ${endText}`;
+    const [startDigits, startPeriod] = startText.split(NO_BREAK_SPACE);
+    return `${endText.split(NO_BREAK_SPACE)[1] === startPeriod ? startDigits : startText} – ${endText}`;
   }
 
   function formatDuration(milliseconds) {

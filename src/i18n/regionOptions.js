@@ -1,10 +1,14 @@
+import { convertToZonedTime } from '@truckside/domain/dates';
 import { normalizeSearchText } from '@truckside/domain/search';
 import { getCountry } from 'countries-and-timezones';
+import { format } from 'date-fns/format';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 import spanishCountries from 'i18n-iso-countries/langs/es.json';
 import { isSupportedCountry } from 'libphonenumber-js';
 import { sortByKey } from '@utils/collections';
+import { joinDetails } from '@utils/text';
 import { DATE_LOCALES } from './formatter';
+import { i18n } from './translations';
 
 const COUNTRY_NAMES = { en: englishCountries.countries, es: spanishCountries.countries };
 
@@ -17,11 +21,24 @@ export function getCountryOptions(language) {
   return sortOptions(entries.map(([country, names]) => ({ value: country, label: [names].flat()[0] })));
 }
 
-/** Lists the time zones of `country` by city, and `selectedTimeZone` even if it lies elsewhere. */
-export function getTimeZoneOptions(country, selectedTimeZone) {
+function buildTimeZoneOption(timeZone, language) {
+  const t = i18n.getFixedT(language, 'team');
+  const commonName = t('timeZones', { returnObjects: true })[timeZone];
+  const time = format(convertToZonedTime(new Date(), timeZone), 'p', { locale: DATE_LOCALES[language] });
+  const locationName = timeZone.split('/').slice(1).reverse().join(', ').replaceAll('_', ' ');
+  return {
+    value: timeZone,
+    label: commonName || locationName || timeZone,
+    description: joinDetails(commonName && locationName, t('company.currentTime', { time })),
+    isCommon: Boolean(commonName),
+  };
+}
+
+/** Lists the time zones of `country`, and `selectedTimeZone` even if it lies elsewhere. Common ones come first. */
+export function getTimeZoneOptions(country, selectedTimeZone, language) {
   const timeZones = new Set([selectedTimeZone, ...(getCountry(country)?.timezones ?? [])]);
-  const getCityName = (timeZone) => timeZone.split('/').at(-1).replaceAll('_', ' ');
-  return sortOptions([...timeZones].map((timeZone) => ({ value: timeZone, label: getCityName(timeZone) })));
+  const options = sortOptions([...timeZones].map((timeZone) => buildTimeZoneOption(timeZone, language)));
+  return [...options.filter((option) => option.isCommon), ...options.filter((option) => !option.isCommon)];
 }
 
 export function getWeekdayOptions(language) {

@@ -139,7 +139,7 @@ test("times follow the company's time zone after it is changed", async () => {
   await openTeamSettings();
   await tapButton('Company profile');
 
-  await selectOption('Time zone', 'Chicago');
+  await selectOption('Time zone', 'Central Time');
   await tapButton('Save');
 
   await openDrawerScreen('Work orders');

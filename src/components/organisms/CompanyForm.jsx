@@ -47,6 +47,10 @@ function RegionFields() {
   const { t, i18n } = useTranslation('team');
   const { country, timeZone } = useFormikContext().values;
   const countryOptions = useMemo(() => getCountryOptions(i18n.language), [i18n.language]);
+  const timeZoneOptions = useMemo(
+    () => getTimeZoneOptions(country, timeZone, i18n.language),
+    [country, timeZone, i18n.language],
+  );
   return (
     <SectionCard title={t('company.region')}>
       <SelectField name="country" label={t('company.country')} options={countryOptions} />
@@ -54,7 +58,7 @@ function RegionFields() {
         name="timeZone"
         label={t('company.timeZone')}
         hint={t('company.timeZoneHint')}
-        options={getTimeZoneOptions(country, timeZone)}
+        options={timeZoneOptions}
       />
       <SelectField name="weekStartsOn" label={t('company.weekStartsOn')} options={getWeekdayOptions(i18n.language)} />
       <TextField name="currency" kind="code" label={t('company.currency')} />
