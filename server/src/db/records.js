@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, getTableColumns, isNull, sql } from 'drizzle-orm';
 import { ApiError } from '../errors.js';
-import { getViewer, getVisibilityCondition } from './entity.js';
+import { getPlaceholderViewer, getViewer, getVisibilityCondition } from './entity.js';
+import { definePreparedQueryVariants } from './preparedQuery.js';
 
 /** Matches the undeleted rows of `table` that belong to the context's company and satisfy `conditions`. */
 export function scopeToCompany(context, table, ...conditions) {
@@ -21,9 +22,27 @@ export async function selectRecords(context, entity, condition) {
   return rows.map((row) => entity.toRecord(row, context.member));
 }
 
+/** Returns `getQuery(entity)`, whose result is that entity's `definePreparedQueryVariants` query. */
+function defineEntityQuery(buildQuery) {
+  const queriesByEntity = new WeakMap();
+  return function getQuery(entity) {
+    if (!queriesByEntity.has(entity)) {
+      queriesByEntity.set(entity, definePreparedQueryVariants((db, variant) => buildQuery(db, entity, variant)));
+    }
+    return queriesByEntity.get(entity);
+  };
+}
+
+const getSelectByIdQuery = defineEntityQuery((db, entity, { isRestricted }) => {
+  const { table, columns } = entity;
+  const isVisible = getVisibilityCondition(entity, getPlaceholderViewer(isRestricted));
+  return db.select(columns).from(table).where(and(isVisible, isNull(table.deletedAt), eq(table.id, sql.placeholder('id'))));
+});
+
 export async function findRecord(context, entity, id) {
-  const [record] = await selectRecords(context, entity, eq(entity.table.id, id));
-  return record;
+  const viewer = getViewer(context);
+  const [row] = await getSelectByIdQuery(entity)(context.db, { isRestricted: viewer.isRestricted }, { ...viewer, id });
+  return row && entity.toRecord(row, context.member);
 }
 
 /** Like `findRecord`, but throws a 404 when the record is missing, deleted or hidden. */
@@ -54,12 +73,21 @@ export function buildNewRow(context, values) {
   };
 }
 
+// Null fields are part of the statement, because Drizzle encodes a null placeholder value of a jsonb column as JSON.
+const getInsertQuery = defineEntityQuery((db, { table, columns }, fieldShapes) =>
+  db
+    .insert(table)
+    .values(Object.fromEntries(fieldShapes.map(({ field, isNullValue }) => [field, isNullValue ? null : sql.placeholder(field)])))
+    .onConflictDoNothing({ target: [table.companyId, table.id] })
+    .returning(columns),
+);
+
+/** `values` holds plain values, not SQL expressions. */
 export async function insertRecord(context, entity, values) {
-  const [row] = await context.db
-    .insert(entity.table)
-    .values(buildNewRow(context, values))
-    .onConflictDoNothing({ target: [entity.table.companyId, entity.table.id] })
-    .returning(entity.columns);
+  const newRow = buildNewRow(context, values);
+  const fields = Object.keys(getTableColumns(entity.table)).filter((field) => newRow[field] !== undefined);
+  const fieldShapes = fields.map((field) => ({ field, isNullValue: newRow[field] === null }));
+  const [row] = await getInsertQuery(entity)(context.db, fieldShapes, newRow);
   if (!row) throw new ApiError(409, 'id_in_use', `${entity.name} already has a record with id ${values.id}`);
   return entity.toRecord(row, context.member);
 }
