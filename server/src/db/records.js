@@ -27,7 +27,10 @@ function defineEntityQuery(buildQuery) {
   const queriesByEntity = new WeakMap();
   return function getQuery(entity) {
     if (!queriesByEntity.has(entity)) {
-      queriesByEntity.set(entity, definePreparedQueryVariants((db, variant) => buildQuery(db, entity, variant)));
+      queriesByEntity.set(
+        entity,
+        definePreparedQueryVariants((db, variant) => buildQuery(db, entity, variant)),
+      );
     }
     return queriesByEntity.get(entity);
   };
@@ -36,7 +39,10 @@ function defineEntityQuery(buildQuery) {
 const getSelectByIdQuery = defineEntityQuery((db, entity, { isRestricted }) => {
   const { table, columns } = entity;
   const isVisible = getVisibilityCondition(entity, getPlaceholderViewer(isRestricted));
-  return db.select(columns).from(table).where(and(isVisible, isNull(table.deletedAt), eq(table.id, sql.placeholder('id'))));
+  return db
+    .select(columns)
+    .from(table)
+    .where(and(isVisible, isNull(table.deletedAt), eq(table.id, sql.placeholder('id'))));
 });
 
 export async function findRecord(context, entity, id) {
@@ -77,7 +83,11 @@ export function buildNewRow(context, values) {
 const getInsertQuery = defineEntityQuery((db, { table, columns }, fieldShapes) =>
   db
     .insert(table)
-    .values(Object.fromEntries(fieldShapes.map(({ field, isNullValue }) => [field, isNullValue ? null : sql.placeholder(field)])))
+    .values(
+      Object.fromEntries(
+        fieldShapes.map(({ field, isNullValue }) => [field, isNullValue ? null : sql.placeholder(field)]),
+      ),
+    )
     .onConflictDoNothing({ target: [table.companyId, table.id] })
     .returning(columns),
 );
