@@ -15,11 +15,12 @@ async function verifyDevToken(idToken) {
 }
 
 /** Returns the server's dependencies, with stand-ins for outside services. */
-export function createDevDependencies({ database, logger }) {
+export function createDevDependencies({ database, logger, publicUrl = 'https://truckside.example' }) {
   return {
     database,
     logger,
     mediaStorage: createMediaStorage(getMediaDirectory(database.pool.options.connectionString)),
+    publicUrl,
     getCurrentTime: () => new Date(),
     verifyGoogleToken: verifyDevToken,
   };

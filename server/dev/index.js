@@ -6,6 +6,7 @@ import { closeOnSignals, startServer } from '../src/server.js';
 import { getDatabaseUrl, prepareDatabase } from './database.js';
 import { seedDemoCompany } from './demo/index.js';
 import { createDevDependencies } from './dependencies.js';
+import { getDevPublicUrl } from './publicUrl.js';
 
 if (process.env.NODE_ENV === 'production') {
   console.error('The dev entry accepts test logins, so it does not start when NODE_ENV is "production".');
@@ -17,10 +18,12 @@ const logger = createLogger(process.env.LOG_LEVEL ?? 'warn', pretty({ ignore: 'p
 await prepareDatabase(getDatabaseUrl());
 const database = openDatabase(getDatabaseUrl(), logger);
 
+const port = Number(process.env.PORT ?? 3000);
+const publicUrl = getDevPublicUrl(port);
 // The browser preview is served from Expo's origin.
-const dependencies = { ...createDevDependencies({ database, logger }), middleware: [cors()] };
+const dependencies = { ...createDevDependencies({ database, logger, publicUrl }), middleware: [cors()] };
 await seedDemoCompany(dependencies);
 
-const server = await startServer(dependencies, { port: Number(process.env.PORT ?? 3000) });
+const server = await startServer(dependencies, { port });
 closeOnSignals(server, dependencies);
 console.log(`Truckside dev server: http://localhost:${server.port}`);

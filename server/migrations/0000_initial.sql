@@ -118,6 +118,81 @@ CREATE TABLE "documents" (
 	CONSTRAINT "documents_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "financial_docs" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"type" text NOT NULL,
+	"number" integer NOT NULL,
+	"client_id" uuid NOT NULL,
+	"request_id" uuid,
+	"estimate_id" uuid,
+	"title" text DEFAULT '' NOT NULL,
+	"address" text DEFAULT '' NOT NULL,
+	"lines" jsonb NOT NULL,
+	"tax_rate" numeric NOT NULL,
+	"discount" numeric(14, 2) NOT NULL,
+	"subtotal" numeric(14, 2) NOT NULL,
+	"tax" numeric(14, 2) NOT NULL,
+	"total" numeric(14, 2) NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"terms_days" integer NOT NULL,
+	"issue_date" date,
+	"due_date" date,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"version" integer DEFAULT 1 NOT NULL,
+	"portal_token" text,
+	"answered_by" text,
+	"answered_at" timestamp (3) with time zone,
+	"closed_at" timestamp (3) with time zone,
+	"ai_drafted" boolean DEFAULT false NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize('#' || number::text || ' ' || title || ' ' || address, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "financial_docs_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "financial_docs_portalToken_unique" UNIQUE("portal_token")
+);
+--> statement-breakpoint
+CREATE TABLE "payments" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"invoice_id" uuid NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"paid_on" date NOT NULL,
+	"payment_method" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "payments_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "work_order_links" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"financial_doc_id" uuid NOT NULL,
+	"financial_doc_type" text NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "work_order_links_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "invoice_settings" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"next_estimate_number" integer NOT NULL,
+	"next_invoice_number" integer NOT NULL,
+	"tax_rate" numeric NOT NULL,
+	"terms_days" integer NOT NULL,
+	"payment_instructions" text NOT NULL,
+	"payment_link" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "invoice_settings_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -157,6 +232,19 @@ CREATE TABLE "members" (
 	"sync_version" bigint NOT NULL,
 	CONSTRAINT "members_company_id_id_pk" PRIMARY KEY("company_id","id"),
 	CONSTRAINT "members_invite_code_unique" UNIQUE("invite_code")
+);
+--> statement-breakpoint
+CREATE TABLE "price_list_items" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"description" text DEFAULT '' NOT NULL,
+	"unit_price" numeric(14, 2) NOT NULL,
+	"taxable" boolean DEFAULT true NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "price_list_items_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "requests" (
@@ -244,9 +332,20 @@ ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIG
 ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "documents" ADD CONSTRAINT "documents_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "financial_docs" ADD CONSTRAINT "financial_docs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "financial_docs" ADD CONSTRAINT "financial_docs_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "financial_docs" ADD CONSTRAINT "financial_docs_request_fk" FOREIGN KEY ("company_id","request_id") REFERENCES "public"."requests"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "financial_docs" ADD CONSTRAINT "financial_docs_estimate_fk" FOREIGN KEY ("company_id","estimate_id") REFERENCES "public"."financial_docs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payments" ADD CONSTRAINT "payments_invoice_fk" FOREIGN KEY ("company_id","invoice_id") REFERENCES "public"."financial_docs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_links" ADD CONSTRAINT "work_order_links_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_links" ADD CONSTRAINT "work_order_links_doc_fk" FOREIGN KEY ("company_id","financial_doc_id") REFERENCES "public"."financial_docs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_links" ADD CONSTRAINT "work_order_links_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invoice_settings" ADD CONSTRAINT "invoice_settings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "price_list_items" ADD CONSTRAINT "price_list_items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -269,12 +368,25 @@ CREATE INDEX "clock_actions_time_entry_index" ON "clock_actions" USING btree ("c
 CREATE INDEX "clock_actions_rejected_index" ON "clock_actions" USING btree ("company_id","time_entry_id") WHERE rejection is not null;--> statement-breakpoint
 CREATE INDEX "documents_sync_index" ON "documents" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "documents_name_index" ON "documents" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "financial_docs_sync_index" ON "financial_docs" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "financial_docs_number_index" ON "financial_docs" USING btree ("company_id","type","number");--> statement-breakpoint
+CREATE UNIQUE INDEX "financial_docs_estimate_index" ON "financial_docs" USING btree ("company_id","estimate_id") WHERE "financial_docs"."deleted_at" is null and "financial_docs"."status" <> 'void';--> statement-breakpoint
+CREATE INDEX "financial_docs_created_index" ON "financial_docs" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "financial_docs_client_index" ON "financial_docs" USING btree ("company_id","client_id","created_at");--> statement-breakpoint
+CREATE INDEX "payments_sync_index" ON "payments" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "payments_invoice_index" ON "payments" USING btree ("company_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "work_order_links_sync_index" ON "work_order_links" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "work_order_links_work_order_index" ON "work_order_links" USING btree ("company_id","work_order_id","financial_doc_type") WHERE "work_order_links"."deleted_at" is null;--> statement-breakpoint
+CREATE INDEX "work_order_links_doc_index" ON "work_order_links" USING btree ("company_id","financial_doc_id");--> statement-breakpoint
+CREATE INDEX "invoice_settings_sync_index" ON "invoice_settings" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "media_sync_index" ON "media" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "media_owner_index" ON "media" USING btree ("company_id","owner_id","added_at");--> statement-breakpoint
 CREATE INDEX "members_sync_index" ON "members" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "members_user_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_active_per_user_index" ON "members" USING btree ("user_id") WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_owner_index" ON "members" USING btree ("company_id") WHERE role = 'owner';--> statement-breakpoint
+CREATE INDEX "price_list_items_sync_index" ON "price_list_items" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "price_list_items_name_index" ON "price_list_items" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "requests_sync_index" ON "requests" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "requests_status_token_index" ON "requests" USING btree ("status_token");--> statement-breakpoint
 CREATE INDEX "requests_created_index" ON "requests" USING btree ("company_id","created_at","id");--> statement-breakpoint

@@ -9,6 +9,7 @@ import { createRequestLogger } from './middleware/requestLogger.js';
  * @property {ReturnType<typeof import('./db/database.js').openDatabase>} database
  * @property {import('pino').Logger} logger
  * @property {ReturnType<typeof import('./adapters/mediaStorage.js').createMediaStorage>} mediaStorage
+ * @property {string} publicUrl The origin at which clients reach the portal, with no trailing slash.
  * @property {() => Date} getCurrentTime
  * @property {(idToken: string) => Promise<{ googleSub: string, name: string, email: string }>} verifyGoogleToken
  * @property {import('hono').MiddlewareHandler[]} [middleware] Runs before every route.

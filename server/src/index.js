@@ -16,6 +16,7 @@ const dependencies = {
   database,
   logger,
   mediaStorage: createMediaStorage(config.MEDIA_DIRECTORY),
+  publicUrl: config.PUBLIC_URL,
   getCurrentTime: () => new Date(),
   verifyGoogleToken: createGoogleTokenVerifier({ clientIds: config.GOOGLE_CLIENT_IDS }),
 };

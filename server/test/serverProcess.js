@@ -14,6 +14,7 @@ export function spawnNodeProcess(args, environment) {
     env: {
       DATABASE_URL: inject('databaseUrl'),
       PORT: '0',
+      PUBLIC_URL: 'https://truckside.example',
       GOOGLE_CLIENT_IDS: 'test-client-id',
       MEDIA_DIRECTORY: getMediaDirectory(inject('databaseUrl')),
       ...environment,

@@ -3,9 +3,12 @@ import { clientRoutes } from './clients/routes.js';
 import { clockActionRoutes } from './clockActions/routes.js';
 import { companyRoutes } from './companies/routes.js';
 import { documentRoutes } from './documents/routes.js';
+import { financialDocRoutes } from './financialDocs/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { invoiceSettingsRoutes } from './invoiceSettings/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { memberRoutes } from './members/routes.js';
+import { priceListItemRoutes } from './priceListItems/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
 import { workOrderRoutes } from './workOrders/routes.js';
@@ -17,9 +20,12 @@ export const apiRoutes = [
   ...clockActionRoutes,
   ...companyRoutes,
   ...documentRoutes,
+  ...financialDocRoutes,
   ...healthRoutes,
+  ...invoiceSettingsRoutes,
   ...mediaRoutes,
   ...memberRoutes,
+  ...priceListItemRoutes,
   ...syncRoutes,
   ...timeEntryRoutes,
   ...workOrderRoutes,

@@ -3,6 +3,7 @@ import { defineListQuery, matchesSearchQuery } from '../../db/listQuery.js';
 import { hasRows, insertRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
+import { financialDocs } from '../financialDocs/tables.js';
 import { workOrders } from '../workOrders/tables.js';
 import { clientEntity } from './entity.js';
 import { clients } from './tables.js';
@@ -23,8 +24,10 @@ export function updateClient(context, clientId, changes) {
 }
 
 export async function deleteClient(context, clientId) {
-  if (await hasRows(context, workOrders, eq(workOrders.clientId, clientId))) {
-    throw new ApiError(409, 'client_in_use', `clientId ${clientId} is referenced by work orders`);
+  for (const [tableName, table] of Object.entries({ financialDocs, workOrders })) {
+    if (await hasRows(context, table, eq(table.clientId, clientId))) {
+      throw new ApiError(409, 'client_in_use', `clientId ${clientId} is referenced by ${tableName}`);
+    }
   }
   return softDeleteRecord(context, clientEntity, clientId);
 }

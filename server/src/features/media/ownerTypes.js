@@ -2,6 +2,7 @@ import { isUploaderOrAdmin } from '@truckside/domain/media';
 import { isAdmin } from '@truckside/domain/members';
 import { and, eq, sql } from 'drizzle-orm';
 import { getRecord, updateRows } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
 import { documentEntity } from '../documents/entity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
 import { workOrderEntity } from '../workOrders/entity.js';
@@ -38,8 +39,25 @@ function defineEntityOwner(entity, overrides) {
   };
 }
 
+async function getOwnCompany({ companyId }, ownerId) {
+  if (ownerId !== companyId) throw new ApiError(404, 'not_found', `ownerId ${ownerId} is not companyId ${companyId}`);
+  return { id: companyId };
+}
+
 /** @type {Record<string, MediaOwnerType>} */
 export const mediaOwnerTypes = {
+  companyLogo: {
+    fileKind: 'graphic',
+    maxFileCount: 1,
+    replacesPrevious: true,
+    getOwner: getOwnCompany,
+    // Every pull sends the company record.
+    stampOwner: async () => {},
+    canAdd: isAdmin,
+    canDelete: isAdmin,
+    getEmployeeCondition: () => sql`true`,
+    getWorkingSetCondition: () => sql`true`,
+  },
   document: defineEntityOwner(documentEntity, {
     fileKind: 'document',
     maxFileCount: 1,

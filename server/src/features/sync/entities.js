@@ -1,7 +1,10 @@
 import { clientEntity } from '../clients/entity.js';
 import { documentEntity } from '../documents/entity.js';
+import { financialDocEntity } from '../financialDocs/entity.js';
+import { invoiceSettingsEntity } from '../invoiceSettings/entity.js';
 import { mediaEntity } from '../media/entity.js';
 import { memberEntity } from '../members/entity.js';
+import { priceListItemEntity } from '../priceListItems/entity.js';
 import { requestEntity } from '../requests/entity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
 import { workOrderEntity, workOrderNoteEntity } from '../workOrders/entity.js';
@@ -10,8 +13,11 @@ import { workOrderEntity, workOrderNoteEntity } from '../workOrders/entity.js';
 export const syncedEntities = [
   clientEntity,
   documentEntity,
+  financialDocEntity,
+  invoiceSettingsEntity,
   mediaEntity,
   memberEntity,
+  priceListItemEntity,
   requestEntity,
   timeEntryEntity,
   workOrderEntity,

@@ -1,6 +1,6 @@
 import { getCrewIds, normalizeHelperIds } from '@truckside/domain/workOrders';
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { defineListQuery, matchesSearchQuery } from '../../db/listQuery.js';
+import { and, eq, inArray } from 'drizzle-orm';
+import { defineListQuery } from '../../db/listQuery.js';
 import {
   getRecord,
   hasRows,
@@ -12,9 +12,10 @@ import {
 } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
 import { recordActivity } from '../activity/service.js';
+import { matchesRowOrClient } from '../clients/conditions.js';
 import { clientEntity } from '../clients/entity.js';
-import { clients } from '../clients/tables.js';
 import { allocateNumber } from '../companies/service.js';
+import { unlinkWorkOrder } from '../financialDocs/links.js';
 import { memberEntity } from '../members/entity.js';
 import { members } from '../members/tables.js';
 import { invalidateCaches, invalidateEmployeeCaches } from '../members/visibility.js';
@@ -26,9 +27,6 @@ import { hasCrewMember, isWorkOrderInWorkingSet } from './conditions.js';
 import { workOrderEntity } from './entity.js';
 import { workOrderNotes, workOrders } from './tables.js';
 
-const isClientOfWorkOrder = and(eq(clients.companyId, workOrders.companyId), eq(clients.id, workOrders.clientId));
-const clientSearchText = sql`(select ${clients.searchText} from ${clients} where ${isClientOfWorkOrder})`;
-
 export const listWorkOrders = defineListQuery({
   entity: workOrderEntity,
   sortField: 'start',
@@ -37,7 +35,7 @@ export const listWorkOrders = defineListQuery({
     status: (status) => eq(workOrders.status, status),
     clientId: (clientId) => eq(workOrders.clientId, clientId),
     memberId: hasCrewMember,
-    query: (query) => matchesSearchQuery(sql`${workOrders.searchText} || ' ' || ${clientSearchText}`, query),
+    query: (query) => matchesRowOrClient(workOrders, query),
   },
 });
 
@@ -124,6 +122,7 @@ export async function deleteWorkOrder(context, workOrderId) {
   }
   const deletedAt = context.now.toISOString();
   await updateRows(context, workOrderNotes, eq(workOrderNotes.workOrderId, workOrderId), { deletedAt });
+  await unlinkWorkOrder(context, workOrderId);
   await invalidateEmployeeCaches(context, getCrewIds(workOrder));
   await recordWorkOrderActivity(context, 'deleted', workOrder);
   const deletedRecord = await softDeleteRecord(context, workOrderEntity, workOrderId);

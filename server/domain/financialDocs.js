@@ -1,0 +1,94 @@
+import { MAX_MONEY_DIGITS } from './limits.js';
+import { calculateTotals, isGreaterAmount, isPositiveAmount, subtractAmounts, sumAmounts } from './money.js';
+
+export const FINANCIAL_DOC_TYPES = ['estimate', 'invoice'];
+export const FINANCIAL_DOC_STATUSES = ['draft', 'sent', 'accepted', 'declined', 'paid', 'void'];
+export const PAYMENT_METHODS = ['cash', 'check', 'card', 'transfer', 'other'];
+
+export const MAX_LINE_COUNT = 500;
+export const MAX_LINE_DESCRIPTION_LENGTH = 2_000;
+export const MAX_PRICE_DESCRIPTION_LENGTH = 1_500;
+export const MAX_QUANTITY_PLACES = 4;
+export const MAX_TAX_PERCENT_PLACES = 4;
+export const MAX_TERMS_DAYS = 365;
+export const MAX_DOCUMENT_NUMBER = 999_999_999;
+export const MAX_PAYMENT_LINK_LENGTH = 500;
+export const PAYMENT_LINK_PATTERN = /^https:\/\/[\w-]+(\.[\w-]+)+(:\d+)?([/?#][!-~]*)?$/;
+
+const MAX_AMOUNT = `${'9'.repeat(MAX_MONEY_DIGITS)}.99`;
+
+export const NEXT_NUMBER_FIELDS = { estimate: 'nextEstimateNumber', invoice: 'nextInvoiceNumber' };
+
+export const DEFAULT_INVOICE_SETTINGS = {
+  nextEstimateNumber: 1,
+  nextInvoiceNumber: 1,
+  taxRate: '0',
+  termsDays: 30,
+  paymentInstructions: '',
+  paymentLink: null,
+};
+
+/** Returns the code of the rule that the document's amounts violate, or undefined. */
+export function findAmountViolation(financialDoc) {
+  const { subtotal, total } = calculateTotals(financialDoc);
+  if (isGreaterAmount(financialDoc.discount, subtotal)) return 'discount_exceeds_subtotal';
+  return [subtotal, total].some((amount) => isGreaterAmount(amount, MAX_AMOUNT)) ? 'total_too_large' : undefined;
+}
+
+function sumPayments(payments) {
+  return sumAmounts(payments.map((payment) => payment.amount));
+}
+
+export function calculateBalanceDue({ type, status, total, payments }) {
+  return type === 'invoice' && status !== 'void' ? subtractAmounts(total, sumPayments(payments)) : '0.00';
+}
+
+/**
+ * Returns the rows that every rendering of a document shows under its lines. Deductions have negative amounts.
+ *
+ * @returns {{ key: 'subtotal' | 'discount' | 'tax' | 'total' | 'amountPaid' | 'balanceDue', amount: string }[]}
+ */
+export function getTotalRows({ subtotal, discount, taxRate, tax, total, balanceDue, payments = [] }) {
+  return [
+    { key: 'subtotal', amount: subtotal },
+    isPositiveAmount(discount) && { key: 'discount', amount: subtractAmounts(0, discount) },
+    isPositiveAmount(taxRate) && { key: 'tax', amount: tax },
+    { key: 'total', amount: total },
+    payments.length > 0 && { key: 'amountPaid', amount: subtractAmounts(0, sumPayments(payments)) },
+    payments.length > 0 && { key: 'balanceDue', amount: balanceDue },
+  ].filter(Boolean);
+}
+
+export function isUnpaidInvoice({ type, status }) {
+  return type === 'invoice' && status === 'sent';
+}
+
+export function isOverdueInvoice(financialDoc, today) {
+  return isUnpaidInvoice(financialDoc) && financialDoc.dueDate < today;
+}
+
+export function sumUnpaidBalances(financialDocs) {
+  return sumAmounts(financialDocs.filter(isUnpaidInvoice).map((invoice) => invoice.balanceDue));
+}
+
+export function canReceivePayment({ type, status }) {
+  return type === 'invoice' && ['draft', 'sent'].includes(status);
+}
+
+export function canDeleteFinancialDoc({ status, payments }) {
+  return status !== 'paid' && payments.length === 0;
+}
+
+export function canEditFinancialDoc(financialDoc) {
+  return canDeleteFinancialDoc(financialDoc) && financialDoc.status !== 'void' && !financialDoc.invoiceId;
+}
+
+/** A client who holds the link must never see another client's details, and linked records share one client. */
+export function canChangeClient({ status, requestId, estimateId, workOrderIds }) {
+  return status === 'draft' && !requestId && !estimateId && workOrderIds.length === 0;
+}
+
+export function getInvoiceFieldsFromEstimate(estimate) {
+  const { id, clientId, requestId, title, address, lines, taxRate, discount, notes } = estimate;
+  return { type: 'invoice', estimateId: id, clientId, requestId, title, address, lines, taxRate, discount, notes };
+}

@@ -1,0 +1,36 @@
+import { calculateBalanceDue } from '@truckside/domain/financialDocs';
+import { gte, isNull, or, sql } from 'drizzle-orm';
+import { defineEntity } from '../../db/entity.js';
+import { financialDocSchema } from './schemas.js';
+import { financialDocs } from './tables.js';
+
+// Columns are named in SQL because Drizzle omits table names in the select list of a single-table query.
+const computedColumns = {
+  payments: sql`(
+    select coalesce(json_agg(
+      json_build_object('id', id, 'amount', amount::text, 'paidOn', paid_on, 'paymentMethod', payment_method)
+      order by paid_on, sync_version
+    ), '[]')
+    from payments
+    where company_id = financial_docs.company_id and invoice_id = financial_docs.id and deleted_at is null
+  )`,
+  workOrderIds: sql`(
+    select coalesce(json_agg(work_order_id order by sync_version, work_order_id), '[]')
+    from work_order_links
+    where company_id = financial_docs.company_id and financial_doc_id = financial_docs.id and deleted_at is null
+  )`,
+  invoiceId: sql`(
+    select id from financial_docs as invoices
+    where company_id = financial_docs.company_id and estimate_id = financial_docs.id
+      and deleted_at is null and status <> 'void'
+  )`,
+};
+
+export const financialDocEntity = defineEntity({
+  name: 'financialDocs',
+  table: financialDocs,
+  schema: financialDocSchema,
+  computedColumns,
+  getWorkingSetCondition: (cutoff) => or(isNull(financialDocs.closedAt), gte(financialDocs.closedAt, cutoff)),
+  toRecord: (row) => ({ ...row, number: String(row.number), balanceDue: calculateBalanceDue(row) }),
+});

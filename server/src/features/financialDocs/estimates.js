@@ -1,0 +1,70 @@
+import { getRecord } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
+import { financialDocEntity } from './entity.js';
+import { linkWorkOrders } from './links.js';
+import { assertHasLines, createStatusError, getFinancialDocOfType, saveFinancialDocChanges } from './records.js';
+
+function getEstimate(context, estimateId) {
+  return getFinancialDocOfType(context, estimateId, 'estimate');
+}
+
+function assertNotInvoiced({ id, invoiceId }) {
+  if (invoiceId) throw new ApiError(409, 'estimate_already_invoiced', `estimateId ${id} has invoiceId ${invoiceId}`);
+}
+
+async function saveAnswer(context, estimate, status, answeredBy = null) {
+  // A repeated answer keeps the name and time of the first.
+  if (estimate.status === status) return estimate;
+  assertNotInvoiced(estimate);
+  assertHasLines(estimate);
+  const answeredAt = context.now.toISOString();
+  const closedAt = status === 'declined' ? answeredAt : null;
+  return saveFinancialDocChanges(context, estimate.id, { status, answeredBy, answeredAt, closedAt }, status);
+}
+
+/**
+ * Records the answer that a client gave in the portal.
+ *
+ * @param {object} context
+ * @param {string} estimateId
+ * @param {{ status: 'accepted' | 'declined', name: string, version: number }} answer `version` is the one displayed.
+ */
+export async function recordClientAnswer(context, estimateId, { status, name, version }) {
+  const estimate = await getEstimate(context, estimateId);
+  if (estimate.version !== version) {
+    const message = `estimateId ${estimateId} has version ${estimate.version}; the answer is for version ${version}`;
+    throw new ApiError(409, 'document_version_changed', message);
+  }
+  if (!['sent', status].includes(estimate.status)) throw createStatusError(estimate, ['sent']);
+  return saveAnswer(context, estimate, status, name);
+}
+
+/** Records an answer that the client gave to the office. Unlike a client, the office can change an answer. */
+export async function recordOfficeAnswer(context, estimateId, status) {
+  return saveAnswer(context, await getEstimate(context, estimateId), status);
+}
+
+/** Scheduling or invoicing an estimate implies that the client agreed to it. */
+async function acceptImplicitly(context, estimate) {
+  if (estimate.status === 'declined') throw createStatusError(estimate, ['draft', 'sent', 'accepted']);
+  await saveAnswer(context, estimate, 'accepted');
+}
+
+/** Closes an estimate whose invoice is about to be inserted. */
+export async function closeInvoicedEstimate(context, estimateId) {
+  const estimate = await getEstimate(context, estimateId);
+  assertNotInvoiced(estimate);
+  await acceptImplicitly(context, estimate);
+  return saveFinancialDocChanges(context, estimateId, { closedAt: context.now.toISOString() }, 'converted');
+}
+
+export async function addEstimateWorkOrder(context, estimateId, workOrderId) {
+  const estimate = await getEstimate(context, estimateId);
+  await acceptImplicitly(context, estimate);
+  await linkWorkOrders(context, estimate, [workOrderId]);
+  if (estimate.invoiceId) {
+    // The work was invoiced in advance, so it must not be billed again when it is done.
+    await linkWorkOrders(context, await getRecord(context, financialDocEntity, estimate.invoiceId), [workOrderId]);
+  }
+  return saveFinancialDocChanges(context, estimateId, {}, 'scheduled');
+}

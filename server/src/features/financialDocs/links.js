@@ -1,0 +1,52 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { buildNewRow, hasRows, selectRecords, updateRows } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
+import { workOrderEntity } from '../workOrders/entity.js';
+import { workOrders } from '../workOrders/tables.js';
+import { financialDocs, workOrderLinks } from './tables.js';
+
+const CONFLICT_CODES = { estimate: 'work_order_already_estimated', invoice: 'work_order_already_billed' };
+
+async function assertLinkable(context, { type, clientId }, workOrderIds) {
+  const isClientWorkOrder = and(inArray(workOrders.id, workOrderIds), eq(workOrders.clientId, clientId));
+  const clientWorkOrders = await selectRecords(context, workOrderEntity, isClientWorkOrder);
+  if (clientWorkOrders.length < workOrderIds.length) {
+    throw new ApiError(
+      404,
+      'not_found',
+      `workOrderIds ${workOrderIds} are not all work orders of clientId ${clientId}`,
+    );
+  }
+  const hasSameType = eq(workOrderLinks.financialDocType, type);
+  if (await hasRows(context, workOrderLinks, inArray(workOrderLinks.workOrderId, workOrderIds), hasSameType)) {
+    throw new ApiError(409, CONFLICT_CODES[type], `One of workOrderIds ${workOrderIds} already has an ${type}`);
+  }
+}
+
+export async function linkWorkOrders(context, financialDoc, workOrderIds) {
+  const newIds = [...new Set(workOrderIds)].filter((workOrderId) => !financialDoc.workOrderIds.includes(workOrderId));
+  if (newIds.length === 0) return;
+  await assertLinkable(context, financialDoc, newIds);
+  const link = { financialDocId: financialDoc.id, financialDocType: financialDoc.type };
+  await context.db
+    .insert(workOrderLinks)
+    .values(newIds.map((workOrderId) => buildNewRow(context, { ...link, workOrderId })));
+  await updateRows(context, financialDocs, eq(financialDocs.id, financialDoc.id), {});
+}
+
+function deleteLinks(context, condition) {
+  return updateRows(context, workOrderLinks, condition, { deletedAt: context.now.toISOString() });
+}
+
+/** Lets the work orders and the estimate of a deleted or void document be billed again. */
+export async function releaseLinkedRecords(context, { id, estimateId }) {
+  await deleteLinks(context, eq(workOrderLinks.financialDocId, id));
+  if (estimateId) await updateRows(context, financialDocs, eq(financialDocs.id, estimateId), { closedAt: null });
+}
+
+/** Removes a deleted work order from its documents. */
+export async function unlinkWorkOrder(context, workOrderId) {
+  const links = await deleteLinks(context, eq(workOrderLinks.workOrderId, workOrderId)).returning();
+  const financialDocIds = links.map((link) => link.financialDocId);
+  await updateRows(context, financialDocs, inArray(financialDocs.id, financialDocIds), {});
+}

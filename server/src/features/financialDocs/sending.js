@@ -1,0 +1,35 @@
+import { randomBytes } from 'node:crypto';
+import { addDaysToDate, getDateInZone } from '@truckside/domain/dates';
+import { getRecord } from '../../db/records.js';
+import { financialDocEntity } from './entity.js';
+import { assertHasLines, createStatusError, saveFinancialDocChanges } from './records.js';
+
+const PORTAL_TOKEN_BYTES = 16;
+
+/** Returns the due date of a document that has an `issueDate`. It is never earlier, and an estimate has none. */
+export function resolveDueDate({ type, issueDate, dueDate, termsDays }) {
+  if (type === 'estimate') return null;
+  if (!dueDate) return addDaysToDate(issueDate, termsDays);
+  return dueDate < issueDate ? issueDate : dueDate;
+}
+
+/** Fixes the document's dates and creates its link, unless that was done before. */
+export async function issueFinancialDoc(context, financialDoc) {
+  if (financialDoc.portalToken) return financialDoc;
+  assertHasLines(financialDoc);
+  const issueDate = getDateInZone(context.now, context.timeZone);
+  const changes = {
+    status: financialDoc.status === 'draft' ? 'sent' : financialDoc.status,
+    portalToken: randomBytes(PORTAL_TOKEN_BYTES).toString('hex'),
+    issueDate,
+    dueDate: resolveDueDate({ ...financialDoc, issueDate }),
+  };
+  return saveFinancialDocChanges(context, financialDoc.id, changes, 'sent');
+}
+
+export async function sendFinancialDoc(context, financialDocId) {
+  const financialDoc = await getRecord(context, financialDocEntity, financialDocId);
+  if (financialDoc.status === 'void') throw createStatusError(financialDoc, ['draft', 'sent', 'paid']);
+  const issuedDoc = await issueFinancialDoc(context, financialDoc);
+  return { ...issuedDoc, portalUrl: `${context.dependencies.publicUrl}/d/${issuedDoc.portalToken}` };
+}

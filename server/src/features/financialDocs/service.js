@@ -1,0 +1,142 @@
+import { isDeepStrictEqual } from 'node:util';
+import {
+  canChangeClient,
+  canDeleteFinancialDoc,
+  canEditFinancialDoc,
+  findAmountViolation,
+  getInvoiceFieldsFromEstimate,
+} from '@truckside/domain/financialDocs';
+import { calculateTotals } from '@truckside/domain/money';
+import { and, eq, isNull, sql } from 'drizzle-orm';
+import { defineListQuery } from '../../db/listQuery.js';
+import { getRecord, hasRows, insertRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
+import { ApiError, createValidationError } from '../../errors.js';
+import { matchesRowOrClient } from '../clients/conditions.js';
+import { clientEntity } from '../clients/entity.js';
+import { allocateDocumentNumber, getInvoiceSettings } from '../invoiceSettings/service.js';
+import { requestEntity } from '../requests/entity.js';
+import { refreshRequestStatus } from '../requests/status.js';
+import { financialDocEntity } from './entity.js';
+import { closeInvoicedEstimate } from './estimates.js';
+import { linkWorkOrders, releaseLinkedRecords } from './links.js';
+import { assertHasLines, createStatusError, recordFinancialDocActivity, saveFinancialDocChanges } from './records.js';
+import { resolveDueDate } from './sending.js';
+import { financialDocs, workOrderLinks } from './tables.js';
+
+const UNANSWERED_ESTIMATE_FIELDS = { answeredBy: null, answeredAt: null, closedAt: null };
+
+function isLinkedToWorkOrder(workOrderId) {
+  const isLink = and(
+    eq(workOrderLinks.companyId, financialDocs.companyId),
+    eq(workOrderLinks.financialDocId, financialDocs.id),
+    eq(workOrderLinks.workOrderId, workOrderId),
+    isNull(workOrderLinks.deletedAt),
+  );
+  return sql`exists (select from ${workOrderLinks} where ${isLink})`;
+}
+
+export const listFinancialDocs = defineListQuery({
+  entity: financialDocEntity,
+  sortField: 'createdAt',
+  isDescending: true,
+  filters: {
+    type: (type) => eq(financialDocs.type, type),
+    status: (status) => eq(financialDocs.status, status),
+    clientId: (clientId) => eq(financialDocs.clientId, clientId),
+    workOrderId: isLinkedToWorkOrder,
+    query: (query) => matchesRowOrClient(financialDocs, query),
+  },
+});
+
+function calculateValidTotals(content) {
+  const totals = calculateTotals(content);
+  const violationCode = findAmountViolation(content);
+  if (violationCode) {
+    const message = `subtotal ${totals.subtotal} and discount ${content.discount} give total ${totals.total}, which is out of range`;
+    throw new ApiError(422, violationCode, message);
+  }
+  return totals;
+}
+
+async function refreshEstimatedRequest(context, { type, requestId, clientId }) {
+  if (type !== 'estimate' || !requestId) return;
+  const isClientEstimate = and(eq(financialDocs.clientId, clientId), eq(financialDocs.type, 'estimate'));
+  const hasEstimate = await hasRows(context, financialDocs, isClientEstimate, eq(financialDocs.requestId, requestId));
+  await refreshRequestStatus(context, requestId, { hasEstimate });
+}
+
+export async function createFinancialDoc(context, { workOrderIds = [], ...fields }) {
+  await getRecord(context, clientEntity, fields.clientId);
+  if (fields.requestId) await getRecord(context, requestEntity, fields.requestId);
+  const estimate = fields.estimateId && (await closeInvoicedEstimate(context, fields.estimateId));
+  if (estimate && (fields.type !== 'invoice' || fields.clientId !== estimate.clientId)) {
+    throw createValidationError({ estimateId: `Expected only on an invoice for clientId ${estimate.clientId}` });
+  }
+
+  const settings = await getInvoiceSettings(context);
+  const content = { taxRate: settings.taxRate, termsDays: settings.termsDays, ...fields };
+  const financialDoc = await insertRecord(context, financialDocEntity, {
+    ...content,
+    ...calculateValidTotals(content),
+    number: await allocateDocumentNumber(context, settings, fields.type),
+  });
+  await linkWorkOrders(context, financialDoc, [...workOrderIds, ...(estimate?.workOrderIds ?? [])]);
+  await recordFinancialDocActivity(context, 'created', financialDoc);
+  await refreshEstimatedRequest(context, financialDoc);
+  return getRecord(context, financialDocEntity, financialDoc.id);
+}
+
+export async function convertEstimate(context, estimateId) {
+  const estimate = await getRecord(context, financialDocEntity, estimateId);
+  return createFinancialDoc(context, getInvoiceFieldsFromEstimate(estimate));
+}
+
+function assertEditable(financialDoc, { expectedStatus = financialDoc.status, clientId = financialDoc.clientId }) {
+  const { id, status } = financialDoc;
+  if (status !== expectedStatus) throw createStatusError(financialDoc, [expectedStatus]);
+  if (!canEditFinancialDoc(financialDoc)) {
+    throw new ApiError(409, 'document_locked', `financialDocId ${id} is void, or has a payment or an invoice`);
+  }
+  if (clientId !== financialDoc.clientId && !canChangeClient(financialDoc)) {
+    throw new ApiError(
+      409,
+      'document_client_locked',
+      `financialDocId ${id} is not an unlinked draft, so clientId is fixed`,
+    );
+  }
+}
+
+export async function updateFinancialDoc(context, financialDocId, { expectedStatus, ...changes }) {
+  const previous = await getRecord(context, financialDocEntity, financialDocId);
+  assertEditable(previous, { expectedStatus, clientId: changes.clientId });
+  if (changes.clientId) await getRecord(context, clientEntity, changes.clientId);
+
+  const next = await updateRecord(context, financialDocEntity, financialDocId, changes);
+  if (isDeepStrictEqual(next, previous)) return next;
+  const isIssued = next.portalToken !== null;
+  if (isIssued) assertHasLines(next);
+  const derivedFields = {
+    ...calculateValidTotals(next),
+    ...UNANSWERED_ESTIMATE_FIELDS,
+    status: isIssued ? 'sent' : 'draft',
+    dueDate: isIssued ? resolveDueDate(next) : next.dueDate,
+    version: previous.version + 1,
+  };
+  return saveFinancialDocChanges(context, financialDocId, derivedFields, 'updated');
+}
+
+export async function deleteFinancialDoc(context, financialDocId) {
+  const financialDoc = await getRecord(context, financialDocEntity, financialDocId);
+  if (!canDeleteFinancialDoc(financialDoc)) {
+    throw new ApiError(
+      409,
+      'invoice_has_payments',
+      `invoiceId ${financialDocId} is paid or has payments; void it instead`,
+    );
+  }
+  await releaseLinkedRecords(context, financialDoc);
+  await recordFinancialDocActivity(context, 'deleted', financialDoc);
+  const deletedRecord = await softDeleteRecord(context, financialDocEntity, financialDocId);
+  await refreshEstimatedRequest(context, financialDoc);
+  return deletedRecord;
+}
