@@ -234,6 +234,36 @@ CREATE TABLE "members" (
 	CONSTRAINT "members_invite_code_unique" UNIQUE("invite_code")
 );
 --> statement-breakpoint
+CREATE TABLE "messages" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"work_order_id" uuid,
+	"thread_id" text GENERATED ALWAYS AS (coalesce(work_order_id::text, 'company')) STORED NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"expected_photo_count" integer NOT NULL,
+	"sent_at" timestamp (3) with time zone NOT NULL,
+	"sequence" bigint NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "messages_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "read_markers" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"work_order_id" uuid,
+	"thread_id" text GENERATED ALWAYS AS (coalesce(work_order_id::text, 'company')) STORED NOT NULL,
+	"member_id" uuid NOT NULL,
+	"last_read_sequence" bigint NOT NULL,
+	"read_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "read_markers_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "price_list_items" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -345,6 +375,12 @@ ALTER TABLE "invoice_settings" ADD CONSTRAINT "invoice_settings_company_id_compa
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_fk" FOREIGN KEY ("company_id","sender_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_list_items" ADD CONSTRAINT "price_list_items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -385,6 +421,10 @@ CREATE INDEX "members_sync_index" ON "members" USING btree ("company_id","sync_v
 CREATE INDEX "members_user_index" ON "members" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_active_per_user_index" ON "members" USING btree ("user_id") WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_owner_index" ON "members" USING btree ("company_id") WHERE role = 'owner';--> statement-breakpoint
+CREATE INDEX "messages_sync_index" ON "messages" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "messages_thread_index" ON "messages" USING btree ("company_id","thread_id","sequence","id");--> statement-breakpoint
+CREATE INDEX "read_markers_sync_index" ON "read_markers" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "read_markers_thread_index" ON "read_markers" USING btree ("company_id","thread_id","member_id");--> statement-breakpoint
 CREATE INDEX "price_list_items_sync_index" ON "price_list_items" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "price_list_items_name_index" ON "price_list_items" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "requests_sync_index" ON "requests" USING btree ("company_id","sync_version","id");--> statement-breakpoint

@@ -24,7 +24,9 @@ export function SessionProvider({ children }) {
   useEffect(() => {
     store.restoreSession().catch(setRestoreError);
     const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState === 'active') store.getValue()?.workspace?.engine.runSync();
+      const workspace = store.getValue()?.workspace;
+      if (appState === 'active') workspace?.handleForeground();
+      if (appState === 'background') workspace?.handleBackground();
     });
     return () => {
       subscription.remove();

@@ -2,6 +2,8 @@
  * @typedef {object} MutationType
  * @property {string} titleKey Translation key of its name in "Not sent".
  * @property {(mutation: Mutation) => import('axios').AxiosRequestConfig} buildRequest Called on each attempt.
+ * @property {(mutation: Mutation) => { id: string }} [buildFrame] The same write as a socket frame, which is tried
+ *   first. The server must apply the write once when it gets both.
  * @property {(draft: Draft, mutation: Mutation) => void} apply Predicts the server's result. It must also be right
  *   when the cache already holds that result, as after a lost response.
  * @property {string[]} [contentFields] The payload's user-typed fields, which "Not sent" shows.

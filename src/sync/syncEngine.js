@@ -14,7 +14,7 @@ const SERVER_ERRORS_BEFORE_BLOCKED = 3;
  * `status` holds `{ errorCode, blockedMutationId }`: why the last cycle failed, and the mutation that keeps getting
  * 500s. Both are null otherwise.
  */
-export function createSyncEngine({ api, cache, queue, mutationTypes, listeners }) {
+export function createSyncEngine({ api, socket, cache, queue, mutationTypes, listeners }) {
   const status = createObservable({ errorCode: null, blockedMutationId: null });
   const abortController = new AbortController();
   const { signal } = abortController;
@@ -33,10 +33,16 @@ export function createSyncEngine({ api, cache, queue, mutationTypes, listeners }
     if (!isSameJson(nextStatus, status.getValue())) status.setValue(nextStatus);
   }
 
+  // An unconfirmed frame is followed by the request, so only HTTP responses decide between a retry and a refusal.
+  async function transmitMutation(mutation) {
+    const { buildFrame, buildRequest } = mutationTypes[mutation.type];
+    if (buildFrame && (await socket.deliverFrame(buildFrame(mutation)))) return;
+    await api.sendRequest({ ...buildRequest(mutation), idempotencyKey: mutation.id, signal });
+  }
+
   async function sendMutation(mutation) {
     try {
-      const request = mutationTypes[mutation.type].buildRequest(mutation);
-      await api.sendRequest({ ...request, idempotencyKey: mutation.id, signal });
+      await transmitMutation(mutation);
     } catch (error) {
       if (error.status === 500) serverErrorCounts.set(mutation.id, (serverErrorCounts.get(mutation.id) ?? 0) + 1);
       if (!isRefusal(error)) throw error;

@@ -1,3 +1,4 @@
+import { createSocketConnection } from '@network/socketConnection';
 import { createApiClient } from '@services/api/apiClient';
 import { createMutationQueue } from './mutationQueue';
 import { createOnlineRequestSender } from './onlineRequests';
@@ -23,9 +24,24 @@ export async function openWorkspace({ services, token, memberId, mutationTypes, 
   const queue = createMutationQueue(services, memberId);
   await Promise.all([cache.loadCache(), queue.loadQueue()]);
 
-  const engine = createSyncEngine({ api, cache, queue, mutationTypes, listeners });
-  const unsubscribeFromConnectivity = services.subscribeToConnectivity(engine.handleConnectivityChange);
-  engine.runSync();
+  const socket = createSocketConnection(services, token);
+  const engine = createSyncEngine({ api, socket, cache, queue, mutationTypes, listeners });
+  socket.subscribe({
+    onOpen: engine.runSync,
+    onFrame: (frame) => frame.type === 'sync_required' && engine.runSync(),
+    // The pull's error tells a revoked session from a deactivation.
+    onAccessEnded: engine.runSync,
+  });
+  const unsubscribeFromConnectivity = services.subscribeToConnectivity((isConnected) => {
+    socket.handleConnectivityChange(isConnected);
+    engine.handleConnectivityChange(isConnected);
+  });
+
+  function handleForeground() {
+    socket.connect();
+    engine.runSync();
+  }
+  handleForeground();
 
   return {
     services,
@@ -34,6 +50,9 @@ export async function openWorkspace({ services, token, memberId, mutationTypes, 
     cache,
     queue,
     engine,
+    socket,
+    handleForeground,
+    handleBackground: socket.disconnect,
     view: createRecordView({ cache, queue, mutationTypes, memberId }),
     sendOnlineRequest: createOnlineRequestSender({ api, queue, engine, createId: services.createId }),
 
@@ -54,6 +73,7 @@ export async function openWorkspace({ services, token, memberId, mutationTypes, 
 
     async closeWorkspace() {
       unsubscribeFromConnectivity();
+      socket.disconnect();
       await engine.stopSync();
     },
   };

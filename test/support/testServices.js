@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { WebSocket } from 'ws';
 import NativeDateTimePicker from '@services/device/NativeDateTimePicker';
 import { SITE_LOCATION } from '../../server/test/fixtures';
 import { createMemoryStorage } from './memoryStorage';
@@ -20,6 +21,7 @@ function createMemoryTokenStorage() {
 export function createTestServices(network) {
   return {
     DateTimePicker: NativeDateTimePicker,
+    WebSocket,
     apiUrl: network.url,
     createId: randomUUID,
     googleSignIn: { requestIdToken: jest.fn(), signOut: jest.fn() },

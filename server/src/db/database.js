@@ -1,5 +1,6 @@
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
+import { createEventPublisher } from './eventPublisher.js';
 
 const POOL_SIZE = 10;
 const LOCK_TIMEOUT_MILLISECONDS = 3_000;
@@ -52,5 +53,12 @@ export function openDatabase(databaseUrl, logger) {
     }
   }
 
-  return { db: createHandle(pool), pool, runTransaction, close: () => pool.end() };
+  const events = createEventPublisher(pool, logger);
+
+  async function closeDatabase() {
+    await events.flushEvents();
+    await pool.end();
+  }
+
+  return { db: createHandle(pool), pool, events, runTransaction, close: closeDatabase };
 }

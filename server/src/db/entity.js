@@ -12,6 +12,8 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
  * @param {Record<string, import('drizzle-orm').SQL>} [definition.computedColumns]
  * @param {(memberId: unknown) => import('drizzle-orm').SQL} [definition.getEmployeeCondition] Matches the rows that
  *   an employee may see; none by default. `memberId` may be a placeholder.
+ * @param {(memberId: unknown) => import('drizzle-orm').SQL} [definition.getMemberCondition] Like
+ *   `getEmployeeCondition`, but applies to admins too; all rows by default.
  * @param {(cutoff: unknown) => import('drizzle-orm').SQL} [definition.getWorkingSetCondition] Matches the rows that
  *   a reset sends; all by default. `cutoff` is an instant or its placeholder.
  * @param {(row: object, member: object | null) => object} [definition.toRecord] Derives and redacts fields.
@@ -22,12 +24,13 @@ export function defineEntity({
   schema,
   computedColumns,
   getEmployeeCondition = () => sql`false`,
+  getMemberCondition,
   getWorkingSetCondition = () => sql`true`,
   toRecord = (row) => row,
 }) {
   const exposedColumns = Object.entries(getTableColumns(table)).filter(([field]) => field in schema.shape);
   const columns = { ...Object.fromEntries(exposedColumns), ...computedColumns };
-  return { name, table, schema, columns, getEmployeeCondition, getWorkingSetCondition, toRecord };
+  return { name, table, schema, columns, getEmployeeCondition, getMemberCondition, getWorkingSetCondition, toRecord };
 }
 
 /** A null `member` is the server acting for itself, which is unrestricted. */
@@ -37,7 +40,11 @@ export function isRestrictedMember(member) {
 
 /** Matches the rows of `entity` that the viewer may see, deleted ones included. Ids may be placeholders. */
 export function getVisibilityCondition(entity, { companyId, viewerId, isRestricted }) {
-  return and(eq(entity.table.companyId, companyId), isRestricted ? entity.getEmployeeCondition(viewerId) : undefined);
+  return and(
+    eq(entity.table.companyId, companyId),
+    isRestricted ? entity.getEmployeeCondition(viewerId) : undefined,
+    entity.getMemberCondition?.(viewerId),
+  );
 }
 
 export function getViewer({ companyId, member }) {

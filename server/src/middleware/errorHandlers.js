@@ -4,7 +4,7 @@ import { ApiError, createValidationError } from '../errors.js';
 
 const MAX_REPORTED_ISSUES = 50;
 
-function convertToApiError(error) {
+export function convertToApiError(error) {
   if (error instanceof ApiError) return error;
   if (error instanceof HTTPException) return new ApiError(error.status, 'malformed_request', error.message);
   if (isDatabaseUnavailable(error)) {

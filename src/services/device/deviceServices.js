@@ -11,6 +11,7 @@ import { tokenStorage } from './tokenStorage';
 export function createDeviceServices() {
   return {
     DateTimePicker: NativeDateTimePicker,
+    WebSocket,
     createId: randomUUID,
     keyValueStorage: AsyncStorage,
     location: locationService,

@@ -1,6 +1,6 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { and, eq, isNull, lt, or, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, lt, or, sql } from 'drizzle-orm';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { ApiError } from '../../errors.js';
 import { members } from '../members/tables.js';
@@ -15,18 +15,36 @@ function hashToken(token) {
   return createHash('sha256').update(token).digest('base64url');
 }
 
+function getExpiryCutoff(now) {
+  return new Date(now - IDLE_TIMEOUT_MILLISECONDS).toISOString();
+}
+
+const isSessionMember = and(eq(members.userId, sessions.userId), eq(members.id, sessions.memberId));
+
 const selectSession = definePreparedQuery((db) =>
   db
     .select({ userId: sessions.userId, lastUsedAt: sessions.lastUsedAt, ...membershipColumns })
     .from(sessions)
-    .leftJoin(members, and(eq(members.userId, sessions.userId), eq(members.id, sessions.memberId)))
+    .leftJoin(members, isSessionMember)
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+const selectActiveMembers = definePreparedQuery((db) =>
+  db
+    .select({ tokenHash: sessions.tokenHash, member: membershipColumns.member })
+    .from(sessions)
+    .innerJoin(members, and(isSessionMember, eq(members.active, true)))
+    .where(
+      and(
+        sql`${sessions.tokenHash} = any(${sql.placeholder('tokenHashes')})`,
+        gte(sessions.lastUsedAt, sql.placeholder('expiryCutoff')),
+      ),
+    ),
 );
 
 /** Creates a session, removes the user's expired ones, and returns the token. Only its hash is stored. */
 export async function createSession({ db, now, userId, member }) {
-  const expiryCutoff = new Date(now - IDLE_TIMEOUT_MILLISECONDS).toISOString();
-  await db.delete(sessions).where(and(eq(sessions.userId, userId), lt(sessions.lastUsedAt, expiryCutoff)));
+  await db.delete(sessions).where(and(eq(sessions.userId, userId), lt(sessions.lastUsedAt, getExpiryCutoff(now))));
 
   const token = randomBytes(32).toString('base64url');
   await db
@@ -50,6 +68,12 @@ export async function authenticateToken({ db, now }, token) {
   return { tokenHash, userId: session.userId, companyId: session.companyId, member: session.member };
 }
 
+/** Returns a Map that holds the member of each valid session among `tokenHashes`, if that member is active. */
+export async function findActiveMembersByTokenHash({ db, now }, tokenHashes) {
+  const rows = await selectActiveMembers(db, { tokenHashes, expiryCutoff: getExpiryCutoff(now) });
+  return new Map(rows.map(({ tokenHash, member }) => [tokenHash, member]));
+}
+
 /** Binds the current session, and the user's sessions that have no member, to `memberId`. */
 export async function bindSessionsToMember({ db, userId, tokenHash }, memberId) {
   await db
@@ -58,7 +82,9 @@ export async function bindSessionsToMember({ db, userId, tokenHash }, memberId) 
     .where(and(eq(sessions.userId, userId), or(eq(sessions.tokenHash, tokenHash), isNull(sessions.memberId))));
 }
 
-export async function deleteSession({ db, tokenHash }) {
+export async function deleteSession({ db, dependencies, tokenHash, companyId }) {
   await db.delete(sessions).where(eq(sessions.tokenHash, tokenHash));
+  // Delivering the event closes this session's sockets.
+  if (companyId) dependencies.database.events.publishChange(companyId);
   return { ok: true };
 }

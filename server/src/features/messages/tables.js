@@ -1,0 +1,47 @@
+import { COMPANY_THREAD_ID } from '@truckside/domain/messages';
+import { sql } from 'drizzle-orm';
+import { index, integer, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { counterColumn, instantColumn } from '../../db/columns.js';
+import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
+import { members } from '../members/tables.js';
+import { workOrders } from '../workOrders/tables.js';
+
+const threadColumns = () => ({
+  workOrderId: uuid(),
+  threadId: text()
+    .notNull()
+    .generatedAlwaysAs(sql.raw(`coalesce(work_order_id::text, '${COMPANY_THREAD_ID}')`)),
+});
+
+export const messages = defineTenantTable(
+  'messages',
+  {
+    ...threadColumns(),
+    senderId: uuid().notNull(),
+    text: text().notNull(),
+    expectedPhotoCount: integer().notNull(),
+    sentAt: instantColumn().notNull(),
+    // The syncVersion of the insert, which orders a company's messages by commit.
+    sequence: counterColumn().notNull(),
+  },
+  (table) => [
+    defineTenantReference('messages_work_order_fk', table, 'workOrderId', workOrders),
+    defineTenantReference('messages_sender_fk', table, 'senderId', members),
+    index('messages_thread_index').on(table.companyId, table.threadId, table.sequence, table.id),
+  ],
+);
+
+export const readMarkers = defineTenantTable(
+  'read_markers',
+  {
+    ...threadColumns(),
+    memberId: uuid().notNull(),
+    lastReadSequence: counterColumn().notNull(),
+    readAt: instantColumn().notNull(),
+  },
+  (table) => [
+    defineTenantReference('read_markers_work_order_fk', table, 'workOrderId', workOrders),
+    defineTenantReference('read_markers_member_fk', table, 'memberId', members),
+    uniqueIndex('read_markers_thread_index').on(table.companyId, table.threadId, table.memberId),
+  ],
+);

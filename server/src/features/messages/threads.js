@@ -1,0 +1,43 @@
+import { getThreadWorkOrderId } from '@truckside/domain/messages';
+import { eq, sql } from 'drizzle-orm';
+import { buildNewRow, getRecord, updateRows } from '../../db/records.js';
+import { workOrderEntity } from '../workOrders/entity.js';
+import { readMarkerEntity } from './entity.js';
+import { messages, readMarkers } from './tables.js';
+
+/** Throws a 404 when the thread's work order is missing, deleted or hidden from the context's member. */
+export async function assertThreadAccess(context, threadId) {
+  const workOrderId = getThreadWorkOrderId(threadId);
+  if (workOrderId) await getRecord(context, workOrderEntity, workOrderId);
+}
+
+/** A marker never moves back, so a phone that was offline cannot make read messages unread. */
+export async function saveReadMarker(context, { threadId, lastReadSequence }) {
+  await assertThreadAccess(context, threadId);
+  const row = buildNewRow(context, {
+    workOrderId: getThreadWorkOrderId(threadId),
+    memberId: context.member.id,
+    // After a database restore, a phone can hold a sequence that future messages will use.
+    lastReadSequence: Math.min(lastReadSequence, context.syncVersion),
+    readAt: context.now.toISOString(),
+  });
+  const [readMarker] = await context.db
+    .insert(readMarkers)
+    .values(row)
+    .onConflictDoUpdate({
+      target: [readMarkers.companyId, readMarkers.threadId, readMarkers.memberId],
+      set: {
+        lastReadSequence: sql`greatest(${readMarkers.lastReadSequence}, ${row.lastReadSequence})`,
+        readAt: row.readAt,
+        syncVersion: row.syncVersion,
+      },
+    })
+    .returning(readMarkerEntity.columns);
+  return readMarker;
+}
+
+export async function deleteThread(context, threadId) {
+  const deletedAt = context.now.toISOString();
+  await updateRows(context, messages, eq(messages.threadId, threadId), { deletedAt });
+  await updateRows(context, readMarkers, eq(readMarkers.threadId, threadId), { deletedAt });
+}
