@@ -1,8 +1,11 @@
+import { PDF_MIME_TYPE } from '@truckside/domain/media';
 import { getRecord } from '../../db/records.js';
+import { createPdfResponse, pdfQuerySchema } from '../../http/pdfResponse.js';
 import { createPageSchema, deletedRecordSchema, idParamsSchema } from '../../http/schemas.js';
 import { financialDocEntity } from './entity.js';
 import { addEstimateWorkOrder, recordOfficeAnswer } from './estimates.js';
 import { recordPayment, reversePayment, voidInvoice } from './invoices.js';
+import { renderFinancialDocPdf } from './pdf.js';
 import {
   createFinancialDocSchema,
   createPaymentSchema,
@@ -67,6 +70,14 @@ export const financialDocRoutes = [
     summary: 'Deletes an estimate, or an invoice that has no payment',
     response: deletedRecordSchema,
     mutate: (context, { params }) => deleteFinancialDoc(context, params.id),
+  }),
+  defineDocumentRoute('get', '/pdf', {
+    operationId: 'downloadFinancialDocPdf',
+    summary: 'Returns an estimate or invoice as a PDF',
+    query: pdfQuerySchema,
+    responseType: PDF_MIME_TYPE,
+    handle: async (context, { params, query }) =>
+      createPdfResponse(await renderFinancialDocPdf(context, params.id, query.language)),
   }),
   defineDocumentRoute('post', '/send', {
     operationId: 'sendFinancialDoc',

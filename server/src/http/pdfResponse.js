@@ -1,0 +1,16 @@
+import { z } from '@hono/zod-openapi';
+import { PDF_MIME_TYPE } from '@truckside/domain/media';
+import { create as createContentDisposition } from 'content-disposition';
+
+export const pdfQuerySchema = z.object({ language: z.enum(['en', 'es']).default('en') });
+
+export function createPdfResponse({ title, bytes }) {
+  return new Response(bytes, {
+    headers: {
+      'Content-Type': PDF_MIME_TYPE,
+      'Content-Disposition': createContentDisposition(`${title}.pdf`, { type: 'inline' }),
+      'Cache-Control': 'no-store',
+      'X-Robots-Tag': 'noindex',
+    },
+  });
+}

@@ -1,0 +1,41 @@
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
+import { create as parseFont } from 'fontkit';
+
+const { resolve: resolvePackageFile } = createRequire(import.meta.url);
+
+// Each list is in order of preference.
+const REGULAR_FONT_PATHS = [
+  'dejavu-fonts-ttf/ttf/DejaVuSansCondensed.ttf',
+  '@expo-google-fonts/noto-sans-sc/400Regular/NotoSansSC_400Regular.ttf',
+  '@expo-google-fonts/noto-sans-kr/400Regular/NotoSansKR_400Regular.ttf',
+];
+const BOLD_FONT_PATHS = [
+  'dejavu-fonts-ttf/ttf/DejaVuSansCondensed-Bold.ttf',
+  '@expo-google-fonts/noto-sans-sc/700Bold/NotoSansSC_700Bold.ttf',
+  '@expo-google-fonts/noto-sans-kr/700Bold/NotoSansKR_700Bold.ttf',
+];
+
+const fontsByPath = new Map();
+
+/** Reads a font on its first use, because each fallback font has several megabytes. */
+function loadFont(path) {
+  if (!fontsByPath.has(path)) {
+    const bytes = readFileSync(resolvePackageFile(path));
+    fontsByPath.set(path, { bytes, parsedFont: parseFont(bytes) });
+  }
+  return fontsByPath.get(path);
+}
+
+/** Splits `text` into runs of `{ fontBytes, text }`, giving each character the first font that has its glyph. */
+export function splitIntoFontRuns(text, isBold) {
+  const paths = isBold ? BOLD_FONT_PATHS : REGULAR_FONT_PATHS;
+  const runs = [];
+  for (const character of text) {
+    const hasGlyph = (path) => loadFont(path).parsedFont.hasGlyphForCodePoint(character.codePointAt(0));
+    const fontBytes = loadFont(paths.find(hasGlyph) ?? paths[0]).bytes;
+    if (runs.at(-1)?.fontBytes === fontBytes) runs.at(-1).text += character;
+    else runs.push({ fontBytes, text: character });
+  }
+  return runs;
+}

@@ -1,0 +1,34 @@
+import { buffer } from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import { CELL_PADDING } from './rows.js';
+import { TEXT_STYLES } from './styles.js';
+import { drawTextLine } from './text.js';
+
+const LETTER_PAPER_COUNTRIES = ['US', 'CA', 'MX', 'PR', 'CL', 'CO', 'CR', 'DO', 'GT', 'PA', 'PH', 'SV', 'VE'];
+const MARGINS = { top: 48, right: 42, bottom: 60, left: 42 };
+const FOOTER_OFFSET = 18;
+
+function drawFooters(pdf, title) {
+  const pageCount = pdf.bufferedPageRange().count;
+  for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
+    const page = pdf.switchToPage(pageIndex);
+    const line = { text: `${title} · ${pageIndex + 1} / ${pageCount}`, style: TEXT_STYLES.caption };
+    const width = page.contentWidth - CELL_PADDING;
+    drawTextLine(pdf, line, { left: MARGINS.left, top: page.maxY() + FOOTER_OFFSET, width, align: 'right' });
+  }
+}
+
+/** Returns the bytes of the PDF that `drawContent(pdf)` draws, on `country`'s paper size and with numbered pages. */
+export async function renderPdf({ title, language, country }, drawContent) {
+  const pdf = new PDFDocument({
+    size: LETTER_PAPER_COUNTRIES.includes(country) ? 'LETTER' : 'A4',
+    margins: MARGINS,
+    lang: language,
+    info: { Title: title, Creator: 'Truckside' },
+    bufferPages: true,
+  });
+  await drawContent(pdf);
+  drawFooters(pdf, title);
+  pdf.end();
+  return buffer(pdf);
+}
