@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { loadAsync } from 'expo-font';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
+import { browserLocalFiles, BrowserPdfView } from './browserFiles';
 
 const TOKEN_KEY = 'truckside-preview/token';
 
@@ -10,6 +11,8 @@ export function createBrowserServices() {
   loadAsync({ MaterialDesignIcons: iconFont });
   return {
     DateTimePicker: BrowserDateTimePicker,
+    localFiles: browserLocalFiles,
+    pdfViewer: { PdfView: BrowserPdfView },
     shareText: async (text) => window.alert(text),
     tokenStorage: {
       getToken: () => AsyncStorage.getItem(TOKEN_KEY),

@@ -10,7 +10,7 @@ export function useAccountActions() {
   const [runAction] = useConfirmedAction();
 
   const countPendingMutations = () =>
-    workspace?.queue.getValue().filter(({ status }) => status === 'pending').length ?? 0;
+    workspace?.allMutations.getValue().filter(({ status }) => status === 'pending').length ?? 0;
 
   function confirmSignOut() {
     const count = countPendingMutations();
@@ -27,6 +27,7 @@ export function useAccountActions() {
   // Nobody can send this member's queue once the account is gone.
   async function deleteAccountAfterSync() {
     await workspace?.engine.runSync();
+    await workspace?.uploadEngine.runUploads();
     const count = countPendingMutations();
     if (count > 0) throw new AppError('unsent_changes', `The queue has ${count} pending mutations; expected 0`);
     await deleteAccount();

@@ -11,7 +11,7 @@ export function useSyncStatus() {
 
 /** @param {'pending' | 'failed'} status */
 export function useMutations(status) {
-  const { queue } = useWorkspace();
-  const mutations = useSyncExternalStore(queue.subscribe, queue.getValue);
+  const { allMutations } = useWorkspace();
+  const mutations = useSyncExternalStore(allMutations.subscribe, allMutations.getValue);
   return useMemo(() => mutations.filter((mutation) => mutation.status === status), [mutations, status]);
 }

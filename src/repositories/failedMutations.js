@@ -1,5 +1,6 @@
 import { groupByKey } from '@utils/collections';
 import { isClockMutation, isStoredForReview } from './clockActions';
+import { discardUploads } from './media';
 import { mutationTypes } from './mutationTypes';
 
 /** Groups the clock actions of each time entry, which only make sense together. Other mutations stand alone. */
@@ -26,8 +27,10 @@ export async function retryMutations(workspace, mutations) {
   await Promise.all(mutations.map(({ id }) => workspace.updateMutation(id, { status: 'pending', failure: undefined })));
 }
 
-export function discardMutations(workspace, mutations) {
-  return workspace.queue.removeMutations(mutations.map((mutation) => mutation.id));
+export async function discardMutations(workspace, mutations) {
+  const mutationIds = mutations.map((mutation) => mutation.id);
+  await workspace.queue.removeMutations(mutationIds);
+  await discardUploads(workspace, ({ id }) => mutationIds.includes(id));
 }
 
 /** Moves a mutation that keeps getting 500s to "Not sent", so that those after it can be sent. */

@@ -1,5 +1,6 @@
 import { clientMutationTypes } from './clients';
 import { clockMutationTypes } from './clockActions';
+import { mediaMutationTypes } from './media';
 import { workOrderMutationTypes } from './workOrders';
 
 /**
@@ -10,5 +11,6 @@ import { workOrderMutationTypes } from './workOrders';
 export const mutationTypes = {
   ...clientMutationTypes,
   ...clockMutationTypes,
+  ...mediaMutationTypes,
   ...workOrderMutationTypes,
 };

@@ -33,8 +33,8 @@ export function findSendableMutation(mutations) {
 }
 
 /** One member's durable queue. Its value is the mutations in order. Storage is written before the value changes. */
-export function createMutationQueue({ keyValueStorage, createId }, memberId) {
-  const storage = createJsonStorage(keyValueStorage, `queue/v1/${memberId}`);
+export function createMutationQueue({ keyValueStorage, createId }, memberId, queueName = 'queue') {
+  const storage = createJsonStorage(keyValueStorage, `${queueName}/v1/${memberId}`);
   const { getValue, setValue, subscribe } = createObservable([]);
   let lastOperation = Promise.resolve();
 

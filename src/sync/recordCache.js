@@ -113,5 +113,7 @@ export function createRecordCache(keyValueStorage, memberId) {
     return olderRecords.size - previousCount;
   }
 
-  return { getValue, subscribe, loadCache, clearCache, applyPull, addOlderRecords };
+  const hasRecord = (id) => Object.values(getValue().recordsByEntity).some((records) => records.has(id));
+
+  return { getValue, subscribe, hasRecord, loadCache, clearCache, applyPull, addOlderRecords };
 }

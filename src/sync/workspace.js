@@ -1,15 +1,18 @@
 import { createSocketConnection } from '@network/socketConnection';
 import { createApiClient } from '@services/api/apiClient';
+import { concatenateObservables } from '@utils/observable';
+import { createMediaFiles } from './mediaFiles';
 import { createMutationQueue } from './mutationQueue';
 import { createOnlineRequestSender } from './onlineRequests';
 import { createRecordCache } from './recordCache';
 import { createRecordView } from './recordView';
 import { createSyncEngine } from './syncEngine';
+import { createUploadEngine } from './uploadEngine';
 
 /** @typedef {Awaited<ReturnType<typeof openWorkspace>>} Workspace */
 
 /**
- * Loads one member's cache and queue from the phone, and starts syncing them. It awaits no network request.
+ * Loads one member's cache and queues from the phone, and starts syncing them. It awaits no network request.
  *
  * @param {object} options
  * @param {import('@context/ServicesContext').Services} options.services
@@ -22,10 +25,25 @@ export async function openWorkspace({ services, token, memberId, mutationTypes, 
   const api = createApiClient({ apiUrl: services.apiUrl, token });
   const cache = createRecordCache(services.keyValueStorage, memberId);
   const queue = createMutationQueue(services, memberId);
-  await Promise.all([cache.loadCache(), queue.loadQueue()]);
+  const uploadQueue = createMutationQueue(services, memberId, 'uploadQueue');
+  const allMutations = concatenateObservables(queue, uploadQueue);
+  await Promise.all([cache.loadCache(), queue.loadQueue(), uploadQueue.loadQueue()]);
 
   const socket = createSocketConnection(services, token);
   const engine = createSyncEngine({ api, socket, cache, queue, mutationTypes, listeners });
+  const { localFiles } = services;
+  const mediaFiles = createMediaFiles({ localFiles, api, cache, memberId });
+  const uploadEngine = createUploadEngine({
+    api,
+    cache,
+    queue,
+    uploadQueue,
+    engine,
+    mediaFiles,
+    localFiles,
+    listeners,
+  });
+  cache.subscribe(() => mediaFiles.deleteStaleCopies().catch(listeners.onSyncError));
   socket.subscribe({
     onOpen: engine.runSync,
     onFrame: (frame) => frame.type === 'sync_required' && engine.runSync(),
@@ -40,6 +58,7 @@ export async function openWorkspace({ services, token, memberId, mutationTypes, 
   function handleForeground() {
     socket.connect();
     engine.runSync();
+    uploadEngine.runUploads();
   }
   handleForeground();
 
@@ -49,11 +68,15 @@ export async function openWorkspace({ services, token, memberId, mutationTypes, 
     api,
     cache,
     queue,
+    uploadQueue,
+    allMutations,
     engine,
+    uploadEngine,
+    mediaFiles,
     socket,
     handleForeground,
     handleBackground: socket.disconnect,
-    view: createRecordView({ cache, queue, mutationTypes, memberId }),
+    view: createRecordView({ cache, queue: allMutations, mutationTypes, memberId }),
     sendOnlineRequest: createOnlineRequestSender({ api, queue, engine, createId: services.createId }),
 
     /** Resolves with the mutation once it is stored on the phone. */
@@ -65,16 +88,17 @@ export async function openWorkspace({ services, token, memberId, mutationTypes, 
 
     async updateMutation(mutationId, changes) {
       try {
-        await queue.updateMutation(mutationId, changes);
+        await Promise.all([queue, uploadQueue].map((candidate) => candidate.updateMutation(mutationId, changes)));
       } finally {
         engine.runSync();
+        uploadEngine.runUploads();
       }
     },
 
     async closeWorkspace() {
       unsubscribeFromConnectivity();
       socket.disconnect();
-      await engine.stopSync();
+      await Promise.all([engine.stopSync(), uploadEngine.stopUploads()]);
     },
   };
 }

@@ -9,6 +9,8 @@ const sharedColors = {
   leadAvatar: '#2C6088',
   avatar: '#6B7280',
   onAvatar: '#FFFFFF',
+  viewer: '#000000',
+  onViewer: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.55)',
   shadow: 'rgba(17, 24, 39, 0.08)',
 };

@@ -16,3 +16,11 @@ export function createObservable(initialValue) {
     },
   };
 }
+
+/** Joins two observables of arrays. Its value keeps its identity until either of them changes. */
+export function concatenateObservables(first, second) {
+  const readItems = () => [...first.getValue(), ...second.getValue()];
+  const { getValue, setValue, subscribe } = createObservable(readItems());
+  for (const source of [first, second]) source.subscribe(() => setValue(readItems()));
+  return { getValue, subscribe };
+}

@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { Platform } from 'react-native';
 import { WebSocket } from 'ws';
 import NativeDateTimePicker from '@services/device/NativeDateTimePicker';
 import { SITE_LOCATION } from '../../server/test/fixtures';
+import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
+import { createTestPhotoPicker } from './testPhotoPicker';
 
 function createMemoryTokenStorage() {
   let storedToken = null;
@@ -19,6 +22,7 @@ function createMemoryTokenStorage() {
 
 /** The services of one test phone, which reaches the server through `network`. */
 export function createTestServices(network) {
+  const localFiles = createMemoryFiles();
   return {
     DateTimePicker: NativeDateTimePicker,
     WebSocket,
@@ -26,6 +30,7 @@ export function createTestServices(network) {
     createId: randomUUID,
     googleSignIn: { requestIdToken: jest.fn(), signOut: jest.fn() },
     keyValueStorage: createMemoryStorage(),
+    localFiles,
     location: {
       requestPermission: jest.fn(async () => true),
       isPermissionDenied: jest.fn(async () => false),
@@ -33,6 +38,9 @@ export function createTestServices(network) {
     },
     openSettings: jest.fn(),
     openUrl: jest.fn(async () => {}),
+    pdfViewer: Platform.select({ ios: { PdfView: 'PdfView' }, android: { openExternally: jest.fn(async () => {}) } }),
+    photoPicker: createTestPhotoPicker(localFiles),
+    pickDocuments: jest.fn(async () => []),
     playSuccessHaptic: jest.fn(),
     regionSettings: {
       language: 'en',

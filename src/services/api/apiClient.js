@@ -11,10 +11,11 @@ function isJsonObject(value) {
 
 /** Creates the API client of one session. `token` is fixed, so one member's requests never carry another's token. */
 export function createApiClient({ apiUrl, token }) {
+  const sessionHeaders = token ? { Authorization: `Bearer ${token}` } : {};
   const httpClient = create({
     baseURL: apiUrl,
     timeout: REQUEST_TIMEOUT_MILLISECONDS,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
+    headers: sessionHeaders,
     validateStatus: () => true,
   });
 
@@ -38,5 +39,8 @@ export function createApiClient({ apiUrl, token }) {
     throw new AppError('unreachable', `${description} returned status ${status} with a body that is not the API's`);
   }
 
-  return { sendRequest };
+  /** Returns the `{ uri, headers }` of a route that serves a file, for an image or a download. */
+  const getFileSource = (path) => ({ uri: httpClient.getUri({ url: path }), headers: sessionHeaders });
+
+  return { sendRequest, getFileSource };
 }

@@ -3,8 +3,12 @@ import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { Linking, Share } from 'react-native';
 import { subscribeToConnectivity } from '@network/connectivity';
+import { pickDocuments } from './documentPicker';
+import { localFiles } from './localFiles';
 import { locationService } from './location';
 import NativeDateTimePicker from './NativeDateTimePicker';
+import { pdfViewer } from './pdfViewer';
+import { photoPicker } from './photoPicker';
 import { getRegionSettings } from './regionSettings';
 import { tokenStorage } from './tokenStorage';
 
@@ -14,9 +18,13 @@ export function createDeviceServices() {
     WebSocket,
     createId: randomUUID,
     keyValueStorage: AsyncStorage,
+    localFiles,
     location: locationService,
     openSettings: () => Linking.openSettings(),
     openUrl: (url) => Linking.openURL(url),
+    pdfViewer,
+    photoPicker,
+    pickDocuments,
     playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),
     regionSettings: getRegionSettings(),
     shareText: (message) => Share.share({ message }),

@@ -1,0 +1,65 @@
+import { isUploaderOrAdmin } from '@truckside/domain/media';
+import { useTranslation } from 'react-i18next';
+import { useFormatter } from '@context/FormatterContext';
+import { useWorkspace } from '@context/SessionContext';
+import { useConfirmedAction } from '@hooks/useConfirmedAction';
+import { useCurrentMember } from '@hooks/useMembership';
+import { useRecordsById } from '@hooks/useRecords';
+import { attachFiles, deleteMedia, fetchMediaFile, pickPhotosForTarget } from '@repositories/media';
+import { joinDetails } from '@utils/text';
+import PhotoGrid from './PhotoGrid';
+
+/**
+ * A PhotoGrid of `photos` from `useOwnerPhotos`, whose viewer shares and deletes. With `target`, a MediaTarget, it has
+ * an add tile.
+ */
+export default function AttachedPhotoGrid({ photos, target, addLabel, columnCount }) {
+  const { t } = useTranslation('media');
+  const workspace = useWorkspace();
+  const member = useCurrentMember();
+  const membersById = useRecordsById('members');
+  const { formatDateTime } = useFormatter();
+  const [runAction] = useConfirmedAction();
+
+  async function sharePhoto(photo) {
+    await workspace.services.localFiles.shareFile(await fetchMediaFile(workspace, photo, target?.label || t('photo')));
+  }
+
+  function confirmDeletion(photo) {
+    return runAction({
+      confirmation: {
+        title: t('delete.title'),
+        message: t('common:cannotUndo'),
+        confirmLabel: t('common:delete'),
+        isDestructive: true,
+      },
+      action: () => deleteMedia(workspace, photo, target?.label),
+      successMessage: t('delete.done'),
+    });
+  }
+
+  const getActions = (photo) => [
+    { icon: 'share-variant-outline', label: t('share'), onPress: () => runAction({ action: () => sharePhoto(photo) }) },
+    isUploaderOrAdmin(member, photo) && {
+      icon: 'trash-can-outline',
+      label: t('delete.label'),
+      onPress: () => confirmDeletion(photo),
+    },
+  ];
+
+  const addTile = target && {
+    label: addLabel,
+    runPicker: (pickPhotos) => pickPhotosForTarget(workspace, target, pickPhotos),
+    onPick: (files) => attachFiles(workspace, target, files),
+  };
+
+  return (
+    <PhotoGrid
+      photos={photos}
+      columnCount={columnCount}
+      addTile={addTile}
+      getActions={getActions}
+      getCaption={({ uploadedBy, addedAt }) => joinDetails(membersById.get(uploadedBy)?.name, formatDateTime(addedAt))}
+    />
+  );
+}

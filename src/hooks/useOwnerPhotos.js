@@ -1,0 +1,46 @@
+import { useMemo, useSyncExternalStore } from 'react';
+import { useWorkspace } from '@context/SessionContext';
+import { listOwnerMedia } from '@repositories/media';
+import { convertMediaToPhoto } from '@repositories/photos';
+import { useOlderRecords } from './useOlderRecords';
+import { useRecordsById } from './useRecords';
+
+/**
+ * Returns an owner's photos, oldest first, with those that await upload. Those of an owner outside the working set are
+ * fetched.
+ *
+ * @param {import('@repositories/media').MediaTarget} target
+ * @returns {import('@repositories/photos').Photo[]}
+ */
+export function useOwnerPhotos({ ownerType, ownerId, phase }) {
+  const workspace = useWorkspace();
+  const { cache, uploadEngine } = workspace;
+  const mediaById = useRecordsById('media');
+
+  const isOlderOwner = useSyncExternalStore(cache.subscribe, () =>
+    Object.values(cache.getValue().olderRecordsByEntity).some((records) => records.has(ownerId)),
+  );
+  useOlderRecords({
+    entityName: 'media',
+    path: '/media',
+    params: { ownerType, ownerId },
+    loadsAutomatically: isOlderOwner,
+    loadsAllPages: true,
+  });
+
+  const progress = useSyncExternalStore(uploadEngine.progress.subscribe, () => {
+    const value = uploadEngine.progress.getValue();
+    return value?.ownerId === ownerId ? value : null;
+  });
+
+  const photos = useMemo(
+    () =>
+      listOwnerMedia(mediaById, ownerId)
+        .filter((media) => media.ownerType === ownerType && (!phase || media.phase === phase))
+        .map((media) => convertMediaToPhoto(workspace, media)),
+    [workspace, mediaById, ownerType, ownerId, phase],
+  );
+  return photos.map((photo) =>
+    photo.id === progress?.mediaId ? { ...photo, uploadFraction: progress.fraction } : photo,
+  );
+}

@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import ActionSheet from '@components/molecules/ActionSheet';
+import { useConfirmation } from '@context/ConfirmationContext';
+import { useServices } from '@context/ServicesContext';
+import { showErrorToast } from '@utils/toasts';
+import { useAsyncAction } from './useAsyncAction';
+
+const DEFAULT_MAX_COUNT = 20;
+
+/**
+ * Offers the camera and the library, with or without a session. Returns `{ openPicker, isPicking, pickerSheet }`; render
+ * `pickerSheet`.
+ *
+ * @param {object} options
+ * @param {(photos: import('@services/device/localFiles').LocalFile[]) => unknown} options.onPick Not called on cancel.
+ * @param {number} [options.maxCount]
+ * @param {boolean} [options.keepsTransparency]
+ * @param {(pickPhotos: Function) => Promise<object[]>} [options.runPicker] Wraps the call that opens the system's picker.
+ */
+export function usePhotoPicker({
+  onPick,
+  maxCount = DEFAULT_MAX_COUNT,
+  keepsTransparency,
+  runPicker = (pickPhotos) => pickPhotos(),
+}) {
+  const { t } = useTranslation('media');
+  const { photoPicker, openSettings } = useServices();
+  const requestConfirmation = useConfirmation();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  async function handleError(error) {
+    if (error.code !== 'camera_denied') {
+      showErrorToast(error);
+      return;
+    }
+    const confirmation = {
+      title: t('cameraDenied.title'),
+      message: t('cameraDenied.message'),
+      confirmLabel: t('cameraDenied.confirm'),
+    };
+    if (await requestConfirmation(confirmation)) openSettings();
+  }
+
+  const [pickFrom, isPicking] = useAsyncAction(async (pickPhotos) => {
+    // Older Android pickers ignore the selection limit.
+    const photos = (await runPicker(pickPhotos)).slice(0, maxCount);
+    if (photos.length > 0) await onPick(photos);
+  }, handleError);
+
+  function openPicker() {
+    Keyboard.dismiss();
+    setIsSheetOpen(true);
+  }
+
+  const choosePhotos = () => photoPicker.choosePhotos({ maxCount, keepsTransparency });
+  const items = [
+    { icon: 'camera-outline', label: t('takePhoto'), onPress: () => pickFrom(photoPicker.takePhoto) },
+    { icon: 'image-multiple-outline', label: t('chooseFromLibrary'), onPress: () => pickFrom(choosePhotos) },
+  ];
+  const pickerSheet = isSheetOpen && <ActionSheet items={items} onDismiss={() => setIsSheetOpen(false)} />;
+  return { openPicker, isPicking, pickerSheet };
+}

@@ -1,0 +1,111 @@
+import { createJsonStorage } from '@services/storage/jsonStorage';
+import { addFileExtension } from '@sync/mediaFiles';
+import {
+  DELETE_MEDIA_MUTATION_TYPE,
+  getUploadedMedia,
+  isUploadMutation,
+  UPLOAD_MUTATION_TYPE,
+} from '@sync/uploadEngine';
+import { groupByKey, memoizeByReference, sortByKey } from '@utils/collections';
+
+/**
+ * @typedef {import('@services/api/apiClient').ApiSchemas['Media'] & { uploadFailure?: { code: string } }} Media
+ * @typedef {import('@services/device/localFiles').LocalFile} LocalFile
+ *
+ * @typedef {object} MediaTarget
+ * @property {Media['ownerType']} ownerType
+ * @property {string} ownerId
+ * @property {Media['phase']} [phase]
+ * @property {string} [label] The owner's name in "Not sent".
+ */
+
+/** The upload engine sends these, so they have no `buildRequest`. */
+export const mediaMutationTypes = {
+  [UPLOAD_MUTATION_TYPE]: {
+    titleKey: 'media:mutations.upload',
+    appliesWhenFailed: true,
+    apply: (draft, mutation) =>
+      draft.insertRecord('media', {
+        ...getUploadedMedia(mutation),
+        uploadedBy: draft.memberId,
+        uploadFailure: mutation.failure,
+      }),
+  },
+  [DELETE_MEDIA_MUTATION_TYPE]: {
+    titleKey: 'media:mutations.delete',
+    apply: (draft, { recordId }) => draft.removeRecord('media', recordId),
+  },
+};
+
+const groupMediaByOwnerId = memoizeByReference((mediaById) => groupByKey(mediaById.values(), (media) => media.ownerId));
+
+/** @returns {Media[]} Oldest first, with those that await upload. */
+export function listOwnerMedia(mediaById, ownerId) {
+  return sortByKey(groupMediaByOwnerId(mediaById).get(ownerId) ?? [], (media) => media.addedAt);
+}
+
+/**
+ * Moves `files` into the upload queue. Queue a new owner first: its uploads then wait until it is on the server.
+ *
+ * @param {MediaTarget} target
+ * @param {LocalFile[]} files
+ */
+export async function attachFiles(workspace, { label = '', ...owner }, files) {
+  for (const { uri, mime, sizeBytes, width, height } of files) {
+    const recordId = workspace.services.createId();
+    const payload = { ...owner, mime, sizeBytes, width, height };
+    await workspace.mediaFiles.storeUpload({ ...payload, id: recordId }, uri);
+    await workspace.uploadQueue.addMutation({ type: UPLOAD_MUTATION_TYPE, recordId, payload, label });
+    workspace.uploadEngine.runUploads();
+  }
+}
+
+/** Removes the mutations of the upload queue that satisfy `predicate`, with their files. */
+export async function discardUploads({ uploadQueue, mediaFiles }, predicate) {
+  const mutations = uploadQueue.getValue().filter(predicate);
+  await uploadQueue.removeMutations(mutations.map(({ id }) => id));
+  for (const upload of mutations.filter(isUploadMutation)) mediaFiles.deleteUpload(getUploadedMedia(upload));
+}
+
+/** The deletion is sent even for an unsent file, whose upload may have arrived and lost only its response. */
+export async function deleteMedia(workspace, media, label = '') {
+  await workspace.uploadQueue.addMutation({ type: DELETE_MEDIA_MUTATION_TYPE, recordId: media.id, label });
+  await discardUploads(workspace, (mutation) => isUploadMutation(mutation) && mutation.recordId === media.id);
+  workspace.uploadEngine.runUploads();
+}
+
+/** @returns {Promise<LocalFile>} The file of `media` under `name`, downloaded first if the phone does not have it. */
+export async function fetchMediaFile(workspace, media, name) {
+  const { mime, width, height } = media;
+  return {
+    uri: await workspace.mediaFiles.fetchLocalUri(media),
+    name: addFileExtension(name, mime),
+    mime,
+    width,
+    height,
+  };
+}
+
+function getPickerTargetStorage({ services }) {
+  return createJsonStorage(services.keyValueStorage, 'pickerTarget/v1');
+}
+
+/** Keeps `target` stored while `pickPhotos` runs, because Android may kill the app while the camera is open. */
+export async function pickPhotosForTarget(workspace, target, pickPhotos) {
+  const storage = getPickerTargetStorage(workspace);
+  await storage.writeValue(workspace.memberId, target);
+  try {
+    return await pickPhotos();
+  } finally {
+    await storage.removeKeys([workspace.memberId]);
+  }
+}
+
+/** Attaches the photos of a `pickPhotosForTarget` call that the app did not survive. */
+export async function recoverPendingPhotos(workspace) {
+  const storage = getPickerTargetStorage(workspace);
+  const target = await storage.readValue(workspace.memberId);
+  if (!target) return;
+  await storage.removeKeys([workspace.memberId]);
+  await attachFiles(workspace, target, await workspace.services.photoPicker.getPendingPhotos());
+}

@@ -1,0 +1,37 @@
+/**
+ * What the photo components show. A photo of a media record also has that record's fields.
+ *
+ * @typedef {object} Photo
+ * @property {string} id
+ * @property {import('expo-image').ImageSource} source
+ * @property {import('expo-image').ImageSource} [thumbnailSource]
+ * @property {number} [width]
+ * @property {number} [height]
+ * @property {boolean} [isPending]
+ * @property {{ code: string }} [uploadFailure]
+ * @property {number} [uploadFraction] From 0 to 1, during its transfer.
+ */
+
+/**
+ * @param {import('./media').LocalFile} localFile
+ * @returns {Photo} Its `id` is the file's URI.
+ */
+export function convertFileToPhoto(localFile) {
+  return { ...localFile, id: localFile.uri, source: { uri: localFile.uri } };
+}
+
+/**
+ * @param {import('./media').Media} media
+ * @returns {Photo}
+ */
+export function convertMediaToPhoto({ api, mediaFiles }, media) {
+  const uri = mediaFiles.findLocalUri(media);
+  if (uri) return { ...media, source: { uri } };
+  // The cacheKey keeps the session token out of the image cache's key.
+  const getSource = (path) => ({ ...api.getFileSource(path), cacheKey: path });
+  return {
+    ...media,
+    source: getSource(`/media/${media.id}`),
+    thumbnailSource: getSource(`/media/${media.id}?size=thumbnail`),
+  };
+}

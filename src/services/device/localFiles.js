@@ -1,0 +1,91 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+import { shareAsync } from 'expo-sharing';
+import { AppError } from '@utils/errors';
+
+/**
+ * @typedef {object} LocalFile
+ * @property {string} uri
+ * @property {string} mime
+ * @property {string} [name] With its extension.
+ * @property {number} [sizeBytes]
+ * @property {number} [width]
+ * @property {number} [height]
+ */
+
+const SHARED_DIRECTORY = 'cache/shared';
+// File systems allow 255 bytes, and a character takes up to 4.
+const MAX_FILE_NAME_LENGTH = 60;
+
+function resolvePath(path) {
+  const [rootName, ...segments] = path.split('/');
+  return [Paths[rootName], ...segments];
+}
+
+const getFile = (path) => new File(...resolvePath(path));
+const getDirectory = (path) => new Directory(...resolvePath(path));
+
+function deleteIfExists(entry) {
+  if (entry.exists) entry.delete();
+}
+
+async function relocateFile(operationName, sourceUri, path) {
+  const destination = getFile(path);
+  try {
+    destination.parentDirectory.create({ intermediates: true, idempotent: true });
+    await new File(sourceUri)[operationName](destination, { overwrite: true });
+  } catch (error) {
+    throw new AppError('storage_failed', `${operationName} to ${path} failed: ${error.message}`, { cause: error });
+  }
+}
+
+/**
+ * A `path` starts with `document/` or with `cache/`, which the system may purge. Absolute URIs are never stored, because
+ * iOS changes them when the app updates.
+ */
+export const localFiles = {
+  getUri: (path) => getFile(path).uri,
+  hasFile: (path) => getFile(path).exists,
+  moveFile: (sourceUri, path) => relocateFile('move', sourceUri, path),
+  deleteFile: (path) => deleteIfExists(getFile(path)),
+
+  listFileNames(path) {
+    const directory = getDirectory(path);
+    return directory.exists ? directory.list().map((entry) => entry.name) : [];
+  },
+
+  async downloadFile({ uri, headers }, path) {
+    // On Android a failed download leaves a partial file, so only a complete one is moved to `path`.
+    const temporaryFile = new File(Paths.cache, randomUUID());
+    try {
+      await File.downloadFileAsync(uri, temporaryFile, { headers });
+    } catch (error) {
+      deleteIfExists(temporaryFile);
+      throw new AppError('download_failed', `Download to ${path} failed: ${error.message}`, { cause: error });
+    }
+    await relocateFile('move', temporaryFile.uri, path);
+  },
+
+  /** Opens the share sheet with a copy of the file, so that the recipient sees `name`. */
+  async shareFile({ uri, mime, name }) {
+    const safeName = [...name.replace(/[\x00-\x1f/\\:*?"<>|#%[\]^{}`]/g, '_')].slice(-MAX_FILE_NAME_LENGTH).join('');
+    // The receiving app may read the file later, so a second file of the same name must not replace it.
+    const path = `${SHARED_DIRECTORY}/${randomUUID()}/${safeName}`;
+    await relocateFile('copy', uri, path);
+    await shareAsync(getFile(path).uri, { mimeType: mime });
+  },
+
+  /** Builds a multipart body. React Native reads each `{ uri }` part from disk when the request is sent. */
+  async buildFormData(fields, fileField, files) {
+    const formData = new FormData();
+    for (const [name, value] of Object.entries(fields)) formData.append(name, value);
+    for (const { uri, mime, name = 'upload' } of files) formData.append(fileField, { uri, name, type: mime });
+    return formData;
+  },
+
+  async clearCaches() {
+    deleteIfExists(getDirectory(SHARED_DIRECTORY));
+    await Image.clearDiskCache();
+  },
+};
