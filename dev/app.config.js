@@ -8,5 +8,4 @@ module.exports = {
   orientation,
   userInterfaceStyle,
   platforms: ['ios', 'android', 'web'],
-  extra: { serverPort: process.env.PORT ?? '3000' },
 };

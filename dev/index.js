@@ -15,7 +15,7 @@ const hostname = isBrowser ? window.location.hostname : Constants.expoConfig.hos
 const services = {
   ...createDeviceServices(),
   ...(isBrowser && createBrowserServices()),
-  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${Constants.expoConfig.extra.serverPort}`,
+  apiUrl: process.env.EXPO_PUBLIC_API_URL ?? `http://${hostname}:${process.env.EXPO_PUBLIC_SERVER_PORT}`,
   googleSignIn: testLoginService,
 };
 
