@@ -3,6 +3,7 @@ import iconFont from '@react-native-vector-icons/material-design-icons/fonts/Mat
 import { loadAsync } from 'expo-font';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserLocalFiles, BrowserPdfView } from './browserFiles';
+import BrowserWebSocket from './BrowserWebSocket';
 
 const TOKEN_KEY = 'truckside-preview/token';
 
@@ -11,6 +12,7 @@ export function createBrowserServices() {
   loadAsync({ MaterialDesignIcons: iconFont });
   return {
     DateTimePicker: BrowserDateTimePicker,
+    WebSocket: BrowserWebSocket,
     localFiles: browserLocalFiles,
     pdfViewer: { PdfView: BrowserPdfView },
     shareText: async (text) => window.alert(text),

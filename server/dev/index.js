@@ -1,8 +1,8 @@
-import { cors } from 'hono/cors';
 import pretty from 'pino-pretty';
 import { openDatabase } from '../src/db/database.js';
 import { createLogger } from '../src/logger.js';
 import { closeOnSignals, startServer } from '../src/server.js';
+import { browserMiddleware } from './browserMiddleware.js';
 import { getDatabaseUrl, prepareDatabase } from './database.js';
 import { seedDemoCompany } from './demo/index.js';
 import { createDevDependencies } from './dependencies.js';
@@ -20,8 +20,7 @@ const database = openDatabase(getDatabaseUrl(), logger);
 
 const port = Number(process.env.PORT ?? 3000);
 const publicUrl = getDevPublicUrl(port);
-// The browser preview is served from Expo's origin.
-const dependencies = { ...createDevDependencies({ database, logger, publicUrl }), middleware: [cors()] };
+const dependencies = { ...createDevDependencies({ database, logger, publicUrl }), middleware: browserMiddleware };
 await seedDemoCompany(dependencies);
 
 const server = await startServer(dependencies, { port });

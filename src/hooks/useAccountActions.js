@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@context/SessionContext';
+import { selectVisibleMutations } from '@repositories/failedMutations';
 import { AppError } from '@utils/errors';
 import { useConfirmedAction } from './useConfirmedAction';
 
@@ -10,7 +11,7 @@ export function useAccountActions() {
   const [runAction] = useConfirmedAction();
 
   const countPendingMutations = () =>
-    workspace?.allMutations.getValue().filter(({ status }) => status === 'pending').length ?? 0;
+    selectVisibleMutations(workspace?.allMutations.getValue() ?? [], 'pending').length;
 
   function confirmSignOut() {
     const count = countPendingMutations();

@@ -1,5 +1,6 @@
 import { useMemo, useSyncExternalStore } from 'react';
 import { useWorkspace } from '@context/SessionContext';
+import { selectVisibleMutations } from '@repositories/failedMutations';
 
 /** Returns the sync engine's status, and `hasPulled`, which is false until the cache is first filled. */
 export function useSyncStatus() {
@@ -13,5 +14,5 @@ export function useSyncStatus() {
 export function useMutations(status) {
   const { allMutations } = useWorkspace();
   const mutations = useSyncExternalStore(allMutations.subscribe, allMutations.getValue);
-  return useMemo(() => mutations.filter((mutation) => mutation.status === status), [mutations, status]);
+  return useMemo(() => selectVisibleMutations(mutations, status), [mutations, status]);
 }

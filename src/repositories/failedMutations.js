@@ -10,6 +10,11 @@ export function groupMutations(mutations) {
   return [...groupByKey(mutations, getGroupKey).values()];
 }
 
+/** Returns the mutations with `status` that screens list and count. */
+export function selectVisibleMutations(mutations, status) {
+  return mutations.filter((mutation) => mutation.status === status && !mutationTypes[mutation.type].isSilent);
+}
+
 export function getMutationTitleKey(mutation) {
   return mutationTypes[mutation.type].titleKey;
 }

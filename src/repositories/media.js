@@ -44,19 +44,24 @@ export function listOwnerMedia(mediaById, ownerId) {
   return sortByKey(groupMediaByOwnerId(mediaById).get(ownerId) ?? [], (media) => media.addedAt);
 }
 
+/** Queues the upload of a file that `mediaFiles.storeUpload` has stored. */
+export async function enqueueUpload(workspace, { label = '', ...owner }, { id, ...fileFields }) {
+  const payload = { ...owner, ...fileFields };
+  await workspace.uploadQueue.addMutation({ type: UPLOAD_MUTATION_TYPE, recordId: id, payload, label });
+  workspace.uploadEngine.runUploads();
+}
+
 /**
  * Moves `files` into the upload queue. Queue a new owner first: its uploads then wait until it is on the server.
  *
  * @param {MediaTarget} target
  * @param {LocalFile[]} files
  */
-export async function attachFiles(workspace, { label = '', ...owner }, files) {
+export async function attachFiles(workspace, target, files) {
   for (const { uri, mime, sizeBytes, width, height } of files) {
-    const recordId = workspace.services.createId();
-    const payload = { ...owner, mime, sizeBytes, width, height };
-    await workspace.mediaFiles.storeUpload({ ...payload, id: recordId }, uri);
-    await workspace.uploadQueue.addMutation({ type: UPLOAD_MUTATION_TYPE, recordId, payload, label });
-    workspace.uploadEngine.runUploads();
+    const upload = { id: workspace.services.createId(), mime, sizeBytes, width, height };
+    await workspace.mediaFiles.storeUpload(upload, uri);
+    await enqueueUpload(workspace, target, upload);
   }
 }
 

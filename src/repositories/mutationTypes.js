@@ -1,6 +1,7 @@
 import { clientMutationTypes } from './clients';
 import { clockMutationTypes } from './clockActions';
 import { mediaMutationTypes } from './media';
+import { messageMutationTypes } from './messages';
 import { workOrderMutationTypes } from './workOrders';
 
 /**
@@ -12,5 +13,6 @@ export const mutationTypes = {
   ...clientMutationTypes,
   ...clockMutationTypes,
   ...mediaMutationTypes,
+  ...messageMutationTypes,
   ...workOrderMutationTypes,
 };

@@ -8,6 +8,8 @@
  *   when the cache already holds that result, as after a lost response.
  * @property {string[]} [contentFields] The payload's user-typed fields, which "Not sent" shows.
  * @property {boolean} [appliesWhenFailed]
+ * @property {boolean} [isSilent] For a write that holds no user input. No screen shows it, so it has no `titleKey`, and
+ *   it is dropped after a refusal or a 500.
  *
  * @typedef {import('./mutationQueue').Mutation} Mutation
  * @typedef {ReturnType<typeof createDraft>} Draft

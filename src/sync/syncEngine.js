@@ -44,6 +44,10 @@ export function createSyncEngine({ api, socket, cache, queue, mutationTypes, lis
     try {
       await transmitMutation(mutation);
     } catch (error) {
+      if (mutationTypes[mutation.type].isSilent && (isRefusal(error) || error.status === 500)) {
+        await queue.removeMutations([mutation.id]);
+        return;
+      }
       if (error.status === 500) serverErrorCounts.set(mutation.id, (serverErrorCounts.get(mutation.id) ?? 0) + 1);
       if (!isRefusal(error)) throw error;
       const changes = { status: 'failed', failure: { status: error.status, code: error.code } };

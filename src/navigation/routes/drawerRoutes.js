@@ -1,8 +1,10 @@
 import { ADMIN_ROLES, isAdmin } from '@truckside/domain/members';
+import { countAllUnreadMessages } from '@repositories/threads';
 import { hasFieldWork } from '@repositories/workOrders';
 import AccountScreen from '@screens/App/Account/AccountScreen';
 import ClientListScreen from '@screens/App/Clients/ClientListScreen';
 import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
+import ThreadListScreen from '@screens/App/Messages/ThreadListScreen';
 import TeamSettingsScreen from '@screens/App/Team/TeamSettingsScreen';
 import WorkOrderListScreen from '@screens/App/WorkOrders/WorkOrderListScreen';
 
@@ -23,6 +25,13 @@ export const drawerRoutes = [
     component: WorkOrderListScreen,
     labelKey: 'workOrders:title',
     icon: 'clipboard-text-outline',
+  },
+  {
+    name: 'ThreadList',
+    component: ThreadListScreen,
+    labelKey: 'messages:title',
+    icon: 'message-outline',
+    getBadgeCount: countAllUnreadMessages,
   },
   {
     name: 'ClientList',

@@ -1,8 +1,16 @@
 import { clientRoutes } from './clientRoutes';
 import { clockRoutes } from './clockRoutes';
+import { messageRoutes } from './messageRoutes';
 import { syncRoutes } from './syncRoutes';
 import { teamRoutes } from './teamRoutes';
 import { workOrderRoutes } from './workOrderRoutes';
 
 /** The screens that open above the drawer. Their route parameters hold ids, never records. */
-export const stackRoutes = [...clientRoutes, ...clockRoutes, ...syncRoutes, ...teamRoutes, ...workOrderRoutes];
+export const stackRoutes = [
+  ...clientRoutes,
+  ...clockRoutes,
+  ...messageRoutes,
+  ...syncRoutes,
+  ...teamRoutes,
+  ...workOrderRoutes,
+];

@@ -1,9 +1,11 @@
 import { isUploaderOrAdmin } from '@truckside/domain/media';
 import { isAdmin } from '@truckside/domain/members';
+import { MAX_MESSAGE_PHOTO_COUNT } from '@truckside/domain/messages';
 import { and, eq, sql } from 'drizzle-orm';
 import { getRecord, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { documentEntity } from '../documents/entity.js';
+import { messageEntity } from '../messages/entity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { media } from './tables.js';
@@ -63,6 +65,10 @@ export const mediaOwnerTypes = {
     maxFileCount: 1,
     canAdd: isAdmin,
     canDelete: isAdmin,
+  }),
+  message: defineEntityOwner(messageEntity, {
+    maxFileCount: MAX_MESSAGE_PHOTO_COUNT,
+    canAdd: (member, message) => member.id === message.senderId,
   }),
   timeEntry: defineEntityOwner(timeEntryEntity, { maxFileCount: 200 }),
   workOrder: defineEntityOwner(workOrderEntity, { maxFileCount: 1_000, defaultPhase: 'before' }),

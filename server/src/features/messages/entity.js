@@ -1,6 +1,7 @@
-import { eq, gte, isNull, or } from 'drizzle-orm';
+import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import { defineEntity } from '../../db/entity.js';
 import { photoIdsColumn } from '../media/ownerColumns.js';
+import { media } from '../media/tables.js';
 import { hasCrewMember, hasParentWorkOrderWhere, isWorkOrderInWorkingSet } from '../workOrders/conditions.js';
 import { messageSchema, readMarkerSchema } from './schemas.js';
 import { messages, readMarkers } from './tables.js';
@@ -14,11 +15,18 @@ function defineThreadConditions(table, activityInstant) {
   };
 }
 
+// The count includes deleted media, because a photo that was uploaded and then deleted is not pending.
+const isMediaOfMessage = and(eq(media.companyId, messages.companyId), eq(media.ownerId, messages.id));
+const uploadCount = sql`(select count(*)::int from ${media} where ${isMediaOfMessage})`;
+
 export const messageEntity = defineEntity({
   name: 'messages',
   table: messages,
   schema: messageSchema,
-  computedColumns: { photoIds: photoIdsColumn('message', messages) },
+  computedColumns: {
+    photoIds: photoIdsColumn('message', messages),
+    pendingPhotoCount: sql`greatest(${messages.expectedPhotoCount} - ${uploadCount}, 0)`,
+  },
   ...defineThreadConditions(messages, messages.createdAt),
 });
 

@@ -15,7 +15,7 @@ export const messageSchema = z
     senderId: idSchema,
     text: z.string(),
     photoIds: z.array(idSchema).describe('The photos that have been uploaded'),
-    expectedPhotoCount: z.int().describe('How many photos the sender attached'),
+    pendingPhotoCount: z.int().describe('How many attached photos the sender has yet to upload'),
     sentAt: instantSchema.describe('When the sender wrote it'),
     createdAt: instantSchema.describe('When the server received it'),
     sequence: sequenceSchema.describe('Increases in the order that the server received the messages'),

@@ -1,8 +1,9 @@
 import { getThreadWorkOrderId } from '@truckside/domain/messages';
 import { eq, sql } from 'drizzle-orm';
-import { buildNewRow, getRecord, updateRows } from '../../db/records.js';
+import { buildNewRow, getRecord, selectRecords, updateRows } from '../../db/records.js';
+import { deleteOwnerMedia } from '../media/attachments.js';
 import { workOrderEntity } from '../workOrders/entity.js';
-import { readMarkerEntity } from './entity.js';
+import { messageEntity, readMarkerEntity } from './entity.js';
 import { messages, readMarkers } from './tables.js';
 
 /** Throws a 404 when the thread's work order is missing, deleted or hidden from the context's member. */
@@ -37,6 +38,9 @@ export async function saveReadMarker(context, { threadId, lastReadSequence }) {
 }
 
 export async function deleteThread(context, threadId) {
+  for (const { id, photoIds } of await selectRecords(context, messageEntity, eq(messages.threadId, threadId))) {
+    if (photoIds.length > 0) await deleteOwnerMedia(context, { ownerType: 'message', ownerId: id });
+  }
   const deletedAt = context.now.toISOString();
   await updateRows(context, messages, eq(messages.threadId, threadId), { deletedAt });
   await updateRows(context, readMarkers, eq(readMarkers.threadId, threadId), { deletedAt });

@@ -4,6 +4,7 @@ export { default as clients } from './clients.json';
 export { default as clock } from './clock.json';
 export { default as common } from './common.json';
 export { default as media } from './media.json';
+export { default as messages } from './messages.json';
 export { default as sync } from './sync.json';
 export { default as team } from './team.json';
 export { default as workOrders } from './workOrders.json';

@@ -6,6 +6,8 @@ import SyncBanner from '@components/organisms/SyncBanner';
 import { useAppearance } from '@context/AppearanceContext';
 import { useStyles } from '@hooks/useStyles';
 import ClockTab from '@screens/App/Clock/ClockTab';
+import ChatTab from '@screens/App/Messages/ChatTab';
+import ChatTabBadge from '@screens/App/Messages/ChatTabBadge';
 import DetailsTab from './DetailsTab';
 import { buildStyles } from './WorkOrderTabs.styles';
 
@@ -14,6 +16,7 @@ const Tab = createMaterialTopTabNavigator();
 const TABS = [
   { name: 'Details', labelKey: 'workOrders:details', icon: 'information-outline', Content: DetailsTab },
   { name: 'Clock', labelKey: 'clock:tab', icon: 'clock-outline', Content: ClockTab },
+  { name: 'Chat', labelKey: 'messages:tab', icon: 'message-outline', Content: ChatTab, Badge: ChatTabBadge },
 ];
 
 function renderTabBar(props) {
@@ -42,7 +45,7 @@ export default function WorkOrderTabs({ workOrder }) {
 
   return (
     <Tab.Navigator backBehavior="none" initialLayout={{ width }} screenOptions={screenOptions} tabBar={renderTabBar}>
-      {TABS.map(({ name, labelKey, icon, Content }) => (
+      {TABS.map(({ name, labelKey, icon, Content, Badge }) => (
         <Tab.Screen
           key={name}
           name={name}
@@ -50,6 +53,7 @@ export default function WorkOrderTabs({ workOrder }) {
             title: t(labelKey),
             tabBarAccessibilityLabel: t(labelKey),
             tabBarIcon: ({ color }) => <AppIcon name={icon} color={color} />,
+            tabBarBadge: Badge && (() => <Badge workOrder={workOrder} />),
           }}
         >
           {() => <Content workOrder={workOrder} />}

@@ -1,0 +1,3 @@
+import CompanyThreadScreen from '@screens/App/Messages/CompanyThreadScreen';
+
+export const messageRoutes = [{ name: 'CompanyThread', component: CompanyThreadScreen }];

@@ -1,0 +1,74 @@
+import { createJsonStorage } from '@services/storage/jsonStorage';
+import { memoizeByReference } from '@utils/collections';
+import { createObservable } from '@utils/observable';
+import { sendMessage } from './messages';
+
+/** @typedef {{ text: string, photos: { id: string, mime: string, width: number, height: number }[] }} MessageDraft */
+
+const EMPTY_DRAFT = { text: '', photos: [], isPickerOpen: false };
+
+function createDraftStore(workspace, threadId) {
+  const { services, memberId, mediaFiles } = workspace;
+  const storage = createJsonStorage(services.keyValueStorage, `messageDrafts/v1/${memberId}`);
+  const { getValue, setValue, subscribe } = createObservable(EMPTY_DRAFT);
+
+  function updateDraft(changes) {
+    const draft = { ...getValue(), ...changes };
+    setValue(draft);
+    const isEmpty = draft.text === '' && draft.photos.length === 0 && !draft.isPickerOpen;
+    return isEmpty ? storage.removeKeys([threadId]) : storage.writeValue(threadId, draft);
+  }
+
+  async function addPhotos(files) {
+    for (const { uri, mime, width, height } of files) {
+      const photo = { id: services.createId(), mime, width, height };
+      await mediaFiles.storeUpload(photo, uri);
+      await updateDraft({ photos: [...getValue().photos, photo] });
+    }
+  }
+
+  return {
+    getValue,
+    subscribe,
+    addPhotos,
+    setText: (text) => updateDraft({ text }),
+
+    async loadDraft() {
+      const storedDraft = await storage.readValue(threadId);
+      if (!storedDraft || getValue() !== EMPTY_DRAFT) return;
+      await updateDraft({ ...storedDraft, isPickerOpen: false });
+      // Android may kill the app while the camera is open.
+      if (storedDraft.isPickerOpen) await addPhotos(await services.photoPicker.getPendingPhotos());
+    },
+
+    async runPicker(pickPhotos) {
+      await updateDraft({ isPickerOpen: true });
+      return pickPhotos().finally(() => updateDraft({ isPickerOpen: false }));
+    },
+
+    async removePhoto(photo) {
+      await updateDraft({ photos: getValue().photos.filter(({ id }) => id !== photo.id) });
+      mediaFiles.deleteUpload(photo);
+    },
+
+    /** Clears the draft only after the message is queued, and keeps what was added in the meantime. */
+    async sendDraft(title) {
+      const sentDraft = getValue();
+      await sendMessage(workspace, { id: threadId, title }, sentDraft);
+      const { text, photos } = getValue();
+      await updateDraft({
+        text: text.startsWith(sentDraft.text) ? text.slice(sentDraft.text.length) : '',
+        photos: photos.filter((photo) => !sentDraft.photos.includes(photo)),
+      });
+    },
+  };
+}
+
+const getStoresByThreadId = memoizeByReference(() => new Map());
+
+/** Returns the thread's unsent MessageDraft as an observable with its actions. Every change is stored on the phone. */
+export function getDraftStore(workspace, threadId) {
+  const storesByThreadId = getStoresByThreadId(workspace);
+  if (!storesByThreadId.has(threadId)) storesByThreadId.set(threadId, createDraftStore(workspace, threadId));
+  return storesByThreadId.get(threadId);
+}
