@@ -24,6 +24,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
   });
+  const decimalFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 6 });
 
   const getDate = (instant) => getDateInZone(instant, timeZone);
   const formatTime = (instant) => format(convertToZonedTime(instant, timeZone), timePattern, { locale });
@@ -84,6 +85,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     formatSchedule: (start, end) => joinDetails(formatDate(getDate(start)), formatTimeRange(start, end)),
     /** Formats a wall-clock time given as HH:mm. */
     formatWallTime: (time) => formatDateAs(`2000-01-01T${time}`, timePattern),
+    formatDecimal: (decimal) => decimalFormat.format(Number(decimal)),
     formatMoney: (amount) => moneyFormat.format(Number(amount)),
     formatPhone: (e164Number) => (e164Number ? formatPhoneNumber(e164Number, country) : ''),
   };

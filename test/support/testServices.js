@@ -51,6 +51,7 @@ export function createTestServices(network) {
       uses24HourClock: false,
     },
     shareText: jest.fn(),
+    sms: { isAvailable: jest.fn(async () => true), openComposer: jest.fn() },
     subscribeToConnectivity: network.subscribeToConnectivity,
     tokenStorage: createMemoryTokenStorage(),
   };

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import { isAvailableAsync as isSmsAvailable, sendSMSAsync } from 'expo-sms';
 import { Linking, Share } from 'react-native';
 import { subscribeToConnectivity } from '@network/connectivity';
 import { pickDocuments } from './documentPicker';
@@ -28,6 +29,7 @@ export function createDeviceServices() {
     playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),
     regionSettings: getRegionSettings(),
     shareText: (message) => Share.share({ message }),
+    sms: { isAvailable: isSmsAvailable, openComposer: sendSMSAsync },
     subscribeToConnectivity,
     tokenStorage,
   };
