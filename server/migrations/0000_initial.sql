@@ -43,6 +43,25 @@ CREATE TABLE "users" (
 	CONSTRAINT "users_google_sub_unique" UNIQUE("google_sub")
 );
 --> statement-breakpoint
+CREATE TABLE "calendar_events" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"repeat" text NOT NULL,
+	"repeat_until" date,
+	"day_of_month" smallint,
+	"excluded_dates" jsonb NOT NULL,
+	"member_ids" jsonb NOT NULL,
+	"notes" text NOT NULL,
+	"work_order_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "calendar_events_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "clients" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -317,6 +336,20 @@ CREATE TABLE "time_entries" (
 	CONSTRAINT "time_entries_order_check" CHECK (clock_out >= clock_in)
 );
 --> statement-breakpoint
+CREATE TABLE "time_off_requests" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"start" date NOT NULL,
+	"end" date NOT NULL,
+	"reason" text DEFAULT '' NOT NULL,
+	"status" text DEFAULT 'pending' NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "time_off_requests_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "work_order_notes" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -358,6 +391,8 @@ ALTER TABLE "mutations" ADD CONSTRAINT "mutations_company_id_companies_id_fk" FO
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_actor_fk" FOREIGN KEY ("company_id","actor_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_events" ADD CONSTRAINT "calendar_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "calendar_events" ADD CONSTRAINT "calendar_events_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -387,6 +422,8 @@ ALTER TABLE "requests" ADD CONSTRAINT "requests_client_fk" FOREIGN KEY ("company
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_off_requests" ADD CONSTRAINT "time_off_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_off_requests" ADD CONSTRAINT "time_off_requests_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_author_fk" FOREIGN KEY ("company_id","author_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -397,6 +434,8 @@ ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_request_fk" FOREIGN KEY ("
 CREATE UNIQUE INDEX "mutations_idempotency_index" ON "mutations" USING btree ("member_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "activity_events_sync_index" ON "activity_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "calendar_events_sync_index" ON "calendar_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "calendar_events_start_index" ON "calendar_events" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "clients_sync_index" ON "clients" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "clients_name_index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "clock_actions_sync_index" ON "clock_actions" USING btree ("company_id","sync_version","id");--> statement-breakpoint
@@ -438,6 +477,8 @@ CREATE UNIQUE INDEX "time_entries_one_open_index" ON "time_entries" USING btree 
 CREATE INDEX "time_entries_clock_in_index" ON "time_entries" USING btree ("company_id","clock_in","id");--> statement-breakpoint
 CREATE INDEX "time_entries_member_index" ON "time_entries" USING btree ("company_id","member_id","clock_out");--> statement-breakpoint
 CREATE INDEX "time_entries_work_order_index" ON "time_entries" USING btree ("company_id","work_order_id");--> statement-breakpoint
+CREATE INDEX "time_off_requests_sync_index" ON "time_off_requests" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "time_off_requests_start_index" ON "time_off_requests" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "work_order_notes_sync_index" ON "work_order_notes" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "work_order_notes_work_order_index" ON "work_order_notes" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "work_orders_sync_index" ON "work_orders" USING btree ("company_id","sync_version","id");--> statement-breakpoint

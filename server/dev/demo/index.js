@@ -1,6 +1,7 @@
 import { addDaysToDate, getDateInZone, getInstantInZone } from '@truckside/domain/dates';
 import { createApp } from '../../src/app.js';
 import { signInAs } from '../apiSession.js';
+import { seedCalendar } from './calendar.js';
 import { seedClients } from './clients.js';
 import { OWNER_EMAIL, seedTeam } from './team.js';
 import { seedWorkOrders } from './workOrders.js';
@@ -30,4 +31,5 @@ export async function seedDemoCompany(dependencies) {
   demo.team = await seedTeam(demo);
   demo.clients = await seedClients(demo);
   demo.workOrders = await seedWorkOrders(demo);
+  await seedCalendar(demo);
 }

@@ -1,4 +1,5 @@
 import { authRoutes } from './auth/routes.js';
+import { calendarEventRoutes } from './calendarEvents/routes.js';
 import { clientRoutes } from './clients/routes.js';
 import { clockActionRoutes } from './clockActions/routes.js';
 import { companyRoutes } from './companies/routes.js';
@@ -11,11 +12,13 @@ import { memberRoutes } from './members/routes.js';
 import { priceListItemRoutes } from './priceListItems/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
+import { timeOffRoutes } from './timeOff/routes.js';
 import { workOrderRoutes } from './workOrders/routes.js';
 
 /** @type {import('../http/registerRoute.js').Route[]} */
 export const apiRoutes = [
   ...authRoutes,
+  ...calendarEventRoutes,
   ...clientRoutes,
   ...clockActionRoutes,
   ...companyRoutes,
@@ -28,5 +31,6 @@ export const apiRoutes = [
   ...priceListItemRoutes,
   ...syncRoutes,
   ...timeEntryRoutes,
+  ...timeOffRoutes,
   ...workOrderRoutes,
 ];

@@ -1,3 +1,4 @@
+import { calendarEventEntity } from '../calendarEvents/entity.js';
 import { clientEntity } from '../clients/entity.js';
 import { documentEntity } from '../documents/entity.js';
 import { financialDocEntity } from '../financialDocs/entity.js';
@@ -7,10 +8,12 @@ import { memberEntity } from '../members/entity.js';
 import { priceListItemEntity } from '../priceListItems/entity.js';
 import { requestEntity } from '../requests/entity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
+import { timeOffRequestEntity } from '../timeOff/entity.js';
 import { workOrderEntity, workOrderNoteEntity } from '../workOrders/entity.js';
 
 /** The entities that phones cache. The company record is sent beside them, as `companies`. */
 export const syncedEntities = [
+  calendarEventEntity,
   clientEntity,
   documentEntity,
   financialDocEntity,
@@ -20,6 +23,7 @@ export const syncedEntities = [
   priceListItemEntity,
   requestEntity,
   timeEntryEntity,
+  timeOffRequestEntity,
   workOrderEntity,
   workOrderNoteEntity,
 ];

@@ -12,6 +12,7 @@ import {
 } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
 import { recordActivity } from '../activity/service.js';
+import { upsertWorkOrderEvents } from '../calendarEvents/workOrderEvents.js';
 import { matchesRowOrClient } from '../clients/conditions.js';
 import { clientEntity } from '../clients/entity.js';
 import { allocateNumber } from '../companies/service.js';
@@ -47,7 +48,7 @@ export function hasTimeEntries(context, workOrderId) {
   return hasRows(context, timeEntries, eq(timeEntries.workOrderId, workOrderId));
 }
 
-function assertEndAfterStart({ start, end }) {
+export function assertEndAfterStart({ start, end }) {
   if (end <= start) throw createValidationError({ end: `Expected an instant after start ${start}` });
 }
 
@@ -74,6 +75,7 @@ export async function createWorkOrder(context, fields) {
     helperIds: normalizeHelperIds(fields),
     number: await allocateNumber(context, 'nextWorkOrderNumber'),
   });
+  await upsertWorkOrderEvents(context, eq(workOrders.id, workOrder.id));
   await recordWorkOrderActivity(context, 'created', workOrder);
   await refreshRequestStatus(context, workOrder.requestId);
   return workOrder;
@@ -88,6 +90,7 @@ export async function saveWorkOrderChanges(context, workOrderId, changes, eventN
   const workOrder = await updateRecord(context, workOrderEntity, workOrderId, changes);
   // Phones have dropped an old work order's child records, and only a reset sends unchanged rows.
   if (!wasInWorkingSet && (await isInWorkingSet())) await invalidateCaches(context);
+  await upsertWorkOrderEvents(context, eq(workOrders.id, workOrderId));
   await recordWorkOrderActivity(context, eventName, workOrder);
   if (changes.status) await refreshRequestStatus(context, workOrder.requestId);
   return workOrder;
@@ -126,6 +129,7 @@ export async function deleteWorkOrder(context, workOrderId) {
   await invalidateEmployeeCaches(context, getCrewIds(workOrder));
   await recordWorkOrderActivity(context, 'deleted', workOrder);
   const deletedRecord = await softDeleteRecord(context, workOrderEntity, workOrderId);
+  await upsertWorkOrderEvents(context, eq(workOrders.id, workOrderId));
   await refreshRequestStatus(context, workOrder.requestId);
   return deletedRecord;
 }

@@ -1,0 +1,129 @@
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { addDaysToDate, countDaysBetween, getDateInZone, getInstantInZone, getTimeInZone } from './dates.js';
+import { getIntervalMilliseconds } from './hours.js';
+import { getDayOfMonth, getOccurrenceDate, getOccurrenceIndex, listOccurrenceDates } from './recurrence.js';
+
+/**
+ * Part of a series: the occurrence that starts on `date`, alone or with all later ones.
+ *
+ * @typedef {{ date: string, scope: 'single' | 'following' }} OccurrenceSelection
+ */
+
+export const OCCURRENCE_SCOPES = ['single', 'following'];
+
+export const CALENDAR_EVENT_DEFAULTS = {
+  repeat: 'none',
+  repeatUntil: null,
+  dayOfMonth: null,
+  excludedDates: [],
+  memberIds: [],
+  notes: '',
+  workOrderId: null,
+};
+
+const DAYS_PER_WEEK = 7;
+
+function getRecurrence({ start, repeat, repeatUntil, dayOfMonth }, timeZone) {
+  return { startDate: getDateInZone(start, timeZone), repeat, repeatUntil, dayOfMonth };
+}
+
+/** Returns `{ date, start, end }` for the occurrences that start from `firstDate` to `lastDate` inclusive. */
+function listOccurrencesByStartDate(event, firstDate, lastDate, timeZone) {
+  const recurrence = getRecurrence(event, timeZone);
+  const daySpan = countDaysBetween(recurrence.startDate, getDateInZone(event.end, timeZone));
+  const [startTime, endTime] = [event.start, event.end].map((instant) => getTimeInZone(instant, timeZone));
+
+  function buildOccurrence(date) {
+    if (date === recurrence.startDate) return { date, start: event.start, end: event.end };
+    const start = getInstantInZone(date, startTime, timeZone);
+    const end = getInstantInZone(addDaysToDate(date, daySpan), endTime, timeZone);
+    // A start time that daylight saving skips moves forward, possibly past the end time.
+    return {
+      date,
+      start,
+      end: end > start ? end : addMilliseconds(start, getIntervalMilliseconds(event)).toISOString(),
+    };
+  }
+
+  return listOccurrenceDates(recurrence, firstDate, lastDate)
+    .filter((date) => !event.excludedDates.includes(date))
+    .map(buildOccurrence);
+}
+
+/**
+ * Returns `{ date, start, end }` for each occurrence that overlaps `range`. Occurrences keep the event's wall-clock
+ * times in `timeZone`.
+ *
+ * @param {{ firstDate: string, lastDate: string, start: string, end: string }} range Whole days, as dates and as instants.
+ */
+export function listOccurrences(event, range, timeZone) {
+  const maxDaySpan = countDaysBetween(event.start.slice(0, 10), event.end.slice(0, 10)) + 1;
+  return listOccurrencesByStartDate(
+    event,
+    addDaysToDate(range.firstDate, -maxDaySpan),
+    range.lastDate,
+    timeZone,
+  ).filter((occurrence) => occurrence.end > range.start);
+}
+
+export function findOccurrence(event, date, timeZone) {
+  return listOccurrencesByStartDate(event, date, date, timeZone)[0];
+}
+
+/** Exclusions follow a series that moves by less than a week, so that a deleted Monday stays deleted as a Tuesday. */
+function moveExcludedDates(excludedDates, previousRecurrence, nextRecurrence) {
+  const dayShift = countDaysBetween(previousRecurrence.startDate, nextRecurrence.startDate);
+  const isNearbyMove = previousRecurrence.repeat === nextRecurrence.repeat && Math.abs(dayShift) < DAYS_PER_WEEK;
+  if (!isNearbyMove) return excludedDates.filter((date) => listOccurrenceDates(nextRecurrence, date, date).length > 0);
+  return excludedDates.map((date) => getOccurrenceDate(nextRecurrence, getOccurrenceIndex(previousRecurrence, date)));
+}
+
+/** Returns `changes` to a whole event, with the repeat fields that they imply. */
+export function completeEventChanges(event, changes, timeZone) {
+  const nextEvent = { ...event, ...changes };
+  if (nextEvent.repeat === 'none') return { ...changes, repeatUntil: null, dayOfMonth: null, excludedDates: [] };
+
+  const previousRecurrence = getRecurrence(event, timeZone);
+  const isSameStartDate = getDateInZone(nextEvent.start, timeZone) === previousRecurrence.startDate;
+  const dayOfMonth = isSameStartDate ? event.dayOfMonth : null;
+  const nextRecurrence = getRecurrence({ ...nextEvent, dayOfMonth }, timeZone);
+  const excludedDates = moveExcludedDates(event.excludedDates, previousRecurrence, nextRecurrence);
+  return { ...changes, dayOfMonth, excludedDates };
+}
+
+/**
+ * Returns the changes that take `selection` out of `series`, or null when no occurrence would remain.
+ *
+ * @param {OccurrenceSelection} selection
+ */
+export function getRemovalChanges(series, { date, scope }, timeZone) {
+  if (series.repeat === 'none') return null;
+  const changes =
+    scope === 'single'
+      ? { repeatUntil: series.repeatUntil, excludedDates: [...series.excludedDates, date] }
+      : { repeatUntil: addDaysToDate(date, -1), excludedDates: series.excludedDates.filter((other) => other < date) };
+  if (!changes.repeatUntil) return changes;
+
+  const recurrence = getRecurrence(series, timeZone);
+  const dates = listOccurrenceDates(recurrence, recurrence.startDate, changes.repeatUntil);
+  return dates.some((other) => !changes.excludedDates.includes(other)) ? changes : null;
+}
+
+/**
+ * Returns the fields of a separate event that has the same occurrences as `selection` of `series`.
+ *
+ * @param {OccurrenceSelection} selection
+ */
+export function copyOccurrences(series, { date, scope }, timeZone) {
+  const { title, notes, memberIds, repeat, repeatUntil } = series;
+  const { start, end } = findOccurrence(series, date, timeZone);
+  const singleEvent = { ...CALENDAR_EVENT_DEFAULTS, title, notes, memberIds, start, end };
+  if (scope === 'single') return singleEvent;
+  return {
+    ...singleEvent,
+    repeat,
+    repeatUntil,
+    dayOfMonth: repeat === 'monthly' ? getDayOfMonth(getRecurrence(series, timeZone)) : null,
+    excludedDates: series.excludedDates.filter((excludedDate) => excludedDate > date),
+  };
+}
