@@ -3,6 +3,7 @@ import { createApp } from '../../src/app.js';
 import { signInAs } from '../apiSession.js';
 import { seedCalendar } from './calendar.js';
 import { seedClients } from './clients.js';
+import { seedMessages } from './messages.js';
 import { OWNER_EMAIL, seedTeam } from './team.js';
 import { seedWorkOrders } from './workOrders.js';
 
@@ -32,4 +33,5 @@ export async function seedDemoCompany(dependencies) {
   demo.clients = await seedClients(demo);
   demo.workOrders = await seedWorkOrders(demo);
   await seedCalendar(demo);
+  await seedMessages(demo);
 }

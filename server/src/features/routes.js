@@ -9,6 +9,7 @@ import { healthRoutes } from './health/routes.js';
 import { invoiceSettingsRoutes } from './invoiceSettings/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { memberRoutes } from './members/routes.js';
+import { messageRoutes } from './messages/routes.js';
 import { priceListItemRoutes } from './priceListItems/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
@@ -28,6 +29,7 @@ export const apiRoutes = [
   ...invoiceSettingsRoutes,
   ...mediaRoutes,
   ...memberRoutes,
+  ...messageRoutes,
   ...priceListItemRoutes,
   ...syncRoutes,
   ...timeEntryRoutes,

@@ -5,6 +5,7 @@ import { financialDocEntity } from '../financialDocs/entity.js';
 import { invoiceSettingsEntity } from '../invoiceSettings/entity.js';
 import { mediaEntity } from '../media/entity.js';
 import { memberEntity } from '../members/entity.js';
+import { messageEntity, readMarkerEntity } from '../messages/entity.js';
 import { priceListItemEntity } from '../priceListItems/entity.js';
 import { requestEntity } from '../requests/entity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
@@ -20,7 +21,9 @@ export const syncedEntities = [
   invoiceSettingsEntity,
   mediaEntity,
   memberEntity,
+  messageEntity,
   priceListItemEntity,
+  readMarkerEntity,
   requestEntity,
   timeEntryEntity,
   timeOffRequestEntity,

@@ -20,6 +20,7 @@ import { unlinkWorkOrder } from '../financialDocs/links.js';
 import { memberEntity } from '../members/entity.js';
 import { members } from '../members/tables.js';
 import { invalidateCaches, invalidateEmployeeCaches } from '../members/visibility.js';
+import { deleteThread } from '../messages/threads.js';
 import { requestEntity } from '../requests/entity.js';
 import { refreshRequestStatus } from '../requests/status.js';
 import { getWorkingSetCutoff } from '../sync/workingSet.js';
@@ -126,6 +127,7 @@ export async function deleteWorkOrder(context, workOrderId) {
   const deletedAt = context.now.toISOString();
   await updateRows(context, workOrderNotes, eq(workOrderNotes.workOrderId, workOrderId), { deletedAt });
   await unlinkWorkOrder(context, workOrderId);
+  await deleteThread(context, workOrderId);
   await invalidateEmployeeCaches(context, getCrewIds(workOrder));
   await recordWorkOrderActivity(context, 'deleted', workOrder);
   const deletedRecord = await softDeleteRecord(context, workOrderEntity, workOrderId);
