@@ -1,6 +1,7 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { addMinutes } from 'date-fns/addMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -11,13 +12,19 @@ export function convertToZonedTime(instant, timeZone) {
   return new TZDate(new Date(instant), timeZone);
 }
 
+// One offset lookup, where a TZDate makes several. Each is slow with the app's Intl polyfill, and list rows call this.
+function getWallClockIsoString(instant, timeZone) {
+  const date = new Date(instant);
+  return addMinutes(date, tzOffset(timeZone, date)).toISOString();
+}
+
 export function getDateInZone(instant, timeZone) {
-  return lightFormat(convertToZonedTime(instant, timeZone), DATE_PATTERN);
+  return getWallClockIsoString(instant, timeZone).slice(0, 10);
 }
 
 /** Returns the wall-clock time of `instant` in `timeZone`, as HH:mm. */
 export function getTimeInZone(instant, timeZone) {
-  return lightFormat(convertToZonedTime(instant, timeZone), 'HH:mm');
+  return getWallClockIsoString(instant, timeZone).slice(11, 16);
 }
 
 /** The inverse of `parseISO(date)`, for calendar arithmetic with date-fns. */

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { addDaysToDate, getDateInZone, getDayInterval } from './dates.js';
+import { addDaysToDate, getDateInZone, getDayInterval, getTimeInZone } from './dates.js';
 
 test('the date of an instant follows the time zone', () => {
   expect(getDateInZone('2027-03-02T03:00:00Z', 'America/Los_Angeles')).toBe('2027-03-01');
@@ -14,4 +14,12 @@ test('the day on which daylight saving starts has 23 hours', () => {
 
 test('adding days crosses a year boundary', () => {
   expect(addDaysToDate('2026-12-30', 3)).toBe('2027-01-02');
+});
+
+test.each([
+  ['2027-03-14T06:59:00Z', 'America/New_York', '01:59'],
+  ['2027-03-14T07:00:00Z', 'America/New_York', '03:00'],
+  ['2027-03-01T12:00:00Z', 'America/St_Johns', '08:30'],
+])('%s in %s is %s', (instant, timeZone, expectedTime) => {
+  expect(getTimeInZone(instant, timeZone)).toBe(expectedTime);
 });

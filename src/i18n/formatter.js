@@ -1,4 +1,4 @@
-import { addDaysToDate, convertToZonedTime, getDateInZone } from '@truckside/domain/dates';
+import { addDaysToDate, getDateInZone, getTimeInZone } from '@truckside/domain/dates';
 import { formatPhoneNumber } from '@truckside/domain/phoneNumbers';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
@@ -27,7 +27,9 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
   const decimalFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 6 });
 
   const getDate = (instant) => getDateInZone(instant, timeZone);
-  const formatTime = (instant) => format(convertToZonedTime(instant, timeZone), timePattern, { locale });
+  /** Formats a wall-clock time given as HH:mm. */
+  const formatWallTime = (time) => formatDateAs(`2000-01-01T${time}`, timePattern);
+  const formatTime = (instant) => formatWallTime(getTimeInZone(instant, timeZone));
 
   /** Formats `date` with a date-fns pattern. */
   function formatDateAs(date, pattern) {
@@ -83,8 +85,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     formatTimeRange,
     formatInstantDate: (instant) => formatDate(getDate(instant)),
     formatSchedule: (start, end) => joinDetails(formatDate(getDate(start)), formatTimeRange(start, end)),
-    /** Formats a wall-clock time given as HH:mm. */
-    formatWallTime: (time) => formatDateAs(`2000-01-01T${time}`, timePattern),
+    formatWallTime,
     formatDecimal: (decimal) => decimalFormat.format(Number(decimal)),
     formatMoney: (amount) => moneyFormat.format(Number(amount)),
     formatPhone: (e164Number) => (e164Number ? formatPhoneNumber(e164Number, country) : ''),
