@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@context/SessionContext';
 import { selectVisibleMutations } from '@repositories/failedMutations';
+import { isSkippedMutation } from '@sync/mutationQueue';
 import { AppError } from '@utils/errors';
 import { useConfirmedAction } from './useConfirmedAction';
 
@@ -10,11 +11,13 @@ export function useAccountActions() {
   const { workspace, signOut, deleteAccount } = useSession();
   const [runAction] = useConfirmedAction();
 
-  const countPendingMutations = () =>
-    selectVisibleMutations(workspace?.allMutations.getValue() ?? [], 'pending').length;
+  function countUnsentMutations() {
+    const mutations = workspace?.allMutations.getValue() ?? [];
+    return selectVisibleMutations(mutations, 'pending').length + mutations.filter(isSkippedMutation).length;
+  }
 
   function confirmSignOut() {
-    const count = countPendingMutations();
+    const count = countUnsentMutations();
     const message = count > 0 ? t('signOut.unsent', { count }) : t('signOut.message');
     const confirmation = {
       title: t('signOut.title'),
@@ -29,8 +32,8 @@ export function useAccountActions() {
   async function deleteAccountAfterSync() {
     await workspace?.engine.runSync();
     await workspace?.uploadEngine.runUploads();
-    const count = countPendingMutations();
-    if (count > 0) throw new AppError('unsent_changes', `The queue has ${count} pending mutations; expected 0`);
+    const count = countUnsentMutations();
+    if (count > 0) throw new AppError('unsent_changes', `The queue has ${count} unsent mutations; expected 0`);
     await deleteAccount();
   }
 

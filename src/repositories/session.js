@@ -33,7 +33,8 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
     const { session, workspace } = getValue();
     const inactiveSession = { ...session, member: { ...session.member, active: false } };
     setValue({ ...getValue(), session: inactiveSession });
-    await Promise.all([workspace.cache.clearCache(), storage.saveSession(inactiveSession)]);
+    // Every pull repeats this error. Saving each time could restore the token during a sign-out.
+    await Promise.all([workspace.cache.clearCache(), session.member.active && storage.saveSession(inactiveSession)]);
   }
 
   function handleSyncError(error) {

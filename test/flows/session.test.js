@@ -164,6 +164,22 @@ describe('account', () => {
     await expectText(/1 change hasn't been sent/);
   });
 
+  test('a clock-in that was set aside counts as unsent work', async () => {
+    const { phone } = await launchAsHelper();
+    await queueClockIn(phone);
+    const body = JSON.stringify({ error: { code: 'internal_error', message: 'Test failure' } });
+    await phone.network.setMode({ status: 500, contentType: 'application/json', body });
+    await tapButton(/The server isn't answering/);
+    await tapButton('Set aside and send the rest');
+    await expectText('Discard');
+    await tapButton('Back');
+    await openDrawerScreen('Account');
+
+    await tapButton('Sign out');
+
+    await expectText(/1 change hasn't been sent/);
+  });
+
   test('sign-out removes the token and the cache', async () => {
     const { phone } = await launchAsHelper();
     await openDrawerScreen('Account');
