@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createCrew, createWorkOrder } from '../../server/test/fixtures';
 import {
   expectNoText,
@@ -145,4 +145,25 @@ test('a crew note written offline keeps its original time', async () => {
 
   const expectedNote = { text: 'Bring the long key.', writtenAt: expect.stringContaining('T09:14') };
   await expectServerItems(owner, `/work-orders/${workOrder.id}/notes`, [expectedNote]);
+});
+
+test('a deactivated crew member is marked on the work order', async () => {
+  await openWorkOrderList('owner', ({ owner, lead }) => owner.patch(`/members/${lead.member.id}`, { active: false }));
+
+  await tapButton('Irrigation repair');
+
+  await expectText('Lead · Deactivated');
+});
+
+test('an empty required field shows its error on submit, not on blur', async () => {
+  await openWorkOrderList('helper');
+  await tapButton('Irrigation repair');
+  await tapButton('Add note');
+  const noteInput = await screen.findByLabelText('Note');
+
+  await act(async () => fireEvent(noteInput, 'blur'));
+  expect(screen.queryByText('Fill this in.')).toBeNull();
+
+  await tapButton('Save');
+  await expectText('Fill this in.');
 });

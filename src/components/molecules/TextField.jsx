@@ -1,7 +1,7 @@
 import { useField } from 'formik';
 import OutlinedInput from './OutlinedInput';
 
-/** An OutlinedInput bound to the Formik field `name`. */
+/** An OutlinedInput bound to the Formik field `name`. An empty field shows its error only after a submit. */
 export default function TextField({ name, ...props }) {
   const [{ value }, { touched, error }, { setValue, setTouched }] = useField(name);
   return (
@@ -9,7 +9,7 @@ export default function TextField({ name, ...props }) {
       value={value}
       error={touched ? error : undefined}
       onChangeText={(text) => setValue(text)}
-      onBlur={() => setTouched(true)}
+      onBlur={() => setTouched(touched || value !== '')}
       {...props}
     />
   );

@@ -10,6 +10,7 @@ import { useFormatter } from '@context/FormatterContext';
 import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useRecordsById } from '@hooks/useRecords';
 import { useWorkOrderTimeEntries } from '@hooks/useWorkOrderTimeEntries';
+import { joinDetails } from '@utils/text';
 
 export default function CrewCard({ workOrder }) {
   const { t } = useTranslation('workOrders');
@@ -23,7 +24,7 @@ export default function CrewCard({ workOrder }) {
 
   return (
     <SectionCard title={t('crew')}>
-      {crew.map(({ id, name }) => {
+      {crew.map(({ id, name, active }) => {
         const isLead = id === workOrder.leadId;
         const memberEntries = timeEntries.filter((timeEntry) => timeEntry.memberId === id);
         const durationText = memberEntries.length > 0 && formatDuration(sumWorkedMilliseconds(memberEntries, now));
@@ -32,7 +33,7 @@ export default function CrewCard({ workOrder }) {
             key={id}
             leading={<InitialsAvatar name={name} isHighlighted={isLead} />}
             title={name}
-            subtitle={isLead && t('lead')}
+            subtitle={joinDetails(isLead && t('lead'), !active && t('team:statuses.inactive'))}
             trailing={
               durationText && (
                 <AppText variant="label" color="secondaryText">
