@@ -23,6 +23,7 @@ export default [
       'prefer-const': 'error',
     },
   },
+  { files: ['src/portalPages/assets/*.js'], languageOptions: { globals: globals.browser } },
   restrictImports(['src/**', 'scripts/**'], [], [devImports]),
   restrictImports(['src/features/**'], ['**/routes.js', '**/*Routes.js'], [devImports, honoImports]),
   restrictImports(['src/db/**'], [], [devImports, honoImports, featureImports]),

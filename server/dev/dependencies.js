@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createMediaStorage } from '../src/adapters/mediaStorage.js';
 import { ApiError } from '../src/errors.js';
 import { getMediaDirectory } from './database.js';
@@ -16,11 +17,14 @@ async function verifyDevToken(idToken) {
 
 /** Returns the server's dependencies, with stand-ins for outside services. */
 export function createDevDependencies({ database, logger, publicUrl = 'https://truckside.example' }) {
+  // In-process requests have no socket, and apps that share a database must not share rate limits.
+  const clientAddress = randomUUID();
   return {
     database,
     logger,
     mediaStorage: createMediaStorage(getMediaDirectory(database.pool.options.connectionString)),
     publicUrl,
+    getClientAddress: () => clientAddress,
     getCurrentTime: () => new Date(),
     verifyGoogleToken: verifyDevToken,
   };

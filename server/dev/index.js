@@ -1,5 +1,6 @@
 import pretty from 'pino-pretty';
 import { openDatabase } from '../src/db/database.js';
+import { createClientAddressReader } from '../src/http/clientAddress.js';
 import { createLogger } from '../src/logger.js';
 import { closeOnSignals, startServer } from '../src/server.js';
 import { browserMiddleware } from './browserMiddleware.js';
@@ -23,6 +24,6 @@ const publicUrl = getDevPublicUrl(port);
 const dependencies = { ...createDevDependencies({ database, logger, publicUrl }), middleware: browserMiddleware };
 await seedDemoCompany(dependencies);
 
-const server = await startServer(dependencies, { port });
+const server = await startServer({ ...dependencies, getClientAddress: createClientAddressReader(0) }, { port });
 closeOnSignals(server, dependencies);
 console.log(`Truckside dev server: http://localhost:${server.port}`);

@@ -119,6 +119,7 @@ CREATE TABLE "companies" (
 	"storage_used_bytes" bigint DEFAULT 0 NOT NULL,
 	"period_start" date NOT NULL,
 	"next_work_order_number" integer DEFAULT 1001 NOT NULL,
+	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name || ' ' || city, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"sync_version" bigint DEFAULT 0 NOT NULL,
 	"sync_nonce" uuid DEFAULT gen_random_uuid() NOT NULL,
@@ -316,6 +317,20 @@ CREATE TABLE "requests" (
 	CONSTRAINT "requests_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "reviews" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"stars" smallint NOT NULL,
+	"text" text NOT NULL,
+	"author_name" text NOT NULL,
+	"hidden" boolean DEFAULT false NOT NULL,
+	"invoice_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "reviews_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "time_entries" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -419,6 +434,7 @@ ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_member_fk" FOREIGN KEY (
 ALTER TABLE "price_list_items" ADD CONSTRAINT "price_list_items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "reviews" ADD CONSTRAINT "reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -438,6 +454,7 @@ CREATE INDEX "calendar_events_sync_index" ON "calendar_events" USING btree ("com
 CREATE INDEX "calendar_events_start_index" ON "calendar_events" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "clients_sync_index" ON "clients" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "clients_name_index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
+CREATE INDEX "clients_phone_index" ON "clients" USING btree ("company_id","phone");--> statement-breakpoint
 CREATE INDEX "clock_actions_sync_index" ON "clock_actions" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "clock_actions_time_entry_index" ON "clock_actions" USING btree ("company_id","time_entry_id");--> statement-breakpoint
 CREATE INDEX "clock_actions_rejected_index" ON "clock_actions" USING btree ("company_id","time_entry_id") WHERE rejection is not null;--> statement-breakpoint
@@ -447,6 +464,7 @@ CREATE INDEX "financial_docs_sync_index" ON "financial_docs" USING btree ("compa
 CREATE UNIQUE INDEX "financial_docs_number_index" ON "financial_docs" USING btree ("company_id","type","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "financial_docs_estimate_index" ON "financial_docs" USING btree ("company_id","estimate_id") WHERE "financial_docs"."deleted_at" is null and "financial_docs"."status" <> 'void';--> statement-breakpoint
 CREATE INDEX "financial_docs_created_index" ON "financial_docs" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "financial_docs_request_index" ON "financial_docs" USING btree ("company_id","request_id");--> statement-breakpoint
 CREATE INDEX "financial_docs_client_index" ON "financial_docs" USING btree ("company_id","client_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_sync_index" ON "payments" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "payments_invoice_index" ON "payments" USING btree ("company_id","invoice_id");--> statement-breakpoint
@@ -472,6 +490,9 @@ CREATE INDEX "requests_created_index" ON "requests" USING btree ("company_id","c
 CREATE INDEX "requests_status_index" ON "requests" USING btree ("company_id","status","created_at");--> statement-breakpoint
 CREATE INDEX "requests_client_index" ON "requests" USING btree ("company_id","client_id");--> statement-breakpoint
 CREATE INDEX "requests_phone_index" ON "requests" USING btree ("phone","created_at");--> statement-breakpoint
+CREATE INDEX "reviews_sync_index" ON "reviews" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "reviews_invoice_index" ON "reviews" USING btree ("company_id","invoice_id");--> statement-breakpoint
+CREATE INDEX "reviews_created_index" ON "reviews" USING btree ("company_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "time_entries_sync_index" ON "time_entries" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open_index" ON "time_entries" USING btree ("company_id","member_id") WHERE clock_out is null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "time_entries_clock_in_index" ON "time_entries" USING btree ("company_id","clock_in","id");--> statement-breakpoint

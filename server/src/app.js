@@ -3,6 +3,7 @@ import { apiRoutes } from './features/routes.js';
 import { registerRoute } from './http/registerRoute.js';
 import { createErrorHandler, handleNotFound, rejectInvalidRequest } from './middleware/errorHandlers.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
+import { createPortalPagesApp } from './portalPages/app.js';
 
 /**
  * @typedef {object} Dependencies
@@ -10,6 +11,7 @@ import { createRequestLogger } from './middleware/requestLogger.js';
  * @property {import('pino').Logger} logger
  * @property {ReturnType<typeof import('./adapters/mediaStorage.js').createMediaStorage>} mediaStorage
  * @property {string} publicUrl The origin at which clients reach the portal, with no trailing slash.
+ * @property {(honoContext: import('hono').Context) => string} getClientAddress Keys the limits on public writes.
  * @property {() => Date} getCurrentTime
  * @property {(idToken: string) => Promise<{ googleSub: string, name: string, email: string }>} verifyGoogleToken
  * @property {import('hono').MiddlewareHandler[]} [middleware] Runs before every route.
@@ -22,6 +24,7 @@ export function createApp(dependencies) {
 
   app.use(createRequestLogger(dependencies.logger), ...(dependencies.middleware ?? []));
   for (const route of apiRoutes) registerRoute(app, route, dependencies);
+  app.route('/', createPortalPagesApp(dependencies));
   app.notFound(handleNotFound);
   app.onError(createErrorHandler(dependencies.logger));
   return app;

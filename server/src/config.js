@@ -11,6 +11,7 @@ const environmentSchema = z.object({
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
   GOOGLE_CLIENT_IDS: commaSeparatedSchema,
   MEDIA_DIRECTORY: z.string().min(1),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 

@@ -3,6 +3,7 @@ import { createMediaStorage } from './adapters/mediaStorage.js';
 import { parseConfig } from './config.js';
 import { openDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
+import { createClientAddressReader } from './http/clientAddress.js';
 import { createLogger } from './logger.js';
 import { closeOnSignals, startServer } from './server.js';
 
@@ -17,6 +18,7 @@ const dependencies = {
   logger,
   mediaStorage: createMediaStorage(config.MEDIA_DIRECTORY),
   publicUrl: config.PUBLIC_URL,
+  getClientAddress: createClientAddressReader(config.TRUSTED_PROXY_COUNT),
   getCurrentTime: () => new Date(),
   verifyGoogleToken: createGoogleTokenVerifier({ clientIds: config.GOOGLE_CLIENT_IDS }),
 };

@@ -5,6 +5,7 @@
  * @property {import('./app.js').Dependencies} dependencies
  * @property {import('drizzle-orm/node-postgres').NodePgDatabase} db The pool, or the transaction inside a mutation.
  * @property {Date} now
+ * @property {string} [clientAddress] Set on public routes.
  * @property {string} [tokenHash]
  * @property {string} [userId]
  * @property {string | null} [companyId]

@@ -10,7 +10,10 @@ import { invoiceSettingsRoutes } from './invoiceSettings/routes.js';
 import { mediaRoutes } from './media/routes.js';
 import { memberRoutes } from './members/routes.js';
 import { messageRoutes } from './messages/routes.js';
+import { portalRoutes } from './portal/routes.js';
 import { priceListItemRoutes } from './priceListItems/routes.js';
+import { requestRoutes } from './requests/routes.js';
+import { reviewRoutes } from './reviews/routes.js';
 import { syncRoutes } from './sync/routes.js';
 import { timeEntryRoutes } from './timeEntries/routes.js';
 import { timeOffRoutes } from './timeOff/routes.js';
@@ -30,7 +33,10 @@ export const apiRoutes = [
   ...mediaRoutes,
   ...memberRoutes,
   ...messageRoutes,
+  ...portalRoutes,
   ...priceListItemRoutes,
+  ...requestRoutes,
+  ...reviewRoutes,
   ...syncRoutes,
   ...timeEntryRoutes,
   ...timeOffRoutes,

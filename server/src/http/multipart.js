@@ -16,6 +16,7 @@ import { ApiError, createValidationError } from '../errors.js';
  * @property {number} [minFileCount] 1 by default.
  * @property {number} [maxFileCount] 1 by default.
  * @property {number} [maxTotalBytes] For all files together; `maxFileBytes` by default.
+ * @property {(name: string, value: string) => void} [onField] Receives each text field, even if a later part is refused.
  *
  * @typedef {object} UploadedFile
  * @property {string} fileName As the caller sent it.
@@ -78,6 +79,7 @@ async function readParts(request, limits, spoolDirectory) {
       parser.on('field', (name, value, { valueTruncated }) => {
         if (valueTruncated) reject(createValidationError({ [name]: `Expected under ${MAX_FIELD_BYTES} bytes` }));
         fieldEntries.push([name, value]);
+        limits.onField?.(name, value);
       });
       parser.on('file', (name, fileStream, { filename }) => {
         if (name !== limits.fileField) reject(createFileCountError(limits));

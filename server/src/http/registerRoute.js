@@ -4,7 +4,7 @@ import { executeMutation } from '../db/executeMutation.js';
 import { createValidationError } from '../errors.js';
 import { createAuthorizer } from '../middleware/authorize.js';
 import { createBodyLimiter } from '../middleware/bodyLimit.js';
-import { rejectInvalidRequest } from '../middleware/errorHandlers.js';
+import { parseInput } from '../middleware/errorHandlers.js';
 import { describeMultipartContent, readMultipartForm } from './multipart.js';
 import { errorSchema } from './schemas.js';
 
@@ -94,11 +94,9 @@ function readIdempotency(request) {
 /** Returns the result of `handleContent({ body, files })`. */
 function readRequestContent(route, request, handleContent) {
   if (!route.multipart) return handleContent({ body: request.valid('json') });
-  return readMultipartForm(request.raw, route.multipart, ({ fields, files }) => {
-    const result = route.body.safeParse(fields);
-    rejectInvalidRequest(result);
-    return handleContent({ body: result.data, files });
-  });
+  return readMultipartForm(request.raw, route.multipart, ({ fields, files }) =>
+    handleContent({ body: parseInput(route.body, fields), files }),
+  );
 }
 
 /** Adds `route` to `app` and to its OpenAPI document. */

@@ -6,7 +6,9 @@ import { createRequestContext } from '../requestContext.js';
 export function createAuthorizer(dependencies, access) {
   return async function authorizeRequest(honoContext, next) {
     const context = createRequestContext(dependencies);
-    if (access !== 'public') {
+    if (access === 'public') {
+      context.clientAddress = dependencies.getClientAddress(honoContext);
+    } else {
       const token = honoContext.req.header('Authorization')?.match(/^Bearer (\S+)$/i)?.[1];
       Object.assign(context, await authenticateToken(context, token));
       assertAccess(context, access);

@@ -13,22 +13,25 @@ export function convertToApiError(error) {
   return new ApiError(500, 'internal_error', 'The server failed to handle the request');
 }
 
-function sendError(honoContext, { status, code, message, fields, retryAfterSeconds }) {
-  if (retryAfterSeconds) honoContext.header('Retry-After', String(retryAfterSeconds));
-  return honoContext.json({ error: { code, message, fields } }, status);
+/** Sets the response's status and headers for `error`, logs it if it is the server's fault, and returns its ApiError. */
+export function prepareErrorResponse(error, honoContext, logger) {
+  const apiError = convertToApiError(error);
+  if (apiError.status >= 500) logger.error({ error }, 'Request failed');
+  if (apiError.retryAfterSeconds) honoContext.header('Retry-After', String(apiError.retryAfterSeconds));
+  honoContext.status(apiError.status);
+  return apiError;
 }
 
 export function createErrorHandler(logger) {
   return function handleError(error, honoContext) {
-    const apiError = convertToApiError(error);
-    if (apiError.status >= 500) logger.error({ error }, 'Request failed');
-    return sendError(honoContext, apiError);
+    const { code, message, fields } = prepareErrorResponse(error, honoContext, logger);
+    return honoContext.json({ error: { code, message, fields } });
   };
 }
 
 export function handleNotFound(honoContext) {
   const { method, path } = honoContext.req;
-  return sendError(honoContext, new ApiError(404, 'route_not_found', `No route matches ${method} ${path}`));
+  return honoContext.json({ error: { code: 'route_not_found', message: `No route matches ${method} ${path}` } }, 404);
 }
 
 export function rejectInvalidRequest(result) {
@@ -37,4 +40,11 @@ export function rejectInvalidRequest(result) {
   throw createValidationError(
     Object.fromEntries(issues.map((issue) => [issue.path.join('.') || 'body', issue.message])),
   );
+}
+
+/** Returns `input` as parsed by `schema`, or throws a 422. */
+export function parseInput(schema, input) {
+  const result = schema.safeParse(input);
+  rejectInvalidRequest(result);
+  return result.data;
 }

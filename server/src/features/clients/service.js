@@ -4,6 +4,7 @@ import { hasRows, insertRecord, softDeleteRecord, updateRecord } from '../../db/
 import { ApiError } from '../../errors.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
 import { financialDocs } from '../financialDocs/tables.js';
+import { deleteClientRequests } from '../requests/service.js';
 import { workOrders } from '../workOrders/tables.js';
 import { clientEntity } from './entity.js';
 import { clients } from './tables.js';
@@ -29,5 +30,6 @@ export async function deleteClient(context, clientId) {
       throw new ApiError(409, 'client_in_use', `clientId ${clientId} is referenced by ${tableName}`);
     }
   }
+  await deleteClientRequests(context, clientId);
   return softDeleteRecord(context, clientEntity, clientId);
 }

@@ -15,5 +15,8 @@ export const clients = defineTenantTable(
       `name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || address || additional_addresses::text`,
     ),
   },
-  (table) => [index('clients_name_index').on(table.companyId, table.name, table.id)],
+  (table) => [
+    index('clients_name_index').on(table.companyId, table.name, table.id),
+    index('clients_phone_index').on(table.companyId, table.phone),
+  ],
 );

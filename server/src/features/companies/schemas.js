@@ -39,6 +39,7 @@ export const companySchema = profileSchema
     id: idSchema,
     slug: z.string(),
     portalEnabled: z.boolean(),
+    publicUrl: z.string().describe("The origin of the portal's pages"),
     planTier: z.enum(PLAN_TIERS),
     seatLimit: z.int(),
     aiQuotaMonthly: z.int(),
@@ -57,4 +58,4 @@ export const createCompanySchema = profileSchema.partial({ phone: true, email: t
   weekStartsOn: profileSchema.shape.weekStartsOn.default(0),
 });
 
-export const updateCompanySchema = profileSchema.partial();
+export const updateCompanySchema = profileSchema.extend({ portalEnabled: z.boolean() }).partial();

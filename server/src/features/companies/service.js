@@ -4,20 +4,21 @@ import { normalizePhoneField } from './phoneField.js';
 import { companySchema } from './schemas.js';
 import { companies } from './tables.js';
 
-const companyColumns = Object.fromEntries(Object.keys(companySchema.shape).map((field) => [field, companies[field]]));
+const storedFields = Object.keys(companySchema.shape).filter((field) => field in companies);
+const companyColumns = Object.fromEntries(storedFields.map((field) => [field, companies[field]]));
 
-export async function getCompany({ db, companyId }) {
+export async function getCompany({ db, companyId, dependencies }) {
   const [company] = await db.select(companyColumns).from(companies).where(eq(companies.id, companyId));
-  return company;
+  return { ...company, publicUrl: dependencies.publicUrl };
 }
 
-export async function updateCompanyRow({ db, companyId, syncVersion }, changes) {
+export async function updateCompanyRow({ db, companyId, syncVersion, dependencies }, changes) {
   const [company] = await db
     .update(companies)
     .set({ ...changes, syncVersion })
     .where(eq(companies.id, companyId))
     .returning(companyColumns);
-  return company;
+  return { ...company, publicUrl: dependencies.publicUrl };
 }
 
 export async function updateCompanyProfile(context, changes) {

@@ -1,5 +1,5 @@
 import { boolean, date, integer, pgTable, smallint, text, uuid } from 'drizzle-orm/pg-core';
-import { counterColumn, instantColumn } from '../../db/columns.js';
+import { counterColumn, instantColumn, searchTextColumn } from '../../db/columns.js';
 
 export const companies = pgTable('companies', {
   id: uuid().primaryKey(),
@@ -24,6 +24,7 @@ export const companies = pgTable('companies', {
   storageUsedBytes: counterColumn().notNull().default(0),
   periodStart: date().notNull(),
   nextWorkOrderNumber: integer().notNull().default(1001),
+  searchText: searchTextColumn(`name || ' ' || city`),
   createdAt: instantColumn().notNull(),
   syncVersion: counterColumn().notNull().default(0),
   // Random for each syncVersion. It reveals a cursor from a history that a database restore discarded.

@@ -9,7 +9,7 @@ import {
 import { calculateTotals } from '@truckside/domain/money';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
-import { getRecord, hasRows, insertRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
+import { getRecord, insertRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
 import { matchesRowOrClient } from '../clients/conditions.js';
 import { clientEntity } from '../clients/entity.js';
@@ -58,13 +58,6 @@ function calculateValidTotals(content) {
   return totals;
 }
 
-async function refreshEstimatedRequest(context, { type, requestId, clientId }) {
-  if (type !== 'estimate' || !requestId) return;
-  const isClientEstimate = and(eq(financialDocs.clientId, clientId), eq(financialDocs.type, 'estimate'));
-  const hasEstimate = await hasRows(context, financialDocs, isClientEstimate, eq(financialDocs.requestId, requestId));
-  await refreshRequestStatus(context, requestId, { hasEstimate });
-}
-
 export async function createFinancialDoc(context, { workOrderIds = [], ...fields }) {
   await getRecord(context, clientEntity, fields.clientId);
   if (fields.requestId) await getRecord(context, requestEntity, fields.requestId);
@@ -82,7 +75,7 @@ export async function createFinancialDoc(context, { workOrderIds = [], ...fields
   });
   await linkWorkOrders(context, financialDoc, [...workOrderIds, ...(estimate?.workOrderIds ?? [])]);
   await recordFinancialDocActivity(context, 'created', financialDoc);
-  await refreshEstimatedRequest(context, financialDoc);
+  await refreshRequestStatus(context, financialDoc.requestId, { addsWork: true });
   return getRecord(context, financialDocEntity, financialDoc.id);
 }
 
@@ -137,6 +130,6 @@ export async function deleteFinancialDoc(context, financialDocId) {
   await releaseLinkedRecords(context, financialDoc);
   await recordFinancialDocActivity(context, 'deleted', financialDoc);
   const deletedRecord = await softDeleteRecord(context, financialDocEntity, financialDocId);
-  await refreshEstimatedRequest(context, financialDoc);
+  await refreshRequestStatus(context, financialDoc.requestId);
   return deletedRecord;
 }

@@ -44,6 +44,7 @@ export const financialDocs = defineTenantTable(
       .on(table.companyId, table.estimateId)
       .where(sql`${table.deletedAt} is null and ${table.status} <> 'void'`),
     index('financial_docs_created_index').on(table.companyId, table.createdAt, table.id),
+    index('financial_docs_request_index').on(table.companyId, table.requestId),
     index('financial_docs_client_index').on(table.companyId, table.clientId, table.createdAt),
   ],
 );

@@ -1,13 +1,17 @@
 import { isUploaderOrAdmin } from '@truckside/domain/media';
 import { isAdmin } from '@truckside/domain/members';
 import { MAX_MESSAGE_PHOTO_COUNT } from '@truckside/domain/messages';
+import { MAX_REQUEST_PHOTO_COUNT } from '@truckside/domain/requests';
 import { and, eq, sql } from 'drizzle-orm';
 import { getRecord, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { documentEntity } from '../documents/entity.js';
 import { messageEntity } from '../messages/entity.js';
+import { requestEntity } from '../requests/entity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
+import { hasCrewMember, hasWorkOrderWhere } from '../workOrders/conditions.js';
 import { workOrderEntity } from '../workOrders/entity.js';
+import { workOrders } from '../workOrders/tables.js';
 import { media } from './tables.js';
 
 /**
@@ -69,6 +73,12 @@ export const mediaOwnerTypes = {
   message: defineEntityOwner(messageEntity, {
     maxFileCount: MAX_MESSAGE_PHOTO_COUNT,
     canAdd: (member, message) => member.id === message.senderId,
+  }),
+  request: defineEntityOwner(requestEntity, {
+    maxFileCount: MAX_REQUEST_PHOTO_COUNT,
+    // A crew sees the photos of its work order's request, but not the request.
+    getEmployeeCondition: (memberId) =>
+      hasWorkOrderWhere(media, eq(workOrders.requestId, media.ownerId), hasCrewMember(memberId)),
   }),
   timeEntry: defineEntityOwner(timeEntryEntity, { maxFileCount: 200 }),
   workOrder: defineEntityOwner(workOrderEntity, { maxFileCount: 1_000, defaultPhase: 'before' }),

@@ -6,7 +6,9 @@ import {
   instantSchema,
   longTextSchema,
   nameSchema,
+  pageQuerySchema,
   phoneInputSchema,
+  shortTextSchema,
 } from '../../http/schemas.js';
 
 export const requestSchema = z
@@ -18,6 +20,7 @@ export const requestSchema = z
     phone: phoneInputSchema.nullable(),
     address: addressSchema,
     details: longTextSchema.min(1),
+    photoIds: z.array(idSchema),
     status: z.enum(REQUEST_STATUSES),
     source: z.enum([...PORTAL_REQUEST_SOURCES, 'admin']),
     statusToken: z.string().describe('Opens the status page, /r/{statusToken}'),
@@ -26,3 +29,16 @@ export const requestSchema = z
     closedAt: instantSchema.nullable().describe('When the request was completed or declined'),
   })
   .openapi('Request');
+
+export const createRequestSchema = requestSchema.pick({ clientId: true, details: true }).extend({
+  id: idSchema.optional(),
+  address: addressSchema.optional().describe("Defaults to the client's address"),
+});
+
+export const updateRequestSchema = requestSchema.pick({ address: true, details: true }).partial();
+export const declineRequestQuerySchema = z.object({ deletePhotos: z.stringbool().default(false) });
+
+export const requestQuerySchema = pageQuerySchema.extend({
+  status: z.enum(REQUEST_STATUSES).optional(),
+  query: shortTextSchema.optional().describe('Searches the name, phone, address and details'),
+});

@@ -8,6 +8,7 @@ import { memberEntity } from '../members/entity.js';
 import { messageEntity, readMarkerEntity } from '../messages/entity.js';
 import { priceListItemEntity } from '../priceListItems/entity.js';
 import { requestEntity } from '../requests/entity.js';
+import { reviewEntity } from '../reviews/entity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
 import { timeOffRequestEntity } from '../timeOff/entity.js';
 import { workOrderEntity, workOrderNoteEntity } from '../workOrders/entity.js';
@@ -25,6 +26,7 @@ export const syncedEntities = [
   priceListItemEntity,
   readMarkerEntity,
   requestEntity,
+  reviewEntity,
   timeEntryEntity,
   timeOffRequestEntity,
   workOrderEntity,

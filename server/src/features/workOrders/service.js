@@ -78,7 +78,7 @@ export async function createWorkOrder(context, fields) {
   });
   await upsertWorkOrderEvents(context, eq(workOrders.id, workOrder.id));
   await recordWorkOrderActivity(context, 'created', workOrder);
-  await refreshRequestStatus(context, workOrder.requestId);
+  await refreshRequestStatus(context, workOrder.requestId, { addsWork: true });
   return workOrder;
 }
 

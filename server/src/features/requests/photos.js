@@ -1,0 +1,43 @@
+import { and, eq, sum } from 'drizzle-orm';
+import { scopeToCompany, updateRows } from '../../db/records.js';
+import { getCompany } from '../companies/service.js';
+import { attachFile, deleteOwnerMedia } from '../media/attachments.js';
+import { isMediaOfOwnerRow } from '../media/ownerColumns.js';
+import { media } from '../media/tables.js';
+import { requests } from './tables.js';
+
+// Anyone can send photos, so those that nobody has looked at must leave the crew most of the quota.
+const MAX_UNOPENED_QUOTA_FRACTION = 1 / 5;
+
+async function getUnopenedPhotoBytes(context) {
+  const [{ totalBytes }] = await context.db
+    .select({ totalBytes: sum(media.sizeBytes) })
+    .from(requests)
+    .innerJoin(media, isMediaOfOwnerRow('request', requests))
+    .where(scopeToCompany(context, requests, eq(requests.status, 'new')));
+  return Number(totalBytes);
+}
+
+export async function hasStorageForPhotos(context, storedFiles) {
+  if (storedFiles.length === 0) return true;
+  const addedBytes = storedFiles.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
+  const { storageUsedBytes, storageQuotaBytes } = await getCompany(context);
+  return (
+    storageUsedBytes + addedBytes <= storageQuotaBytes &&
+    (await getUnopenedPhotoBytes(context)) + addedBytes <= storageQuotaBytes * MAX_UNOPENED_QUOTA_FRACTION
+  );
+}
+
+export async function attachRequestPhotos(context, requestId, storedFiles) {
+  for (const storedFile of storedFiles)
+    await attachFile(context, storedFile, { ownerType: 'request', ownerId: requestId });
+}
+
+export function deleteRequestPhotos(context, requestId) {
+  return deleteOwnerMedia(context, { ownerType: 'request', ownerId: requestId });
+}
+
+/** Makes the next pull send the photos to phones that lack them: a new work order's crew, or all after a reopening. */
+export function restampRequestPhotos(context, requestId) {
+  return updateRows(context, media, and(eq(media.ownerType, 'request'), eq(media.ownerId, requestId)), {});
+}

@@ -1,0 +1,21 @@
+import { getRequestListener } from '@hono/node-server';
+import { Hono } from 'hono';
+import { expect, test } from 'vitest';
+import { startHttpServer } from '../../test/httpServer.js';
+import { createClientAddressReader } from './clientAddress.js';
+
+test.each([
+  [0, '192.0.2.1', '127.0.0.1'],
+  [1, '192.0.2.1, 192.0.2.2', '192.0.2.2'],
+  [2, '192.0.2.1, 192.0.2.2', '192.0.2.1'],
+  [2, '192.0.2.1', '127.0.0.1'],
+  [1, 'unknown', '127.0.0.1'],
+])('with trustedProxyCount %i, X-Forwarded-For "%s" gives %s', async (trustedProxyCount, header, expectedAddress) => {
+  const getClientAddress = createClientAddressReader(trustedProxyCount);
+  const app = new Hono().get('/', (honoContext) => honoContext.text(getClientAddress(honoContext)));
+  const url = await startHttpServer(getRequestListener(app.fetch, { overrideGlobalObjects: false }));
+
+  const response = await fetch(url, { headers: { 'X-Forwarded-For': header } });
+
+  expect(await response.text()).toBe(expectedAddress);
+});
