@@ -42,6 +42,10 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     return formatDateAs(date, t(isCurrentYear ? 'formats.date' : 'formats.dateWithYear'));
   }
 
+  function formatDateRange(firstDate, lastDate) {
+    return firstDate === lastDate ? formatDate(firstDate) : `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+  }
+
   function formatDayHeading(date, today) {
     const relativeNames = {
       [addDaysToDate(today, -1)]: t('yesterday'),
@@ -77,6 +81,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
   return {
     formatDate,
     formatDateAs,
+    formatDateRange,
     formatDateTime,
     formatDayHeading,
     formatDuration,
@@ -86,6 +91,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     formatInstantDate: (instant) => formatDate(getDate(instant)),
     formatSchedule: (start, end) => joinDetails(formatDate(getDate(start)), formatTimeRange(start, end)),
     formatWallTime,
+    formatHour: (hour) => format(new Date(2000, 0, 1, hour), uses24HourClock ? 'HH:mm' : 'h a', { locale }),
     formatDecimal: (decimal) => decimalFormat.format(Number(decimal)),
     formatMoney: (amount) => moneyFormat.format(Number(amount)),
     formatPhone: (e164Number) => (e164Number ? formatPhoneNumber(e164Number, country) : ''),

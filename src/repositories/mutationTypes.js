@@ -1,7 +1,9 @@
+import { calendarEventMutationTypes } from './calendarEvents';
 import { clientMutationTypes } from './clients';
 import { clockMutationTypes } from './clockActions';
 import { mediaMutationTypes } from './media';
 import { messageMutationTypes } from './messages';
+import { timeOffMutationTypes } from './timeOff';
 import { workOrderMutationTypes } from './workOrders';
 
 /**
@@ -10,9 +12,11 @@ import { workOrderMutationTypes } from './workOrders';
  * @type {Record<string, import('@sync/recordView').MutationType>}
  */
 export const mutationTypes = {
+  ...calendarEventMutationTypes,
   ...clientMutationTypes,
   ...clockMutationTypes,
   ...mediaMutationTypes,
   ...messageMutationTypes,
+  ...timeOffMutationTypes,
   ...workOrderMutationTypes,
 };

@@ -1,3 +1,4 @@
+import { doIntervalsOverlap } from '@truckside/domain/dates';
 import { WORKING_SET_DAYS } from '@truckside/domain/limits';
 import { getReopenedStatus, isOnCrew, isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { subDays } from 'date-fns/subDays';
@@ -33,6 +34,13 @@ function defineTransition(transition, getStatus) {
 
 export const workOrderMutationTypes = {
   ...recordMutations.types,
+  'workOrders.delete': {
+    ...recordMutations.types['workOrders.delete'],
+    apply: (draft, { recordId }) => {
+      draft.removeRecord('workOrders', recordId);
+      draft.removeRecord('calendarEvents', recordId);
+    },
+  },
   'workOrders.complete': defineTransition('complete', () => 'done'),
   'workOrders.cancel': defineTransition('cancel', () => 'cancelled'),
   'workOrders.reopen': defineTransition('reopen', (draft, workOrderId) => {
@@ -105,7 +113,7 @@ export function selectDailySchedule(workOrders, memberId, day) {
     workOrders.filter((workOrder) => workOrder.status !== 'cancelled' && isOnCrew(workOrder, memberId)),
   );
   return {
-    today: ownWorkOrders.filter(({ start, end }) => start < day.end && end > day.start),
+    today: ownWorkOrders.filter((workOrder) => doIntervalsOverlap(workOrder, day)),
     unfinished: ownWorkOrders.filter((workOrder) => workOrder.end <= day.start && isWorkOrderOpen(workOrder)),
     upcoming: ownWorkOrders.filter((workOrder) => workOrder.start >= day.end && isWorkOrderOpen(workOrder)),
   };

@@ -23,6 +23,11 @@ export function createChoiceSchema() {
   return string().required(deferTranslation('validation.choose'));
 }
 
+/** For the field `end`, beside a field `start`. */
+export function createEndInstantSchema() {
+  return string().test('order', deferTranslation('validation.endAfterStart'), (end, { parent }) => end > parent.start);
+}
+
 function createNullableTextSchema() {
   return string()
     .transform((text) => text?.trim() || null)

@@ -1,11 +1,14 @@
 import { ADMIN_ROLES, isAdmin } from '@truckside/domain/members';
 import { countAllUnreadMessages } from '@repositories/threads';
+import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { hasFieldWork } from '@repositories/workOrders';
 import AccountScreen from '@screens/App/Account/AccountScreen';
+import CalendarScreen from '@screens/App/Calendar/CalendarScreen';
 import ClientListScreen from '@screens/App/Clients/ClientListScreen';
 import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
 import ThreadListScreen from '@screens/App/Messages/ThreadListScreen';
 import TeamSettingsScreen from '@screens/App/Team/TeamSettingsScreen';
+import TimeOffListScreen from '@screens/App/TimeOff/TimeOffListScreen';
 import WorkOrderListScreen from '@screens/App/WorkOrders/WorkOrderListScreen';
 
 /**
@@ -27,6 +30,12 @@ export const drawerRoutes = [
     icon: 'clipboard-text-outline',
   },
   {
+    name: 'Calendar',
+    component: CalendarScreen,
+    labelKey: 'calendar:title',
+    icon: 'calendar-month-outline',
+  },
+  {
     name: 'ThreadList',
     component: ThreadListScreen,
     labelKey: 'messages:title',
@@ -39,6 +48,14 @@ export const drawerRoutes = [
     labelKey: 'clients:title',
     icon: 'account-box-outline',
     roles: ADMIN_ROLES,
+  },
+  {
+    name: 'TimeOffList',
+    component: TimeOffListScreen,
+    labelKey: 'timeOff:title',
+    icon: 'beach',
+    section: 'team',
+    getBadgeCount: countUnansweredTimeOffRequests,
   },
   {
     name: 'TeamSettings',

@@ -1,16 +1,20 @@
+import { calendarRoutes } from './calendarRoutes';
 import { clientRoutes } from './clientRoutes';
 import { clockRoutes } from './clockRoutes';
 import { messageRoutes } from './messageRoutes';
 import { syncRoutes } from './syncRoutes';
 import { teamRoutes } from './teamRoutes';
+import { timeOffRoutes } from './timeOffRoutes';
 import { workOrderRoutes } from './workOrderRoutes';
 
 /** The screens that open above the drawer. Their route parameters hold ids, never records. */
 export const stackRoutes = [
+  ...calendarRoutes,
   ...clientRoutes,
   ...clockRoutes,
   ...messageRoutes,
   ...syncRoutes,
   ...teamRoutes,
+  ...timeOffRoutes,
   ...workOrderRoutes,
 ];

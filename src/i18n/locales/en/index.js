@@ -1,5 +1,6 @@
 export { default as account } from './account.json';
 export { default as auth } from './auth.json';
+export { default as calendar } from './calendar.json';
 export { default as clients } from './clients.json';
 export { default as clock } from './clock.json';
 export { default as common } from './common.json';
@@ -9,4 +10,5 @@ export { default as messages } from './messages.json';
 export { default as priceListItems } from './priceListItems.json';
 export { default as sync } from './sync.json';
 export { default as team } from './team.json';
+export { default as timeOff } from './timeOff.json';
 export { default as workOrders } from './workOrders.json';

@@ -14,6 +14,7 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   const { timeZone } = useCompany();
   const workOrder = useInitialRecord('workOrders', route.params?.workOrderId);
   const client = useInitialRecord('clients', route.params?.clientId);
+  const date = route.params?.date;
 
   async function saveWorkOrder(fields, changedFields) {
     if (workOrder) {
@@ -28,7 +29,7 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={workOrder ? t('edit') : t('new')}
-      initialValues={workOrder ? getEditableValues(workOrder) : getNewWorkOrderValues({ client, timeZone })}
+      initialValues={workOrder ? getEditableValues(workOrder) : getNewWorkOrderValues({ client, date, timeZone })}
       schema={workOrderSchema}
       onSubmit={saveWorkOrder}
     >

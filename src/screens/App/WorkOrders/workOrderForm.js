@@ -1,9 +1,12 @@
-import { convertToZonedTime } from '@truckside/domain/dates';
 import { MAX_ADDRESS_LENGTH, MAX_TEXT_LENGTH } from '@truckside/domain/limits';
-import { addHours } from 'date-fns/addHours';
-import { startOfHour } from 'date-fns/startOfHour';
-import { object, string } from 'yup';
-import { createChoiceSchema, createRequiredTextSchema, createTextSchema, deferTranslation } from '@utils/fieldSchemas';
+import { object } from 'yup';
+import { getDefaultInterval } from '@utils/defaultInterval';
+import {
+  createChoiceSchema,
+  createEndInstantSchema,
+  createRequiredTextSchema,
+  createTextSchema,
+} from '@utils/fieldSchemas';
 
 const DEFAULT_DURATION_HOURS = 2;
 
@@ -11,7 +14,7 @@ export const workOrderSchema = object({
   title: createRequiredTextSchema(),
   clientId: createChoiceSchema(),
   address: createTextSchema(MAX_ADDRESS_LENGTH),
-  end: string().test('order', deferTranslation('validation.endAfterStart'), (end, { parent }) => end > parent.start),
+  end: createEndInstantSchema(),
   leadId: createChoiceSchema(),
   notes: createTextSchema(MAX_TEXT_LENGTH),
 });
@@ -20,15 +23,13 @@ export function getEditableValues({ title, clientId, address, start, end, leadId
   return { title, clientId, address, start, end, leadId, helperIds, notes };
 }
 
-/** A new work order starts at the next full hour. `client` is optional. */
-export function getNewWorkOrderValues({ client, timeZone }) {
-  const currentHour = new Date(startOfHour(convertToZonedTime(new Date(), timeZone)).getTime());
+/** `client` and `date` are optional. */
+export function getNewWorkOrderValues({ client, date, timeZone }) {
   return {
     title: '',
     clientId: client?.id ?? '',
     address: client?.address ?? '',
-    start: addHours(currentHour, 1).toISOString(),
-    end: addHours(currentHour, 1 + DEFAULT_DURATION_HOURS).toISOString(),
+    ...getDefaultInterval({ date, durationHours: DEFAULT_DURATION_HOURS, timeZone }),
     leadId: '',
     helperIds: [],
     notes: '',

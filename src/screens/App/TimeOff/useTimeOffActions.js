@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { useWorkspace } from '@context/SessionContext';
+import { useConfirmedAction } from '@hooks/useConfirmedAction';
+import { useIsAdmin } from '@hooks/useMembership';
+import { deleteTimeOffRequest, transitionTimeOffRequest } from '@repositories/timeOff';
+
+/** Returns what the member may do with `request`. An admin's `buttons` answer it, so their own edits go in `menuItems`. */
+export function useTimeOffActions(request) {
+  const { t } = useTranslation('timeOff');
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const isAdmin = useIsAdmin();
+  const [runAction] = useConfirmedAction();
+  const isUnanswered = request.status === 'pending';
+
+  const openForm = () => navigation.navigate('TimeOffForm', { requestId: request.id });
+
+  const confirmDeletion = () =>
+    runAction({
+      confirmation: { title: t('confirmDelete'), confirmLabel: t('common:delete'), isDestructive: true },
+      action: () => deleteTimeOffRequest(workspace, request).then(() => navigation.goBack()),
+      successMessage: t('mutations.delete'),
+    });
+
+  const createTransitionButton = (transition, icon, variant) => ({
+    icon,
+    variant,
+    label: t(`transitions.${transition}.label`),
+    onPress: () =>
+      runAction({
+        action: () => transitionTimeOffRequest(workspace, request, transition),
+        successMessage: t(`transitions.${transition}.done`),
+      }),
+  });
+
+  const authorActions =
+    isUnanswered && request.memberId === workspace.memberId
+      ? [
+          { icon: 'delete-outline', variant: 'dangerText', label: t('common:delete'), onPress: confirmDeletion },
+          { icon: 'pencil-outline', label: t('edit'), onPress: openForm },
+        ]
+      : [];
+  if (!isAdmin) return { buttons: authorActions, menuItems: [] };
+
+  const buttons = isUnanswered
+    ? [createTransitionButton('reject', 'close', 'outlined'), createTransitionButton('approve', 'check', 'success')]
+    : [createTransitionButton('reopen', 'restore', 'outlined')];
+  return { buttons, menuItems: authorActions };
+}
