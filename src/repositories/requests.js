@@ -1,0 +1,81 @@
+import { memoizeByReference } from '@utils/collections';
+import { defineSearchText } from '@utils/search';
+import { defineRecordMutations } from './recordMutations';
+
+const MAX_TITLE_LENGTH = 60;
+
+const recordMutations = defineRecordMutations({
+  entityName: 'requests',
+  path: '/requests',
+  defaults: { status: 'new', source: 'admin', statusToken: null, photoIds: [], unsavedPhotoCount: 0, closedAt: null },
+  contentFields: ['address', 'details'],
+  getLabel: (request) => request.name,
+});
+
+export const { updateRecord: updateRequest, deleteRecord: deleteRequest } = recordMutations;
+
+export function createRequest(workspace, fields) {
+  const { name, phone } = workspace.view.getRecord('clients', fields.clientId);
+  return recordMutations.createRecord(workspace, { ...fields, name, phone, createdAt: new Date().toISOString() });
+}
+
+/** `getChanges(request, payload)` predicts the server's result. */
+function defineTransition(transition, getChanges) {
+  return {
+    titleKey: `requests:mutations.${transition}`,
+    buildRequest: ({ recordId, payload }) => ({
+      method: 'POST',
+      url: `/requests/${recordId}/${transition}`,
+      params: payload,
+    }),
+    apply(draft, { recordId, payload }) {
+      const request = draft.getRecord('requests', recordId);
+      if (request) draft.patchRecord('requests', recordId, getChanges(request, payload));
+    },
+  };
+}
+
+function predictReviewing(previousStatus) {
+  return ({ status }) => ({ status: status === previousStatus ? 'reviewing' : status });
+}
+
+export const requestMutationTypes = {
+  ...recordMutations.types,
+  'requests.open': defineTransition('open', predictReviewing('new')),
+  'requests.reopen': defineTransition('reopen', predictReviewing('declined')),
+  'requests.decline': defineTransition('decline', ({ photoIds }, { deletePhotos }) => ({
+    status: 'declined',
+    photoIds: deletePhotos ? [] : photoIds,
+  })),
+};
+
+/** @param {'open' | 'decline' | 'reopen'} transition */
+export function transitionRequest(workspace, request, transition, payload) {
+  return workspace.enqueueMutation({
+    type: `requests.${transition}`,
+    recordId: request.id,
+    payload,
+    label: request.name,
+  });
+}
+
+const countNewRecords = memoizeByReference(
+  (requestsById) => [...requestsById.values()].filter((request) => request.status === 'new').length,
+);
+
+export function countNewRequests(view) {
+  return countNewRecords(view.getRecords('requests'));
+}
+
+export const getRequestSearchText = defineSearchText(({ name, phone, address, details }) => [
+  name,
+  phone,
+  address,
+  details,
+]);
+
+/** Returns the first sentence of the details, shortened to serve as the title of a work order or an estimate. */
+export function getRequestTitle({ details }) {
+  const characters = [...details.split(/\n|[.!?](?:\s|$)/)[0].trim()];
+  return characters.slice(0, MAX_TITLE_LENGTH).join('') + (characters.length > MAX_TITLE_LENGTH ? '…' : '');
+}
