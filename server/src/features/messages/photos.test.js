@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { expect, test } from 'vitest';
+import { createCrew } from '../../../test/fixtures.js';
+import { getStorageUsedBytes, sendUpload } from '../../../test/mediaFixtures.js';
+import { createSyncReplica } from '../../../test/syncReplica.js';
+import { createTestApp, expectApiError } from '../../../test/testApp.js';
+
+async function createPhotoMessage() {
+  const crew = await createCrew(createTestApp());
+  const photoId = randomUUID();
+  const message = await crew.lead.post('/messages', { threadId: crew.workOrder.id, photoIds: [photoId] });
+  const uploadPhoto = (session) => sendUpload(session, { id: photoId, ownerType: 'message', ownerId: message.id });
+  const replica = createSyncReplica(crew.helper);
+  const pullMessage = async () => (await replica.pull()).messages[message.id];
+  return { ...crew, photoId, uploadPhoto, pullMessage };
+}
+
+test('a photo is pending until its upload arrives', async () => {
+  const { lead, photoId, uploadPhoto, pullMessage } = await createPhotoMessage();
+  expect(await pullMessage()).toMatchObject({ photoIds: [], pendingPhotoCount: 1 });
+
+  await uploadPhoto(lead);
+
+  expect(await pullMessage()).toMatchObject({ photoIds: [photoId], pendingPhotoCount: 0 });
+});
+
+test('a deleted photo does not become pending again', async () => {
+  const { lead, photoId, uploadPhoto, pullMessage } = await createPhotoMessage();
+  await uploadPhoto(lead);
+
+  await lead.delete(`/media/${photoId}`);
+
+  expect(await pullMessage()).toMatchObject({ photoIds: [], pendingPhotoCount: 0 });
+});
+
+test('only the sender adds photos to a message', async () => {
+  const { owner, uploadPhoto } = await createPhotoMessage();
+
+  expectApiError(await uploadPhoto(owner), 403, 'forbidden');
+});
+
+test('a photo is served only while the member may see the thread', async () => {
+  const { owner, lead, helper, workOrder, photoId, uploadPhoto } = await createPhotoMessage();
+  await uploadPhoto(lead);
+  expect((await helper.send('GET', `/media/${photoId}`)).status).toBe(200);
+
+  await owner.patch(`/work-orders/${workOrder.id}`, { helperIds: [] });
+
+  expectApiError(await helper.send('GET', `/media/${photoId}`), 404, 'not_found');
+});
+
+test("deleting the work order frees the storage of its thread's photos", async () => {
+  const { owner, lead, workOrder, uploadPhoto } = await createPhotoMessage();
+  expect((await uploadPhoto(lead)).status).toBe(201);
+
+  await owner.delete(`/work-orders/${workOrder.id}`);
+
+  expect(await getStorageUsedBytes(owner)).toBe(0);
+});

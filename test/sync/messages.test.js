@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import { waitFor } from '@testing-library/react-native';
+import { getDraftStore } from '@repositories/messageDrafts';
+import { markThreadRead, sendMessage, subscribeToThread } from '@repositories/messages';
+import { listThreadMessages } from '@repositories/threads';
+import { createClient, createOwner } from '../../server/test/fixtures';
+import { startTestServer } from '../support/testServer';
+import { openTestWorkspace } from '../support/testWorkspace';
+
+async function openOwnerWorkspace() {
+  const server = await startTestServer();
+  const owner = await createOwner(server);
+  return { owner, ...(await openTestWorkspace(server, owner)) };
+}
+
+function reconnectSocket({ socket }) {
+  socket.disconnect();
+  socket.connect();
+  return new Promise((resolve) => socket.subscribe({ onOpen: resolve }));
+}
+
+function sendText(workspace, text, threadId = 'company') {
+  return sendMessage(workspace, { id: threadId, title: 'Thread' }, { text, photos: [] });
+}
+
+const listTexts = ({ view }) => listThreadMessages(view, 'company').map((message) => message.text);
+
+test("another phone's change arrives with no poll", async () => {
+  const { owner, workspace } = await openOwnerWorkspace();
+  await reconnectSocket(workspace);
+  await workspace.engine.runSync();
+
+  const client = await createClient(owner);
+
+  await waitFor(() => expect(workspace.view.getRecord('clients', client.id)).toEqual(client), { timeout: 15_000 });
+});
+
+test.each([
+  ['on the socket when it is open', reconnectSocket, 0],
+  ['by POST when the socket is closed', (workspace) => workspace.handleBackground(), 1],
+])('a message is sent %s', async (description, setUpSocket, expectedPostCount) => {
+  const { owner, workspace } = await openOwnerWorkspace();
+  await setUpSocket(workspace);
+  const sendRequest = jest.spyOn(workspace.api, 'sendRequest');
+
+  await sendText(workspace, 'On my way');
+  await workspace.engine.runSync();
+
+  expect((await owner.get('/messages?threadId=company')).items).toMatchObject([{ text: 'On my way' }]);
+  expect(sendRequest.mock.calls.filter(([{ method }]) => method === 'POST')).toHaveLength(expectedPostCount);
+});
+
+test('a thread is joined again after a reconnect, and its frames show with no pull', async () => {
+  const { owner, workspace } = await openOwnerWorkspace();
+  subscribeToThread(workspace, 'company');
+  await workspace.engine.stopSync();
+  await reconnectSocket(workspace);
+
+  await owner.post('/messages', { threadId: 'company', text: 'Rain after 3' });
+
+  await waitFor(() => expect(listTexts(workspace)).toEqual(['Rain after 3']), { timeout: 15_000 });
+});
+
+test('a message refused on the socket keeps its text as a failed mutation', async () => {
+  const { workspace } = await openOwnerWorkspace();
+  await reconnectSocket(workspace);
+
+  await sendText(workspace, 'Gate code is 4410', randomUUID());
+  await workspace.engine.runSync();
+
+  expect(workspace.queue.getValue()).toMatchObject([
+    { status: 'failed', failure: { code: 'not_found' }, payload: { text: 'Gate code is 4410' } },
+  ]);
+});
+
+test('a refused read marker is dropped silently', async () => {
+  const { workspace, listeners } = await openOwnerWorkspace();
+
+  await markThreadRead(workspace, randomUUID(), 1);
+  await workspace.engine.runSync();
+
+  expect(workspace.queue.getValue()).toEqual([]);
+  expect(listeners.onMutationRefused).not.toHaveBeenCalled();
+});
+
+test('a draft stays when its message cannot be stored', async () => {
+  const { workspace, services } = await openOwnerWorkspace();
+  const draftStore = getDraftStore(workspace, 'company');
+  await draftStore.setText('Gate code is 4410');
+  jest.spyOn(services.keyValueStorage, 'multiSet').mockRejectedValue(new Error('ENOSPC'));
+
+  await expect(draftStore.sendDraft('Thread')).rejects.toMatchObject({ code: 'storage_failed' });
+
+  expect(draftStore.getValue().text).toBe('Gate code is 4410');
+});
+
+test('a draft recovers the photo of a camera that was open when the app was killed', async () => {
+  const { workspace, services, reopenWorkspace } = await openOwnerWorkspace();
+  getDraftStore(workspace, 'company').runPicker(() => new Promise(() => {}));
+  services.photoPicker.getPendingPhotos.mockResolvedValueOnce([services.photoPicker.createPhoto()]);
+
+  const draftStore = getDraftStore(await reopenWorkspace(), 'company');
+  await draftStore.loadDraft();
+
+  expect(draftStore.getValue().photos).toHaveLength(1);
+});
