@@ -92,3 +92,8 @@ export function getInvoiceFieldsFromEstimate(estimate) {
   const { id, clientId, requestId, title, address, lines, taxRate, discount, notes } = estimate;
   return { type: 'invoice', estimateId: id, clientId, requestId, title, address, lines, taxRate, discount, notes };
 }
+
+/** An edit discards an estimate's answer, because the client agreed to other content. */
+export function getFieldsAfterEdit({ portalToken }) {
+  return { status: portalToken ? 'sent' : 'draft', answeredBy: null, answeredAt: null };
+}

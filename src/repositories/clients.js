@@ -1,5 +1,5 @@
 import { sortByKey } from '@utils/collections';
-import { defineSearchText } from '@utils/search';
+import { defineSearchText, filterByQuery } from '@utils/search';
 import { defineRecordMutations } from './recordMutations';
 
 /** @typedef {import('@services/api/apiClient').ApiSchemas['Client']} Client */
@@ -28,6 +28,14 @@ export const getClientSearchText = defineSearchText((client) => [
   client.email,
   ...getClientAddresses(client),
 ]);
+
+/** Returns the records whose own search text, joined with their client's, matches `query`. */
+export function searchWithClients(records, query, getSearchText, clientsById) {
+  return filterByQuery(records, query, (record) => {
+    const client = clientsById.get(record.clientId);
+    return `${getSearchText(record)} ${client ? getClientSearchText(client) : ''}`;
+  });
+}
 
 /** @param {Client[]} clients */
 export function sortClients(clients) {

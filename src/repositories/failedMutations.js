@@ -21,11 +21,9 @@ export function getMutationTitleKey(mutation) {
 
 /** Returns the text that the user typed into `mutation`. */
 export function getMutationContent({ type, payload }) {
-  const { contentFields = [] } = mutationTypes[type];
-  return contentFields
-    .flatMap((field) => payload[field])
-    .filter(Boolean)
-    .join('\n');
+  const { contentFields = [], listContent } = mutationTypes[type];
+  const texts = listContent?.(payload) ?? contentFields.flatMap((field) => payload[field]);
+  return texts.filter(Boolean).join('\n');
 }
 
 export async function retryMutations(workspace, mutations) {

@@ -1,8 +1,10 @@
 import { calendarEventMutationTypes } from './calendarEvents';
 import { clientMutationTypes } from './clients';
 import { clockMutationTypes } from './clockActions';
+import { financialDocMutationTypes } from './financialDocMutations';
 import { mediaMutationTypes } from './media';
 import { messageMutationTypes } from './messages';
+import { priceListItemMutationTypes } from './priceListItems';
 import { timeOffMutationTypes } from './timeOff';
 import { workOrderMutationTypes } from './workOrders';
 
@@ -15,8 +17,10 @@ export const mutationTypes = {
   ...calendarEventMutationTypes,
   ...clientMutationTypes,
   ...clockMutationTypes,
+  ...financialDocMutationTypes,
   ...mediaMutationTypes,
   ...messageMutationTypes,
+  ...priceListItemMutationTypes,
   ...timeOffMutationTypes,
   ...workOrderMutationTypes,
 };

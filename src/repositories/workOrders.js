@@ -3,8 +3,8 @@ import { WORKING_SET_DAYS } from '@truckside/domain/limits';
 import { getReopenedStatus, isOnCrew, isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { subDays } from 'date-fns/subDays';
 import { sortByKey } from '@utils/collections';
-import { defineSearchText, filterByQuery } from '@utils/search';
-import { getClientSearchText } from './clients';
+import { defineSearchText } from '@utils/search';
+import { searchWithClients } from './clients';
 import { defineRecordMutations } from './recordMutations';
 import { findOpenTimeEntry } from './timeEntries';
 
@@ -101,10 +101,7 @@ const getWorkOrderSearchText = defineSearchText(({ number, title, address }) => 
 
 /** @param {Map<string, import('./clients').Client>} clientsById */
 export function searchWorkOrders(workOrders, query, clientsById) {
-  return filterByQuery(workOrders, query, (workOrder) => {
-    const client = clientsById.get(workOrder.clientId);
-    return `${getWorkOrderSearchText(workOrder)} ${client ? getClientSearchText(client) : ''}`;
-  });
+  return searchWithClients(workOrders, query, getWorkOrderSearchText, clientsById);
 }
 
 /** Splits a member's work orders around `day`, which is `{ start, end }`. Each list is in order of start. */

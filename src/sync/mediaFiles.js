@@ -41,6 +41,13 @@ export function createMediaFiles({ localFiles, api, cache, memberId }) {
       return findLocalUri(media);
     },
 
+    /** Downloads a generated file and returns its URI. It has no record, so `deleteStaleCopies` removes it later. */
+    async downloadTemporaryFile(url, { id, mime }) {
+      const path = getCopyPath({ id, mime });
+      await localFiles.downloadFile(api.getFileSource(url), path);
+      return localFiles.getUri(path);
+    },
+
     /** Deletes the copies whose records were deleted, hidden from the member, or cleared at sign-out. */
     async deleteStaleCopies() {
       const { cursor, recordsByEntity } = cache.getValue();

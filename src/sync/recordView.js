@@ -7,6 +7,7 @@
  * @property {(draft: Draft, mutation: Mutation) => void} apply Predicts the server's result. It must also be right
  *   when the cache already holds that result, as after a lost response.
  * @property {string[]} [contentFields] The payload's user-typed fields, which "Not sent" shows.
+ * @property {(payload: object) => string[]} [listContent] Replaces `contentFields` when they are not plain text.
  * @property {boolean} [appliesWhenFailed]
  * @property {boolean} [isSilent] For a write that holds no user input. No screen shows it, so it has no `titleKey`, and
  *   it is dropped after a refusal or a 500.

@@ -36,7 +36,7 @@ function createNullableTextSchema() {
 }
 
 /** `parseText` returns the canonical form of valid text, and null otherwise. Empty text casts to null. */
-function createParsedSchema(parseText, messageKey) {
+export function createParsedSchema(parseText, messageKey) {
   return createNullableTextSchema()
     .transform((text) => text && (parseText(text) ?? text))
     .test('format', deferTranslation(messageKey), (text) => !text || parseText(text) !== null);

@@ -3,6 +3,7 @@ import { createApp } from '../../src/app.js';
 import { signInAs } from '../apiSession.js';
 import { seedCalendar } from './calendar.js';
 import { seedClients } from './clients.js';
+import { seedFinancialDocs } from './financialDocs.js';
 import { seedMessages } from './messages.js';
 import { OWNER_EMAIL, seedTeam } from './team.js';
 import { seedWorkOrders } from './workOrders.js';
@@ -33,5 +34,6 @@ export async function seedDemoCompany(dependencies) {
   demo.clients = await seedClients(demo);
   demo.workOrders = await seedWorkOrders(demo);
   await seedCalendar(demo);
+  await seedFinancialDocs(demo);
   await seedMessages(demo);
 }

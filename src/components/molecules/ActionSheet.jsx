@@ -9,7 +9,7 @@ import { useStyles } from '@hooks/useStyles';
 import { radii, spacing } from '@themes/metrics';
 
 /** Shown while mounted, within thumb reach. `items` are `{ icon, label, isDestructive, onPress }`. */
-export default function ActionSheet({ items, onDismiss }) {
+export default function ActionSheet({ title, items, onDismiss }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
 
@@ -29,6 +29,11 @@ export default function ActionSheet({ items, onDismiss }) {
         onDismiss={onDismiss}
       >
         <ScrollView>
+          {title && (
+            <AppText role="heading" variant="heading" style={styles.title}>
+              {title}
+            </AppText>
+          )}
           {items.map((item) => (
             <Touchable key={item.label} role="menuitem" style={styles.item} onPress={() => selectItem(item)}>
               <AppIcon name={item.icon} color={item.isDestructive ? 'danger' : 'secondaryText'} />
@@ -53,5 +58,6 @@ const buildStyles = (colors) =>
       borderRadius: radii.card,
       backgroundColor: colors.raisedSurface,
     },
+    title: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
     item: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg, padding: spacing.lg },
   });

@@ -8,6 +8,7 @@ const INPUT_PROPS_BY_KIND = {
   address: { autoCapitalize: 'words', autoComplete: 'street-address', autoCorrect: false },
   phone: { inputMode: 'tel', autoComplete: 'tel' },
   email: { inputMode: 'email', autoComplete: 'email', autoCapitalize: 'none', autoCorrect: false },
+  url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   decimal: { inputMode: 'decimal' },
   code: { autoCapitalize: 'characters', autoComplete: 'off', autoCorrect: false },
 };

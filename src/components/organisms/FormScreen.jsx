@@ -17,9 +17,18 @@ import ScrollContent from './ScrollContent';
  *
  * `onSubmit(fields, changedFields)` gets the values as cast by the Yup `schema`, and those among them that the user
  * changed. It navigates away when it succeeds; an error that it throws goes to `onError` (a toast by default), and the
- * input stays.
+ * input stays. `secondarySubmit` is `{ label, onSubmit }`, for a second way to submit.
  */
-export default function FormScreen({ title, initialValues, schema, submitLabel, onSubmit, onError, children }) {
+export default function FormScreen({
+  title,
+  initialValues,
+  schema,
+  submitLabel,
+  onSubmit,
+  secondarySubmit,
+  onError,
+  children,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
@@ -37,7 +46,7 @@ export default function FormScreen({ title, initialValues, schema, submitLabel, 
     if (isSavingRef.current || (await requestConfirmation(confirmation))) navigation.dispatch(data.action);
   });
 
-  const [submitForm, isSubmitting] = useAsyncAction(async () => {
+  const [submitForm, isSubmitting] = useAsyncAction(async (handleFields) => {
     Keyboard.dismiss();
     const errors = await form.validateForm();
     if (Object.keys(errors).length > 0) {
@@ -49,7 +58,7 @@ export default function FormScreen({ title, initialValues, schema, submitLabel, 
     const fields = schema.cast(form.values);
     isSavingRef.current = true;
     try {
-      await onSubmit(fields, pickChangedFields(schema.cast(form.initialValues, { assert: false }), fields));
+      await handleFields(fields, pickChangedFields(schema.cast(form.initialValues, { assert: false }), fields));
     } finally {
       isSavingRef.current = false;
     }
@@ -57,7 +66,15 @@ export default function FormScreen({ title, initialValues, schema, submitLabel, 
 
   const footer = (
     <ActionBar>
-      <AppButton label={submitLabel ?? t('save')} isLoading={isSubmitting} onPress={submitForm} />
+      {secondarySubmit && (
+        <AppButton
+          variant="outlined"
+          label={secondarySubmit.label}
+          disabled={isSubmitting}
+          onPress={() => submitForm(secondarySubmit.onSubmit)}
+        />
+      )}
+      <AppButton label={submitLabel ?? t('save')} isLoading={isSubmitting} onPress={() => submitForm(onSubmit)} />
     </ActionBar>
   );
 

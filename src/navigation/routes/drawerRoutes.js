@@ -6,6 +6,7 @@ import AccountScreen from '@screens/App/Account/AccountScreen';
 import CalendarScreen from '@screens/App/Calendar/CalendarScreen';
 import ClientListScreen from '@screens/App/Clients/ClientListScreen';
 import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
+import FinancialDocListScreen from '@screens/App/FinancialDocs/FinancialDocListScreen';
 import ThreadListScreen from '@screens/App/Messages/ThreadListScreen';
 import TeamSettingsScreen from '@screens/App/Team/TeamSettingsScreen';
 import TimeOffListScreen from '@screens/App/TimeOff/TimeOffListScreen';
@@ -47,6 +48,14 @@ export const drawerRoutes = [
     component: ClientListScreen,
     labelKey: 'clients:title',
     icon: 'account-box-outline',
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: 'FinancialDocList',
+    component: FinancialDocListScreen,
+    labelKey: 'financialDocs:title',
+    icon: 'file-document-outline',
+    section: 'office',
     roles: ADMIN_ROLES,
   },
   {

@@ -1,6 +1,7 @@
 import { calendarRoutes } from './calendarRoutes';
 import { clientRoutes } from './clientRoutes';
 import { clockRoutes } from './clockRoutes';
+import { financialDocRoutes } from './financialDocRoutes';
 import { messageRoutes } from './messageRoutes';
 import { syncRoutes } from './syncRoutes';
 import { teamRoutes } from './teamRoutes';
@@ -12,6 +13,7 @@ export const stackRoutes = [
   ...calendarRoutes,
   ...clientRoutes,
   ...clockRoutes,
+  ...financialDocRoutes,
   ...messageRoutes,
   ...syncRoutes,
   ...teamRoutes,

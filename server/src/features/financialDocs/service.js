@@ -4,6 +4,7 @@ import {
   canDeleteFinancialDoc,
   canEditFinancialDoc,
   findAmountViolation,
+  getFieldsAfterEdit,
   getInvoiceFieldsFromEstimate,
 } from '@truckside/domain/financialDocs';
 import { calculateTotals } from '@truckside/domain/money';
@@ -22,8 +23,6 @@ import { linkWorkOrders, releaseLinkedRecords } from './links.js';
 import { assertHasLines, createStatusError, recordFinancialDocActivity, saveFinancialDocChanges } from './records.js';
 import { resolveDueDate } from './sending.js';
 import { financialDocs, workOrderLinks } from './tables.js';
-
-const UNANSWERED_ESTIMATE_FIELDS = { answeredBy: null, answeredAt: null, closedAt: null };
 
 function isLinkedToWorkOrder(workOrderId) {
   const isLink = and(
@@ -110,8 +109,8 @@ export async function updateFinancialDoc(context, financialDocId, { expectedStat
   if (isIssued) assertHasLines(next);
   const derivedFields = {
     ...calculateValidTotals(next),
-    ...UNANSWERED_ESTIMATE_FIELDS,
-    status: isIssued ? 'sent' : 'draft',
+    ...getFieldsAfterEdit(next),
+    closedAt: null,
     dueDate: isIssued ? resolveDueDate(next) : next.dueDate,
     version: previous.version + 1,
   };

@@ -7,6 +7,7 @@ import RecordScreen from '@components/organisms/RecordScreen';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useWorkspace } from '@context/SessionContext';
+import { useClientFinancialDocs } from '@hooks/useClientFinancialDocs';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useOlderRecords } from '@hooks/useOlderRecords';
 import { useRecords } from '@hooks/useRecords';
@@ -21,6 +22,7 @@ function ClientDetails({ client }) {
   const workspace = useWorkspace();
   const [runAction] = useConfirmedAction();
   const clientId = client.id;
+  const financialDocs = useClientFinancialDocs(clientId);
 
   const allWorkOrders = useRecords('workOrders');
   const workOrders = useMemo(
@@ -39,7 +41,7 @@ function ClientDetails({ client }) {
   });
 
   function confirmDeletion() {
-    if (workOrders.length > 0) return showErrorToast({ code: 'client_in_use' });
+    if (workOrders.length > 0 || financialDocs.length > 0) return showErrorToast({ code: 'client_in_use' });
     return runAction({
       confirmation: {
         title: t('delete.title', { name: client.name }),

@@ -8,6 +8,7 @@ import AddressRow from '@components/organisms/AddressRow';
 import PhoneRow from '@components/organisms/PhoneRow';
 import { useExternalLinks } from '@hooks/useExternalLinks';
 import { getClientAddresses } from '@repositories/clients';
+import ClientBalanceCard from '@screens/App/FinancialDocs/ClientBalanceCard';
 import { spacing } from '@themes/metrics';
 
 export default function ClientSummary({ client }) {
@@ -30,6 +31,7 @@ export default function ClientSummary({ client }) {
         ))}
         <DetailRow icon="note-text-outline" label={t('fields.notes')} value={client.notes} />
       </SectionCard>
+      <ClientBalanceCard clientId={client.id} />
       <ListHeading>{t('clients:jobHistory')}</ListHeading>
     </View>
   );

@@ -11,6 +11,13 @@ const SETTINGS_LINKS = [
     titleKey: 'team:company.title',
     hintKey: 'team:company.hint',
   },
+  {
+    routeName: 'InvoiceSettings',
+    icon: 'file-cog-outline',
+    titleKey: 'financialDocs:settings.title',
+    hintKey: 'financialDocs:settings.hint',
+  },
+  { routeName: 'PriceList', icon: 'tag-outline', titleKey: 'priceListItems:title', hintKey: 'priceListItems:hint' },
 ];
 
 export default function CompanySettingsCard() {

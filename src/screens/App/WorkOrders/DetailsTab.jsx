@@ -2,6 +2,7 @@ import { canCompleteWorkOrder, isWorkOrderOpen } from '@truckside/domain/workOrd
 import ScrollContent from '@components/organisms/ScrollContent';
 import { useCurrentMember, useIsAdmin } from '@hooks/useMembership';
 import { useRefreshControl } from '@hooks/useRefreshControl';
+import WorkOrderBillingCard from '@screens/App/FinancialDocs/WorkOrderBillingCard';
 import CrewCard from './CrewCard';
 import JobCard from './JobCard';
 import NotesCard from './NotesCard';
@@ -18,6 +19,7 @@ export default function DetailsTab({ workOrder }) {
       footer={canChangeStatus && <StatusActionBar workOrder={workOrder} />}
     >
       <JobCard workOrder={workOrder} />
+      {isAdmin && <WorkOrderBillingCard workOrder={workOrder} />}
       <CrewCard workOrder={workOrder} />
       <NotesCard workOrder={workOrder} />
     </ScrollContent>

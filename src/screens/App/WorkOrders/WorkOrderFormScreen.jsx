@@ -3,6 +3,8 @@ import FormScreen from '@components/organisms/FormScreen';
 import { useWorkspace } from '@context/SessionContext';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { useCompany } from '@hooks/useMembership';
+import { addEstimateWorkOrder } from '@repositories/financialDocMutations';
+import { getWorkOrderValuesFromEstimate } from '@repositories/financialDocs';
 import { createWorkOrder, updateWorkOrder } from '@repositories/workOrders';
 import { showSuccessToast } from '@utils/toasts';
 import WorkOrderFields from './WorkOrderFields';
@@ -14,14 +16,21 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   const { timeZone } = useCompany();
   const workOrder = useInitialRecord('workOrders', route.params?.workOrderId);
   const client = useInitialRecord('clients', route.params?.clientId);
+  const estimate = useInitialRecord('financialDocs', route.params?.estimateId);
   const date = route.params?.date;
+  const newValues = {
+    ...getNewWorkOrderValues({ client, date, timeZone }),
+    ...(estimate && getWorkOrderValuesFromEstimate(estimate)),
+  };
 
   async function saveWorkOrder(fields, changedFields) {
     if (workOrder) {
       await updateWorkOrder(workspace, workOrder, changedFields);
       navigation.goBack();
     } else {
-      navigation.replace('WorkOrder', { workOrderId: await createWorkOrder(workspace, fields) });
+      const workOrderId = await createWorkOrder(workspace, fields);
+      if (estimate) await addEstimateWorkOrder(workspace, estimate, workOrderId);
+      navigation.replace('WorkOrder', { workOrderId });
     }
     showSuccessToast(t('saved'));
   }
@@ -29,7 +38,7 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={workOrder ? t('edit') : t('new')}
-      initialValues={workOrder ? getEditableValues(workOrder) : getNewWorkOrderValues({ client, date, timeZone })}
+      initialValues={workOrder ? getEditableValues(workOrder) : newValues}
       schema={workOrderSchema}
       onSubmit={saveWorkOrder}
     >

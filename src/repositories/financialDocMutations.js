@@ -1,0 +1,90 @@
+import { calculateBalanceDue, getFieldsAfterEdit } from '@truckside/domain/financialDocs';
+import { calculateTotals } from '@truckside/domain/money';
+import { joinDetails } from '@utils/text';
+import { getFinancialDocName } from './financialDocs';
+import { defineRecordMutations } from './recordMutations';
+
+const ENTITY_NAME = 'financialDocs';
+
+const NEW_DRAFT_FIELDS = {
+  number: null,
+  status: 'draft',
+  issueDate: null,
+  dueDate: null,
+  portalToken: null,
+  payments: [],
+  workOrderIds: [],
+};
+
+const { types, createRecord, updateRecord, deleteRecord } = defineRecordMutations({
+  entityName: ENTITY_NAME,
+  path: '/financial-docs',
+  getLabel: (financialDoc) => joinDetails(getFinancialDocName(financialDoc), financialDoc.title),
+});
+
+export { createRecord as createFinancialDoc, deleteRecord as deleteFinancialDoc };
+
+export async function updateFinancialDoc(workspace, financialDoc, changes) {
+  if (Object.keys(changes).length === 0) return;
+  await updateRecord(workspace, financialDoc, { ...changes, expectedStatus: financialDoc.status });
+}
+
+export function addEstimateWorkOrder(workspace, estimate, workOrderId) {
+  return workspace.enqueueMutation({
+    type: 'financialDocs.addWorkOrder',
+    recordId: estimate.id,
+    payload: { workOrderId },
+    label: getFinancialDocName(estimate),
+  });
+}
+
+function listContent({ address, lines = [], notes }) {
+  return [address, ...lines.map(({ desc, qty, unitPrice }) => joinDetails(desc, `${qty} × ${unitPrice}`)), notes];
+}
+
+function addTotals(financialDoc) {
+  const totalledDoc = { ...financialDoc, ...calculateTotals(financialDoc) };
+  return { ...totalledDoc, balanceDue: calculateBalanceDue(totalledDoc) };
+}
+
+export const financialDocMutationTypes = {
+  'financialDocs.create': {
+    ...types['financialDocs.create'],
+    listContent,
+    apply(draft, { recordId, payload, createdAt }) {
+      draft.insertRecord(ENTITY_NAME, addTotals({ ...NEW_DRAFT_FIELDS, ...payload, id: recordId, createdAt }));
+      draft.patchRecord(ENTITY_NAME, payload.estimateId, { status: 'accepted', invoiceId: recordId });
+    },
+  },
+  'financialDocs.update': {
+    ...types['financialDocs.update'],
+    listContent,
+    apply(draft, { recordId, payload: { expectedStatus, ...changes } }) {
+      const financialDoc = draft.getRecord(ENTITY_NAME, recordId);
+      if (financialDoc?.status !== expectedStatus) return;
+      draft.putRecord(ENTITY_NAME, addTotals({ ...financialDoc, ...changes, ...getFieldsAfterEdit(financialDoc) }));
+    },
+  },
+  'financialDocs.delete': {
+    ...types['financialDocs.delete'],
+    apply(draft, { recordId }) {
+      const estimate = draft.getRecord(ENTITY_NAME, draft.getRecord(ENTITY_NAME, recordId)?.estimateId);
+      if (estimate?.invoiceId === recordId) draft.putRecord(ENTITY_NAME, { ...estimate, invoiceId: null });
+      draft.removeRecord(ENTITY_NAME, recordId);
+    },
+  },
+  'financialDocs.addWorkOrder': {
+    titleKey: 'financialDocs:mutations.addWorkOrder',
+    buildRequest: ({ recordId, payload }) => ({
+      method: 'POST',
+      url: `/financial-docs/${recordId}/work-orders`,
+      data: payload,
+    }),
+    apply(draft, { recordId, payload }) {
+      const estimate = draft.getRecord(ENTITY_NAME, recordId);
+      if (!estimate) return;
+      const workOrderIds = [...new Set([...estimate.workOrderIds, payload.workOrderId])];
+      draft.putRecord(ENTITY_NAME, { ...estimate, status: 'accepted', workOrderIds });
+    },
+  },
+};

@@ -1,0 +1,43 @@
+import { isOverdueInvoice, isUnpaidInvoice } from '@truckside/domain/financialDocs';
+import { i18n } from '@i18n/translations';
+import { sortByKey } from '@utils/collections';
+import { defineSearchText } from '@utils/search';
+
+/** @typedef {import('@services/api/apiClient').ApiSchemas['FinancialDoc']} FinancialDoc */
+
+/** @param {FinancialDoc} financialDoc One that was created offline has no number yet. */
+export function getFinancialDocName({ type, number }) {
+  const typeName = i18n.t(`financialDocs:${type}.name`);
+  return number ? `${typeName} #${number}` : typeName;
+}
+
+/** Refines the stored status with the due date, the payments and the conversion to an invoice. */
+export function getDisplayStatus(financialDoc, today) {
+  if (financialDoc.invoiceId) return 'invoiced';
+  if (isOverdueInvoice(financialDoc, today)) return 'overdue';
+  if (isUnpaidInvoice(financialDoc)) return financialDoc.payments.length > 0 ? 'partlyPaid' : 'unpaid';
+  return financialDoc.status;
+}
+
+export const getFinancialDocSearchText = defineSearchText(({ number, title, address }) => [
+  number && `#${number}`,
+  title,
+  address,
+]);
+
+export function sortNewestFirst(financialDocs) {
+  return sortByKey(financialDocs, ({ createdAt, id }) => createdAt + id, { isDescending: true });
+}
+
+/** Returns the estimate that prices the work order, or the invoice that bills it, according to `type`. */
+export function findWorkOrderDoc(view, workOrderId, type) {
+  return [...view.getRecords('financialDocs').values()].find(
+    (financialDoc) => financialDoc.type === type && financialDoc.workOrderIds.includes(workOrderId),
+  );
+}
+
+/** The crew reads a work order, so it gets the estimate's descriptions and quantities, and no prices or notes. */
+export function getWorkOrderValuesFromEstimate({ clientId, requestId, title, address, lines }) {
+  const notes = lines.map(({ desc, qty }) => `${qty} × ${desc}`).join('\n');
+  return { clientId, title, address, notes, ...(requestId && { requestId }) };
+}

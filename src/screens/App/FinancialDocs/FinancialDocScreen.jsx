@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import AppButton from '@components/atoms/AppButton';
+import AppText from '@components/atoms/AppText';
+import ActionBar from '@components/molecules/ActionBar';
+import SectionCard from '@components/molecules/SectionCard';
+import FinancialDocLinesCard from '@components/organisms/FinancialDocLinesCard';
+import RecordScreen from '@components/organisms/RecordScreen';
+import ScrollContent from '@components/organisms/ScrollContent';
+import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { useRefreshControl } from '@hooks/useRefreshControl';
+import { getFinancialDocName } from '@repositories/financialDocs';
+import PaymentsCard from './PaymentsCard';
+import SummaryCard from './SummaryCard';
+import { useFinancialDocActions } from './useFinancialDocActions';
+
+// The actions in the bottom bar, by type and status, with the main one last. The rest are in the menu.
+const FOOTER_ACTION_NAMES = {
+  estimate: { draft: ['shareLink', 'sendBySms'], sent: ['decline', 'accept'], accepted: ['convert', 'schedule'] },
+  invoice: { draft: ['shareLink', 'sendBySms'], sent: ['addPayment', 'markPaid'], paid: ['sharePdf'] },
+};
+
+function FinancialDocDetails({ financialDoc }) {
+  const { t } = useTranslation('financialDocs');
+  const { actions, isRunning, overlays } = useFinancialDocActions(financialDoc);
+  const { type, status, payments, notes } = financialDoc;
+  const footerActions = (FOOTER_ACTION_NAMES[type][status] ?? []).map((name) => actions[name]).filter(Boolean);
+  const menuItems = Object.values(actions).filter(
+    (action) => action !== actions.edit && !footerActions.includes(action),
+  );
+
+  const footer = footerActions.length > 0 && (
+    <ActionBar>
+      {footerActions.map(({ label, onPress }, index) => (
+        <AppButton
+          key={label}
+          variant={index === footerActions.length - 1 ? 'primary' : 'outlined'}
+          label={label}
+          disabled={isRunning}
+          onPress={onPress}
+        />
+      ))}
+    </ActionBar>
+  );
+
+  return (
+    <WorkspaceScreen title={getFinancialDocName(financialDoc)} actions={[actions.edit]} menuItems={menuItems}>
+      <ScrollContent refreshControl={useRefreshControl()} footer={footer}>
+        <SummaryCard financialDoc={financialDoc} />
+        <FinancialDocLinesCard financialDoc={financialDoc} />
+        {payments.length > 0 && <PaymentsCard invoice={financialDoc} />}
+        {notes !== '' && (
+          <SectionCard title={t('fields.notes')}>
+            <AppText selectable>{notes}</AppText>
+          </SectionCard>
+        )}
+      </ScrollContent>
+      {overlays}
+    </WorkspaceScreen>
+  );
+}
+
+export default function FinancialDocScreen({ route }) {
+  const { t } = useTranslation('financialDocs');
+  return (
+    <RecordScreen entityName="financialDocs" path="/financial-docs" id={route.params.financialDocId} title={t('title')}>
+      {(financialDoc) => <FinancialDocDetails financialDoc={financialDoc} />}
+    </RecordScreen>
+  );
+}

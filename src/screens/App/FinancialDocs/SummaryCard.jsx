@@ -1,0 +1,85 @@
+import { useNavigation } from '@react-navigation/native';
+import { canReceivePayment, isUnpaidInvoice } from '@truckside/domain/financialDocs';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
+import AppText from '@components/atoms/AppText';
+import StatusBadge from '@components/atoms/StatusBadge';
+import DetailRow from '@components/molecules/DetailRow';
+import PendingLabel from '@components/molecules/PendingLabel';
+import SectionCard from '@components/molecules/SectionCard';
+import { useFormatter } from '@context/FormatterContext';
+import { useRecordLookup } from '@hooks/useRecordLookup';
+import { useRecord } from '@hooks/useRecords';
+import { getWorkOrderHeading } from '@repositories/workOrders';
+import { joinDetails } from '@utils/text';
+import FinancialDocRow from './FinancialDocRow';
+import { useStatusBadge } from './useStatusBadge';
+
+function RelatedDocRow({ financialDocId }) {
+  const { record } = useRecordLookup('financialDocs', '/financial-docs', financialDocId);
+  return record && <FinancialDocRow financialDoc={record} />;
+}
+
+function WorkOrderRow({ workOrderId }) {
+  const { t } = useTranslation('financialDocs');
+  const navigation = useNavigation();
+  const { record } = useRecordLookup('workOrders', '/work-orders', workOrderId);
+  return (
+    <DetailRow
+      icon="clipboard-text-outline"
+      label={t('workOrder')}
+      value={record && getWorkOrderHeading(record)}
+      onPress={() => navigation.navigate('WorkOrder', { workOrderId })}
+    />
+  );
+}
+
+export default function SummaryCard({ financialDoc }) {
+  const { t } = useTranslation('financialDocs');
+  const navigation = useNavigation();
+  const { formatDate, formatDateTime, formatMoney } = useFormatter();
+  const { clientId, title, address, status, issueDate, dueDate, answeredAt, answeredBy, workOrderIds } = financialDoc;
+  const client = useRecord('clients', clientId);
+  const amountField = isUnpaidInvoice(financialDoc) ? 'balanceDue' : 'total';
+  const relatedDocId = financialDoc.estimateId ?? financialDoc.invoiceId;
+
+  return (
+    <SectionCard
+      title={title || t(`${financialDoc.type}.name`)}
+      accessory={<StatusBadge {...useStatusBadge(financialDoc)} />}
+    >
+      <View accessible>
+        <AppText variant="display">{formatMoney(financialDoc[amountField])}</AppText>
+        <AppText variant="label" color="secondaryText">
+          {joinDetails(
+            t(`totals.${amountField}`),
+            dueDate && canReceivePayment(financialDoc) && t('dueOn', { date: formatDate(dueDate) }),
+          )}
+        </AppText>
+      </View>
+      {financialDoc.isPending && <PendingLabel />}
+      <Divider />
+      <DetailRow
+        icon="account-outline"
+        label={t('clients:client')}
+        value={client?.name}
+        description={address}
+        onPress={() => navigation.navigate('Client', { clientId })}
+      />
+      <DetailRow icon="calendar-outline" label={t('fields.issueDate')} value={issueDate && formatDate(issueDate)} />
+      {answeredAt && (
+        <DetailRow
+          icon="draw"
+          label={t(`statuses.${status}`)}
+          value={answeredBy ?? t('answer.byOffice')}
+          description={formatDateTime(answeredAt)}
+        />
+      )}
+      {workOrderIds.map((workOrderId) => (
+        <WorkOrderRow key={workOrderId} workOrderId={workOrderId} />
+      ))}
+      {relatedDocId && <RelatedDocRow financialDocId={relatedDocId} />}
+    </SectionCard>
+  );
+}

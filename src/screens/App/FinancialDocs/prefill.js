@@ -1,0 +1,58 @@
+import { getInvoiceFieldsFromEstimate } from '@truckside/domain/financialDocs';
+import { convertToHours, sumWorkedMilliseconds } from '@truckside/domain/hours';
+import { isPositiveAmount } from '@truckside/domain/money';
+import { i18n } from '@i18n/translations';
+import { findWorkOrderDoc } from '@repositories/financialDocs';
+import { getInvoiceSettings } from '@repositories/invoiceSettings';
+
+export const EMPTY_LINE = { desc: '', qty: '1', unitPrice: '', taxable: true };
+
+/** Returns a line, with no price yet, for the hours worked on the work order; undefined when it has none. */
+export function buildHoursLine(view, workOrderId) {
+  const timeEntries = [...view.getRecords('timeEntries').values()].filter(
+    (timeEntry) => timeEntry.workOrderId === workOrderId,
+  );
+  const hours = convertToHours(sumWorkedMilliseconds(timeEntries, new Date()));
+  const workOrder = view.getRecord('workOrders', workOrderId);
+  if (!workOrder || !isPositiveAmount(hours)) return undefined;
+  return { ...EMPTY_LINE, desc: i18n.t('financialDocs:lines.labor', { title: workOrder.title }), qty: hours };
+}
+
+export function getConvertedInvoiceFields(view, estimate) {
+  const { termsDays } = getInvoiceSettings(view);
+  return { ...getInvoiceFieldsFromEstimate(estimate), workOrderIds: estimate.workOrderIds, termsDays };
+}
+
+function getWorkOrderFields(view, { id, clientId, title, address }) {
+  const estimate = findWorkOrderDoc(view, id, 'estimate');
+  if (estimate && estimate.status !== 'declined') return getConvertedInvoiceFields(view, estimate);
+  const line = buildHoursLine(view, id) ?? { ...EMPTY_LINE, desc: title };
+  return { clientId, title, address, lines: [line], workOrderIds: [id] };
+}
+
+function getRequestFields(request) {
+  const { id, clientId, address } = request;
+  return { requestId: id, clientId, address };
+}
+
+/** Returns the fields of a new document, filled from the settings and from the records that the route names. */
+export function getNewDocFields(view, { type, clientId = '', requestId, workOrderId }) {
+  const { taxRate, termsDays } = getInvoiceSettings(view);
+  const request = view.getRecord('requests', requestId);
+  const workOrder = view.getRecord('workOrders', workOrderId);
+  return {
+    type,
+    clientId,
+    title: '',
+    address: view.getRecord('clients', clientId)?.address ?? '',
+    lines: [],
+    taxRate,
+    discount: '0',
+    notes: '',
+    termsDays,
+    dueDate: null,
+    workOrderIds: [],
+    ...(request && getRequestFields(request)),
+    ...(workOrder && getWorkOrderFields(view, workOrder)),
+  };
+}

@@ -1,0 +1,118 @@
+import { useNavigation } from '@react-navigation/native';
+import {
+  canDeleteFinancialDoc,
+  canEditFinancialDoc,
+  canReceivePayment,
+  PAYMENT_METHODS,
+} from '@truckside/domain/financialDocs';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import ActionSheet from '@components/molecules/ActionSheet';
+import { PAYMENT_METHOD_ICONS } from '@constants/financialDocStatuses';
+import { useFormatter } from '@context/FormatterContext';
+import { useWorkspace } from '@context/SessionContext';
+import { useConfirmedAction } from '@hooks/useConfirmedAction';
+import { useFileViewer } from '@hooks/useFileViewer';
+import { createFinancialDoc, deleteFinancialDoc } from '@repositories/financialDocMutations';
+import { downloadFinancialDocPdf, postFinancialDocAction } from '@repositories/financialDocRequests';
+import { getFinancialDocName } from '@repositories/financialDocs';
+import { getConvertedInvoiceFields } from './prefill';
+import { useFinancialDocSender } from './useFinancialDocSender';
+
+/**
+ * Returns `{ actions, isRunning, overlays }`; render `overlays`. Each of `actions` is `{ icon, label, onPress }`, or
+ * false when the document's state does not allow it.
+ */
+export function useFinancialDocActions(financialDoc) {
+  const { t } = useTranslation('financialDocs');
+  const navigation = useNavigation();
+  const workspace = useWorkspace();
+  const { formatMoney } = useFormatter();
+  const { sendBySms, shareLink, sharePdf } = useFinancialDocSender();
+  const { openFile, fileViewer } = useFileViewer();
+  const [runAction, isRunning] = useConfirmedAction();
+  const [isMethodSheetOpen, setIsMethodSheetOpen] = useState(false);
+
+  const { id, type, status, invoiceId, portalToken, balanceDue } = financialDoc;
+  const hasLines = financialDoc.lines.length > 0;
+  const canSend = hasLines && status !== 'void';
+  const canPay = hasLines && canReceivePayment(financialDoc);
+  const canAnswer = hasLines && type === 'estimate' && !invoiceId;
+  const canSchedule = hasLines && type === 'estimate' && status !== 'declined';
+  const postAction = (action, request) => postFinancialDocAction(workspace, id, action, request);
+
+  function defineAction(icon, labelKey, action, { confirmation, successMessage } = {}) {
+    const label = t(labelKey);
+    const fullConfirmation = confirmation && { ...confirmation, confirmLabel: label, isDestructive: true };
+    const onPress = () => runAction({ action, successMessage, confirmation: fullConfirmation });
+    return { icon, label, isDestructive: Boolean(confirmation), onPress };
+  }
+
+  async function convertToInvoice() {
+    const financialDocId = await createFinancialDoc(workspace, getConvertedInvoiceFields(workspace.view, financialDoc));
+    navigation.push('FinancialDoc', { financialDocId });
+  }
+
+  const openEditor = () => navigation.navigate('FinancialDocForm', { financialDocId: id });
+  const openPaymentForm = () => navigation.navigate('PaymentForm', { invoiceId: id });
+  const openWorkOrderForm = () => navigation.navigate('WorkOrderForm', { estimateId: id });
+  const previewPdf = async () => openFile(await downloadFinancialDocPdf(workspace, id));
+  const deleteAndLeave = () => deleteFinancialDoc(workspace, financialDoc).then(() => navigation.goBack());
+
+  const actions = {
+    edit: canEditFinancialDoc(financialDoc) && defineAction('pencil-outline', 'edit', openEditor),
+    sendBySms: canSend && defineAction('message-text-outline', 'send.sms', () => sendBySms(id)),
+    shareLink: canSend && defineAction('share-variant-outline', 'send.link', () => shareLink(id)),
+    sharePdf: canSend && defineAction('file-send-outline', 'send.pdf', () => sharePdf(id)),
+    previewPdf: defineAction('file-eye-outline', 'send.preview', previewPdf),
+    accept: canAnswer && status !== 'accepted' && defineAction('check', 'answer.accept', () => postAction('accept')),
+    decline: canAnswer && status !== 'declined' && defineAction('close', 'answer.decline', () => postAction('decline')),
+    schedule: canSchedule && defineAction('clipboard-plus-outline', 'createWorkOrder', openWorkOrderForm),
+    convert:
+      canSchedule &&
+      !invoiceId &&
+      defineAction('file-replace-outline', 'convert.label', convertToInvoice, { successMessage: t('convert.done') }),
+    addPayment: canPay && defineAction('cash-plus', 'payments.add', openPaymentForm),
+    markPaid: canPay && defineAction('check', 'markPaid.label', () => setIsMethodSheetOpen(true)),
+    void:
+      type === 'invoice' &&
+      ['sent', 'paid'].includes(status) &&
+      defineAction('cancel', 'void.label', () => postAction('void'), {
+        confirmation: { title: t('void.title'), message: t('void.message') },
+        successMessage: t('void.done'),
+      }),
+    delete:
+      canDeleteFinancialDoc(financialDoc) &&
+      defineAction('delete-outline', 'common:delete', deleteAndLeave, {
+        confirmation: {
+          title: t('delete.title', { name: getFinancialDocName(financialDoc) }),
+          message: t(portalToken ? 'delete.sentMessage' : 'common:cannotUndo'),
+        },
+        successMessage: t('delete.done'),
+      }),
+  };
+
+  const methodActions = PAYMENT_METHODS.map((paymentMethod) =>
+    defineAction(
+      PAYMENT_METHOD_ICONS[paymentMethod],
+      `payments.methods.${paymentMethod}`,
+      () => postAction('mark-paid', { params: { paymentMethod } }),
+      { successMessage: t('payments.done') },
+    ),
+  );
+
+  const overlays = (
+    <>
+      {fileViewer}
+      {isMethodSheetOpen && (
+        <ActionSheet
+          title={t('markPaid.title', { amount: formatMoney(balanceDue) })}
+          items={methodActions}
+          onDismiss={() => setIsMethodSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+
+  return { actions, isRunning, overlays };
+}

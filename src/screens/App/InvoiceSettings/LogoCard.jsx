@@ -1,0 +1,68 @@
+import { Image } from 'expo-image';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppButton from '@components/atoms/AppButton';
+import AppText from '@components/atoms/AppText';
+import Row from '@components/atoms/Row';
+import FieldMessage from '@components/molecules/FieldMessage';
+import PendingLabel from '@components/molecules/PendingLabel';
+import SectionCard from '@components/molecules/SectionCard';
+import { useWorkspace } from '@context/SessionContext';
+import { useConfirmedAction } from '@hooks/useConfirmedAction';
+import { useCompany } from '@hooks/useMembership';
+import { useOwnerPhotos } from '@hooks/useOwnerPhotos';
+import { usePhotoPicker } from '@hooks/usePhotoPicker';
+import { translateError } from '@i18n/translations';
+import { attachFiles, deleteMedia, pickPhotosForTarget } from '@repositories/media';
+import { lightColors } from '@themes/colors';
+import { radii } from '@themes/metrics';
+
+export default function LogoCard() {
+  const { t } = useTranslation('financialDocs');
+  const workspace = useWorkspace();
+  const [runAction] = useConfirmedAction();
+  const target = { ownerType: 'companyLogo', ownerId: useCompany().id, label: t('logo.title') };
+  // Until a new logo is uploaded, the phone holds the previous one too.
+  const logo = useOwnerPhotos(target).at(-1);
+  const { openPicker, isPicking, pickerSheet } = usePhotoPicker({
+    maxCount: 1,
+    keepsTransparency: true,
+    runPicker: (pickPhotos) => pickPhotosForTarget(workspace, target, pickPhotos),
+    onPick: (files) => attachFiles(workspace, target, files),
+  });
+
+  const confirmRemoval = () =>
+    runAction({
+      confirmation: { title: t('logo.removeTitle'), confirmLabel: t('logo.remove'), isDestructive: true },
+      action: () => deleteMedia(workspace, logo, target.label),
+    });
+
+  return (
+    <SectionCard title={t('logo.title')}>
+      <AppText variant="label" color="secondaryText">
+        {t('logo.hint')}
+      </AppText>
+      {logo && (
+        <Image accessibilityLabel={t('logo.title')} source={logo.source} contentFit="contain" style={styles.logo} />
+      )}
+      {logo?.isPending && <PendingLabel />}
+      {logo?.uploadFailure && <FieldMessage error={translateError(logo.uploadFailure)} />}
+      <Row wraps>
+        <AppButton
+          variant="outlined"
+          icon="image-outline"
+          label={t(logo ? 'logo.replace' : 'logo.add')}
+          isLoading={isPicking}
+          onPress={openPicker}
+        />
+        {logo && <AppButton variant="dangerText" label={t('logo.remove')} onPress={confirmRemoval} />}
+      </Row>
+      {pickerSheet}
+    </SectionCard>
+  );
+}
+
+// The logo is printed on white paper, so its preview has a light background in both themes.
+const styles = StyleSheet.create({
+  logo: { height: 96, borderRadius: radii.control, backgroundColor: lightColors.surface },
+});
