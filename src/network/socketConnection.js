@@ -30,8 +30,10 @@ export function createSocketConnection({ WebSocket, apiUrl }, token) {
   function closeSocket() {
     clearTimeout(timerId);
     if (!socket) return;
-    Object.assign(socket, { onopen: null, onmessage: null, onclose: null });
-    socket.close();
+    const closingSocket = socket;
+    // Android ignores close() during the handshake, so it is repeated if the socket opens.
+    Object.assign(closingSocket, { onopen: () => closingSocket.close(), onmessage: null, onclose: null });
+    closingSocket.close();
     socket = null;
     isOpen = false;
     resolversByFrameId.forEach((resolve) => resolve(false));

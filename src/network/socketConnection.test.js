@@ -62,6 +62,17 @@ test('no socket opens after disconnect, even when the network returns', () => {
   expect(WebSocket).toHaveBeenCalledTimes(1);
 });
 
+test('a socket whose handshake completes after disconnect is closed again', () => {
+  const { connection, getSocket } = openConnection();
+  connection.disconnect();
+  connection.connect();
+  connection.disconnect();
+
+  getSocket().onopen();
+
+  expect(getSocket().close).toHaveBeenCalledTimes(2);
+});
+
 test.each([
   [true, 'an echo', ({ receiveFrame }) => receiveFrame(FRAME)],
   [false, 'an error frame', ({ receiveFrame }) => receiveFrame({ type: 'error', id: FRAME.id })],
