@@ -4,6 +4,7 @@ import { listOwnerMedia } from '@repositories/media';
 import { convertMediaToPhoto } from '@repositories/photos';
 import { useOlderRecords } from './useOlderRecords';
 import { useRecordsById } from './useRecords';
+import { useUploadProgress } from './useUploadProgress';
 
 /**
  * Returns an owner's photos, oldest first, with those that await upload. Those of an owner outside the working set are
@@ -14,8 +15,9 @@ import { useRecordsById } from './useRecords';
  */
 export function useOwnerPhotos({ ownerType, ownerId, phase }) {
   const workspace = useWorkspace();
-  const { cache, uploadEngine } = workspace;
+  const { cache } = workspace;
   const mediaById = useRecordsById('media');
+  const progress = useUploadProgress(ownerId);
 
   const isOlderOwner = useSyncExternalStore(cache.subscribe, () =>
     Object.values(cache.getValue().olderRecordsByEntity).some((records) => records.has(ownerId)),
@@ -26,11 +28,6 @@ export function useOwnerPhotos({ ownerType, ownerId, phase }) {
     params: { ownerType, ownerId },
     loadsAutomatically: isOlderOwner,
     loadsAllPages: true,
-  });
-
-  const progress = useSyncExternalStore(uploadEngine.progress.subscribe, () => {
-    const value = uploadEngine.progress.getValue();
-    return value?.ownerId === ownerId ? value : null;
   });
 
   const photos = useMemo(

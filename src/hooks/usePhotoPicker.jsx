@@ -15,12 +15,14 @@ const DEFAULT_MAX_COUNT = 20;
  *
  * @param {object} options
  * @param {(photos: import('@services/device/localFiles').LocalFile[]) => unknown} options.onPick Not called on cancel.
- * @param {number} [options.maxCount]
+ * @param {{ icon: string, label: string, pickFiles: Function }[]} [options.extraSources] Listed first.
+ * @param {number} [options.maxCount] For the library.
  * @param {boolean} [options.keepsTransparency]
  * @param {(pickPhotos: Function) => Promise<object[]>} [options.runPicker] Wraps the call that opens the system's picker.
  */
 export function usePhotoPicker({
   onPick,
+  extraSources = [],
   maxCount = DEFAULT_MAX_COUNT,
   keepsTransparency,
   runPicker = (pickPhotos) => pickPhotos(),
@@ -44,8 +46,7 @@ export function usePhotoPicker({
   }
 
   const [pickFrom, isPicking] = useAsyncAction(async (pickPhotos) => {
-    // Older Android pickers ignore the selection limit.
-    const photos = (await runPicker(pickPhotos)).slice(0, maxCount);
+    const photos = await runPicker(pickPhotos);
     if (photos.length > 0) await onPick(photos);
   }, handleError);
 
@@ -55,10 +56,12 @@ export function usePhotoPicker({
   }
 
   const choosePhotos = () => photoPicker.choosePhotos({ maxCount, keepsTransparency });
-  const items = [
-    { icon: 'camera-outline', label: t('takePhoto'), onPress: () => pickFrom(photoPicker.takePhoto) },
-    { icon: 'image-multiple-outline', label: t('chooseFromLibrary'), onPress: () => pickFrom(choosePhotos) },
+  const sources = [
+    ...extraSources,
+    { icon: 'camera-outline', label: t('takePhoto'), pickFiles: photoPicker.takePhoto },
+    { icon: 'image-multiple-outline', label: t('chooseFromLibrary'), pickFiles: choosePhotos },
   ];
+  const items = sources.map(({ pickFiles, ...item }) => ({ ...item, onPress: () => pickFrom(pickFiles) }));
   const pickerSheet = isSheetOpen && <ActionSheet items={items} onDismiss={() => setIsSheetOpen(false)} />;
   return { openPicker, isPicking, pickerSheet };
 }

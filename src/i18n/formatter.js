@@ -25,6 +25,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     maximumFractionDigits: 2,
   });
   const decimalFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 6 });
+  const fileSizeFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 1 });
 
   const getDate = (instant) => getDateInZone(instant, timeZone);
   /** Formats a wall-clock time given as HH:mm. */
@@ -78,6 +79,12 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     return t(minutes === 0 ? 'formats.hours' : 'formats.hoursAndMinutes', { hours, minutes });
   }
 
+  function formatFileSize(sizeBytes) {
+    if (sizeBytes < 1e6) return `${Math.ceil(sizeBytes / 1e3)} KB`;
+    const [unitBytes, unit] = sizeBytes < 1e9 ? [1e6, 'MB'] : [1e9, 'GB'];
+    return `${fileSizeFormat.format(sizeBytes / unitBytes)} ${unit}`;
+  }
+
   return {
     formatDate,
     formatDateAs,
@@ -85,6 +92,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     formatDateTime,
     formatDayHeading,
     formatDuration,
+    formatFileSize,
     formatRecentTime,
     formatTime,
     formatTimeRange,

@@ -1,12 +1,18 @@
+import { isUploadMutation } from '@sync/uploadEngine';
 import { groupByKey } from '@utils/collections';
 import { isClockMutation, isStoredForReview } from './clockActions';
+import { deleteDocument } from './documents';
 import { discardUploads } from './media';
 import { mutationTypes } from './mutationTypes';
 
-/** Groups the clock actions of each time entry, which only make sense together. Other mutations stand alone. */
+function getGroupKey(mutation) {
+  if (isClockMutation(mutation)) return `${mutation.recordId} ${isStoredForReview(mutation)}`;
+  if (isUploadMutation(mutation)) return `${mutation.payload.ownerId} ${mutation.failure?.code}`;
+  return mutation.id;
+}
+
+/** Groups the clock actions of each time entry, and the uploads of each owner. Other mutations stand alone. */
 export function groupMutations(mutations) {
-  const getGroupKey = (mutation) =>
-    isClockMutation(mutation) ? `${mutation.recordId} ${isStoredForReview(mutation)}` : mutation.id;
   return [...groupByKey(mutations, getGroupKey).values()];
 }
 
@@ -34,6 +40,11 @@ export async function discardMutations(workspace, mutations) {
   const mutationIds = mutations.map((mutation) => mutation.id);
   await workspace.queue.removeMutations(mutationIds);
   await discardUploads(workspace, ({ id }) => mutationIds.includes(id));
+  // A document is useless without its file.
+  for (const { payload } of mutations.filter(isUploadMutation)) {
+    const document = workspace.view.getRecord('documents', payload.ownerId);
+    if (document && !document.mediaId) await deleteDocument(workspace, document);
+  }
 }
 
 /** Moves a mutation that keeps getting 500s to "Not sent", so that those after it can be sent. */

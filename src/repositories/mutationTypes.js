@@ -1,6 +1,7 @@
 import { calendarEventMutationTypes } from './calendarEvents';
 import { clientMutationTypes } from './clients';
 import { clockMutationTypes } from './clockActions';
+import { documentMutationTypes } from './documents';
 import { financialDocMutationTypes } from './financialDocMutations';
 import { mediaMutationTypes } from './media';
 import { messageMutationTypes } from './messages';
@@ -17,6 +18,7 @@ export const mutationTypes = {
   ...calendarEventMutationTypes,
   ...clientMutationTypes,
   ...clockMutationTypes,
+  ...documentMutationTypes,
   ...financialDocMutationTypes,
   ...mediaMutationTypes,
   ...messageMutationTypes,

@@ -5,6 +5,7 @@ import { seedCalendar } from './calendar.js';
 import { seedClients } from './clients.js';
 import { seedFinancialDocs } from './financialDocs.js';
 import { seedMessages } from './messages.js';
+import { seedDocuments, seedPhotos } from './media.js';
 import { OWNER_EMAIL, seedTeam } from './team.js';
 import { seedWorkOrders } from './workOrders.js';
 
@@ -33,6 +34,8 @@ export async function seedDemoCompany(dependencies) {
   demo.team = await seedTeam(demo);
   demo.clients = await seedClients(demo);
   demo.workOrders = await seedWorkOrders(demo);
+  await seedPhotos(demo);
+  await seedDocuments(demo);
   await seedCalendar(demo);
   await seedFinancialDocs(demo);
   await seedMessages(demo);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import NoticeBanner from '@components/molecules/NoticeBanner';
+import { useSlowUploadCount } from '@hooks/useSlowUploadCount';
 import { useMutations, useSyncStatus } from '@hooks/useSyncStatus';
 import { translateError } from '@i18n/translations';
 import { isStoredForReview } from '@repositories/clockActions';
@@ -10,6 +11,7 @@ export default function SyncBanner() {
   const navigation = useNavigation();
   const { errorCode, isOffline } = useSyncStatus();
   const pendingCount = useMutations('pending').length;
+  const slowUploadCount = useSlowUploadCount();
   const failedMutations = useMutations('failed');
   const refusedCount = failedMutations.filter((mutation) => !isStoredForReview(mutation)).length;
 
@@ -23,6 +25,13 @@ export default function SyncBanner() {
       return { tone: 'danger', icon: 'alert-circle-outline', message: t('banner.refused', { count: refusedCount }) };
     }
     if (failedMutations.length > 0) return { tone: 'info', icon: 'clock-alert-outline', message: t('banner.review') };
+    if (slowUploadCount > 0) {
+      return {
+        tone: 'info',
+        icon: 'cloud-upload-outline',
+        message: t('media:uploadBanner', { count: slowUploadCount }),
+      };
+    }
     return null;
   }
 

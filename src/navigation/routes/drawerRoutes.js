@@ -6,6 +6,7 @@ import AccountScreen from '@screens/App/Account/AccountScreen';
 import CalendarScreen from '@screens/App/Calendar/CalendarScreen';
 import ClientListScreen from '@screens/App/Clients/ClientListScreen';
 import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
+import DocumentListScreen from '@screens/App/Documents/DocumentListScreen';
 import FinancialDocListScreen from '@screens/App/FinancialDocs/FinancialDocListScreen';
 import ThreadListScreen from '@screens/App/Messages/ThreadListScreen';
 import TeamSettingsScreen from '@screens/App/Team/TeamSettingsScreen';
@@ -57,6 +58,13 @@ export const drawerRoutes = [
     icon: 'file-document-outline',
     section: 'office',
     roles: ADMIN_ROLES,
+  },
+  {
+    name: 'DocumentList',
+    component: DocumentListScreen,
+    labelKey: 'documents:title',
+    icon: 'folder-outline',
+    section: 'office',
   },
   {
     name: 'TimeOffList',

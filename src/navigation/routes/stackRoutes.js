@@ -1,6 +1,7 @@
 import { calendarRoutes } from './calendarRoutes';
 import { clientRoutes } from './clientRoutes';
 import { clockRoutes } from './clockRoutes';
+import { documentRoutes } from './documentRoutes';
 import { financialDocRoutes } from './financialDocRoutes';
 import { messageRoutes } from './messageRoutes';
 import { syncRoutes } from './syncRoutes';
@@ -13,6 +14,7 @@ export const stackRoutes = [
   ...calendarRoutes,
   ...clientRoutes,
   ...clockRoutes,
+  ...documentRoutes,
   ...financialDocRoutes,
   ...messageRoutes,
   ...syncRoutes,

@@ -47,7 +47,9 @@ export const photoPicker = {
   // The system's picker needs no permission.
   async choosePhotos({ maxCount, keepsTransparency }) {
     const options = { allowsMultipleSelection: maxCount > 1, selectionLimit: maxCount, orderedSelection: true };
-    return resizePickedPhotos(await launchImageLibraryAsync(options), keepsTransparency);
+    const { assets } = await launchImageLibraryAsync(options);
+    // Older Android pickers ignore selectionLimit.
+    return resizePickedPhotos({ assets: assets?.slice(0, maxCount) }, keepsTransparency);
   },
 
   /** Returns, once, the photos of a picker that was open when Android killed the app. */

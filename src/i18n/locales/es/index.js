@@ -4,6 +4,7 @@ export { default as calendar } from './calendar.json';
 export { default as clients } from './clients.json';
 export { default as clock } from './clock.json';
 export { default as common } from './common.json';
+export { default as documents } from './documents.json';
 export { default as financialDocs } from './financialDocs.json';
 export { default as media } from './media.json';
 export { default as messages } from './messages.json';

@@ -4,6 +4,7 @@ import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
 import ActionBar from '@components/molecules/ActionBar';
 import SectionCard from '@components/molecules/SectionCard';
+import PhotoSection from '@components/organisms/PhotoSection';
 import RecordScreen from '@components/organisms/RecordScreen';
 import ScrollContent from '@components/organisms/ScrollContent';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
@@ -42,6 +43,9 @@ function TimeEntryDetails({ timeEntry }) {
           <SectionCard title={t('common:fields.note')}>
             <AppText selectable>{timeEntry.note}</AppText>
           </SectionCard>
+        )}
+        {!isOwnEntry && (
+          <PhotoSection title={t('media:title')} target={{ ownerType: 'timeEntry', ownerId: timeEntry.id }} />
         )}
         {timeEntry.corrections.length > 0 && <CorrectionsCard corrections={timeEntry.corrections} />}
       </ScrollContent>

@@ -9,7 +9,9 @@ import { useFormatter } from '@context/FormatterContext';
 import { translateError } from '@i18n/translations';
 import { isClockMutation, isStoredForReview } from '@repositories/clockActions';
 import { getMutationContent, getMutationTitleKey } from '@repositories/failedMutations';
+import { isUploadMutation } from '@sync/uploadEngine';
 import MutationGroupActions from './MutationGroupActions';
+import UploadGroupContent from './UploadGroupContent';
 
 export default function MutationGroupCard({ mutations }) {
   const { t } = useTranslation('sync');
@@ -24,14 +26,18 @@ export default function MutationGroupCard({ mutations }) {
     return { label: t(`clock:events.${mutation.payload.type}`), value: formatRecentTime(mutation.payload.occurredAt) };
   }
 
+  function renderMutation(mutation) {
+    return (
+      <Fragment key={mutation.id}>
+        <ValueRow {...getRow(mutation)} />
+        {getMutationContent(mutation) !== '' && <AppText selectable>{getMutationContent(mutation)}</AppText>}
+      </Fragment>
+    );
+  }
+
   return (
     <SectionCard title={label || t(getMutationTitleKey(firstMutation))}>
-      {mutations.map((mutation) => (
-        <Fragment key={mutation.id}>
-          <ValueRow {...getRow(mutation)} />
-          {getMutationContent(mutation) !== '' && <AppText selectable>{getMutationContent(mutation)}</AppText>}
-        </Fragment>
-      ))}
+      {isUploadMutation(firstMutation) ? <UploadGroupContent uploads={mutations} /> : mutations.map(renderMutation)}
       {!failure && <PendingLabel />}
       {failure && (
         <IconLabel

@@ -9,6 +9,7 @@ import ClockTab from '@screens/App/Clock/ClockTab';
 import ChatTab from '@screens/App/Messages/ChatTab';
 import ChatTabBadge from '@screens/App/Messages/ChatTabBadge';
 import DetailsTab from './DetailsTab';
+import PhotosTab from './PhotosTab';
 import { buildStyles } from './WorkOrderTabs.styles';
 
 const Tab = createMaterialTopTabNavigator();
@@ -16,6 +17,7 @@ const Tab = createMaterialTopTabNavigator();
 const TABS = [
   { name: 'Details', labelKey: 'workOrders:details', icon: 'information-outline', Content: DetailsTab },
   { name: 'Clock', labelKey: 'clock:tab', icon: 'clock-outline', Content: ClockTab },
+  { name: 'Photos', labelKey: 'media:title', icon: 'camera-outline', Content: PhotosTab },
   { name: 'Chat', labelKey: 'messages:tab', icon: 'message-outline', Content: ChatTab, Badge: ChatTabBadge },
 ];
 
