@@ -17,6 +17,7 @@ import { matchesRowOrClient } from '../clients/conditions.js';
 import { clientEntity } from '../clients/entity.js';
 import { allocateNumber } from '../companies/service.js';
 import { unlinkWorkOrder } from '../financialDocs/links.js';
+import { deleteOwnerMedia } from '../media/attachments.js';
 import { memberEntity } from '../members/entity.js';
 import { members } from '../members/tables.js';
 import { invalidateCaches, invalidateEmployeeCaches } from '../members/visibility.js';
@@ -126,6 +127,7 @@ export async function deleteWorkOrder(context, workOrderId) {
   }
   const deletedAt = context.now.toISOString();
   await updateRows(context, workOrderNotes, eq(workOrderNotes.workOrderId, workOrderId), { deletedAt });
+  await deleteOwnerMedia(context, { ownerType: 'workOrder', ownerId: workOrderId });
   await unlinkWorkOrder(context, workOrderId);
   await deleteThread(context, workOrderId);
   await invalidateEmployeeCaches(context, getCrewIds(workOrder));
