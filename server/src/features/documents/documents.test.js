@@ -1,6 +1,12 @@
 import { expect, test } from 'vitest';
 import { createEmployee, createOwner } from '../../../test/fixtures.js';
-import { createImage, EXECUTABLE_BYTES, getStorageUsedBytes, PDF_BYTES, sendUpload } from '../../../test/mediaFixtures.js';
+import {
+  createImage,
+  EXECUTABLE_BYTES,
+  getStorageUsedBytes,
+  PDF_BYTES,
+  sendUpload,
+} from '../../../test/mediaFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
 

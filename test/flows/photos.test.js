@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+import { AppError } from '@utils/errors';
+import { createCrew } from '../../server/test/fixtures';
+import {
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  tapButton,
+  tapControl,
+  tapDialogButton,
+  tapTab,
+  waitForScreen,
+} from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+async function openWorkOrderTab(tabName) {
+  await tapButton('Irrigation repair');
+  await tapTab(tabName);
+}
+
+async function launchAtTab(tabName) {
+  const server = await startTestServer();
+  const crew = await createCrew(server);
+  const phone = await launchSignedIn(server, crew.helper);
+  await openWorkOrderTab(tabName);
+  const expectServerPhotos = (photos) =>
+    expectServerItems(crew.owner, `/media?ownerType=workOrder&ownerId=${crew.workOrder.id}`, photos);
+  return { ...crew, server, phone, expectServerPhotos };
+}
+
+async function addPhotos(buttonName, sourceName = 'Take a photo') {
+  await tapButton(buttonName);
+  await tapControl('menuitem', sourceName);
+}
+
+test('photos added offline show at once, and upload to their sections on reconnect', async () => {
+  const { phone, expectServerPhotos } = await launchAtTab('Photos');
+  await phone.network.setMode('offline');
+
+  await addPhotos('Add Before photos', 'Choose from library');
+  await waitForScreen(() => screen.getByLabelText('Photo 2 of 2 · Waiting to send'));
+  await addPhotos('Add After photos');
+  await expectText('No signal. 3 changes saved on this phone.');
+  await phone.network.setMode('online');
+
+  await expectServerPhotos([{ phase: 'before' }, { phase: 'before' }, { phase: 'after' }]);
+});
+
+test('full storage shows the storage message, and keeps the photo for a retry', async () => {
+  const { server, owner, expectServerPhotos } = await launchAtTab('Photos');
+  const setStorageQuota = (quotaBytes) =>
+    server.queryRows('update companies set storage_quota_bytes = $1 where id = $2', [quotaBytes, owner.company.id]);
+  await setStorageQuota(10);
+
+  await addPhotos('Add Before photos');
+  await expectText(/^Your company's storage is full/);
+  await setStorageQuota(1_000_000);
+  await tapButton('1 change was not sent.');
+  await tapButton('Try again');
+
+  await expectServerPhotos([{ phase: 'before' }]);
+});
+
+test('the viewer deletes the photo that it shows', async () => {
+  const { server, expectServerPhotos } = await launchAtTab('Photos');
+  await addPhotos('Add Before photos');
+  await expectServerPhotos([{}]);
+  await server.setCurrentTime('09:00');
+  await addPhotos('Add Before photos');
+
+  await tapButton('Photo 1 of 2');
+  await tapButton('Next photo');
+  await expectText(/^Dana Cole · Mon, Mar 1 · 9:00/);
+  await tapButton('Delete photo');
+  await tapDialogButton('Delete');
+
+  await expectText('1 of 1');
+  await expectServerPhotos([{ addedAt: expect.stringContaining('T07:4') }]);
+});
+
+test('a crewmate can share a photo, and cannot delete it', async () => {
+  const { server, lead, expectServerPhotos } = await launchAtTab('Photos');
+  await addPhotos('Add After photos');
+  await expectServerPhotos([{}]);
+  const { localFiles } = (await launchSignedIn(server, lead)).services;
+  await openWorkOrderTab('Photos');
+
+  await tapButton('Photo 1 of 1');
+  await tapButton('Share');
+
+  await waitForScreen(() =>
+    expect(localFiles.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Irrigation repair.jpg' })),
+  );
+  expect(screen.queryByLabelText('Delete photo')).toBeNull();
+});
+
+test("a photo added on the clock belongs to the time entry, and shows in the job's photos", async () => {
+  const { owner } = await launchAtTab('Clock');
+  await tapButton('Clock in');
+
+  await addPhotos('Add photos');
+  await tapTab('Photos');
+
+  await expectText('1 photo');
+  await expectServerItems(owner, '/time-entries', [{ photoIds: [expect.any(String)] }]);
+});
+
+test('a photo is recovered after the system kills the app while the camera is open', async () => {
+  const { phone, expectServerPhotos } = await launchAtTab('Photos');
+  const { photoPicker } = phone.services;
+  photoPicker.takePhoto.mockReturnValue(new Promise(() => {}));
+  await addPhotos('Add After photos');
+  await waitForScreen(() => expect(photoPicker.takePhoto).toHaveBeenCalled());
+
+  photoPicker.getPendingPhotos.mockResolvedValueOnce([photoPicker.createPhoto()]);
+  phone.launchApp();
+
+  await expectServerPhotos([{ phase: 'after' }]);
+});
+
+test('a denied camera permission offers Settings', async () => {
+  const { services } = (await launchAtTab('Photos')).phone;
+  services.photoPicker.takePhoto.mockRejectedValue(new AppError('camera_denied', 'The camera permission was denied'));
+
+  await addPhotos('Add Before photos');
+  await tapDialogButton('Open Settings');
+
+  expect(services.openSettings).toHaveBeenCalled();
+});
+
+test('signing out warns of an unsent photo', async () => {
+  const { phone } = await launchAtTab('Photos');
+  await phone.network.setMode('offline');
+  await addPhotos('Add Before photos');
+
+  await tapButton('Back');
+  await openDrawerScreen('Account');
+  await tapButton('Sign out');
+
+  await expectText(/^1 change hasn't been sent/);
+});

@@ -1,0 +1,158 @@
+import { configure } from '@testing-library/react-native';
+import { buildClockIn, buildEntryAction, recordClockActions } from '@repositories/clockActions';
+import { addDocument } from '@repositories/documents';
+import { attachFiles, deleteMedia, fetchMediaFile, listOwnerMedia } from '@repositories/media';
+import { AppError } from '@utils/errors';
+import { createCrew } from '../../server/test/fixtures';
+import { expectServerItems } from '../support/interactions';
+import { startTestServer } from '../support/testServer';
+import { openTestWorkspace } from '../support/testWorkspace';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+async function openHelperWorkspace() {
+  const server = await startTestServer();
+  const crew = await createCrew(server);
+  const phone = await openTestWorkspace(server, crew.helper);
+  const target = { ownerType: 'workOrder', ownerId: crew.workOrder.id };
+  return { ...crew, ...phone, server, target };
+}
+
+const getMediaPath = ({ ownerType, ownerId }) => `/media?ownerType=${ownerType}&ownerId=${ownerId}`;
+const listStatuses = (workspace) => workspace.uploadQueue.getValue().map((mutation) => mutation.status);
+
+async function attachPhoto(workspace, target) {
+  await attachFiles(workspace, target, [workspace.services.photoPicker.createPhoto()]);
+  return listOwnerMedia(workspace.view.getRecords('media'), target.ownerId).at(-1);
+}
+
+async function clockIn(workspace, workOrder) {
+  const action = buildClockIn(workspace, workOrder, new Date().toISOString());
+  await recordClockActions(workspace, [action]);
+  return workspace.view.getRecord('timeEntries', action.timeEntryId);
+}
+
+/** Passes each upload request to `handleUpload(request, sendRequest)`. */
+function interceptUploads({ api }, handleUpload) {
+  const { sendRequest } = api;
+  api.sendRequest = (request) => (request.url === '/media' ? handleUpload(request, sendRequest) : sendRequest(request));
+}
+
+function rejectOnAbort({ signal }) {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new AppError('unreachable', 'The request was aborted')));
+  });
+}
+
+test('a clock-out does not wait for a stalled upload', async () => {
+  const { owner, workspace, workOrder, target } = await openHelperWorkspace();
+  interceptUploads(workspace, rejectOnAbort);
+  const timeEntry = await clockIn(workspace, workOrder);
+  await attachPhoto(workspace, target);
+
+  await recordClockActions(workspace, [buildEntryAction(timeEntry, 'clock_out', new Date().toISOString())]);
+
+  await expectServerItems(owner, '/time-entries', [{ clockOut: expect.any(String) }]);
+  expect(listStatuses(workspace)).toEqual(['pending']);
+});
+
+test('a photo of an offline clock-in is uploaded after its time entry, across a restart', async () => {
+  const { owner, workspace, network, workOrder, reopenWorkspace } = await openHelperWorkspace();
+  await network.setMode('offline');
+  const photo = await attachPhoto(workspace, {
+    ownerType: 'timeEntry',
+    ownerId: (await clockIn(workspace, workOrder)).id,
+  });
+  await workspace.closeWorkspace();
+
+  await network.setMode('online');
+  await reopenWorkspace();
+
+  await expectServerItems(owner, '/time-entries', [{ photoIds: [photo.id] }]);
+});
+
+test('an upload whose response was lost counts once', async () => {
+  const { owner, workspace, network, target } = await openHelperWorkspace();
+  await network.setMode('losesResponses');
+  const photo = await attachPhoto(workspace, target);
+  await expectServerItems(owner, getMediaPath(target), [{ id: photo.id }]);
+
+  await network.setMode('online');
+  await workspace.uploadEngine.runUploads();
+
+  const { storageUsedBytes } = await owner.get('/company');
+  await expectServerItems(owner, getMediaPath(target), [{ sizeBytes: storageUsedBytes }]);
+  expect(listStatuses(workspace)).toEqual([]);
+});
+
+test.each(['offline', 'losesResponses'])('a photo added and deleted in network mode %s stays deleted', async (mode) => {
+  const { owner, workspace, network, target } = await openHelperWorkspace();
+  await network.setMode(mode);
+  const photo = await attachPhoto(workspace, target);
+  await workspace.uploadEngine.runUploads();
+
+  await deleteMedia(workspace, photo);
+  await network.setMode('online');
+  await workspace.uploadEngine.runUploads();
+
+  await expectServerItems(owner, getMediaPath(target), []);
+  expect(listStatuses(workspace)).toEqual([]);
+  expect(workspace.mediaFiles.findLocalUri(photo)).toBeUndefined();
+});
+
+test('an upload that keeps getting 500s does not block the next one', async () => {
+  const { owner, workspace, network, target } = await openHelperWorkspace();
+  await network.setMode('offline');
+  const failingPhoto = await attachPhoto(workspace, target);
+  const nextPhoto = await attachPhoto(workspace, target);
+  interceptUploads(workspace, async (request, sendRequest) => {
+    if (request.data.get('id') === failingPhoto.id) throw new AppError('internal_error', 'Injected', { status: 500 });
+    return sendRequest(request);
+  });
+
+  await network.setMode('online');
+
+  await expectServerItems(owner, getMediaPath(target), [{ id: nextPhoto.id }]);
+});
+
+test('an upload whose local file is gone fails with file_missing', async () => {
+  const { workspace, network, target } = await openHelperWorkspace();
+  await network.setMode('offline');
+  const photo = await attachPhoto(workspace, target);
+  await workspace.uploadEngine.runUploads();
+
+  workspace.mediaFiles.deleteUpload(photo);
+  await workspace.uploadEngine.runUploads();
+
+  expect(workspace.uploadQueue.getValue()).toMatchObject([{ status: 'failed', failure: { code: 'file_missing' } }]);
+});
+
+test('an upload reports its progress', async () => {
+  const { workspace, target } = await openHelperWorkspace();
+  const { progress, runUploads } = workspace.uploadEngine;
+  const progressValues = [];
+  progress.subscribe(() => progressValues.push(progress.getValue()));
+
+  const photo = await attachPhoto(workspace, target);
+  await runUploads();
+
+  expect(progressValues[0]).toEqual({ mediaId: photo.id, ownerId: target.ownerId, fraction: expect.any(Number) });
+  expect(progressValues.at(-1)).toBeNull();
+});
+
+test("a document's downloaded copy is deleted when the crew loses access to it", async () => {
+  const { server, owner, workspace } = await openHelperWorkspace();
+  const office = await openTestWorkspace(server, owner);
+  await addDocument(office.workspace, '', { ...office.services.photoPicker.createPhoto(), name: 'Plan.png' });
+  await expectServerItems(owner, '/documents', [{ mime: 'image/png' }]);
+  const [{ id, mediaId }] = (await owner.get('/documents')).items;
+  await owner.patch(`/documents/${id}`, { sharedWithCrew: true });
+  await workspace.engine.runSync();
+  const { uri } = await fetchMediaFile(workspace, workspace.view.getRecord('media', mediaId), 'Plan');
+  expect(workspace.services.localFiles.readBytes(uri)).toBeDefined();
+
+  await owner.patch(`/documents/${id}`, { sharedWithCrew: false });
+  await workspace.engine.runSync();
+
+  expect(workspace.services.localFiles.readBytes(uri)).toBeUndefined();
+});
