@@ -25,7 +25,7 @@ const { 'calendarEvents.update': updateType, 'calendarEvents.delete': deleteType
 
 // The company record is missing only until the first pull, which also replaces these predictions.
 function getTimeZone(draft) {
-  return draft.listRecords('companies')[0]?.timeZone;
+  return draft.listRecords('companies')[0]?.timeZone ?? 'UTC';
 }
 
 function buildOccurrenceRequest(method, { recordId, payload: { selection } }) {

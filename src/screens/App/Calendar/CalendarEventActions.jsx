@@ -52,7 +52,7 @@ export default function CalendarEventActions({ event, date }) {
           label={t('common:delete')}
           onPress={() => startOperation('delete')}
         />
-        <AppButton icon="pencil-outline" label={t('edit')} onPress={() => startOperation('edit')} />
+        <AppButton icon="pencil-outline" label={t('editButton')} onPress={() => startOperation('edit')} />
       </ActionBar>
       {pendingOperation && <ActionSheet items={listScopeItems()} onDismiss={() => setPendingOperation(null)} />}
     </>

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import AppIconButton from '@components/atoms/AppIconButton';
 import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
@@ -13,6 +13,7 @@ import { useToday } from '@hooks/useToday';
 import { spacing } from '@themes/metrics';
 import CalendarAddButton from './CalendarAddButton';
 import { addPeriods, CALENDAR_PERIODS } from './calendarPeriods';
+import DateGrid from './DateGrid';
 import MonthView from './MonthView';
 import OlderItemsLoader from './OlderItemsLoader';
 import TimeGrid from './TimeGrid';
@@ -31,13 +32,9 @@ export default function CalendarScreen() {
   const selectedDate = chosenDate ?? today;
   const { memberId, filterAction, filterElement } = useMemberFilter();
   const days = useCalendarDays({ period, selectedDate, memberId });
+  const gridDays = period === 'day' ? days.filter((day) => day.date === selectedDate) : days;
 
   const shiftPeriod = (periodCount) => setChosenDate(addPeriods(selectedDate, period, periodCount));
-
-  function showDay(date) {
-    setChosenDate(date);
-    setPeriod('day');
-  }
 
   const titlePattern = width / fontScale < MIN_WIDTH_FOR_FULL_MONTH_NAME ? 'LLL yyyy' : 'LLLL yyyy';
   const actions = [
@@ -64,7 +61,12 @@ export default function CalendarScreen() {
       {period === 'month' ? (
         <MonthView days={days} selectedDate={selectedDate} onSelectDate={setChosenDate} onSwipe={shiftPeriod} />
       ) : (
-        <TimeGrid key={period + selectedDate} days={days} selectedDate={selectedDate} onSelectDate={showDay} />
+        <>
+          <View style={styles.weekStrip}>
+            <DateGrid days={days} selectedDate={selectedDate} onSelectDate={setChosenDate} />
+          </View>
+          <TimeGrid key={period + gridDays[0].date} days={gridDays} selectedDate={selectedDate} />
+        </>
       )}
       {isAdmin && <CalendarAddButton date={selectedDate} />}
     </WorkspaceScreen>
@@ -73,4 +75,5 @@ export default function CalendarScreen() {
 
 const styles = StyleSheet.create({
   controls: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingVertical: spacing.sm },
+  weekStrip: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

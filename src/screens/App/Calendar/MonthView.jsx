@@ -6,7 +6,7 @@ import RecordList from '@components/organisms/RecordList';
 import { useIsAdmin } from '@hooks/useMembership';
 import { spacing } from '@themes/metrics';
 import CalendarItemCard from './CalendarItemCard';
-import MonthGrid from './MonthGrid';
+import DateGrid from './DateGrid';
 
 const SWIPE_DISTANCE = 30;
 
@@ -23,12 +23,12 @@ export default function MonthView({ days, selectedDate, onSelectDate, onSwipe })
     .runOnJS(true)
     .activeOffsetX([-SWIPE_DISTANCE, SWIPE_DISTANCE])
     .failOffsetY([-SWIPE_DISTANCE / 2, SWIPE_DISTANCE / 2])
-    .onStart(({ velocityX }) => onSwipe(velocityX < 0 ? 1 : -1));
+    .onEnd(({ translationX }, isCompleted) => isCompleted && onSwipe(-Math.sign(translationX)));
 
   const header = (
     <GestureDetector gesture={swipeGesture}>
       <View collapsable={false} style={styles.header}>
-        <MonthGrid days={days} selectedDate={selectedDate} onSelectDate={onSelectDate} />
+        <DateGrid days={days} selectedDate={selectedDate} onSelectDate={onSelectDate} />
         <DayHeading date={selectedDate} />
       </View>
     </GestureDetector>

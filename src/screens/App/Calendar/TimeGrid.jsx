@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import { useFormatter } from '@context/FormatterContext';
@@ -13,7 +13,7 @@ import { layOutDay } from './timeGridLayout';
 
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const DEFAULT_FIRST_MINUTE = 7 * 60;
-const MIN_BLOCK_WIDTHS = { week: 72, day: 104 };
+const MIN_BLOCK_WIDTHS = { week: 84, day: 104 };
 
 const sumWidths = (days) => days.reduce((sum, day) => sum + day.width, 0);
 
@@ -35,7 +35,7 @@ function getFirstMinute(days) {
 }
 
 /** The hours of one day or a week. It opens scrolled to the earliest item, with `selectedDate` in view. */
-export default function TimeGrid({ days: calendarDays, selectedDate, onSelectDate }) {
+export default function TimeGrid({ days: calendarDays, selectedDate }) {
   const styles = useStyles(buildStyles);
   const { formatHour } = useFormatter();
   const { timeZone } = useCompany();
@@ -54,13 +54,19 @@ export default function TimeGrid({ days: calendarDays, selectedDate, onSelectDat
   const [scrollX] = useState(() => new Animated.Value(0));
   const stickyStyle = { transform: [{ translateX: scrollX }] };
 
+  function scrollToDate(date, animated) {
+    const x = Math.min(sumWidths(days.filter((day) => day.date < date)), sumWidths(days) - availableWidth);
+    horizontalScrollRef.current.scrollTo({ x, animated });
+  }
+
+  // Only a new selection scrolls the grid; a pull that changes the widths does not.
+  const handleSelectionChange = useEffectEvent((date) => scrollToDate(date, hasScrolledRef.current));
+  useEffect(() => handleSelectionChange(selectedDate), [selectedDate]);
+
   function scrollToInitialPosition() {
     if (hasScrolledRef.current) return;
     hasScrolledRef.current = true;
-    const selectedLeft = sumWidths(days.filter((day) => day.date < selectedDate));
-    const selectedRight = sumWidths(days.filter((day) => day.date <= selectedDate));
-    const x = selectedRight > availableWidth ? Math.min(selectedLeft, sumWidths(days) - availableWidth) : 0;
-    horizontalScrollRef.current.scrollTo({ x, animated: false });
+    scrollToDate(selectedDate, false);
     verticalScrollRef.current.scrollTo({ y: getMinuteOffset(getFirstMinute(days)) - HOUR_HEIGHT / 2, animated: false });
   }
 
@@ -74,7 +80,7 @@ export default function TimeGrid({ days: calendarDays, selectedDate, onSelectDat
       onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollX } } }], { useNativeDriver: true })}
     >
       <View style={{ width: HOUR_LABEL_WIDTH + sumWidths(days) }}>
-        <TimeGridHeader days={days} stickyStyle={stickyStyle} onSelectDate={onSelectDate} />
+        <TimeGridHeader days={days} stickyStyle={stickyStyle} />
         <ScrollView
           ref={verticalScrollRef}
           nestedScrollEnabled

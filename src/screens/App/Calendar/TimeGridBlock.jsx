@@ -6,7 +6,7 @@ import { useAppearance } from '@context/AppearanceContext';
 import { useFormatter } from '@context/FormatterContext';
 import { useStyles } from '@hooks/useStyles';
 import { spacing } from '@themes/metrics';
-import { getInitials, joinDetails } from '@utils/text';
+import { getInitials } from '@utils/text';
 import { buildStyles } from './TimeGrid.styles';
 import { getItemTone, useCalendarItemDisplay } from './useCalendarItemDisplay';
 
@@ -25,7 +25,7 @@ export default function TimeGridBlock({ item, lineCount, isNarrow, style }) {
   function listDetails() {
     if (isNarrow) return [listMemberNames(item).map(getInitials).join(' ')];
     const status = item.type === 'workOrder' && t(`statuses.${item.record.status}`);
-    return [joinDetails(formatTimeRange(item.start, item.end), status), listMemberNames(item).join(', ')];
+    return [formatTimeRange(item.start, item.end), listMemberNames(item).join(', '), status].filter(Boolean);
   }
 
   return (

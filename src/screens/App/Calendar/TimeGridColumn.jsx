@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useCompany } from '@hooks/useMembership';
@@ -17,7 +18,7 @@ function CurrentTimeLine({ day }) {
   return <View style={[styles.currentTimeLine, { top: getMinuteOffset(getMinuteOfDay(now, day, timeZone)) }]} />;
 }
 
-export default function TimeGridColumn({ day, isNarrow }) {
+function TimeGridColumn({ day, isNarrow }) {
   const styles = useStyles(buildStyles);
 
   function renderBlock({ item, startMinute, endMinute, columnIndex, columnCount }) {
@@ -46,3 +47,5 @@ export default function TimeGridColumn({ day, isNarrow }) {
     </View>
   );
 }
+
+export default memo(TimeGridColumn);

@@ -17,9 +17,8 @@ export function addPeriods(date, period, periodCount) {
   return formatLocalDate(ADD_FUNCTIONS[period](parseISO(date), periodCount));
 }
 
-/** Returns the dates of the `period` that holds `date`. A month is padded to whole weeks. */
+/** Returns the dates of the `period` that holds `date`, padded to whole weeks. */
 export function listPeriodDates(date, period, weekStartsOn) {
-  if (period === 'day') return [date];
   const day = parseISO(date);
   const [firstDay, lastDay] = period === 'month' ? [startOfMonth(day), endOfMonth(day)] : [day, day];
   const interval = { start: startOfWeek(firstDay, { weekStartsOn }), end: endOfWeek(lastDay, { weekStartsOn }) };

@@ -10,11 +10,11 @@ export function useCalendarDays({ period, selectedDate, memberId }) {
   const events = useRecords('calendarEvents');
   const workOrdersById = useRecordsById('workOrders');
   const timeOffRequests = useRecords('timeOffRequests');
-  // Selecting another day of the same month must not compute the month again.
-  const anchorDate = period === 'month' ? `${selectedDate.slice(0, 7)}-01` : selectedDate;
+  // A string, so that selecting another of the same dates does not compute them again.
+  const joinedDates = listPeriodDates(selectedDate, period, weekStartsOn).join();
 
   return useMemo(() => {
-    const dates = listPeriodDates(anchorDate, period, weekStartsOn);
+    const dates = joinedDates.split(',');
     return selectCalendarDays({ events, workOrdersById, timeOffRequests }, { dates, timeZone, memberId });
-  }, [events, workOrdersById, timeOffRequests, anchorDate, period, weekStartsOn, timeZone, memberId]);
+  }, [events, workOrdersById, timeOffRequests, joinedDates, timeZone, memberId]);
 }

@@ -38,7 +38,7 @@ export function useTimeOffActions(request) {
     isUnanswered && request.memberId === workspace.memberId
       ? [
           { icon: 'delete-outline', variant: 'dangerText', label: t('common:delete'), onPress: confirmDeletion },
-          { icon: 'pencil-outline', label: t('edit'), onPress: openForm },
+          { icon: 'pencil-outline', label: t('calendar:editButton'), onPress: openForm },
         ]
       : [];
   if (!isAdmin) return { buttons: authorActions, menuItems: [] };

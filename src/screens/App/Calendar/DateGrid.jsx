@@ -9,7 +9,6 @@ import { useToday } from '@hooks/useToday';
 import { radii, spacing, targetSizes } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
 import { groupByKey } from '@utils/collections';
-import DayNumber from './DayNumber';
 import { getItemTone } from './useCalendarItemDisplay';
 
 const DAYS_PER_WEEK = 7;
@@ -22,7 +21,8 @@ function selectDottedItems(items) {
   return [...new Set([...firstItemOfEachType, ...items])].slice(0, MAX_DOT_COUNT);
 }
 
-export default function MonthGrid({ days, selectedDate, onSelectDate }) {
+/** One row for each week of `days`. */
+export default function DateGrid({ days, selectedDate, onSelectDate }) {
   const { t } = useTranslation('calendar');
   const { colors } = useAppearance();
   const { formatDateAs } = useFormatter();
@@ -34,20 +34,21 @@ export default function MonthGrid({ days, selectedDate, onSelectDate }) {
 
   function renderDay({ date, items }) {
     const isInMonth = date.slice(0, 7) === selectedDate.slice(0, 7);
+    const isSelected = date === selectedDate;
+    const color = isInMonth ? 'text' : 'secondaryText';
     return (
       <Touchable
         key={date}
         aria-label={t('daySummary', { date: formatDateAs(date, t('formats.fullDate')), count: items.length })}
-        aria-selected={date === selectedDate}
+        aria-selected={isSelected}
         style={[styles.cell, !isInMonth && styles.adjacentMonthCell]}
         onPress={() => onSelectDate(date)}
       >
-        <DayNumber
-          date={date}
-          isFilled={date === selectedDate}
-          isOutlined={date === today}
-          color={isInMonth ? 'text' : 'secondaryText'}
-        />
+        <View style={[styles.circle, date === today && styles.todayCircle, isSelected && styles.selectedCircle]}>
+          <AppText isBold={isSelected} color={isSelected ? 'onPrimary' : color} maxFontSizeMultiplier={1.3}>
+            {formatDateAs(date, 'd')}
+          </AppText>
+        </View>
         <View style={styles.dots}>
           {selectDottedItems(items).map((item) => (
             <View key={item.id} style={[styles.dot, { backgroundColor: colors.tones[getItemTone(item)].strong }]} />
@@ -82,6 +83,17 @@ const buildStyles = (colors) =>
     weekday: { flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
     cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: targetSizes.standard },
     adjacentMonthCell: { backgroundColor: colors.background },
+    circle: {
+      alignItems: 'center',
+      justifyContent: 'center',
+      width: 32,
+      height: 32,
+      borderWidth: 1.5,
+      borderColor: 'transparent',
+      borderRadius: radii.pill,
+    },
+    todayCircle: { borderColor: colors.primary },
+    selectedCircle: { backgroundColor: colors.primary },
     dots: { flexDirection: 'row', gap: 2, height: DOT_SIZE },
     dot: { width: DOT_SIZE, borderRadius: radii.pill },
   });
