@@ -1,6 +1,7 @@
 const brandColors = require('./src/themes/brandColors.json');
 
 const APPLICATION_ID = 'com.truckside.app';
+const CAMERA_PERMISSION = 'Truckside uses the camera to take photos of jobs and to scan QR codes.';
 
 // The plugin only registers the iOS URL scheme, which is the reversed client id.
 const iosClientId = process.env.EXPO_PUBLIC_GOOGLE_IOS_CLIENT_ID;
@@ -33,10 +34,11 @@ module.exports = {
   },
   plugins: [
     '@react-native-community/datetimepicker',
+    ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: false, recordAudioAndroid: false }],
     [
       'expo-image-picker',
       {
-        cameraPermission: 'Truckside uses the camera to take photos of jobs and to scan QR codes.',
+        cameraPermission: CAMERA_PERMISSION,
         photosPermission: 'Truckside adds the photos that you choose to jobs, messages and requests.',
         microphonePermission: false,
       },

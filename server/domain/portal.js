@@ -10,9 +10,20 @@ export function describeRating({ averageStars, reviewCount }, t) {
 
 const DOCUMENT_TONES = { sent: 'warning', accepted: 'success', paid: 'success', declined: 'neutral', void: 'neutral' };
 
-/** Returns the status of an estimate or invoice as its client reads it. */
-export function getDocumentBadge({ type, status }, t) {
-  return { tone: DOCUMENT_TONES[status], label: t(`document.statuses.${status}`, { context: type }) };
+/** Returns what a client reads above the lines of an estimate or invoice. */
+export function summarizeDocument(portalDoc, t, { formatDate, formatInstantDate }) {
+  const { type, status, dueDate, answeredBy, answeredAt } = portalDoc;
+  const details = [
+    { label: t('document.client'), value: portalDoc.clientName },
+    { label: t('fields.address'), value: portalDoc.address },
+    { label: t('document.issueDate'), value: formatDate(portalDoc.issueDate) },
+    { label: t('document.dueDate'), value: dueDate && formatDate(dueDate) },
+  ];
+  return {
+    badge: { tone: DOCUMENT_TONES[status], label: t(`document.statuses.${status}`, { context: type }) },
+    details: details.filter(({ value }) => value),
+    answerText: answeredBy && t(`answer.${status}`, { name: answeredBy, date: formatInstantDate(answeredAt) }),
+  };
 }
 
 export function isAwaitingAnswer({ type, status }) {

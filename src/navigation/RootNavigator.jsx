@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useAppearance } from '@context/AppearanceContext';
@@ -7,15 +7,18 @@ import { createNavigationTheme } from '@themes/libraryThemes';
 import MemberNavigator from './MemberNavigator';
 import { onboardingRoutes, signedOutRoutes } from './routes/authRoutes';
 import RouteStack from './RouteStack';
+import { usePortalLinks } from './usePortalLinks';
 
 export default function RootNavigator() {
   const { colors, isDark } = useAppearance();
   const { session, workspace } = useSession();
   const theme = useMemo(() => createNavigationTheme(colors, isDark), [colors, isDark]);
+  const navigationRef = useNavigationContainerRef();
+  usePortalLinks(navigationRef);
 
   // The key discards navigation state when the person changes.
   return (
-    <NavigationContainer key={workspace?.memberId ?? session?.user.id} theme={theme}>
+    <NavigationContainer key={workspace?.memberId ?? session?.user.id} ref={navigationRef} theme={theme}>
       <StatusBar style="light" />
       {workspace ? <MemberNavigator /> : <RouteStack routes={session ? onboardingRoutes : signedOutRoutes} />}
     </NavigationContainer>

@@ -6,6 +6,8 @@ import { financialDocMutationTypes } from './financialDocMutations';
 import { mediaMutationTypes } from './media';
 import { messageMutationTypes } from './messages';
 import { priceListItemMutationTypes } from './priceListItems';
+import { requestMutationTypes } from './requests';
+import { reviewMutationTypes } from './reviews';
 import { timeOffMutationTypes } from './timeOff';
 import { workOrderMutationTypes } from './workOrders';
 
@@ -23,6 +25,8 @@ export const mutationTypes = {
   ...mediaMutationTypes,
   ...messageMutationTypes,
   ...priceListItemMutationTypes,
+  ...requestMutationTypes,
+  ...reviewMutationTypes,
   ...timeOffMutationTypes,
   ...workOrderMutationTypes,
 };

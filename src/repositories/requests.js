@@ -79,3 +79,8 @@ export function getRequestTitle({ details }) {
   const characters = [...details.split(/\n|[.!?](?:\s|$)/)[0].trim()];
   return characters.slice(0, MAX_TITLE_LENGTH).join('') + (characters.length > MAX_TITLE_LENGTH ? '…' : '');
 }
+
+export function getWorkOrderValuesFromRequest(request) {
+  const { id, clientId, address, details } = request;
+  return { requestId: id, clientId, address, title: getRequestTitle(request), notes: details };
+}

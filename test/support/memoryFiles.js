@@ -17,6 +17,12 @@ export function createMemoryFiles() {
     clearCaches: jest.fn(async () => {}),
     readBytes: (uri) => bytesByUri.get(uri),
 
+    writeTemporaryFile(base64) {
+      const uri = getUri(`cache/${randomUUID()}`);
+      bytesByUri.set(uri, Buffer.from(base64, 'base64'));
+      return uri;
+    },
+
     async moveFile(sourceUri, path) {
       bytesByUri.set(getUri(path), bytesByUri.get(sourceUri));
       bytesByUri.delete(sourceUri);

@@ -42,6 +42,11 @@ export function createTestServices(network) {
     photoPicker: createTestPhotoPicker(localFiles),
     pickDocuments: jest.fn(async () => []),
     playSuccessHaptic: jest.fn(),
+    qrScanner: {
+      ScannerView: 'ScannerView',
+      hasPermission: jest.fn(async () => true),
+      requestPermission: jest.fn(async () => true),
+    },
     regionSettings: {
       language: 'en',
       country: 'US',
@@ -53,6 +58,7 @@ export function createTestServices(network) {
     shareText: jest.fn(),
     sms: { isAvailable: jest.fn(async () => true), openComposer: jest.fn() },
     subscribeToConnectivity: network.subscribeToConnectivity,
+    subscribeToLinks: jest.fn(),
     tokenStorage: createMemoryTokenStorage(),
   };
 }

@@ -6,6 +6,7 @@ import { seedClients } from './clients.js';
 import { seedFinancialDocs } from './financialDocs.js';
 import { seedMessages } from './messages.js';
 import { seedDocuments, seedPhotos } from './media.js';
+import { seedPortal } from './portal.js';
 import { OWNER_EMAIL, seedTeam } from './team.js';
 import { seedWorkOrders } from './workOrders.js';
 
@@ -38,5 +39,6 @@ export async function seedDemoCompany(dependencies) {
   await seedDocuments(demo);
   await seedCalendar(demo);
   await seedFinancialDocs(demo);
+  await seedPortal(demo);
   await seedMessages(demo);
 }

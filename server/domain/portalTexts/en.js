@@ -101,7 +101,6 @@ export default {
       unsupported_file_type: 'Photos must be JPEG, PNG or WebP pictures.',
       corrupt_file: "One photo couldn't be read. Choose another.",
       id_in_use: 'This was already sent.',
-      document_version_changed: 'The company changed this estimate. Read it again before you answer.',
       document_status_changed: 'This estimate was already answered.',
       too_many_photos: 'A request holds 10 photos, so the rest were left out.',
     },
@@ -111,6 +110,7 @@ export default {
     request_limit_reached:
       'This phone number has sent 5 requests in the last day. Try again tomorrow, or call the company.',
     invoice_already_reviewed: 'This invoice already has a review.',
+    document_version_changed: 'The company changed this estimate. Read it again before you answer.',
   },
   document: {
     title: {

@@ -100,7 +100,6 @@ export default {
       unsupported_file_type: 'Las fotos deben ser imágenes JPEG, PNG o WebP.',
       corrupt_file: 'No se pudo leer una foto. Elige otra.',
       id_in_use: 'Esto ya se envió.',
-      document_version_changed: 'La empresa cambió este presupuesto. Léelo de nuevo antes de responder.',
       document_status_changed: 'Este presupuesto ya tiene respuesta.',
       too_many_photos: 'Una solicitud admite 10 fotos, así que las demás no se agregaron.',
     },
@@ -109,6 +108,7 @@ export default {
     link_unavailable: 'Este enlace no está disponible. Pide uno nuevo a la empresa.',
     request_limit_reached: 'Este teléfono ya envió 5 solicitudes en un día. Inténtalo mañana o llama a la empresa.',
     invoice_already_reviewed: 'Esta factura ya tiene una reseña.',
+    document_version_changed: 'La empresa cambió este presupuesto. Léelo de nuevo antes de responder.',
   },
   document: {
     title: {

@@ -1,4 +1,5 @@
 import { ADMIN_ROLES, isAdmin } from '@truckside/domain/members';
+import { countNewRequests } from '@repositories/requests';
 import { countAllUnreadMessages } from '@repositories/threads';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { hasFieldWork } from '@repositories/workOrders';
@@ -9,6 +10,7 @@ import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
 import DocumentListScreen from '@screens/App/Documents/DocumentListScreen';
 import FinancialDocListScreen from '@screens/App/FinancialDocs/FinancialDocListScreen';
 import ThreadListScreen from '@screens/App/Messages/ThreadListScreen';
+import RequestListScreen from '@screens/App/Requests/RequestListScreen';
 import TeamSettingsScreen from '@screens/App/Team/TeamSettingsScreen';
 import TimeOffListScreen from '@screens/App/TimeOff/TimeOffListScreen';
 import WorkOrderListScreen from '@screens/App/WorkOrders/WorkOrderListScreen';
@@ -24,6 +26,14 @@ export const drawerRoutes = [
     labelKey: 'clock:myDay.title',
     icon: 'timer-outline',
     isListed: (view, member) => !isAdmin(member) || hasFieldWork(view, member.id),
+  },
+  {
+    name: 'RequestList',
+    component: RequestListScreen,
+    labelKey: 'requests:title',
+    icon: 'inbox-arrow-down-outline',
+    roles: ADMIN_ROLES,
+    getBadgeCount: countNewRequests,
   },
   {
     name: 'WorkOrderList',

@@ -4,6 +4,7 @@ import { clockRoutes } from './clockRoutes';
 import { documentRoutes } from './documentRoutes';
 import { financialDocRoutes } from './financialDocRoutes';
 import { messageRoutes } from './messageRoutes';
+import { requestRoutes } from './requestRoutes';
 import { syncRoutes } from './syncRoutes';
 import { teamRoutes } from './teamRoutes';
 import { timeOffRoutes } from './timeOffRoutes';
@@ -17,6 +18,7 @@ export const stackRoutes = [
   ...documentRoutes,
   ...financialDocRoutes,
   ...messageRoutes,
+  ...requestRoutes,
   ...syncRoutes,
   ...teamRoutes,
   ...timeOffRoutes,

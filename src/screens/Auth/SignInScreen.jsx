@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
 import BrandMark from '@components/atoms/BrandMark';
+import Row from '@components/atoms/Row';
 import NoticeBanner from '@components/molecules/NoticeBanner';
 import { useSession } from '@context/SessionContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
@@ -13,7 +14,7 @@ import { translateError } from '@i18n/translations';
 import { spacing } from '@themes/metrics';
 import { buildStyles } from './SignInScreen.styles';
 
-export default function SignInScreen() {
+export default function SignInScreen({ navigation }) {
   const { t } = useTranslation('auth');
   const styles = useStyles(buildStyles);
   const insets = useSafeAreaInsets();
@@ -44,6 +45,25 @@ export default function SignInScreen() {
           isLoading={isSigningIn}
           onPress={startSignIn}
         />
+        <AppText isCentered variant="label" color="secondaryText" style={styles.portalPrompt}>
+          {t('portal:signInPrompt')}
+        </AppText>
+        <Row wraps>
+          <AppButton
+            variant="outlined"
+            icon="magnify"
+            label={t('portal:search.title')}
+            style={styles.portalButton}
+            onPress={() => navigation.navigate('CompanySearch')}
+          />
+          <AppButton
+            variant="outlined"
+            icon="qrcode-scan"
+            label={t('portal:scan.title')}
+            style={styles.portalButton}
+            onPress={() => navigation.navigate('QrScanner')}
+          />
+        </Row>
       </View>
     </ScrollView>
   );

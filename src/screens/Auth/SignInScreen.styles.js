@@ -13,4 +13,6 @@ export const buildStyles = (colors) =>
       backgroundColor: colors.toolbar,
     },
     actions: { gap: spacing.md, padding: spacing.xxl, backgroundColor: colors.surface },
+    portalPrompt: { marginTop: spacing.md },
+    portalButton: { flexGrow: 1 },
   });

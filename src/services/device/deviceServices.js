@@ -5,11 +5,13 @@ import { isAvailableAsync as isSmsAvailable, sendSMSAsync } from 'expo-sms';
 import { Linking, Share } from 'react-native';
 import { subscribeToConnectivity } from '@network/connectivity';
 import { pickDocuments } from './documentPicker';
+import { subscribeToLinks } from './incomingLinks';
 import { localFiles } from './localFiles';
 import { locationService } from './location';
 import NativeDateTimePicker from './NativeDateTimePicker';
 import { pdfViewer } from './pdfViewer';
 import { photoPicker } from './photoPicker';
+import { qrScanner } from './qrScanner';
 import { getRegionSettings } from './regionSettings';
 import { tokenStorage } from './tokenStorage';
 
@@ -27,10 +29,12 @@ export function createDeviceServices() {
     photoPicker,
     pickDocuments,
     playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),
+    qrScanner,
     regionSettings: getRegionSettings(),
     shareText: (message) => Share.share({ message }),
     sms: { isAvailable: isSmsAvailable, openComposer: sendSMSAsync },
     subscribeToConnectivity,
+    subscribeToLinks,
     tokenStorage,
   };
 }

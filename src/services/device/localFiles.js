@@ -50,6 +50,14 @@ export const localFiles = {
   moveFile: (sourceUri, path) => relocateFile('move', sourceUri, path),
   deleteFile: (path) => deleteIfExists(getFile(path)),
 
+  /** Returns the URI of a new file in the cache. */
+  writeTemporaryFile(base64) {
+    const file = new File(Paths.cache, randomUUID());
+    file.create();
+    file.write(base64, { encoding: 'base64' });
+    return file.uri;
+  },
+
   listFileNames(path) {
     const directory = getDirectory(path);
     return directory.exists ? directory.list().map((entry) => entry.name) : [];

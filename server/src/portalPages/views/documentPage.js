@@ -1,22 +1,15 @@
 import { getTotalRows, isUnpaidInvoice } from '@truckside/domain/financialDocs';
 import { calculateLineAmount, convertRateToPercent, isPositiveAmount } from '@truckside/domain/money';
-import { getDocumentBadge, isAwaitingAnswer } from '@truckside/domain/portal';
+import { isAwaitingAnswer, summarizeDocument } from '@truckside/domain/portal';
 import { getDocumentPath } from '@truckside/domain/portalLinks';
 import { html } from 'hono/html';
 import { renderCompanyLayout, renderContactLinks, renderReviewLink } from './companyParts.js';
 import { createFormatter } from '../../formatter.js';
 import { renderFormError, renderTextField } from './formFields.js';
 
-function renderSummary({ t }, portalDoc, { formatDate, formatInstantDate }) {
-  const { type, number, status, title, answeredBy, answeredAt } = portalDoc;
-  const badge = getDocumentBadge(portalDoc, t);
-  const details = [
-    [t('document.client'), portalDoc.clientName],
-    [t('fields.address'), portalDoc.address],
-    [t('document.issueDate'), formatDate(portalDoc.issueDate)],
-    [t('document.dueDate'), portalDoc.dueDate && formatDate(portalDoc.dueDate)],
-  ];
-  const answerText = answeredBy && t(`answer.${status}`, { name: answeredBy, date: formatInstantDate(answeredAt) });
+function renderSummary({ t }, portalDoc, formatter) {
+  const { type, number, title } = portalDoc;
+  const { badge, details, answerText } = summarizeDocument(portalDoc, t, formatter);
   return html`<section class="card">
     <div class="row">
       <h2>${t(`document.title.${type}`, { number })}</h2>
@@ -25,8 +18,7 @@ function renderSummary({ t }, portalDoc, { formatDate, formatInstantDate }) {
     <p>${title}</p>
     <dl>
       ${details.map(
-        ([label, value]) =>
-          value &&
+        ({ label, value }) =>
           html`<dt>${label}</dt>
             <dd>${value}</dd>`,
       )}

@@ -40,8 +40,13 @@ function ClientDetails({ client }) {
     loadsAutomatically: true,
   });
 
+  const hasRequests = useRecords('requests').some(
+    (request) => request.clientId === clientId && request.status !== 'declined',
+  );
+
   function confirmDeletion() {
     if (workOrders.length > 0 || financialDocs.length > 0) return showErrorToast({ code: 'client_in_use' });
+    if (hasRequests) return showErrorToast({ code: 'client_has_requests' });
     return runAction({
       confirmation: {
         title: t('delete.title', { name: client.name }),

@@ -12,6 +12,12 @@ const SETTINGS_LINKS = [
     hintKey: 'team:company.hint',
   },
   {
+    routeName: 'PortalSettings',
+    icon: 'qrcode',
+    titleKey: 'portalSettings:title',
+    hintKey: 'portalSettings:hint',
+  },
+  {
     routeName: 'InvoiceSettings',
     icon: 'file-cog-outline',
     titleKey: 'financialDocs:settings.title',

@@ -17,6 +17,9 @@ export default function PhotosTab({ workOrder }) {
 
   return (
     <ScrollContent refreshControl={useRefreshControl()}>
+      {workOrder.requestId && (
+        <PhotoSection title={t('requests:photos')} target={{ ownerType: 'request', ownerId: workOrder.requestId }} />
+      )}
       {PHOTO_PHASES.map((phase) => (
         <PhotoSection
           key={phase}

@@ -5,6 +5,7 @@ import { useInitialRecord } from '@hooks/useInitialRecord';
 import { useCompany } from '@hooks/useMembership';
 import { addEstimateWorkOrder } from '@repositories/financialDocMutations';
 import { getWorkOrderValuesFromEstimate } from '@repositories/financialDocs';
+import { getWorkOrderValuesFromRequest } from '@repositories/requests';
 import { createWorkOrder, updateWorkOrder } from '@repositories/workOrders';
 import { showSuccessToast } from '@utils/toasts';
 import WorkOrderFields from './WorkOrderFields';
@@ -16,10 +17,12 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   const { timeZone } = useCompany();
   const workOrder = useInitialRecord('workOrders', route.params?.workOrderId);
   const client = useInitialRecord('clients', route.params?.clientId);
+  const request = useInitialRecord('requests', route.params?.requestId);
   const estimate = useInitialRecord('financialDocs', route.params?.estimateId);
   const date = route.params?.date;
   const newValues = {
     ...getNewWorkOrderValues({ client, date, timeZone }),
+    ...(request && getWorkOrderValuesFromRequest(request)),
     ...(estimate && getWorkOrderValuesFromEstimate(estimate)),
   };
 
