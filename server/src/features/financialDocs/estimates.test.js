@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { createSentEstimate } from '../../../test/financialDocFixtures.js';
-import { createOwner, createWorkOrder, runConcurrently } from '../../../test/fixtures.js';
+import { createClient, createOwner, createWorkOrder, runConcurrently } from '../../../test/fixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
 import { executeMutation } from '../../db/executeMutation.js';
@@ -118,6 +118,12 @@ describe('conversion to an invoice', () => {
     const workOrderId = await scheduleEstimate();
 
     expect((await owner.post(`${estimatePath}/convert`)).workOrderIds).toEqual([workOrderId]);
+  });
+
+  test('the invoice omits a work order that was moved to another client', async () => {
+    await owner.patch(`/work-orders/${await scheduleEstimate()}`, { clientId: (await createClient(owner)).id });
+
+    expect((await owner.post(`${estimatePath}/convert`)).workOrderIds).toEqual([]);
   });
 
   test('the invoice also bills a work order that is scheduled later', async () => {

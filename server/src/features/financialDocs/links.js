@@ -1,3 +1,4 @@
+import { FINANCIAL_DOC_TYPES } from '@truckside/domain/financialDocs';
 import { and, eq, inArray } from 'drizzle-orm';
 import { buildNewRow, hasRows, selectRecords, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
@@ -44,9 +45,10 @@ export async function releaseLinkedRecords(context, { id, estimateId }) {
   if (estimateId) await updateRows(context, financialDocs, eq(financialDocs.id, estimateId), { closedAt: null });
 }
 
-/** Removes a deleted work order from its documents. */
-export async function unlinkWorkOrder(context, workOrderId) {
-  const links = await deleteLinks(context, eq(workOrderLinks.workOrderId, workOrderId)).returning();
+/** Removes a work order from its documents of the given types. */
+export async function unlinkWorkOrder(context, workOrderId, types = FINANCIAL_DOC_TYPES) {
+  const isLink = and(eq(workOrderLinks.workOrderId, workOrderId), inArray(workOrderLinks.financialDocType, types));
+  const links = await deleteLinks(context, isLink).returning();
   const financialDocIds = links.map((link) => link.financialDocId);
   await updateRows(context, financialDocs, inArray(financialDocs.id, financialDocIds), {});
 }

@@ -113,6 +113,8 @@ export async function updateWorkOrder(context, workOrderId, changes) {
   if (next.clientId !== previous.clientId) {
     await restampClient(context, next.clientId);
     await invalidateEmployeeCaches(context, nextCrewIds);
+    // The link to an invoice stays, so that the work is not billed a second time.
+    await unlinkWorkOrder(context, workOrderId, ['estimate']);
   }
 
   const clearedCoordinates = next.address === previous.address ? {} : { lat: null, lng: null };
