@@ -81,10 +81,12 @@ export const financialDocMutationTypes = {
       data: payload,
     }),
     apply(draft, { recordId, payload }) {
+      draft.patchRecord(ENTITY_NAME, recordId, { status: 'accepted' });
       const estimate = draft.getRecord(ENTITY_NAME, recordId);
-      if (!estimate) return;
-      const workOrderIds = [...new Set([...estimate.workOrderIds, payload.workOrderId])];
-      draft.putRecord(ENTITY_NAME, { ...estimate, status: 'accepted', workOrderIds });
+      const invoice = draft.getRecord(ENTITY_NAME, estimate?.invoiceId);
+      for (const { id, workOrderIds } of [estimate, invoice].filter(Boolean)) {
+        draft.patchRecord(ENTITY_NAME, id, { workOrderIds: [...new Set([...workOrderIds, payload.workOrderId])] });
+      }
     },
   },
 };

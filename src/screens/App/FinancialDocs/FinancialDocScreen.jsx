@@ -19,11 +19,18 @@ const FOOTER_ACTION_NAMES = {
   invoice: { draft: ['shareLink', 'sendBySms'], sent: ['addPayment', 'markPaid'], paid: ['sharePdf'] },
 };
 
+function getFooterActionNames({ type, status, workOrderIds }) {
+  const isScheduledEstimate = status === 'accepted' && workOrderIds.length > 0;
+  return isScheduledEstimate ? ['convert'] : (FOOTER_ACTION_NAMES[type][status] ?? []);
+}
+
 function FinancialDocDetails({ financialDoc }) {
   const { t } = useTranslation('financialDocs');
   const { actions, isRunning, overlays } = useFinancialDocActions(financialDoc);
-  const { type, status, payments, notes } = financialDoc;
-  const footerActions = (FOOTER_ACTION_NAMES[type][status] ?? []).map((name) => actions[name]).filter(Boolean);
+  const { payments, notes } = financialDoc;
+  const footerActions = getFooterActionNames(financialDoc)
+    .map((name) => actions[name])
+    .filter(Boolean);
   const menuItems = Object.values(actions).filter(
     (action) => action !== actions.edit && !footerActions.includes(action),
   );

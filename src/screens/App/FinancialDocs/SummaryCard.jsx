@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { canReceivePayment, isUnpaidInvoice } from '@truckside/domain/financialDocs';
+import { isUnpaidInvoice } from '@truckside/domain/financialDocs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -11,6 +11,7 @@ import SectionCard from '@components/molecules/SectionCard';
 import { useFormatter } from '@context/FormatterContext';
 import { useRecordLookup } from '@hooks/useRecordLookup';
 import { useRecord } from '@hooks/useRecords';
+import { getFinancialDocName } from '@repositories/financialDocs';
 import { getWorkOrderHeading } from '@repositories/workOrders';
 import { joinDetails } from '@utils/text';
 import FinancialDocRow from './FinancialDocRow';
@@ -46,16 +47,13 @@ export default function SummaryCard({ financialDoc }) {
 
   return (
     <SectionCard
-      title={title || t(`${financialDoc.type}.name`)}
+      title={title || getFinancialDocName(financialDoc)}
       accessory={<StatusBadge {...useStatusBadge(financialDoc)} />}
     >
       <View accessible>
         <AppText variant="display">{formatMoney(financialDoc[amountField])}</AppText>
         <AppText variant="label" color="secondaryText">
-          {joinDetails(
-            t(`totals.${amountField}`),
-            dueDate && canReceivePayment(financialDoc) && t('dueOn', { date: formatDate(dueDate) }),
-          )}
+          {joinDetails(t(`totals.${amountField}`), title && getFinancialDocName(financialDoc))}
         </AppText>
       </View>
       {financialDoc.isPending && <PendingLabel />}
@@ -68,6 +66,7 @@ export default function SummaryCard({ financialDoc }) {
         onPress={() => navigation.navigate('Client', { clientId })}
       />
       <DetailRow icon="calendar-outline" label={t('fields.issueDate')} value={issueDate && formatDate(issueDate)} />
+      <DetailRow icon="calendar-clock-outline" label={t('fields.due')} value={dueDate && formatDate(dueDate)} />
       {answeredAt && (
         <DetailRow
           icon="draw"

@@ -4,6 +4,7 @@ import { isPositiveAmount } from '@truckside/domain/money';
 import { i18n } from '@i18n/translations';
 import { findWorkOrderDoc } from '@repositories/financialDocs';
 import { getInvoiceSettings } from '@repositories/invoiceSettings';
+import { getRequestTitle } from '@repositories/requests';
 
 export const EMPTY_LINE = { desc: '', qty: '1', unitPrice: '', taxable: true };
 
@@ -32,7 +33,7 @@ function getWorkOrderFields(view, { id, clientId, title, address }) {
 
 function getRequestFields(request) {
   const { id, clientId, address } = request;
-  return { requestId: id, clientId, address };
+  return { requestId: id, clientId, address, title: getRequestTitle(request) };
 }
 
 /** Returns the fields of a new document, filled from the settings and from the records that the route names. */
