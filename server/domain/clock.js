@@ -1,7 +1,17 @@
 export const CLOCK_ACTION_TYPES = ['clock_in', 'start_break', 'end_break', 'clock_out', 'set_note'];
-export const TIME_ENTRY_FLAGS = ['no_location', 'mocked_location', 'clock_skew', 'corrected'];
+export const TIME_ENTRY_TYPES = ['job', 'travel', 'shop'];
+export const TIME_ENTRY_FLAGS = [
+  'no_location',
+  'mocked_location',
+  'clock_skew',
+  'manual_time',
+  'manual_entry',
+  'reviewed',
+  'corrected',
+];
 
 const MAX_CLOCK_SKEW_MILLISECONDS = 5 * 60_000;
+const STALE_ENTRY_MILLISECONDS = 14 * 3_600_000;
 
 /** @returns {'clocked_out' | 'on_break' | 'working'} */
 export function getClockState(timeEntry) {
@@ -13,6 +23,11 @@ export function getClockState(timeEntry) {
 export function getLastActionTime(timeEntry) {
   const lastBreak = timeEntry.breaks.at(-1);
   return timeEntry.clockOut ?? lastBreak?.end ?? lastBreak?.start ?? timeEntry.clockIn;
+}
+
+/** Tells whether an open entry is so old that its member probably forgot to clock out. */
+export function isStaleTimeEntry({ clockIn }, now) {
+  return new Date(now) - new Date(clockIn) > STALE_ENTRY_MILLISECONDS;
 }
 
 /** Tells whether `instant` is after `now` by more than the tolerated clock skew. */
@@ -48,9 +63,10 @@ export function closeOpenBreak(breaks, end, endLoc) {
   return breaks.map((interval) => (interval.end === null ? { ...interval, end, endLoc } : interval));
 }
 
-function getActionFlags({ location, isClockSkewed }) {
+function getActionFlags({ location, isClockSkewed, isManualTime }) {
   const flags = [];
-  if (!location) flags.push('no_location');
+  if (isManualTime) flags.push('manual_time');
+  else if (!location) flags.push('no_location');
   if (location?.mocked) flags.push('mocked_location');
   if (isClockSkewed) flags.push('clock_skew');
   return flags;
@@ -62,6 +78,7 @@ function applyTransition(timeEntry, action) {
     case 'clock_in':
       return {
         id: action.timeEntryId,
+        entryType: action.entryType,
         workOrderId: action.workOrderId,
         memberId: action.memberId,
         clockIn: occurredAt,

@@ -4,6 +4,7 @@ import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { startOfWeek } from 'date-fns/startOfWeek';
 
 // A "date" is a YYYY-MM-DD string with no time zone. An "instant" is an ISO 8601 UTC string or a Date.
 const DATE_PATTERN = 'yyyy-MM-dd';
@@ -34,6 +35,11 @@ export function formatLocalDate(localDate) {
 
 export function addDaysToDate(date, dayCount) {
   return formatLocalDate(addDays(parseISO(date), dayCount));
+}
+
+/** Returns the first date of the week that holds `date`. `weekStartsOn` is 0 for Sunday. */
+export function getWeekStart(date, weekStartsOn) {
+  return formatLocalDate(startOfWeek(parseISO(date), { weekStartsOn }));
 }
 
 /** Returns `endDate` − `startDate` in days. */

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-const MILLISECONDS_PER_HOUR = 3_600_000;
+export const MILLISECONDS_PER_HOUR = 3_600_000;
 
 /** Returns the length of an interval. A null `end` counts up to `now`. */
 export function getIntervalMilliseconds({ start, end }, now) {

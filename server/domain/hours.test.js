@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { applyClockAction, findClockActionConflict } from './clock.js';
+import { getInstantInZone } from './dates.js';
 import { convertToHours, getWorkedMilliseconds } from './hours.js';
 
 function getWorkedHours(timeEntry, now) {
@@ -15,6 +16,14 @@ test('breaks are subtracted from worked hours', () => {
 
 test('hours run across midnight', () => {
   expect(getWorkedHours({ clockIn: '2027-03-01T22:30:00Z', clockOut: '2027-03-02T01:15:00Z' })).toBe('2.75');
+});
+
+test('01:49 to 03:15 in New York on 2027-03-14 is 26 minutes', () => {
+  const [clockIn, clockOut] = ['01:49', '03:15'].map((time) =>
+    getInstantInZone('2027-03-14', time, 'America/New_York'),
+  );
+
+  expect(getWorkedMilliseconds({ clockIn, clockOut, breaks: [] })).toBe(26 * 60_000);
 });
 
 test('an open break stops the count of an open entry', () => {

@@ -13,6 +13,14 @@ export function subtractAmounts(minuend, subtrahend) {
   return new Money(minuend).minus(subtrahend).toFixed(2);
 }
 
+export function divideToAmount(dividend, divisor) {
+  return new Money(dividend).div(divisor).toFixed(2);
+}
+
+export function normalizeAmount(amount) {
+  return new Money(amount).toFixed(2);
+}
+
 export function isGreaterAmount(amount, otherAmount) {
   return new Money(amount).gt(otherAmount);
 }

@@ -84,6 +84,7 @@ CREATE TABLE "clock_actions" (
 	"member_id" uuid NOT NULL,
 	"time_entry_id" uuid NOT NULL,
 	"work_order_id" uuid,
+	"entry_type" text NOT NULL,
 	"type" text NOT NULL,
 	"occurred_at" timestamp (3) with time zone NOT NULL,
 	"device_time" timestamp (3) with time zone,
@@ -284,6 +285,84 @@ CREATE TABLE "read_markers" (
 	CONSTRAINT "read_markers_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "pay_adjustments" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"amount" numeric(14, 2) NOT NULL,
+	"reason" text NOT NULL,
+	"paycheck_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "pay_adjustments_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "paychecks" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"payroll_run_id" uuid NOT NULL,
+	"sequence_number" integer NOT NULL,
+	"status" text NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"pay_date" date NOT NULL,
+	"hours" numeric NOT NULL,
+	"regular_hours" numeric NOT NULL,
+	"overtime_hours" numeric NOT NULL,
+	"gross" numeric NOT NULL,
+	"deductions" numeric NOT NULL,
+	"net" numeric NOT NULL,
+	"ytd_gross" numeric NOT NULL,
+	"ytd_net" numeric NOT NULL,
+	"earning_lines" jsonb NOT NULL,
+	"deduction_lines" jsonb NOT NULL,
+	"entries" jsonb NOT NULL,
+	"issued_at" timestamp (3) with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "paychecks_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "pay_profiles" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"rates" jsonb NOT NULL,
+	"deductions" jsonb NOT NULL,
+	"opening_balance" jsonb,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "pay_profiles_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "payroll_runs" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"period_start" date NOT NULL,
+	"period_end" date NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "payroll_runs_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "payroll_settings" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"overtime_enabled" boolean NOT NULL,
+	"overtime_threshold_hours" numeric NOT NULL,
+	"overtime_multiplier" numeric NOT NULL,
+	"paid_breaks_enabled" boolean NOT NULL,
+	"paid_break_max_minutes" numeric NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "payroll_settings_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "price_list_items" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -334,7 +413,8 @@ CREATE TABLE "reviews" (
 CREATE TABLE "time_entries" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
-	"work_order_id" uuid NOT NULL,
+	"entry_type" text DEFAULT 'job' NOT NULL,
+	"work_order_id" uuid,
 	"member_id" uuid NOT NULL,
 	"clock_in" timestamp (3) with time zone NOT NULL,
 	"clock_in_loc" jsonb,
@@ -344,11 +424,30 @@ CREATE TABLE "time_entries" (
 	"note" text NOT NULL,
 	"flags" jsonb NOT NULL,
 	"corrections" jsonb DEFAULT '[]'::jsonb NOT NULL,
+	"paycheck_id" uuid,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"sync_version" bigint NOT NULL,
 	CONSTRAINT "time_entries_company_id_id_pk" PRIMARY KEY("company_id","id"),
+	CONSTRAINT "time_entries_work_order_check" CHECK ((entry_type = 'shop') = (work_order_id is null)),
 	CONSTRAINT "time_entries_order_check" CHECK (clock_out >= clock_in)
+);
+--> statement-breakpoint
+CREATE TABLE "time_entry_reviews" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"work_order_id" uuid,
+	"entry_type" text NOT NULL,
+	"status" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"actions" jsonb NOT NULL,
+	"resolved_action_count" integer DEFAULT 0 NOT NULL,
+	"resolved_at" timestamp (3) with time zone,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "time_entry_reviews_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "time_off_requests" (
@@ -431,6 +530,16 @@ ALTER TABLE "messages" ADD CONSTRAINT "messages_sender_fk" FOREIGN KEY ("company
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "read_markers" ADD CONSTRAINT "read_markers_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_adjustments" ADD CONSTRAINT "pay_adjustments_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_adjustments" ADD CONSTRAINT "pay_adjustments_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_adjustments" ADD CONSTRAINT "pay_adjustments_paycheck_fk" FOREIGN KEY ("company_id","paycheck_id") REFERENCES "public"."paychecks"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paychecks" ADD CONSTRAINT "paychecks_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paychecks" ADD CONSTRAINT "paychecks_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "paychecks" ADD CONSTRAINT "paychecks_payroll_run_fk" FOREIGN KEY ("company_id","payroll_run_id") REFERENCES "public"."payroll_runs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_profiles" ADD CONSTRAINT "pay_profiles_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "pay_profiles" ADD CONSTRAINT "pay_profiles_member_fk" FOREIGN KEY ("company_id","id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payroll_runs" ADD CONSTRAINT "payroll_runs_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "payroll_settings" ADD CONSTRAINT "payroll_settings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "price_list_items" ADD CONSTRAINT "price_list_items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -438,6 +547,9 @@ ALTER TABLE "reviews" ADD CONSTRAINT "reviews_company_id_companies_id_fk" FOREIG
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_paycheck_fk" FOREIGN KEY ("company_id","paycheck_id") REFERENCES "public"."paychecks"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entry_reviews" ADD CONSTRAINT "time_entry_reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entry_reviews" ADD CONSTRAINT "time_entry_reviews_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off_requests" ADD CONSTRAINT "time_off_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off_requests" ADD CONSTRAINT "time_off_requests_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_order_notes" ADD CONSTRAINT "work_order_notes_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -457,7 +569,6 @@ CREATE INDEX "clients_name_index" ON "clients" USING btree ("company_id","name",
 CREATE INDEX "clients_phone_index" ON "clients" USING btree ("company_id","phone");--> statement-breakpoint
 CREATE INDEX "clock_actions_sync_index" ON "clock_actions" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "clock_actions_time_entry_index" ON "clock_actions" USING btree ("company_id","time_entry_id");--> statement-breakpoint
-CREATE INDEX "clock_actions_rejected_index" ON "clock_actions" USING btree ("company_id","time_entry_id") WHERE rejection is not null;--> statement-breakpoint
 CREATE INDEX "documents_sync_index" ON "documents" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "documents_name_index" ON "documents" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "financial_docs_sync_index" ON "financial_docs" USING btree ("company_id","sync_version","id");--> statement-breakpoint
@@ -482,6 +593,14 @@ CREATE INDEX "messages_sync_index" ON "messages" USING btree ("company_id","sync
 CREATE INDEX "messages_thread_index" ON "messages" USING btree ("company_id","thread_id","sequence","id");--> statement-breakpoint
 CREATE INDEX "read_markers_sync_index" ON "read_markers" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "read_markers_thread_index" ON "read_markers" USING btree ("company_id","thread_id","member_id");--> statement-breakpoint
+CREATE INDEX "pay_adjustments_sync_index" ON "pay_adjustments" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "pay_adjustments_paycheck_index" ON "pay_adjustments" USING btree ("company_id","paycheck_id");--> statement-breakpoint
+CREATE INDEX "paychecks_sync_index" ON "paychecks" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "paychecks_sequence_index" ON "paychecks" USING btree ("company_id","member_id","sequence_number") WHERE status = 'issued';--> statement-breakpoint
+CREATE INDEX "paychecks_pay_date_index" ON "paychecks" USING btree ("company_id","pay_date","id");--> statement-breakpoint
+CREATE INDEX "pay_profiles_sync_index" ON "pay_profiles" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "payroll_runs_sync_index" ON "payroll_runs" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "payroll_settings_sync_index" ON "payroll_settings" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "price_list_items_sync_index" ON "price_list_items" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "price_list_items_name_index" ON "price_list_items" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "requests_sync_index" ON "requests" USING btree ("company_id","sync_version","id");--> statement-breakpoint
@@ -497,7 +616,9 @@ CREATE INDEX "time_entries_sync_index" ON "time_entries" USING btree ("company_i
 CREATE UNIQUE INDEX "time_entries_one_open_index" ON "time_entries" USING btree ("company_id","member_id") WHERE clock_out is null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "time_entries_clock_in_index" ON "time_entries" USING btree ("company_id","clock_in","id");--> statement-breakpoint
 CREATE INDEX "time_entries_member_index" ON "time_entries" USING btree ("company_id","member_id","clock_out");--> statement-breakpoint
+CREATE INDEX "time_entries_paycheck_index" ON "time_entries" USING btree ("company_id","paycheck_id");--> statement-breakpoint
 CREATE INDEX "time_entries_work_order_index" ON "time_entries" USING btree ("company_id","work_order_id");--> statement-breakpoint
+CREATE INDEX "time_entry_reviews_sync_index" ON "time_entry_reviews" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "time_off_requests_sync_index" ON "time_off_requests" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "time_off_requests_start_index" ON "time_off_requests" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "work_order_notes_sync_index" ON "work_order_notes" USING btree ("company_id","sync_version","id");--> statement-breakpoint

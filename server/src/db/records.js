@@ -102,6 +102,19 @@ export async function insertRecord(context, entity, values) {
   return entity.toRecord(row, context.member);
 }
 
+/** Inserts the record with `values.id`, or overwrites it with `values`. A deleted record is restored. */
+export async function upsertRecord(context, { table, columns, toRecord }, values) {
+  const [row] = await context.db
+    .insert(table)
+    .values(buildNewRow(context, values))
+    .onConflictDoUpdate({
+      target: [table.companyId, table.id],
+      set: { ...values, deletedAt: null, syncVersion: context.syncVersion },
+    })
+    .returning(columns);
+  return toRecord(row, context.member);
+}
+
 /** Applies `changes` to the matching rows and stamps them, so that the next pull sends them. */
 export function updateRows(context, table, condition, changes) {
   return context.db

@@ -1,3 +1,9 @@
+import { timeEntryReviewRoutes } from './timeEntryReviews/routes.js';
+import { payrollRunRoutes } from './payrollRuns/routes.js';
+import { payrollSettingsRoutes } from './payrollSettings/routes.js';
+import { payProfileRoutes } from './payProfiles/routes.js';
+import { paycheckRoutes } from './paychecks/routes.js';
+import { payAdjustmentRoutes } from './payAdjustments/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { calendarEventRoutes } from './calendarEvents/routes.js';
 import { clientRoutes } from './clients/routes.js';
@@ -33,11 +39,17 @@ export const apiRoutes = [
   ...mediaRoutes,
   ...memberRoutes,
   ...messageRoutes,
+  ...payAdjustmentRoutes,
+  ...paycheckRoutes,
+  ...payProfileRoutes,
+  ...payrollRunRoutes,
+  ...payrollSettingsRoutes,
   ...portalRoutes,
   ...priceListItemRoutes,
   ...requestRoutes,
   ...reviewRoutes,
   ...syncRoutes,
+  ...timeEntryReviewRoutes,
   ...timeEntryRoutes,
   ...timeOffRoutes,
   ...workOrderRoutes,

@@ -1,7 +1,5 @@
-import { createPageSchema, idSchema, pageQuerySchema } from '../../http/schemas.js';
 import { timeEntrySchema } from '../timeEntries/schemas.js';
-import { listTimeEntryReviews } from './reviews.js';
-import { clockActionSchema, timeEntryReviewSchema } from './schemas.js';
+import { clockActionSchema } from './schemas.js';
 import { submitClockAction } from './service.js';
 
 export const clockActionRoutes = [
@@ -14,15 +12,5 @@ export const clockActionRoutes = [
     body: clockActionSchema,
     response: timeEntrySchema,
     handle: (context, { body }) => submitClockAction(context, body),
-  },
-  {
-    method: 'get',
-    path: '/time-entry-reviews',
-    operationId: 'listTimeEntryReviews',
-    summary: 'Lists rejected clock actions, grouped by time entry',
-    access: 'admin',
-    query: pageQuerySchema.extend({ cursor: idSchema.optional() }),
-    response: createPageSchema(timeEntryReviewSchema),
-    handle: (context, { query }) => listTimeEntryReviews(context, query),
   },
 ];

@@ -1,20 +1,13 @@
 import { applyClockAction, findClockActionConflict, hasClockSkew } from '@truckside/domain/clock';
 import { isOnCrew } from '@truckside/domain/workOrders';
-import { eq, gt, isNull } from 'drizzle-orm';
+import { eq, isNull } from 'drizzle-orm';
 import { executeMutation } from '../../db/executeMutation.js';
-import {
-  buildNewRow,
-  findRecord,
-  getRecord,
-  hasRows,
-  insertRecord,
-  scopeToCompany,
-  updateRecord,
-} from '../../db/records.js';
+import { buildNewRow, findRecord, getRecord, insertRecord, scopeToCompany, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { assertActiveMember } from '../auth/access.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
-import { timeEntries } from '../timeEntries/tables.js';
+import { assertNoOverlap } from '../timeEntries/service.js';
+import { addRejectedAction } from '../timeEntryReviews/service.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { startWorkOrder } from '../workOrders/status.js';
 import { clockActions } from './tables.js';
@@ -31,22 +24,12 @@ async function getAssignedWorkOrder(context, { workOrderId, memberId }) {
   return workOrder;
 }
 
-// An open entry has no end yet, so it would overlap every entry that ends after its start.
-async function assertNoOverlap(context, { memberId, occurredAt }) {
-  const isOwnEntry = eq(timeEntries.memberId, memberId);
-  if (await hasRows(context, timeEntries, isOwnEntry, isNull(timeEntries.clockOut))) {
-    throw new ApiError(409, 'entry_already_open', `memberId ${memberId} already has an open time entry`);
-  }
-  if (await hasRows(context, timeEntries, isOwnEntry, gt(timeEntries.clockOut, occurredAt))) {
-    throw new ApiError(409, 'entry_overlap', `memberId ${memberId} has a time entry that ends after ${occurredAt}`);
-  }
-}
-
 async function openTimeEntry(context, action) {
-  const workOrder = await getAssignedWorkOrder(context, action);
-  await assertNoOverlap(context, action);
-  const timeEntry = await insertRecord(context, timeEntryEntity, applyClockAction(undefined, action));
-  await startWorkOrder(context, workOrder, action.location);
+  const workOrder = action.workOrderId && (await getAssignedWorkOrder(context, action));
+  const fields = applyClockAction(undefined, action);
+  await assertNoOverlap(context, fields);
+  const timeEntry = await insertRecord(context, timeEntryEntity, fields);
+  if (action.entryType === 'job') await startWorkOrder(context, workOrder, action.location);
   return timeEntry;
 }
 
@@ -102,6 +85,7 @@ async function storeClockAction(context, fields) {
   const isClockSkewed = action.deviceTime !== undefined && hasClockSkew(action, context.now);
   const outcome = await getOutcome(context, { ...action, isClockSkewed });
   await context.db.insert(clockActions).values(buildNewRow(context, { ...action, rejection: outcome.rejection }));
+  if (outcome.rejection) await addRejectedAction(context, { ...action, isClockSkewed }, outcome.rejection.code);
   return outcome;
 }
 

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { index, jsonb, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
@@ -11,6 +10,7 @@ export const clockActions = defineTenantTable(
     memberId: uuid().notNull(),
     timeEntryId: uuid().notNull(),
     workOrderId: uuid(),
+    entryType: text().notNull(),
     type: text().notNull(),
     occurredAt: instantColumn().notNull(),
     deviceTime: instantColumn(),
@@ -22,8 +22,5 @@ export const clockActions = defineTenantTable(
   (table) => [
     defineTenantReference('clock_actions_member_fk', table, 'memberId', members),
     index('clock_actions_time_entry_index').on(table.companyId, table.timeEntryId),
-    index('clock_actions_rejected_index')
-      .on(table.companyId, table.timeEntryId)
-      .where(sql`rejection is not null`),
   ],
 );

@@ -1,3 +1,4 @@
+import { applyMemberRate } from '../payProfiles/service.js';
 import { randomInt } from 'node:crypto';
 import {
   INVITE_CODE_ALPHABET,
@@ -36,6 +37,7 @@ export async function inviteMember(context, fields) {
   const phone = normalizePhoneField(fields.phone, context.country);
   await assertSeatAvailable(context);
   const member = await insertRecord(context, memberEntity, { ...fields, phone, ...createInviteFields(context.now) });
+  if (member.hourlyRate) await applyMemberRate(context, member);
   await recordMemberActivity(context, 'invited', member);
   return member;
 }

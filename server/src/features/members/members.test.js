@@ -124,6 +124,7 @@ test('each change to a member writes an activity event', async () => {
     'member.invited',
     'member.joined',
     'member.updated',
+    'member.rate_changed',
     'member.deactivated',
   ]);
 });

@@ -18,7 +18,10 @@ export const memberSchema = z
     phone: z.string().nullable(),
     role: z.enum(ROLES),
     active: z.boolean(),
-    hourlyRate: moneySchema.nullable().optional().describe('Sent only to admins and to this member'),
+    hourlyRate: moneySchema
+      .nullable()
+      .optional()
+      .describe('The latest rate of the pay profile; sent only to admins and to this member'),
     inviteCode: z.string().nullable().optional().describe('Sent only to admins'),
     inviteExpiresAt: instantSchema.nullable(),
   })
@@ -27,7 +30,7 @@ export const memberSchema = z
 export const inviteMemberSchema = z.object({
   name: nameSchema,
   phone: phoneInputSchema.nullish(),
-  hourlyRate: moneySchema.nullish(),
+  hourlyRate: moneySchema.nullish().describe('In force from today on; null removes every rate'),
 });
 
 export const updateMemberSchema = inviteMemberSchema

@@ -1,3 +1,4 @@
+import { applyMemberRate } from '../payProfiles/service.js';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, hasRows, insertRecord, updateRecord, updateRows } from '../../db/records.js';
@@ -66,6 +67,10 @@ export async function updateMember(context, memberId, changes) {
   if (isRoleChanged || isActiveChanged) await invalidateCaches(context, eq(members.id, memberId));
   const activationEventName = member.active ? 'reactivated' : 'deactivated';
   await recordMemberActivity(context, isActiveChanged ? activationEventName : 'updated', member);
+  if (member.hourlyRate !== previous.hourlyRate) {
+    await applyMemberRate(context, member);
+    await recordMemberActivity(context, 'rate_changed', member);
+  }
   return member;
 }
 

@@ -1,3 +1,8 @@
+import { timeEntryReviewEntity } from '../timeEntryReviews/entity.js';
+import { payrollSettingsEntity } from '../payrollSettings/entity.js';
+import { payProfileEntity } from '../payProfiles/entity.js';
+import { paycheckEntity } from '../paychecks/entity.js';
+import { payAdjustmentEntity } from '../payAdjustments/entity.js';
 import { calendarEventEntity } from '../calendarEvents/entity.js';
 import { clientEntity } from '../clients/entity.js';
 import { documentEntity } from '../documents/entity.js';
@@ -23,11 +28,16 @@ export const syncedEntities = [
   mediaEntity,
   memberEntity,
   messageEntity,
+  payAdjustmentEntity,
+  paycheckEntity,
+  payProfileEntity,
+  payrollSettingsEntity,
   priceListItemEntity,
   readMarkerEntity,
   requestEntity,
   reviewEntity,
   timeEntryEntity,
+  timeEntryReviewEntity,
   timeOffRequestEntity,
   workOrderEntity,
   workOrderNoteEntity,

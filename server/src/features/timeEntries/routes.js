@@ -1,8 +1,14 @@
 import { getRecord } from '../../db/records.js';
-import { createPageSchema, idParamsSchema } from '../../http/schemas.js';
+import { createPageSchema, deletedRecordSchema, idParamsSchema } from '../../http/schemas.js';
 import { timeEntryEntity } from './entity.js';
-import { closeTimeEntrySchema, timeEntryQuerySchema, timeEntrySchema } from './schemas.js';
-import { closeTimeEntry, listTimeEntries } from './service.js';
+import {
+  correctTimeEntrySchema,
+  createTimeEntrySchema,
+  removeTimeEntrySchema,
+  timeEntryQuerySchema,
+  timeEntrySchema,
+} from './schemas.js';
+import { correctTimeEntry, createTimeEntry, listTimeEntries, removeTimeEntry } from './service.js';
 
 export const timeEntryRoutes = [
   {
@@ -27,13 +33,35 @@ export const timeEntryRoutes = [
   },
   {
     method: 'post',
-    path: '/time-entries/{id}/close',
-    operationId: 'closeTimeEntry',
-    summary: "Closes another member's open entry, with a reason",
+    path: '/time-entries',
+    operationId: 'createTimeEntry',
+    summary: 'Adds a closed entry for a member, with a reason',
+    access: 'admin',
+    body: createTimeEntrySchema,
+    response: timeEntrySchema,
+    status: 201,
+    mutate: (context, { body }) => createTimeEntry(context, body),
+  },
+  {
+    method: 'patch',
+    path: '/time-entries/{id}',
+    operationId: 'correctTimeEntry',
+    summary: 'Corrects or closes an unpaid entry, and keeps the previous values with the reason',
     access: 'admin',
     params: idParamsSchema,
-    body: closeTimeEntrySchema,
+    body: correctTimeEntrySchema,
     response: timeEntrySchema,
-    mutate: (context, { params, body }) => closeTimeEntry(context, params.id, body),
+    mutate: (context, { params, body }) => correctTimeEntry(context, params.id, body),
+  },
+  {
+    method: 'post',
+    path: '/time-entries/{id}/remove',
+    operationId: 'removeTimeEntry',
+    summary: 'Deletes an unpaid entry and its photos, with a reason',
+    access: 'admin',
+    params: idParamsSchema,
+    body: removeTimeEntrySchema,
+    response: deletedRecordSchema,
+    mutate: (context, { params, body }) => removeTimeEntry(context, params.id, body),
   },
 ];

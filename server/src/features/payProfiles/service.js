@@ -1,0 +1,41 @@
+import { getDateInZone } from '@truckside/domain/dates';
+import { normalizeAmount } from '@truckside/domain/money';
+import { EMPTY_PAY_PROFILE, setRateFromDate } from '@truckside/domain/payProfiles';
+import { findRecord, getRecord, updateRecord, upsertRecord } from '../../db/records.js';
+import { recordActivity } from '../activity/service.js';
+import { assertAccess } from '../auth/access.js';
+import { memberEntity } from '../members/entity.js';
+import { recalculateYearToDate } from '../paychecks/service.js';
+import { payProfileEntity } from './entity.js';
+
+export async function getPayProfile(context, memberId) {
+  const { id } = await getRecord(context, memberEntity, memberId);
+  return (await findRecord(context, payProfileEntity, id)) ?? { ...EMPTY_PAY_PROFILE, id };
+}
+
+/** Puts the `hourlyRate` that was just saved on `member` in force from today on. Null removes every rate. */
+export async function applyMemberRate(context, { id, hourlyRate }) {
+  const payProfile = await getPayProfile(context, id);
+  const today = getDateInZone(context.now, context.timeZone);
+  const rates = hourlyRate === null ? [] : setRateFromDate(payProfile.rates, hourlyRate, today);
+  await upsertRecord(context, payProfileEntity, { ...payProfile, rates });
+}
+
+function normalizeRates(rates) {
+  return rates
+    .map((rate) => ({ ...rate, hourlyRate: normalizeAmount(rate.hourlyRate) }))
+    .sort((first, second) => first.effectiveFrom.localeCompare(second.effectiveFrom));
+}
+
+export async function updatePayProfile(context, memberId, changes) {
+  const { name, role } = await getRecord(context, memberEntity, memberId);
+  if (role === 'owner') assertAccess(context, 'owner');
+  const fields = { ...(await getPayProfile(context, memberId)), ...changes };
+  const payProfile = await upsertRecord(context, payProfileEntity, { ...fields, rates: normalizeRates(fields.rates) });
+
+  await updateRecord(context, memberEntity, memberId, { hourlyRate: payProfile.rates.at(-1)?.hourlyRate ?? null });
+  if ('openingBalance' in changes) await recalculateYearToDate(context, memberId, payProfile.openingBalance);
+  const type = changes.rates ? 'member.rate_changed' : 'member.updated';
+  await recordActivity(context, { type, targetId: memberId, summary: name });
+  return payProfile;
+}

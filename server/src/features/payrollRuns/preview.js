@@ -1,0 +1,99 @@
+import { createHash } from 'node:crypto';
+import { groupByKey } from '@truckside/domain/collections';
+import { getDateInZone, getDayInterval, getWeekStart } from '@truckside/domain/dates';
+import { calculatePaycheck } from '@truckside/domain/paychecks';
+import { EMPTY_PAY_PROFILE } from '@truckside/domain/payProfiles';
+import { selectRecords } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
+import { getCompany } from '../companies/service.js';
+import { payProfileEntity } from '../payProfiles/entity.js';
+import { getPayrollSettings } from '../payrollSettings/service.js';
+import {
+  selectIssuedPaychecks,
+  selectLatestPaychecks,
+  selectOpenReviews,
+  selectRunPeriods,
+  selectUnpaidAdjustments,
+  selectUnpaidTimeEntries,
+} from './queries.js';
+
+function groupByMember(records) {
+  return groupByKey(records, (record) => record.memberId);
+}
+
+/** Groups `unpaidEntries`, which are in order of clock-in, by what this run does with them, and adds their `date`. */
+async function classifyTimeEntries(context, unpaidEntries, { period, rules, payProfilesById }) {
+  const datedEntries = unpaidEntries.map((entry) => ({ ...entry, date: getDateInZone(entry.clockIn, rules.timeZone) }));
+  const coveredPeriods = [period, ...(await selectRunPeriods(context, datedEntries[0]?.date ?? period.periodStart))];
+
+  function getCategory({ memberId, date, clockOut }) {
+    const hasRate = payProfilesById.get(memberId)?.rates.length > 0;
+    if (!clockOut) return 'open';
+    if (coveredPeriods.some(({ periodStart, periodEnd }) => periodStart <= date && date <= periodEnd)) {
+      return hasRate ? 'payable' : 'unrated';
+    }
+    // Days that no run has covered may have been paid outside Truckside.
+    return hasRate ? 'excluded' : 'ignored';
+  }
+
+  return {
+    open: [],
+    payable: [],
+    unrated: [],
+    excluded: [],
+    ...Object.fromEntries(groupByKey(datedEntries, getCategory)),
+  };
+}
+
+function assertPayDateInOrder({ payDate }, latestPaycheck) {
+  if (!latestPaycheck || payDate >= latestPaycheck.payDate) return;
+  const message = `payDate ${payDate} is before ${latestPaycheck.payDate}, the latest of memberId ${latestPaycheck.memberId}`;
+  throw new ApiError(409, 'pay_date_too_early', message);
+}
+
+async function calculatePaychecks(context, payableEntries, { period, rules, payProfilesById }) {
+  const [earliestDate] = [period.periodStart, payableEntries[0]?.date].sort();
+  const earliestWeekStart = getWeekStart(earliestDate, rules.weekStartsOn);
+  const timeEntriesByMember = groupByMember(payableEntries);
+  const adjustmentsByMember = groupByMember(await selectUnpaidAdjustments(context));
+  const earlierPaychecksByMember = groupByMember(await selectIssuedPaychecks(context, earliestWeekStart));
+  const latestPaychecksByMember = groupByMember(await selectLatestPaychecks(context));
+
+  const memberIds = [...new Set([...timeEntriesByMember.keys(), ...adjustmentsByMember.keys()])];
+  return memberIds.flatMap((memberId) => {
+    const latestPaycheck = latestPaychecksByMember.get(memberId)?.[0];
+    const paycheck = calculatePaycheck({
+      period,
+      rules,
+      payProfile: payProfilesById.get(memberId) ?? EMPTY_PAY_PROFILE,
+      timeEntries: timeEntriesByMember.get(memberId) ?? [],
+      adjustments: adjustmentsByMember.get(memberId) ?? [],
+      earlierPaychecks: earlierPaychecksByMember.get(memberId) ?? [],
+      latestPaycheck,
+    });
+    if (!paycheck) return [];
+    assertPayDateInOrder(period, latestPaycheck);
+    return { ...paycheck, memberId, sequenceNumber: (latestPaycheck?.sequenceNumber ?? 0) + 1 };
+  });
+}
+
+/** Calculates the paychecks of `period`, which is `{ periodStart, periodEnd, payDate }`, and writes nothing. */
+export async function previewPayrollRun(context, period) {
+  const { timeZone, weekStartsOn } = await getCompany(context);
+  const rules = { ...(await getPayrollSettings(context)), timeZone, weekStartsOn };
+  const payProfiles = await selectRecords(context, payProfileEntity);
+  const runInput = { period, rules, payProfilesById: new Map(payProfiles.map((profile) => [profile.id, profile])) };
+  const endInstant = getDayInterval(period.periodEnd, timeZone).end;
+
+  const unpaidEntries = await selectUnpaidTimeEntries(context, endInstant);
+  const { open, payable, unrated, excluded } = await classifyTimeEntries(context, unpaidEntries, runInput);
+  const paychecks = await calculatePaychecks(context, payable, runInput);
+  return {
+    paychecks,
+    checksum: createHash('sha256').update(JSON.stringify(paychecks)).digest('hex'),
+    openTimeEntries: open.map(({ id, memberId, clockIn }) => ({ id, memberId, clockIn })),
+    timeEntryReviews: await selectOpenReviews(context, endInstant),
+    unratedMemberIds: [...groupByMember(unrated).keys()],
+    earliestExcludedDate: excluded[0]?.date ?? null,
+  };
+}

@@ -1,0 +1,15 @@
+import { getDefaultPayrollSettings } from '@truckside/domain/payrollSettings';
+import { findRecord, upsertRecord } from '../../db/records.js';
+import { getCompany } from '../companies/service.js';
+import { payrollSettingsEntity } from './entity.js';
+
+export async function getPayrollSettings(context) {
+  const settings = await findRecord(context, payrollSettingsEntity, context.companyId);
+  if (settings) return settings;
+  const { id, country } = await getCompany(context);
+  return { ...getDefaultPayrollSettings(country), id };
+}
+
+export async function updatePayrollSettings(context, changes) {
+  return upsertRecord(context, payrollSettingsEntity, { ...(await getPayrollSettings(context)), ...changes });
+}

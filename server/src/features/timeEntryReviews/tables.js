@@ -1,0 +1,20 @@
+import { integer, jsonb, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../db/columns.js';
+import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
+import { members } from '../members/tables.js';
+
+/** The rejected clock actions of one time entry, whose id it shares. That entry and its work order may not exist. */
+export const timeEntryReviews = defineTenantTable(
+  'time_entry_reviews',
+  {
+    memberId: uuid().notNull(),
+    workOrderId: uuid(),
+    entryType: text().notNull(),
+    status: text().notNull(),
+    startedAt: instantColumn().notNull(),
+    actions: jsonb().notNull(),
+    resolvedActionCount: integer().notNull().default(0),
+    resolvedAt: instantColumn(),
+  },
+  (table) => [defineTenantReference('time_entry_reviews_member_fk', table, 'memberId', members)],
+);
