@@ -105,8 +105,9 @@ export function getRemovalChanges(series, { date, scope }, timeZone) {
   if (!changes.repeatUntil) return changes;
 
   const recurrence = getRecurrence(series, timeZone);
-  const dates = listOccurrenceDates(recurrence, recurrence.startDate, changes.repeatUntil);
-  return dates.some((other) => !changes.excludedDates.includes(other)) ? changes : null;
+  let firstIndex = 0;
+  while (changes.excludedDates.includes(getOccurrenceDate(recurrence, firstIndex))) firstIndex += 1;
+  return getOccurrenceDate(recurrence, firstIndex) <= changes.repeatUntil ? changes : null;
 }
 
 /**
