@@ -9,6 +9,8 @@ import { startOfWeek } from 'date-fns/startOfWeek';
 // A "date" is a YYYY-MM-DD string with no time zone. An "instant" is an ISO 8601 UTC string or a Date.
 const DATE_PATTERN = 'yyyy-MM-dd';
 
+export const MINUTES_PER_DAY = 24 * 60;
+
 export function convertToZonedTime(instant, timeZone) {
   return new TZDate(new Date(instant), timeZone);
 }
@@ -47,11 +49,17 @@ export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseISO(endDate), parseISO(startDate));
 }
 
-/** Returns the instant at which the wall clock in `timeZone` shows `time` (HH:mm) on `date`. */
+/**
+ * Returns the instant at which the wall clock in `timeZone` shows `time` (HH:mm) on `date`. A time that daylight saving
+ * repeats gives its first instant, and one that it skips moves forward by the gap.
+ */
 export function getInstantInZone(date, time, timeZone) {
-  const [year, month, day] = date.split('-').map(Number);
-  const [hours, minutes] = time.split(':').map(Number);
-  return new Date(new TZDate(year, month - 1, day, hours, minutes, timeZone).getTime()).toISOString();
+  const wallClockTime = new Date(`${date}T${time}:00Z`);
+  const getOffset = (minutes) => tzOffset(timeZone, addMinutes(wallClockTime, minutes));
+  const [offsetBefore, offsetAfter] = [getOffset(-MINUTES_PER_DAY), getOffset(MINUTES_PER_DAY)];
+  const isValidOffset = (offset) => getOffset(-offset) === offset;
+  const isAfterChange = offsetBefore !== offsetAfter && !isValidOffset(offsetBefore) && isValidOffset(offsetAfter);
+  return addMinutes(wallClockTime, -(isAfterChange ? offsetAfter : offsetBefore)).toISOString();
 }
 
 /** Returns the instants that bound the days from `firstDate` to `lastDate` inclusive; `end` is exclusive. */

@@ -1,8 +1,6 @@
-import { convertToZonedTime } from '@truckside/domain/dates';
+import { convertToZonedTime, MINUTES_PER_DAY } from '@truckside/domain/dates';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { sortByKey } from '@utils/collections';
-
-const MINUTES_PER_DAY = 24 * 60;
 
 /** Shorter items are drawn this long, so that they can be read and tapped. */
 const MIN_BLOCK_MINUTES = 30;
