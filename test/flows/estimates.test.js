@@ -1,0 +1,125 @@
+import { buildLine, createSentEstimate } from '../../server/test/financialDocFixtures';
+import { createClockActionSender, createWorkOrder } from '../../server/test/fixtures';
+import { setUpBilling } from '../support/financialDocs';
+import {
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  selectOption,
+  tapButton,
+  tapControl,
+  tapDialogButton,
+  tapMenuItem,
+  tapTab,
+  typeText,
+} from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+
+async function openSentEstimate() {
+  const { owner, clientId, launchOnList } = await setUpBilling();
+  const lines = [buildLine('18.50', { desc: 'Rotor head', qty: '2' })];
+  const estimate = await createSentEstimate(owner, { clientId, title: 'Sprinklers', address: '9 Elm St', lines });
+  const phone = await launchOnList();
+  await tapControl('radio', 'Estimates');
+  await tapButton(/Estimate #1/);
+  return { owner, estimate, phone };
+}
+
+test('a request becomes an estimate with a line from the price list', async () => {
+  const { server, owner, clientId } = await setUpBilling();
+  const { id: requestId } = await owner.post('/requests', {
+    clientId,
+    address: '9 Elm St',
+    details: 'Fix the sprinklers',
+  });
+  await launchSignedIn(server, owner);
+  await openDrawerScreen(/Requests/);
+  await tapButton(/Fix the sprinklers/);
+
+  await tapButton(/Convert to estimate/i);
+  await tapButton('Price list');
+  await tapButton('New item');
+  await typeText('Name', 'Rotor head');
+  await typeText('Unit price', '18.5');
+  await tapButton('Save');
+  await selectOption('Price list', /Rotor head/);
+  await typeText('Quantity', '2');
+  await tapButton('Save draft');
+
+  const expectedEstimate = {
+    type: 'estimate',
+    requestId,
+    title: 'Fix the sprinklers',
+    address: '9 Elm St',
+    total: '37.00',
+  };
+  await expectServerItems(owner, '/financial-docs', [expectedEstimate]);
+  await expectServerItems(owner, '/requests', [{ status: 'estimated' }]);
+});
+
+test('an estimate that the office marks accepted converts to an invoice', async () => {
+  const { owner, estimate } = await openSentEstimate();
+
+  await tapButton('Mark accepted');
+  await tapButton('Convert to invoice');
+
+  await expectText('Invoice #1');
+  await expectServerItems(owner, '/financial-docs?type=invoice', [{ estimateId: estimate.id, total: '37.00' }]);
+});
+
+test("offline, an estimate becomes a work order with no prices, and that an invoice with the estimate's lines", async () => {
+  const { owner, estimate, phone } = await openSentEstimate();
+  await phone.network.setMode('offline');
+
+  await tapMenuItem('Create work order');
+  await selectOption('Lead', 'Maya Ortiz');
+  await tapButton('Save');
+  await tapButton('Mark complete');
+  await tapDialogButton('Mark complete');
+  await tapButton('Create invoice');
+  await tapButton('Save draft');
+  await phone.network.setMode('online');
+
+  const expectedInvoice = { estimateId: estimate.id, lines: estimate.lines, workOrderIds: [expect.any(String)] };
+  await expectServerItems(owner, '/financial-docs?type=invoice', [expectedInvoice]);
+  await expectServerItems(owner, '/work-orders', [
+    { title: 'Sprinklers', address: '9 Elm St', notes: '2 × Rotor head' },
+  ]);
+});
+
+test('a done work order with no estimate is invoiced by its hours', async () => {
+  const { server, owner, clientId } = await setUpBilling();
+  const { id: workOrderId } = await createWorkOrder(owner, { clientId });
+  await server.setCurrentTime('12:00');
+  const sendClockAction = createClockActionSender(owner, workOrderId);
+  await sendClockAction('clock_in', '08:00');
+  await sendClockAction('clock_out', '11:30');
+  await owner.post(`/work-orders/${workOrderId}/complete`);
+  await launchSignedIn(server, owner);
+  await openDrawerScreen('Work orders');
+  await tapTab('Done');
+  await tapButton(/Irrigation repair/);
+
+  await tapButton('Create invoice');
+  await tapButton('Save draft');
+  await expectText('Fill this in.');
+  await typeText('Unit price', '85');
+  await tapButton('Save draft');
+
+  await expectServerItems(owner, '/financial-docs', [{ total: '297.50', workOrderIds: [workOrderId] }]);
+});
+
+test('a price list item is deleted without a question about its unsaved edit', async () => {
+  const { owner, launchOnList } = await setUpBilling();
+  await owner.post('/price-list-items', { name: 'Rotor head', unitPrice: '18.50' });
+  await launchOnList();
+  await tapMenuItem('Price list');
+  await tapButton(/Rotor head/);
+  await typeText('Unit price', '20');
+
+  await tapButton('Delete');
+  await tapDialogButton('Delete');
+
+  await expectText('Your price list is empty');
+  await expectServerItems(owner, '/price-list-items', []);
+});

@@ -1,0 +1,187 @@
+import { waitFor } from '@testing-library/react-native';
+import { createInvoice, createSentInvoice } from '../../server/test/financialDocFixtures';
+import { addLine, setUpBilling } from '../support/financialDocs';
+import {
+  expectNoText,
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  selectOption,
+  tapButton,
+  tapControl,
+  tapDialogButton,
+  tapMenuItem,
+  tapTab,
+  typeText,
+} from '../support/interactions';
+
+test('acceptance 7: an invoice deleted on one phone stays deleted when an offline phone syncs its edit', async () => {
+  const { server, owner, clientId, launchOnList } = await setUpBilling();
+  await owner.patch('/invoice-settings', { nextInvoiceNumber: 12 });
+  const { portalToken } = await createSentInvoice(owner, { clientId });
+  const getPortalStatus = async () => (await server.fetchPath(`/portal/docs/${portalToken}`)).status;
+  expect(await getPortalStatus()).toBe(200);
+
+  const phoneB = await launchOnList();
+  await phoneB.network.setMode('offline');
+  await tapButton(/Invoice #12/);
+  await tapButton('Edit');
+  await addLine('Rotor head', '2', '18.50');
+  await tapButton('Save');
+  await expectText('Waiting to send');
+
+  await launchOnList();
+  await tapButton(/Invoice #12/);
+  await tapMenuItem('Delete');
+  await tapDialogButton('Delete');
+  await expectText('Nobody owes you anything');
+  await expectServerItems(owner, '/financial-docs', []);
+
+  phoneB.launchApp();
+  await openDrawerScreen('Estimates & invoices');
+  await expectText('Invoice #12');
+  await phoneB.network.setMode('online');
+
+  await expectText('Nobody owes you anything');
+  await tapButton(/not sent|wasn't sent/i);
+  await expectText(/Rotor head · 2 × 18.50/);
+  await expectServerItems(owner, '/financial-docs', []);
+  expect(await getPortalStatus()).toBe(404);
+});
+
+test('a draft of two lines of 1.5 × 33.33 totals 100.00 offline, and gets its number on reconnect', async () => {
+  const { owner, launchOnList } = await setUpBilling();
+  const phone = await launchOnList();
+  await phone.network.setMode('offline');
+  await tapButton('New invoice');
+  await selectOption('Client', /Harbor Dental/);
+  await addLine('Mulch', '1.5', '33.33');
+  await addLine('Compost', '1,5', '$33.33');
+  await expectText('$100.00');
+  await tapButton('Save draft');
+  await expectText('Waiting to send');
+
+  await phone.network.setMode('online');
+
+  await expectText('Invoice #1');
+  await expectServerItems(owner, '/financial-docs', [{ status: 'draft', total: '100.00', address: '418 Alder St' }]);
+});
+
+test('Send by text saves a taxed invoice and opens the composer with its link', async () => {
+  const { owner, launchOnList } = await setUpBilling();
+  const { services } = await launchOnList();
+  await tapButton('New invoice');
+  await selectOption('Client', /Harbor Dental/);
+  await addLine('Paver patio', '1', '8,180.00');
+  await typeText('Tax rate (%)', '9,975');
+  await expectText('$815.96');
+
+  await tapButton('Send by text');
+
+  await waitFor(() => expect(services.sms.openComposer).toHaveBeenCalled());
+  const [{ portalToken }] = (await owner.get('/financial-docs')).items;
+  const expectedText = expect.stringMatching(`invoice #1 for \\$8,995.96.*/d/${portalToken}$`);
+  expect(services.sms.openComposer).toHaveBeenCalledWith(['+15035550123'], expectedText);
+});
+
+test('a phone that cannot send texts shares the link', async () => {
+  const { owner, clientId, launchOnList } = await setUpBilling();
+  await createInvoice(owner, { clientId });
+  const { services } = await launchOnList();
+  services.sms.isAvailable.mockResolvedValue(false);
+  await tapTab('Drafts');
+  await tapButton(/Invoice #1/);
+
+  await tapButton('Send by text');
+
+  await waitFor(() => expect(services.shareText).toHaveBeenCalledWith(expect.stringContaining('/d/')));
+});
+
+test('a link is not sent while the portal is off', async () => {
+  const { owner, clientId, launchOnList } = await setUpBilling();
+  await createSentInvoice(owner, { clientId });
+  await owner.patch('/company', { portalEnabled: false });
+  const { services } = await launchOnList();
+  await tapButton(/Invoice #1/);
+
+  await tapMenuItem('Send by text');
+
+  await expectText(/client portal is off/);
+  expect(services.sms.openComposer).not.toHaveBeenCalled();
+});
+
+test('Share PDF issues a draft and shares its file', async () => {
+  const { owner, clientId, launchOnList } = await setUpBilling();
+  await createInvoice(owner, { clientId });
+  const { localFiles } = (await launchOnList()).services;
+  await tapTab('Drafts');
+  await tapButton(/Invoice #1/);
+
+  await tapMenuItem('Share PDF');
+
+  await waitFor(() => expect(localFiles.shareFile).toHaveBeenCalled());
+  const [{ name, uri }] = localFiles.shareFile.mock.lastCall;
+  expect([name, localFiles.readBytes(uri).toString('latin1', 0, 4)]).toEqual(['Invoice 1.pdf', '%PDF']);
+  await expectServerItems(owner, '/financial-docs', [{ status: 'sent' }]);
+});
+
+test('a partial payment and Mark paid settle an invoice, and a reversal reopens it', async () => {
+  const { owner, clientId, launchOnList } = await setUpBilling();
+  await createSentInvoice(owner, { clientId });
+  await launchOnList();
+  await tapButton(/Invoice #1/);
+
+  await tapButton('Add payment');
+  await typeText('Amount', '70');
+  await tapButton('Save');
+  await expectText('Partly paid');
+  await tapButton('Mark paid');
+  await tapControl('menuitem', 'Check');
+  await expectServerItems(owner, '/financial-docs', [{ status: 'paid' }]);
+  await tapButton('Reverse the payment of $70.00');
+  await tapDialogButton('Reverse');
+
+  await expectServerItems(owner, '/financial-docs', [
+    { status: 'sent', payments: [{ amount: '30.00', paymentMethod: 'check' }] },
+  ]);
+});
+
+test("the overdue list has only late invoices, and the client's balance has every unpaid one", async () => {
+  const { server, owner, clientId, launchOnList } = await setUpBilling();
+  await createSentInvoice(owner, { clientId, termsDays: 7, discount: '25' });
+  await createSentInvoice(owner, { clientId, termsDays: 8 });
+  await createInvoice(owner, { clientId });
+  await server.setCurrentTime('2027-03-09T12:00:00Z');
+  await launchOnList();
+
+  await tapButton('$75.00 is overdue');
+
+  await expectNoText('Invoice #2');
+  await tapButton(/Invoice #1/);
+  await tapButton(/Harbor Dental/);
+  await expectText('$175.00');
+});
+
+test('invoice settings and the logo reach the server', async () => {
+  const { owner, launchOnList } = await setUpBilling();
+  await launchOnList();
+  await tapMenuItem('Invoice settings');
+
+  await tapButton('Add logo');
+  await tapControl('menuitem', /library/i);
+  await expectText('Change logo');
+  await typeText('Tax rate (%)', '8.25');
+  await selectOption('Due', 'On receipt');
+  await typeText('Payment link', 'https://pay.example/cedar');
+  await typeText('Next invoice number', '500');
+  await tapButton('Save');
+
+  await expectText('Saved');
+  expect(await owner.get('/invoice-settings')).toMatchObject({
+    taxRate: '0.0825',
+    termsDays: 0,
+    paymentLink: 'https://pay.example/cedar',
+    nextInvoiceNumber: 500,
+  });
+  await expectServerItems(owner, `/media?ownerType=companyLogo&ownerId=${owner.company.id}`, [{ mime: 'image/png' }]);
+});
