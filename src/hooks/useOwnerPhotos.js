@@ -2,6 +2,7 @@ import { useMemo, useSyncExternalStore } from 'react';
 import { useWorkspace } from '@context/SessionContext';
 import { listOwnerMedia } from '@repositories/media';
 import { convertMediaToPhoto } from '@repositories/photos';
+import { useLocalMediaPaths } from './useLocalMediaPaths';
 import { useOlderRecords } from './useOlderRecords';
 import { useRecordsById } from './useRecords';
 import { useUploadProgress } from './useUploadProgress';
@@ -17,6 +18,7 @@ export function useOwnerPhotos({ ownerType, ownerId, phase }) {
   const workspace = useWorkspace();
   const { cache } = workspace;
   const mediaById = useRecordsById('media');
+  const localPaths = useLocalMediaPaths();
   const progress = useUploadProgress(ownerId);
 
   const isOlderOwner = useSyncExternalStore(cache.subscribe, () =>
@@ -34,8 +36,8 @@ export function useOwnerPhotos({ ownerType, ownerId, phase }) {
     () =>
       listOwnerMedia(mediaById, ownerId)
         .filter((media) => media.ownerType === ownerType && (!phase || media.phase === phase))
-        .map((media) => convertMediaToPhoto(workspace, media)),
-    [workspace, mediaById, ownerType, ownerId, phase],
+        .map((media) => convertMediaToPhoto(workspace, media, localPaths)),
+    [workspace, mediaById, localPaths, ownerType, ownerId, phase],
   );
   return photos.map((photo) =>
     photo.id === progress?.mediaId ? { ...photo, uploadFraction: progress.fraction } : photo,

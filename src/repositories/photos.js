@@ -22,10 +22,11 @@ export function convertFileToPhoto(localFile) {
 
 /**
  * @param {import('./media').Media} media
+ * @param {Map<string, string>} [localPaths] From `useLocalMediaPaths`; the current value by default.
  * @returns {Photo}
  */
-export function convertMediaToPhoto({ api, mediaFiles }, media) {
-  const uri = mediaFiles.findLocalUri(media);
+export function convertMediaToPhoto({ api, mediaFiles }, media, localPaths) {
+  const uri = mediaFiles.findLocalUri(media, localPaths);
   if (uri) return { ...media, source: { uri } };
   // The cacheKey keeps the session token out of the image cache's key.
   const getSource = (path) => ({ ...api.getFileSource(path), cacheKey: path });

@@ -1,3 +1,6 @@
+import { TEMPORARY_DIRECTORY } from '@constants/filePaths';
+import { createObservable } from '@utils/observable';
+
 const EXTENSIONS_BY_MIME = { 'application/pdf': 'pdf', 'image/jpeg': 'jpg', 'image/png': 'png', 'image/webp': 'webp' };
 
 /** Appends the extension of `mime`, which is how iOS tells a file's type, unless `name` has it. */
@@ -9,41 +12,68 @@ export function addFileExtension(name, mime) {
 /**
  * One member's files on the phone: those that await upload, and copies of the server's. A copy lasts while its record
  * is cached. Each `media` parameter needs `id`, `mime` and `ownerType`.
+ *
+ * `localPaths` holds a Map from media id to path. A file moves after its upload, so screens subscribe to it.
  */
 export function createMediaFiles({ localFiles, api, cache, memberId }) {
+  const uploadDirectory = `document/uploads/${memberId}`;
   const getCopyDirectory = (rootName) => `${rootName}/media/${memberId}`;
-  const getUploadPath = ({ id, mime }) => `document/uploads/${memberId}/${addFileExtension(id, mime)}`;
+  const getUploadPath = ({ id, mime }) => `${uploadDirectory}/${addFileExtension(id, mime)}`;
   // An opened document must stay readable offline, so the system may purge only the copies of photos.
   const getCopyPath = ({ id, mime, ownerType }) =>
     `${getCopyDirectory(ownerType === 'document' ? 'document' : 'cache')}/${addFileExtension(id, mime)}`;
 
-  let checkedMediaById = null;
+  const listPathEntries = (directory) =>
+    localFiles.listFileNames(directory).map((fileName) => [fileName.split('.')[0], `${directory}/${fileName}`]);
+  const directories = [getCopyDirectory('cache'), getCopyDirectory('document'), uploadDirectory];
+  const localPaths = createObservable(new Map(directories.flatMap(listPathEntries)));
+  const getLocalPath = (mediaId) => localPaths.getValue().get(mediaId);
+  const setLocalPath = (mediaId, path) => localPaths.setValue(new Map(localPaths.getValue()).set(mediaId, path));
+  const isAwaitingUpload = (mediaId) => Boolean(getLocalPath(mediaId)?.startsWith(uploadDirectory));
 
-  function findLocalUri(media) {
-    const path = [getUploadPath(media), getCopyPath(media)].find(localFiles.hasFile);
-    return path && localFiles.getUri(path);
+  async function moveFile(mediaId, sourceUri, path) {
+    await localFiles.moveFile(sourceUri, path);
+    setLocalPath(mediaId, path);
+  }
+
+  function deleteFiles(mediaIds) {
+    if (mediaIds.length === 0) return;
+    const paths = new Map(localPaths.getValue());
+    for (const mediaId of mediaIds) {
+      localFiles.deleteFile(paths.get(mediaId));
+      paths.delete(mediaId);
+    }
+    localPaths.setValue(paths);
+  }
+
+  function findLocalUri({ id }, pathsByMediaId = localPaths.getValue()) {
+    const path = pathsByMediaId.get(id);
+    return path && localFiles.hasFile(path) ? localFiles.getUri(path) : undefined;
   }
 
   return {
+    localPaths,
     findLocalUri,
-    storeUpload: (media, sourceUri) => localFiles.moveFile(sourceUri, getUploadPath(media)),
-    deleteUpload: (media) => localFiles.deleteFile(getUploadPath(media)),
+    storeUpload: (media, sourceUri) => moveFile(media.id, sourceUri, getUploadPath(media)),
+    deleteUpload: ({ id }) => deleteFiles([id].filter(isAwaitingUpload)),
 
     async convertUploadToCopy(media) {
-      const uploadPath = getUploadPath(media);
-      if (localFiles.hasFile(uploadPath)) await localFiles.moveFile(localFiles.getUri(uploadPath), getCopyPath(media));
+      const uri = isAwaitingUpload(media.id) && findLocalUri(media);
+      if (uri) await moveFile(media.id, uri, getCopyPath(media));
     },
 
     /** Returns the file's local URI, after downloading it if the phone does not have it. */
     async fetchLocalUri(media) {
-      if (!findLocalUri(media))
+      if (!findLocalUri(media)) {
         await localFiles.downloadFile(api.getFileSource(`/media/${media.id}`), getCopyPath(media));
+        setLocalPath(media.id, getCopyPath(media));
+      }
       return findLocalUri(media);
     },
 
-    /** Downloads a generated file and returns its URI. It has no record, so `deleteStaleCopies` removes it later. */
+    /** Downloads a generated file, which has no record, and returns its URI. */
     async downloadTemporaryFile(url, { id, mime }) {
-      const path = getCopyPath({ id, mime });
+      const path = `${TEMPORARY_DIRECTORY}/${addFileExtension(id, mime)}`;
       await localFiles.downloadFile(api.getFileSource(url), path);
       return localFiles.getUri(path);
     },
@@ -51,13 +81,8 @@ export function createMediaFiles({ localFiles, api, cache, memberId }) {
     /** Deletes the copies whose records were deleted, hidden from the member, or cleared at sign-out. */
     async deleteStaleCopies() {
       const { cursor, recordsByEntity } = cache.getValue();
-      if (recordsByEntity.media === checkedMediaById && cursor !== null) return;
-      checkedMediaById = recordsByEntity.media;
-      for (const directory of ['document', 'cache'].map(getCopyDirectory)) {
-        for (const fileName of localFiles.listFileNames(directory)) {
-          if (!recordsByEntity.media?.has(fileName.split('.')[0])) localFiles.deleteFile(`${directory}/${fileName}`);
-        }
-      }
+      const isStale = (mediaId) => !isAwaitingUpload(mediaId) && !recordsByEntity.media?.has(mediaId);
+      deleteFiles([...localPaths.getValue().keys()].filter(isStale));
       if (cursor === null) await localFiles.clearCaches();
     },
   };

@@ -18,6 +18,11 @@ export function getUploadedMedia({ recordId, payload, createdAt }) {
   return { ...payload, id: recordId, addedAt: createdAt };
 }
 
+function getFreeStorageBytes(cache) {
+  const [company] = cache.getValue().recordsByEntity.companies?.values() ?? [];
+  return company ? company.storageQuotaBytes - company.storageUsedBytes : 0;
+}
+
 /**
  * Sends the upload queue, apart from the main queue so that a photo never delays hours. `progress` holds
  * `{ mediaId, ownerId, fraction }` during a transfer, and null otherwise.
@@ -28,6 +33,7 @@ export function createUploadEngine({ api, cache, queue, uploadQueue, engine, med
   let abortController;
   let failureCount = 0;
   let retryTimerId = null;
+  let freeStorageBytes = getFreeStorageBytes(cache);
   let isStopped = false;
   let lastCycle = Promise.resolve();
 
@@ -115,10 +121,23 @@ export function createUploadEngine({ api, cache, queue, uploadQueue, engine, med
     await uploadQueue.removeMutations(sentMutations.map(({ id }) => id));
   }
 
+  /** Queues the uploads that were refused for lack of storage again, when a pull shows more free space. */
+  async function requeueOverQuotaUploads() {
+    const previousFreeBytes = freeStorageBytes;
+    freeStorageBytes = getFreeStorageBytes(cache);
+    if (freeStorageBytes <= previousFreeBytes) return;
+    for (const { id, payload, failure } of uploadQueue.getValue()) {
+      if (failure?.code === 'storage_quota_exceeded' && freeStorageBytes >= (payload.sizeBytes ?? 1)) {
+        await uploadQueue.updateMutation(id, { status: 'pending', failure: undefined });
+      }
+    }
+  }
+
   async function runCycle() {
     if (isStopped || retryTimerId !== null) return;
     try {
       await removeSentMutations();
+      await requeueOverQuotaUploads();
       for (let mutation = findNextMutation(); mutation && !isStopped; mutation = findNextMutation()) {
         await sendMutation(mutation);
         failureCount = 0;

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { AppError } from '@utils/errors';
 import { createCrew } from '../../server/test/fixtures';
 import {
@@ -45,6 +46,16 @@ test('photos added offline show at once, and upload to their sections on reconne
   await phone.network.setMode('online');
 
   await expectServerPhotos([{ phase: 'before' }, { phase: 'before' }, { phase: 'after' }]);
+});
+
+test('an uploaded photo is still shown from its local file', async () => {
+  const { localFiles } = (await launchAtTab('Photos')).phone.services;
+
+  await addPhotos('Add Before photos');
+
+  const getShownUri = () => screen.UNSAFE_getByType(Image).props.source.uri;
+  await waitForScreen(() => expect(getShownUri()).toMatch(/^file:\/\/\/cache\/media\//));
+  expect(localFiles.readBytes(getShownUri())).toBeDefined();
 });
 
 test('full storage shows the storage message, and keeps the photo for a retry', async () => {

@@ -3,7 +3,7 @@ import { buildClockIn, buildEntryAction, recordClockActions } from '@repositorie
 import { addDocument } from '@repositories/documents';
 import { attachFiles, deleteMedia, fetchMediaFile, listOwnerMedia } from '@repositories/media';
 import { AppError } from '@utils/errors';
-import { createCrew } from '../../server/test/fixtures';
+import { createClient, createCrew } from '../../server/test/fixtures';
 import { expectServerItems } from '../support/interactions';
 import { startTestServer } from '../support/testServer';
 import { openTestWorkspace } from '../support/testWorkspace';
@@ -105,6 +105,7 @@ test('an upload that keeps getting 500s does not block the next one', async () =
   await network.setMode('offline');
   const failingPhoto = await attachPhoto(workspace, target);
   const nextPhoto = await attachPhoto(workspace, target);
+  await workspace.uploadEngine.runUploads();
   interceptUploads(workspace, async (request, sendRequest) => {
     if (request.data.get('id') === failingPhoto.id) throw new AppError('internal_error', 'Injected', { status: 500 });
     return sendRequest(request);
@@ -125,6 +126,25 @@ test('an upload whose local file is gone fails with file_missing', async () => {
   await workspace.uploadEngine.runUploads();
 
   expect(workspace.uploadQueue.getValue()).toMatchObject([{ status: 'failed', failure: { code: 'file_missing' } }]);
+});
+
+test('an upload refused for lack of storage is sent once the office frees space', async () => {
+  const { server, owner, workspace, target } = await openHelperWorkspace();
+  const firstPhoto = await attachPhoto(workspace, target);
+  await workspace.uploadEngine.runUploads();
+  await server.queryRows('update companies set storage_quota_bytes = storage_used_bytes where id = $1', [
+    owner.company.id,
+  ]);
+  // Any write makes the next pull bring the company record.
+  await createClient(owner);
+  await workspace.engine.runSync();
+  const secondPhoto = await attachPhoto(workspace, target);
+  await workspace.uploadEngine.runUploads();
+  expect(listStatuses(workspace)).toEqual(['failed']);
+
+  await owner.delete(`/media/${firstPhoto.id}`);
+
+  await expectServerItems(owner, getMediaPath(target), [{ id: secondPhoto.id }]);
 });
 
 test('an upload reports its progress', async () => {

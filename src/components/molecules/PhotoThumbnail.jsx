@@ -1,8 +1,8 @@
-import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import ProgressBar from 'react-native-progress/Bar';
 import AppIcon from '@components/atoms/AppIcon';
+import RetryingImage from '@components/atoms/RetryingImage';
 import Touchable from '@components/atoms/Touchable';
 import { useAppearance } from '@context/AppearanceContext';
 import { useStyles } from '@hooks/useStyles';
@@ -24,7 +24,12 @@ export default function PhotoThumbnail({ photo, label, style, onPress }) {
       onPress={onPress}
     >
       <AppIcon name="image-outline" />
-      <Image source={thumbnailSource ?? source} recyclingKey={id} transition={150} style={StyleSheet.absoluteFill} />
+      <RetryingImage
+        source={thumbnailSource ?? source}
+        recyclingKey={id}
+        transition={150}
+        style={StyleSheet.absoluteFill}
+      />
       {isUploading && (
         <ProgressBar
           progress={uploadFraction}

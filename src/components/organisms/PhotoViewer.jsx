@@ -7,6 +7,7 @@ import { fitContainer, Gallery } from 'react-native-zoom-toolkit';
 import AppIconButton from '@components/atoms/AppIconButton';
 import AppText from '@components/atoms/AppText';
 import Fill from '@components/atoms/Fill';
+import RetryingImage from '@components/atoms/RetryingImage';
 import Row from '@components/atoms/Row';
 import NoticeBanner from '@components/molecules/NoticeBanner';
 import { translateError } from '@i18n/translations';
@@ -34,7 +35,7 @@ export default function PhotoViewer({ photos, initialIndex = 0, title, getAction
     return (
       <View style={fitContainer(aspectRatio, gallerySize)}>
         {thumbnailSource && <Image source={thumbnailSource} contentFit="contain" style={StyleSheet.absoluteFill} />}
-        <Image
+        <RetryingImage
           source={source}
           contentFit="contain"
           allowDownscaling={false}
@@ -73,7 +74,9 @@ export default function PhotoViewer({ photos, initialIndex = 0, title, getAction
       {photo.uploadFailure && (
         <NoticeBanner tone="danger" icon="alert-circle-outline" message={translateError(photo.uploadFailure)} />
       )}
-      {hasLoadErrorById[photo.id] && <NoticeBanner icon="cloud-off-outline" message={t('fullSizeUnavailable')} />}
+      {photo.thumbnailSource && hasLoadErrorById[photo.id] && (
+        <NoticeBanner icon="cloud-off-outline" message={t('fullSizeUnavailable')} />
+      )}
       <View style={styles.gallery} onLayout={(event) => setGallerySize(event.nativeEvent.layout)}>
         {/* Gallery keeps its scroll position when `data` shrinks, so it is remounted. */}
         <Gallery

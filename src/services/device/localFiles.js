@@ -2,6 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import { shareAsync } from 'expo-sharing';
+import { TEMPORARY_DIRECTORY } from '@constants/filePaths';
 import { AppError } from '@utils/errors';
 
 /**
@@ -14,7 +15,6 @@ import { AppError } from '@utils/errors';
  * @property {number} [height]
  */
 
-const SHARED_DIRECTORY = 'cache/shared';
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_FILE_NAME_LENGTH = 60;
 
@@ -79,7 +79,7 @@ export const localFiles = {
   async shareFile({ uri, mime, name }) {
     const safeName = [...name.replace(/[\x00-\x1f/\\:*?"<>|#%[\]^{}`]/g, '_')].slice(-MAX_FILE_NAME_LENGTH).join('');
     // The receiving app may read the file later, so a second file of the same name must not replace it.
-    const path = `${SHARED_DIRECTORY}/${randomUUID()}/${safeName}`;
+    const path = `${TEMPORARY_DIRECTORY}/${randomUUID()}/${safeName}`;
     await relocateFile('copy', uri, path);
     await shareAsync(getFile(path).uri, { mimeType: mime });
   },
@@ -93,7 +93,7 @@ export const localFiles = {
   },
 
   async clearCaches() {
-    deleteIfExists(getDirectory(SHARED_DIRECTORY));
+    deleteIfExists(getDirectory(TEMPORARY_DIRECTORY));
     await Image.clearDiskCache();
   },
 };

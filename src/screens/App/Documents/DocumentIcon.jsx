@@ -1,6 +1,6 @@
-import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import AppIcon from '@components/atoms/AppIcon';
+import RetryingImage from '@components/atoms/RetryingImage';
 import { useStyles } from '@hooks/useStyles';
 import { radii, targetSizes } from '@themes/metrics';
 
@@ -10,7 +10,7 @@ export default function DocumentIcon({ icon, photo }) {
   return (
     <View style={styles.tile}>
       <AppIcon name={icon} size={28} color="primary" />
-      {photo && <Image source={photo.thumbnailSource ?? photo.source} style={StyleSheet.absoluteFill} />}
+      {photo && <RetryingImage source={photo.thumbnailSource ?? photo.source} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

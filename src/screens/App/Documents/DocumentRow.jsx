@@ -10,6 +10,7 @@ import { useFormatter } from '@context/FormatterContext';
 import { useWorkspace } from '@context/SessionContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useFileViewer } from '@hooks/useFileViewer';
+import { useLocalMediaPaths } from '@hooks/useLocalMediaPaths';
 import { useRecordSelector } from '@hooks/useRecords';
 import { useStyles } from '@hooks/useStyles';
 import { fetchMediaFile, listOwnerMedia } from '@repositories/media';
@@ -29,6 +30,7 @@ export default memo(function DocumentRow({ document, showsFolder }) {
   const { openFile, fileViewer } = useFileViewer();
   const [isDownloading, setIsDownloading] = useState(false);
   const media = useRecordSelector((view) => listOwnerMedia(view.getRecords('media'), document.id)[0]);
+  const localPaths = useLocalMediaPaths();
   const isImage = media && media.mime !== PDF_MIME_TYPE;
 
   const [runWithFile] = useAsyncAction(async (handleFile) => {
@@ -53,7 +55,7 @@ export default memo(function DocumentRow({ document, showsFolder }) {
           leading={
             <DocumentIcon
               icon={isImage ? 'image-outline' : 'file-document-outline'}
-              photo={isImage && convertMediaToPhoto(workspace, media)}
+              photo={isImage && convertMediaToPhoto(workspace, media, localPaths)}
             />
           }
           title={document.name}

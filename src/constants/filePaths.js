@@ -1,0 +1,2 @@
+/** Holds files that have no record. Signing out clears it. */
+export const TEMPORARY_DIRECTORY = 'cache/temporary';
