@@ -3,6 +3,8 @@ import { defineSearchText } from '@utils/search';
 import { defineRecordMutations } from './recordMutations';
 
 const MAX_TITLE_LENGTH = 60;
+// A stop within the first 12 characters usually ends a greeting or an abbreviation.
+const FIRST_SENTENCE_PATTERN = /^.{12,}?(?=[.!?](\s|$))|^.*/;
 
 const recordMutations = defineRecordMutations({
   entityName: 'requests',
@@ -76,7 +78,7 @@ export const getRequestSearchText = defineSearchText(({ name, phone, address, de
 
 /** Returns the first sentence of the details, shortened to serve as the title of a work order or an estimate. */
 export function getRequestTitle({ details }) {
-  const characters = [...details.split(/\n|[.!?](?:\s|$)/)[0].trim()];
+  const characters = [...details.match(FIRST_SENTENCE_PATTERN)[0].trim()];
   return characters.slice(0, MAX_TITLE_LENGTH).join('') + (characters.length > MAX_TITLE_LENGTH ? '…' : '');
 }
 

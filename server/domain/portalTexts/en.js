@@ -130,7 +130,7 @@ export default {
     dueDate: 'Due',
     item: 'Item',
     amount: 'Amount',
-    untaxed: 'No tax',
+    untaxed: 'Not taxed',
     totals: {
       subtotal: 'Subtotal',
       discount: 'Discount',

@@ -72,8 +72,8 @@ test('token pages are not indexed or cached, and send no referrer', async () => 
   }
 });
 
-test('a company page with 10 reviews and its assets is under 30 KB, even uncompressed', async () => {
-  await runConcurrently(10, () => sendReview(owner, { text: 'On time and tidy. '.repeat(20) }));
+test('a company page with 10 full-length reviews and its assets is under 30 KB, even uncompressed', async () => {
+  await runConcurrently(10, () => sendReview(owner, { text: 'x'.repeat(1_000) }));
   const html = await getHtml(companyPath);
 
   const assets = await Promise.all(html.match(/\/assets\/[\w.]+/g).map((path) => visitor.get(path)));

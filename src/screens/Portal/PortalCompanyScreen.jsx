@@ -71,6 +71,7 @@ function CompanyPage({ profile, source }) {
 
   return (
     <FormScreen
+      title="Truckside"
       initialValues={INITIAL_VALUES}
       schema={createRequestSchema(profile.country)}
       submitLabel={t('request.submit')}

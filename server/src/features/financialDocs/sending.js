@@ -1,5 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { addDaysToDate, getDateInZone } from '@truckside/domain/dates';
+import { getDocumentPath } from '@truckside/domain/portalLinks';
 import { getRecord } from '../../db/records.js';
 import { financialDocEntity } from './entity.js';
 import { assertHasLines, createStatusError, saveFinancialDocChanges } from './records.js';
@@ -31,5 +32,5 @@ export async function sendFinancialDoc(context, financialDocId) {
   const financialDoc = await getRecord(context, financialDocEntity, financialDocId);
   if (financialDoc.status === 'void') throw createStatusError(financialDoc, ['draft', 'sent', 'paid']);
   const issuedDoc = await issueFinancialDoc(context, financialDoc);
-  return { ...issuedDoc, portalUrl: `${context.dependencies.publicUrl}/d/${issuedDoc.portalToken}` };
+  return { ...issuedDoc, portalUrl: context.dependencies.publicUrl + getDocumentPath(issuedDoc.portalToken) };
 }

@@ -23,7 +23,7 @@ export const listRequests = defineListQuery({
 });
 
 export async function insertRequest(context, fields) {
-  const statusToken = randomBytes(STATUS_TOKEN_BYTES).toString('base64url');
+  const statusToken = randomBytes(STATUS_TOKEN_BYTES).toString('hex');
   const request = await insertRecord(context, requestEntity, { ...fields, status: 'new', statusToken });
   await recordRequestActivity(context, 'created', request);
   return request;
