@@ -1,4 +1,5 @@
-import { getLastActionTime } from '@truckside/domain/clock';
+import { useNavigation } from '@react-navigation/native';
+import { getLastActionTime, isStaleTimeEntry } from '@truckside/domain/clock';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '@context/ConfirmationContext';
 import { useWorkspace } from '@context/SessionContext';
@@ -6,6 +7,7 @@ import { buildClockIn, buildEntryAction, recordClockActions } from '@repositorie
 import { findOpenTimeEntry } from '@repositories/timeEntries';
 import { showErrorToast, showSuccessToast } from '@utils/toasts';
 import { useAsyncAction } from './useAsyncAction';
+import { useTimeEntryTitle } from './useTimeEntryTitle';
 
 const DOUBLE_TAP_MILLISECONDS = 700;
 
@@ -17,10 +19,12 @@ function isDoubleTap({ view, memberId }, tappedAt) {
   });
 }
 
-/** Returns `clockIn(workOrder)` and `applyEntryAction(timeEntry, type)`. Both use the time of the tap. */
+/** Returns `clockIn(workOrder, entryType)` and `applyEntryAction(timeEntry, type)`. Both use the time of the tap. */
 export function useClockActions() {
   const { t } = useTranslation('clock');
   const workspace = useWorkspace();
+  const navigation = useNavigation();
+  const getTimeEntryTitle = useTimeEntryTitle();
   const requestConfirmation = useConfirmation();
 
   const [recordTap] = useAsyncAction(async (buildActions) => {
@@ -33,23 +37,42 @@ export function useClockActions() {
     showSuccessToast(t(`confirmations.${actions.at(-1).type}`));
   });
 
-  async function buildClockInActions(workOrder, tappedAt) {
-    const openTimeEntry = findOpenTimeEntry(workspace.view.getRecords('timeEntries'), workspace.memberId);
-    if (!openTimeEntry) return [buildClockIn(workspace, workOrder, tappedAt)];
-
-    const currentTitle = workspace.view.getRecord('workOrders', openTimeEntry.workOrderId)?.title ?? t('unknownJob');
-    const isConfirmed = await requestConfirmation({
+  // "Next job" and "I've arrived" already say that they end the running entry.
+  function confirmSwitch(openTimeEntry, nextEntry) {
+    const isArrival = openTimeEntry.entryType === 'travel' && openTimeEntry.workOrderId === nextEntry.workOrderId;
+    if (isArrival || nextEntry.entryType === 'travel') return true;
+    const [currentTitle, nextTitle] = [openTimeEntry, nextEntry].map(getTimeEntryTitle);
+    return requestConfirmation({
       title: t('switchJob.title'),
-      message: t('switchJob.message', { currentTitle, nextTitle: workOrder.title }),
+      message: t('switchJob.message', { currentTitle, nextTitle }),
       confirmLabel: t('switchJob.confirm'),
     });
-    if (!isConfirmed) return [];
+  }
+
+  async function buildClockInActions(workOrder, entryType, tappedAt) {
+    const openTimeEntry = findOpenTimeEntry(workspace.view.getRecords('timeEntries'), workspace.memberId);
+    const clockIn = buildClockIn(workspace, workOrder, tappedAt, entryType);
+    if (!openTimeEntry) return [clockIn];
+    if (isStaleTimeEntry(openTimeEntry, tappedAt)) {
+      const nextEntryParams = { nextEntryType: entryType, nextWorkOrderId: workOrder?.id };
+      navigation.navigate('ForgottenClockOut', { timeEntryId: openTimeEntry.id, tappedAt, ...nextEntryParams });
+      return [];
+    }
+    if (!(await confirmSwitch(openTimeEntry, clockIn))) return [];
     const clockOut = buildEntryAction(openTimeEntry, 'clock_out', tappedAt);
-    return [clockOut, buildClockIn(workspace, workOrder, clockOut.occurredAt)];
+    return [clockOut, { ...clockIn, occurredAt: clockOut.occurredAt }];
+  }
+
+  function buildEntryActions(timeEntry, type, tappedAt) {
+    if (type !== 'clock_out' || !isStaleTimeEntry(timeEntry, tappedAt))
+      return [buildEntryAction(timeEntry, type, tappedAt)];
+    navigation.navigate('ForgottenClockOut', { timeEntryId: timeEntry.id, tappedAt });
+    return [];
   }
 
   return {
-    clockIn: (workOrder) => recordTap((tappedAt) => buildClockInActions(workOrder, tappedAt)),
-    applyEntryAction: (timeEntry, type) => recordTap((tappedAt) => [buildEntryAction(timeEntry, type, tappedAt)]),
+    clockIn: (workOrder, entryType = 'job') =>
+      recordTap((tappedAt) => buildClockInActions(workOrder, entryType, tappedAt)),
+    applyEntryAction: (timeEntry, type) => recordTap((tappedAt) => buildEntryActions(timeEntry, type, tappedAt)),
   };
 }

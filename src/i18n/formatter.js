@@ -16,14 +16,16 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
   const t = i18n.getFixedT(language);
   const locale = DATE_LOCALES[language];
   const timePattern = uses24HourClock ? 'HH:mm' : `h:mm${NO_BREAK_SPACE}a`;
-  const moneyFormat = new Intl.NumberFormat(`${language}-${country}`, {
+  const moneyOptions = {
     style: 'currency',
     currency,
     // The polyfill has no data for regions such as en-CA, where the default symbol would be "CA$".
     currencyDisplay: 'narrowSymbol',
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
-  });
+  };
+  const moneyFormat = new Intl.NumberFormat(`${language}-${country}`, moneyOptions);
+  const rateFormat = new Intl.NumberFormat(`${language}-${country}`, { ...moneyOptions, maximumFractionDigits: 4 });
   const decimalFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 6 });
   const fileSizeFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 1 });
 
@@ -45,6 +47,13 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
 
   function formatDateRange(firstDate, lastDate) {
     return firstDate === lastDate ? formatDate(firstDate) : `${formatDate(firstDate)} – ${formatDate(lastDate)}`;
+  }
+
+  /** A date range with no weekdays, and always with its year. */
+  function formatPeriod(firstDate, lastDate) {
+    const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
+    const firstText = formatDateAs(firstDate, t(isSameYear ? 'formats.monthAndDay' : 'formats.dateWithYear'));
+    return `${firstText} – ${formatDateAs(lastDate, t('formats.dateWithYear'))}`;
   }
 
   function formatDayHeading(date, today) {
@@ -93,6 +102,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     formatDayHeading,
     formatDuration,
     formatFileSize,
+    formatPeriod,
     formatRecentTime,
     formatTime,
     formatTimeRange,
@@ -102,6 +112,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     formatHour: (hour) => format(new Date(2000, 0, 1, hour), uses24HourClock ? 'HH:mm' : 'h a', { locale }),
     formatDecimal: (decimal) => decimalFormat.format(Number(decimal)),
     formatMoney: (amount) => moneyFormat.format(Number(amount)),
+    formatRate: (rate) => rateFormat.format(Number(rate)),
     formatPhone: (e164Number) => (e164Number ? formatPhoneNumber(e164Number, country) : ''),
   };
 }

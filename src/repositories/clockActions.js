@@ -36,7 +36,7 @@ function applyClockMutation(draft, mutation) {
 
   if (isUnderReview && nextTimeEntry.clockOut) draft.removeRecord('timeEntries', action.timeEntryId);
   else draft.putRecord('timeEntries', nextTimeEntry);
-  if (action.type === 'clock_in' && !isUnderReview) markWorkOrderStarted(draft, action);
+  if (action.type === 'clock_in' && action.entryType === 'job' && !isUnderReview) markWorkOrderStarted(draft, action);
 }
 
 export const clockMutationTypes = {
@@ -59,15 +59,28 @@ function enqueueClockAction(workspace, { timeEntryId, ...payload }, options) {
   return workspace.enqueueMutation({ type: CLOCK_MUTATION_TYPE, recordId: timeEntryId, payload, label, ...options });
 }
 
-export function buildClockIn(workspace, workOrder, occurredAt) {
-  return { type: 'clock_in', timeEntryId: workspace.services.createId(), workOrderId: workOrder.id, occurredAt };
+/** `workOrder` is undefined for shop time. */
+export function buildClockIn({ services }, workOrder, occurredAt, entryType = 'job') {
+  return {
+    type: 'clock_in',
+    timeEntryId: services.createId(),
+    entryType,
+    workOrderId: workOrder?.id ?? null,
+    occurredAt,
+  };
 }
 
 /** The action is never dated before the previous one, so an entry can be closed after the phone's clock is set back. */
 export function buildEntryAction(timeEntry, type, tappedAt) {
   const lastActionTime = getLastActionTime(timeEntry);
   const occurredAt = tappedAt > lastActionTime ? tappedAt : lastActionTime;
-  return { type, timeEntryId: timeEntry.id, workOrderId: timeEntry.workOrderId, occurredAt };
+  return {
+    type,
+    timeEntryId: timeEntry.id,
+    entryType: timeEntry.entryType,
+    workOrderId: timeEntry.workOrderId,
+    occurredAt,
+  };
 }
 
 /**
@@ -79,6 +92,8 @@ export async function recordClockActions(workspace, actions, onLocationError) {
   for (const action of actions) {
     const { id, payload } = await enqueueClockAction(workspace, { ...action, location: null }, { isHeld: true });
     locationPromise
+      // The phone's present location says nothing about a typed time.
+      .then((location) => (action.isManualTime ? null : location))
       .then((location) => workspace.updateMutation(id, { payload: { ...payload, location } }))
       .catch(onLocationError);
   }
@@ -86,4 +101,15 @@ export async function recordClockActions(workspace, actions, onLocationError) {
 
 export function saveTimeEntryNote(workspace, timeEntry, note) {
   return enqueueClockAction(workspace, { ...buildEntryAction(timeEntry, 'set_note', new Date().toISOString()), note });
+}
+
+/** Removes the rejected actions that the office has accepted. A kept clock-in could restart its clock later. */
+export function discardAcceptedClockActions({ queue, view }) {
+  function isAccepted({ recordId, payload }) {
+    const review = view.getRecord('timeEntryReviews', recordId);
+    const isSameAction = ({ type, occurredAt }) => type === payload.type && occurredAt === payload.occurredAt;
+    return review?.status === 'accepted' && review.actions.some(isSameAction);
+  }
+  const acceptedMutations = queue.getValue().filter(isStoredForReview).filter(isAccepted);
+  return queue.removeMutations(acceptedMutations.map((mutation) => mutation.id));
 }

@@ -2,6 +2,7 @@ import { createApiClient } from '@services/api/apiClient';
 import { createSessionStorage } from '@services/storage/sessionStorage';
 import { openWorkspace } from '@sync/workspace';
 import { createObservable } from '@utils/observable';
+import { discardAcceptedClockActions } from './clockActions';
 import { recoverPendingPhotos } from './media';
 import { mutationTypes } from './mutationTypes';
 
@@ -50,6 +51,7 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
       ? await openWorkspace({ services, token: session.token, memberId: session.member.id, mutationTypes, listeners })
       : null;
     setValue({ session, workspace, signOutCode: null });
+    workspace?.cache.subscribe(() => discardAcceptedClockActions(workspace).catch(onError));
     if (workspace) recoverPendingPhotos(workspace).catch(onError);
   }
 

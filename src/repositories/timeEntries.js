@@ -18,23 +18,14 @@ export function findOpenTimeEntry(timeEntriesById, memberId) {
   return listOpenTimeEntries(timeEntriesById).findLast((timeEntry) => timeEntry.memberId === memberId);
 }
 
-/** Returns the entry's clock actions in order, as `{ type, occurredAt, location }`. */
-export function listClockEvents({ clockIn, clockInLoc, breaks, clockOut, clockOutLoc }) {
-  return [
-    { type: 'clock_in', occurredAt: clockIn, location: clockInLoc },
-    ...breaks.flatMap(({ start, startLoc, end, endLoc }) => [
-      { type: 'start_break', occurredAt: start, location: startLoc },
-      { type: 'end_break', occurredAt: end, location: endLoc },
-    ]),
-    { type: 'clock_out', occurredAt: clockOut, location: clockOutLoc },
-  ].filter((event) => event.occurredAt);
+export function createTimeEntry(workspace, data) {
+  return workspace.sendOnlineRequest({ method: 'POST', url: '/time-entries', data });
 }
 
-export function closeTimeEntry(workspace, timeEntryId, data) {
-  return workspace.sendOnlineRequest({
-    method: 'POST',
-    url: `/time-entries/${timeEntryId}/close`,
-    data,
-    recordId: timeEntryId,
-  });
+export function correctTimeEntry(workspace, recordId, data) {
+  return workspace.sendOnlineRequest({ method: 'PATCH', url: `/time-entries/${recordId}`, data, recordId });
+}
+
+export function removeTimeEntry(workspace, recordId, data) {
+  return workspace.sendOnlineRequest({ method: 'POST', url: `/time-entries/${recordId}/remove`, data, recordId });
 }

@@ -1,3 +1,5 @@
+export { groupByKey } from '@truckside/domain/collections';
+
 /** Returns a sorted copy of `items`. `getKey` returns a string or a number, and is called once per item. */
 export function sortByKey(items, getKey, { isDescending = false } = {}) {
   const direction = isDescending ? -1 : 1;
@@ -5,17 +7,6 @@ export function sortByKey(items, getKey, { isDescending = false } = {}) {
     .map((item) => ({ item, key: getKey(item) }))
     .sort((first, second) => direction * (Number(first.key > second.key) - Number(first.key < second.key)))
     .map(({ item }) => item);
-}
-
-/** Returns a Map from each key to its items, in the order of `items`. */
-export function groupByKey(items, getKey) {
-  const groups = new Map();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key).push(item);
-  }
-  return groups;
 }
 
 export function isSameJson(first, second) {

@@ -5,6 +5,7 @@ import { seedCalendar } from './calendar.js';
 import { seedClients } from './clients.js';
 import { seedFinancialDocs } from './financialDocs.js';
 import { seedMessages } from './messages.js';
+import { seedPayroll } from './payroll.js';
 import { seedDocuments, seedPhotos } from './media.js';
 import { seedPortal } from './portal.js';
 import { OWNER_EMAIL, seedTeam } from './team.js';
@@ -41,4 +42,5 @@ export async function seedDemoCompany(dependencies) {
   await seedFinancialDocs(demo);
   await seedPortal(demo);
   await seedMessages(demo);
+  await seedPayroll(demo);
 }

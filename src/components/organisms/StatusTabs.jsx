@@ -8,7 +8,7 @@ import { fontSizes } from '@themes/metrics';
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 60;
 
-/** The tabs under a list. `tabs` are `{ name, label, icon }`, and `children(name)` renders one tab's content. */
+/** The tabs under a list. `tabs` are `{ name, label, icon, badgeCount }`, and `children(name)` renders one of them. */
 export default function StatusTabs({ tabs, children }) {
   const { colors } = useAppearance();
   const screenOptions = {
@@ -21,13 +21,14 @@ export default function StatusTabs({ tabs, children }) {
 
   return (
     <Tab.Navigator screenOptions={screenOptions}>
-      {tabs.map(({ name, label, icon }) => (
+      {tabs.map(({ name, label, icon, badgeCount }) => (
         <Tab.Screen
           key={name}
           name={name}
           options={{
             title: label,
             tabBarAccessibilityLabel: label,
+            tabBarBadge: badgeCount || undefined,
             tabBarIcon: ({ color }) => <AppIcon name={icon} color={color} />,
           }}
         >

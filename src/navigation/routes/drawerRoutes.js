@@ -1,6 +1,7 @@
 import { ADMIN_ROLES, isAdmin } from '@truckside/domain/members';
 import { countNewRequests } from '@repositories/requests';
 import { countAllUnreadMessages } from '@repositories/threads';
+import { countOpenReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { hasFieldWork } from '@repositories/workOrders';
 import AccountScreen from '@screens/App/Account/AccountScreen';
@@ -10,6 +11,8 @@ import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
 import DocumentListScreen from '@screens/App/Documents/DocumentListScreen';
 import FinancialDocListScreen from '@screens/App/FinancialDocs/FinancialDocListScreen';
 import ThreadListScreen from '@screens/App/Messages/ThreadListScreen';
+import OwnPayrollScreen from '@screens/App/Payroll/OwnPayrollScreen';
+import TeamPayrollScreen from '@screens/App/Payroll/TeamPayrollScreen';
 import RequestListScreen from '@screens/App/Requests/RequestListScreen';
 import TeamSettingsScreen from '@screens/App/Team/TeamSettingsScreen';
 import TimeOffListScreen from '@screens/App/TimeOff/TimeOffListScreen';
@@ -75,6 +78,23 @@ export const drawerRoutes = [
     labelKey: 'documents:title',
     icon: 'folder-outline',
     section: 'office',
+  },
+  {
+    name: 'TeamPayroll',
+    component: TeamPayrollScreen,
+    labelKey: 'payroll:title',
+    icon: 'cash-multiple',
+    section: 'team',
+    roles: ADMIN_ROLES,
+    getBadgeCount: countOpenReviews,
+  },
+  {
+    name: 'OwnPayroll',
+    component: OwnPayrollScreen,
+    labelKey: 'payroll:ownTitle',
+    icon: 'cash-multiple',
+    section: 'team',
+    roles: ['employee'],
   },
   {
     name: 'TimeOffList',

@@ -4,10 +4,12 @@ import { clockRoutes } from './clockRoutes';
 import { documentRoutes } from './documentRoutes';
 import { financialDocRoutes } from './financialDocRoutes';
 import { messageRoutes } from './messageRoutes';
+import { payrollRoutes } from './payrollRoutes';
 import { requestRoutes } from './requestRoutes';
 import { syncRoutes } from './syncRoutes';
 import { teamRoutes } from './teamRoutes';
 import { timeOffRoutes } from './timeOffRoutes';
+import { timesheetRoutes } from './timesheetRoutes';
 import { workOrderRoutes } from './workOrderRoutes';
 
 /** The screens that open above the drawer. Their route parameters hold ids, never records. */
@@ -18,9 +20,11 @@ export const stackRoutes = [
   ...documentRoutes,
   ...financialDocRoutes,
   ...messageRoutes,
+  ...payrollRoutes,
   ...requestRoutes,
   ...syncRoutes,
   ...teamRoutes,
   ...timeOffRoutes,
+  ...timesheetRoutes,
   ...workOrderRoutes,
 ];

@@ -3,7 +3,6 @@ import DetailRow from '@components/molecules/DetailRow';
 import SectionCard from '@components/molecules/SectionCard';
 import { useFormatter } from '@context/FormatterContext';
 import { useExternalLinks } from '@hooks/useExternalLinks';
-import { listClockEvents } from '@repositories/timeEntries';
 import { joinDetails } from '@utils/text';
 
 const EVENT_ICONS = {
@@ -13,9 +12,10 @@ const EVENT_ICONS = {
   clock_out: 'stop-circle-outline',
 };
 
-export default function ClockEventsCard({ timeEntry }) {
+/** `events` are `{ type, occurredAt, location }`. */
+export default function ClockEventsCard({ title, events, showsDates }) {
   const { t } = useTranslation('clock');
-  const { formatTime } = useFormatter();
+  const { formatDateTime, formatTime } = useFormatter();
   const { openMapPin } = useExternalLinks();
 
   function describeLocation(location) {
@@ -25,13 +25,13 @@ export default function ClockEventsCard({ timeEntry }) {
   }
 
   return (
-    <SectionCard title={t('timesAndLocations')}>
-      {listClockEvents(timeEntry).map(({ type, occurredAt, location }, index) => (
+    <SectionCard title={title}>
+      {events.map(({ type, occurredAt, location }, index) => (
         <DetailRow
           key={index}
           icon={EVENT_ICONS[type]}
           label={t(`events.${type}`)}
-          value={formatTime(occurredAt)}
+          value={showsDates ? formatDateTime(occurredAt) : formatTime(occurredAt)}
           description={describeLocation(location)}
           action={
             location && {

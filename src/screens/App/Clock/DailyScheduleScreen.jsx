@@ -55,7 +55,7 @@ export default function DailyScheduleScreen() {
     <WorkspaceScreen hidesClockStrip title={t('myDay.title')}>
       <RecordList
         data={buildRows(schedule)}
-        ListHeaderComponent={<DailySummary today={today} day={day} />}
+        ListHeaderComponent={<DailySummary today={today} day={day} workOrders={schedule.today} />}
         renderItem={renderRow}
         emptyState={{ icon: 'weather-sunny', title: t('myDay.emptyTitle'), message: t('myDay.emptyMessage') }}
       />

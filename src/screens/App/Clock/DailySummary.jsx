@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { sumWorkedMilliseconds } from '@truckside/domain/hours';
+import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -11,13 +12,15 @@ import { useWorkspace } from '@context/SessionContext';
 import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRecord, useRecords } from '@hooks/useRecords';
+import { useTimeEntryTitle } from '@hooks/useTimeEntryTitle';
 import { spacing } from '@themes/metrics';
 import LocationPermissionNotice from './LocationPermissionNotice';
 import RunningClockButtons from './RunningClockButtons';
 import RunningClockCard from './RunningClockCard';
+import TravelAndShopButtons from './TravelAndShopButtons';
 
-/** The top of My day: today's total, and the running clock with its buttons. */
-export default function DailySummary({ today, day }) {
+/** The top of My day: today's total, and the running clock with its buttons. `workOrders` are today's, in order. */
+export default function DailySummary({ today, day, workOrders }) {
   const { t } = useTranslation('clock');
   const navigation = useNavigation();
   const { memberId } = useWorkspace();
@@ -25,9 +28,19 @@ export default function DailySummary({ today, day }) {
   const now = useCurrentTime();
   const openTimeEntry = useOpenTimeEntry();
   const workOrder = useRecord('workOrders', openTimeEntry?.workOrderId);
+  const getTimeEntryTitle = useTimeEntryTitle();
   const todaysEntries = useRecords('timeEntries').filter(
     (timeEntry) => timeEntry.memberId === memberId && timeEntry.clockIn >= day.start && timeEntry.clockIn < day.end,
   );
+  const isVisited = ({ id }) =>
+    id === workOrder?.id ||
+    todaysEntries.some(({ entryType, workOrderId }) => entryType === 'job' && workOrderId === id);
+  const nextWorkOrder = workOrders.find((candidate) => isWorkOrderOpen(candidate) && !isVisited(candidate));
+
+  function openRunningEntry() {
+    if (workOrder) navigation.navigate('WorkOrder', { workOrderId: workOrder.id, screen: 'Clock' });
+    else navigation.navigate('TimeEntry', { timeEntryId: openTimeEntry.id });
+  }
 
   return (
     <View style={styles.summary}>
@@ -42,17 +55,16 @@ export default function DailySummary({ today, day }) {
       {openTimeEntry && (
         <RunningClockCard timeEntry={openTimeEntry}>
           <Divider />
-          {workOrder && (
-            <ListRow
-              icon="clipboard-text-outline"
-              title={workOrder.title}
-              subtitle={t('myDay.openClock')}
-              onPress={() => navigation.navigate('WorkOrder', { workOrderId: workOrder.id, screen: 'Clock' })}
-            />
-          )}
+          <ListRow
+            icon="clipboard-text-outline"
+            title={getTimeEntryTitle(openTimeEntry)}
+            subtitle={t('myDay.openClock')}
+            onPress={openRunningEntry}
+          />
           <RunningClockButtons timeEntry={openTimeEntry} />
         </RunningClockCard>
       )}
+      <TravelAndShopButtons openTimeEntry={openTimeEntry} nextWorkOrder={nextWorkOrder} />
       <LocationPermissionNotice />
     </View>
   );

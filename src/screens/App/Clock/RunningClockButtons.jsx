@@ -4,10 +4,12 @@ import { StyleSheet } from 'react-native';
 import AppButton from '@components/atoms/AppButton';
 import Row from '@components/atoms/Row';
 import { useClockActions } from '@hooks/useClockActions';
+import { useRecord } from '@hooks/useRecords';
 
 export default function RunningClockButtons({ timeEntry }) {
   const { t } = useTranslation('clock');
-  const { applyEntryAction } = useClockActions();
+  const { applyEntryAction, clockIn } = useClockActions();
+  const workOrder = useRecord('workOrders', timeEntry.workOrderId);
 
   const renderButton = (type, variant, icon) => (
     <AppButton
@@ -22,6 +24,16 @@ export default function RunningClockButtons({ timeEntry }) {
 
   return (
     <Row wraps gap="md">
+      {timeEntry.entryType === 'travel' && workOrder && (
+        <AppButton
+          isLarge
+          variant="success"
+          icon="map-marker-check-outline"
+          label={t('travel.arrive')}
+          style={styles.arriveButton}
+          onPress={() => clockIn(workOrder)}
+        />
+      )}
       {getClockState(timeEntry) === 'on_break'
         ? renderButton('end_break', 'success', 'play-circle-outline')
         : renderButton('start_break', 'outlined', 'coffee-outline')}
@@ -30,4 +42,4 @@ export default function RunningClockButtons({ timeEntry }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 136 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 136 }, arriveButton: { width: '100%' } });

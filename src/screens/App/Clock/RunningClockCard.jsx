@@ -1,4 +1,5 @@
 import { getClockState, getLastActionTime } from '@truckside/domain/clock';
+import { listClockEvents } from '@truckside/domain/timeEntries';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
@@ -10,8 +11,8 @@ import NoticeBanner from '@components/molecules/NoticeBanner';
 import SectionCard from '@components/molecules/SectionCard';
 import { CLOCK_STATE_TONES } from '@constants/clockStates';
 import { useFormatter } from '@context/FormatterContext';
-import { listClockEvents } from '@repositories/timeEntries';
 import { spacing } from '@themes/metrics';
+import { joinDetails } from '@utils/text';
 
 function LocationStatus({ timeEntry }) {
   const { t } = useTranslation('clock');
@@ -26,11 +27,12 @@ export default function RunningClockCard({ timeEntry, children }) {
   const { formatRecentTime } = useFormatter();
   const clockState = getClockState(timeEntry);
   const stateStart = clockState === 'on_break' ? getLastActionTime(timeEntry) : timeEntry.clockIn;
+  const typeLabel = timeEntry.entryType !== 'job' && t(`entryTypes.${timeEntry.entryType}`);
 
   return (
     <SectionCard>
       <View style={styles.face}>
-        <StatusBadge tone={CLOCK_STATE_TONES[clockState]} label={t(`states.${clockState}`)} />
+        <StatusBadge tone={CLOCK_STATE_TONES[clockState]} label={joinDetails(t(`states.${clockState}`), typeLabel)} />
         <ElapsedTime timeEntry={timeEntry} variant="display" maxFontSizeMultiplier={1} style={styles.digits} />
         <Row wraps style={styles.details}>
           <AppText variant="label" color="secondaryText">

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { listClockEvents } from '@truckside/domain/timeEntries';
 import { useTranslation } from 'react-i18next';
 import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
 import ActionBar from '@components/molecules/ActionBar';
+import NoticeBanner from '@components/molecules/NoticeBanner';
 import SectionCard from '@components/molecules/SectionCard';
 import PhotoSection from '@components/organisms/PhotoSection';
 import RecordScreen from '@components/organisms/RecordScreen';
@@ -21,23 +23,48 @@ function TimeEntryDetails({ timeEntry }) {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const isOwnEntry = useWorkspace().memberId === timeEntry.memberId;
+  const { id: timeEntryId, paycheckId } = timeEntry;
+  const canCorrect = isAdmin && !paycheckId && !timeEntry.isUnderReview;
+  const correctAction = {
+    icon: 'pencil-outline',
+    label: t('timesheets:form.correctTitle'),
+    onPress: () => navigation.navigate('TimeEntryForm', { timeEntryId }),
+  };
+  const removeItem = {
+    icon: 'delete-outline',
+    label: t('timesheets:remove.title'),
+    isDestructive: true,
+    onPress: () => navigation.navigate('RemoveTimeEntry', { timeEntryId }),
+  };
 
-  const footer = isAdmin && !timeEntry.clockOut && (
+  const footer = canCorrect && !timeEntry.clockOut && (
     <ActionBar>
       <AppButton
         variant="outlined"
         icon="stop-circle-outline"
-        label={t('close.title')}
-        onPress={() => navigation.navigate('CloseTimeEntry', { timeEntryId: timeEntry.id })}
+        label={t('timesheets:closeEntry')}
+        onPress={() => navigation.navigate('TimeEntryForm', { timeEntryId, closesEntry: true })}
       />
     </ActionBar>
   );
 
   return (
-    <WorkspaceScreen title={t('timeEntry')}>
+    <WorkspaceScreen
+      title={t('timeEntry')}
+      actions={[canCorrect && correctAction]}
+      menuItems={[canCorrect && removeItem]}
+    >
+      {paycheckId && (
+        <NoticeBanner
+          tone="success"
+          icon="lock-outline"
+          message={t('timesheets:locked')}
+          onPress={() => navigation.navigate('Paycheck', { paycheckId })}
+        />
+      )}
       <ScrollContent refreshControl={useRefreshControl()} footer={footer}>
         <TimeEntrySummaryCard timeEntry={timeEntry} />
-        <ClockEventsCard timeEntry={timeEntry} />
+        <ClockEventsCard title={t('timesAndLocations')} events={listClockEvents(timeEntry)} />
         {isOwnEntry && <TimeEntryNoteCard timeEntry={timeEntry} />}
         {!isOwnEntry && timeEntry.note !== '' && (
           <SectionCard title={t('common:fields.note')}>

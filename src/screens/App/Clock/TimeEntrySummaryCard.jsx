@@ -29,7 +29,11 @@ export default function TimeEntrySummaryCard({ timeEntry }) {
         {member?.name}
       </AppText>
       <AppText isCentered variant="label" color="secondaryText">
-        {joinDetails(workOrder && getWorkOrderHeading(workOrder), formatInstantDate(timeEntry.clockIn))}
+        {joinDetails(
+          timeEntry.entryType !== 'job' && t(`entryTypes.${timeEntry.entryType}`),
+          workOrder && getWorkOrderHeading(workOrder),
+          formatInstantDate(timeEntry.clockIn),
+        )}
       </AppText>
       <AppText isCentered variant="display">
         {formatDuration(workedMilliseconds)}

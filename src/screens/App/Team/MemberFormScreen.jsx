@@ -7,6 +7,7 @@ import { useFormatter } from '@context/FormatterContext';
 import { useWorkspace } from '@context/SessionContext';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { useCompany } from '@hooks/useMembership';
+import { usePayProfile } from '@hooks/usePayProfile';
 import { inviteMember, updateMember } from '@repositories/members';
 import { createMoneySchema, createPhoneSchema, createRequiredTextSchema } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
@@ -19,6 +20,9 @@ export default function MemberFormScreen({ navigation, route }) {
   const { formatPhone } = useFormatter();
   const { handleMemberError } = useSeatLimitPrompt();
   const member = useInitialRecord('members', route.params?.memberId);
+  const { currentRate } = usePayProfile(member?.id);
+  // An empty field would delete the member's rate history.
+  const rateSchema = currentRate ? createMoneySchema().required(t('common:validation.required')) : createMoneySchema();
 
   async function saveMember(fields, changedFields) {
     if (member) {
@@ -36,12 +40,12 @@ export default function MemberFormScreen({ navigation, route }) {
       initialValues={{
         name: member?.name ?? '',
         phone: formatPhone(member?.phone),
-        hourlyRate: member?.hourlyRate ?? '',
+        hourlyRate: currentRate ?? '',
       }}
       schema={object({
         name: createRequiredTextSchema(),
         phone: createPhoneSchema(country),
-        hourlyRate: createMoneySchema(),
+        hourlyRate: rateSchema,
       })}
       submitLabel={member ? t('common:save') : t('invite.submit')}
       onSubmit={saveMember}
@@ -50,7 +54,12 @@ export default function MemberFormScreen({ navigation, route }) {
       <SectionCard>
         <TextField name="name" kind="name" label={t('common:fields.name')} autoFocus={!member} />
         <TextField name="phone" kind="phone" label={t('common:fields.phone')} />
-        <TextField name="hourlyRate" kind="decimal" label={t('hourlyRate')} hint={t('hourlyRateHint')} />
+        <TextField
+          name="hourlyRate"
+          kind="decimal"
+          label={t('hourlyRate')}
+          hint={currentRate ? t('payroll:rates.changeHint') : t('hourlyRateHint')}
+        />
       </SectionCard>
     </FormScreen>
   );

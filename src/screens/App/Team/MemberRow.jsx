@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import InitialsAvatar from '@components/atoms/InitialsAvatar';
 import ListRow from '@components/molecules/ListRow';
 import { useFormatter } from '@context/FormatterContext';
+import { usePayProfile } from '@hooks/usePayProfile';
 import { joinDetails } from '@utils/text';
 import MemberStatusBadge from './MemberStatusBadge';
 
@@ -11,14 +12,12 @@ export default function MemberRow({ member }) {
   const { t } = useTranslation('team');
   const navigation = useNavigation();
   const { formatMoney } = useFormatter();
+  const { currentRate } = usePayProfile(member.id);
   return (
     <ListRow
       leading={<InitialsAvatar isLarge name={member.name} isHighlighted={isAdmin(member)} />}
       title={member.name}
-      subtitle={joinDetails(
-        t(`roles.${member.role}`),
-        member.hourlyRate && t('perHour', { rate: formatMoney(member.hourlyRate) }),
-      )}
+      subtitle={joinDetails(t(`roles.${member.role}`), currentRate && t('perHour', { rate: formatMoney(currentRate) }))}
       trailing={member.inviteExpiresAt && <MemberStatusBadge member={member} />}
       onPress={() => navigation.navigate('Member', { memberId: member.id })}
     />

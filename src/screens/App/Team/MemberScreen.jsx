@@ -7,6 +7,7 @@ import ScrollContent from '@components/organisms/ScrollContent';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useFormatter } from '@context/FormatterContext';
 import { useWorkspace } from '@context/SessionContext';
+import { usePayProfile } from '@hooks/usePayProfile';
 import { useRecord } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import InviteCard from './InviteCard';
@@ -21,6 +22,7 @@ export default function MemberScreen({ navigation, route }) {
   const refreshControl = useRefreshControl();
   const { memberId } = route.params;
   const member = useRecord('members', memberId);
+  const { currentRate } = usePayProfile(memberId);
 
   if (!member) {
     return (
@@ -49,7 +51,8 @@ export default function MemberScreen({ navigation, route }) {
           <DetailRow
             icon="cash"
             label={t('hourlyRate')}
-            value={member.hourlyRate ? formatMoney(member.hourlyRate) : t('noRate')}
+            value={currentRate ? formatMoney(currentRate) : t('noRate')}
+            onPress={() => navigation.navigate('PayProfile', { memberId })}
           />
         </SectionCard>
         {member.userId && !isOwner && !isSelf && <MemberAccessCard member={member} />}

@@ -24,8 +24,8 @@ export default function OffboardingCard({ member }) {
         <DetailRow
           icon="clock-alert-outline"
           label={t('offboarding.clockedInSince', { time: formatDateTime(openTimeEntry.clockIn) })}
-          value={t('clock:close.title')}
-          onPress={() => navigation.navigate('CloseTimeEntry', { timeEntryId: openTimeEntry.id })}
+          value={t('timesheets:closeEntry')}
+          onPress={() => navigation.navigate('TimeEntryForm', { timeEntryId: openTimeEntry.id, closesEntry: true })}
         />
       )}
       {workOrders.map((workOrder) => (

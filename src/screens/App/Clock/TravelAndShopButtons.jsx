@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppButton from '@components/atoms/AppButton';
+import Row from '@components/atoms/Row';
+import { useClockActions } from '@hooks/useClockActions';
+
+/** Starts travel to `nextWorkOrder`, if there is one, or shop time. Either one ends `openTimeEntry`. */
+export default function TravelAndShopButtons({ openTimeEntry, nextWorkOrder }) {
+  const { t } = useTranslation('clock');
+  const { clockIn } = useClockActions();
+  return (
+    <Row wraps gap="md">
+      {nextWorkOrder && openTimeEntry?.entryType !== 'travel' && (
+        <AppButton
+          variant={openTimeEntry ? 'primary' : 'outlined'}
+          icon="truck-outline"
+          label={openTimeEntry ? t('travel.nextJob') : t('travel.start')}
+          accessibilityHint={nextWorkOrder.title}
+          style={styles.button}
+          onPress={() => clockIn(nextWorkOrder, 'travel')}
+        />
+      )}
+      {openTimeEntry?.entryType !== 'shop' && (
+        <AppButton
+          variant="outlined"
+          icon="warehouse"
+          label={t('entryTypes.shop')}
+          style={styles.button}
+          onPress={() => clockIn(undefined, 'shop')}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 136 } });

@@ -1,0 +1,61 @@
+import { closeOpenBreak } from '@truckside/domain/clock';
+import { getInstantInZone } from '@truckside/domain/dates';
+import { MAX_TEXT_LENGTH } from '@truckside/domain/limits';
+import { findTimeEntryError } from '@truckside/domain/timeEntries';
+import { object, string } from 'yup';
+import { i18n } from '@i18n/translations';
+import { pickChangedFields } from '@utils/collections';
+import { createChoiceSchema, createRequiredTextSchema } from '@utils/fieldSchemas';
+
+const DEFAULT_START_TIME = '08:00';
+const DEFAULT_END_TIME = '16:00';
+
+function omitLocations(breaks) {
+  return breaks.map(({ start, end }) => ({ start, end }));
+}
+
+export function buildNewTimeEntry({ memberId = '', date }, timeZone) {
+  return {
+    memberId,
+    entryType: 'job',
+    workOrderId: null,
+    clockIn: getInstantInZone(date, DEFAULT_START_TIME, timeZone),
+    clockOut: getInstantInZone(date, DEFAULT_END_TIME, timeZone),
+    breaks: [],
+  };
+}
+
+export function getInitialValues({ memberId, entryType, workOrderId, clockIn, clockOut, breaks }, { closesEntry }) {
+  return {
+    memberId,
+    entryType,
+    workOrderId: workOrderId ?? '',
+    clockIn,
+    clockOut: clockOut ?? new Date().toISOString(),
+    isOpen: !clockOut && !closesEntry,
+    breaks: omitLocations(breaks),
+    reason: '',
+  };
+}
+
+function validateInstants({ clockIn, clockOut, isOpen, breaks }, { createError }) {
+  const end = isOpen ? null : clockOut;
+  const error = findTimeEntryError({ clockIn, clockOut: end, breaks: closeOpenBreak(breaks, end, null) }, new Date());
+  return !error || createError({ path: error.path, message: i18n.t(`timesheets:validation.${error.code}`) });
+}
+
+export const timeEntryFormSchema = object({
+  memberId: createChoiceSchema(),
+  workOrderId: string().when('entryType', { is: 'shop', otherwise: createChoiceSchema }),
+  reason: createRequiredTextSchema(MAX_TEXT_LENGTH),
+}).test('instants', validateInstants);
+
+/** Returns the request body for the form's cast `fields`. */
+export function buildTimeEntryFields({ isOpen, clockOut, workOrderId, ...fields }) {
+  return { ...fields, workOrderId: fields.entryType === 'shop' ? null : workOrderId, ...(!isOpen && { clockOut }) };
+}
+
+/** Leaves out what equals `timeEntry`, so that clock actions made while the form was open survive. */
+export function buildTimeEntryChanges(timeEntry, fields) {
+  return pickChangedFields({ ...timeEntry, breaks: omitLocations(timeEntry.breaks) }, buildTimeEntryFields(fields));
+}
