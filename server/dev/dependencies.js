@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
+import { addMonths } from 'date-fns/addMonths';
 import { createMediaStorage } from '../src/adapters/mediaStorage.js';
 import { ApiError } from '../src/errors.js';
+import { templateAiClient } from './aiClient.js';
 import { getMediaDirectory } from './database.js';
 
 function capitalizeWord(word) {
@@ -15,6 +17,13 @@ async function verifyDevToken(idToken) {
   return { googleSub: idToken, email, name: localPart.split('.').map(capitalizeWord).join(' ') };
 }
 
+/** Accepts `dev:<unique text>`. A plan lasts one month. */
+async function verifyDevReceipt({ receipt, now }) {
+  if (!/^dev:.{1,200}$/.test(receipt))
+    throw new ApiError(422, 'invalid_receipt', 'receipt does not have the form dev:<text>');
+  return { transactionId: receipt, expiresAt: addMonths(now, 1).toISOString() };
+}
+
 /** Returns the server's dependencies, with stand-ins for outside services. */
 export function createDevDependencies({ database, logger, publicUrl = 'https://truckside.example' }) {
   // In-process requests have no socket, and apps that share a database must not share rate limits.
@@ -27,5 +36,7 @@ export function createDevDependencies({ database, logger, publicUrl = 'https://t
     getClientAddress: () => clientAddress,
     getCurrentTime: () => new Date(),
     verifyGoogleToken: verifyDevToken,
+    aiClient: templateAiClient,
+    verifyReceipt: verifyDevReceipt,
   };
 }

@@ -1,4 +1,6 @@
 import pretty from 'pino-pretty';
+import { createAiClient } from '../src/adapters/aiClient.js';
+import { parseAiConfig } from '../src/config.js';
 import { openDatabase } from '../src/db/database.js';
 import { createClientAddressReader } from '../src/http/clientAddress.js';
 import { createLogger } from '../src/logger.js';
@@ -24,6 +26,10 @@ const publicUrl = getDevPublicUrl(port);
 const dependencies = { ...createDevDependencies({ database, logger, publicUrl }), middleware: browserMiddleware };
 await seedDemoCompany(dependencies);
 
-const server = await startServer({ ...dependencies, getClientAddress: createClientAddressReader(0) }, { port });
+const aiClient = createAiClient(parseAiConfig(process.env)) ?? dependencies.aiClient;
+const server = await startServer(
+  { ...dependencies, aiClient, getClientAddress: createClientAddressReader(0) },
+  { port },
+);
 closeOnSignals(server, dependencies);
 console.log(`Truckside dev server: http://localhost:${server.port}`);

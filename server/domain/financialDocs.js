@@ -97,3 +97,8 @@ export function getInvoiceFieldsFromEstimate(estimate) {
 export function getFieldsAfterEdit({ portalToken }) {
   return { status: portalToken ? 'sent' : 'draft', answeredBy: null, answeredAt: null };
 }
+
+/** Converts a price list item. */
+export function convertItemToLine({ name, description, unitPrice, taxable }) {
+  return { desc: `${name}\n${description}`.trim(), qty: '1', unitPrice, taxable };
+}

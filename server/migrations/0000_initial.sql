@@ -28,6 +28,27 @@ CREATE TABLE "activity_events" (
 	CONSTRAINT "activity_events_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "ai_drafts" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"doc_type" text NOT NULL,
+	"language" text NOT NULL,
+	"prompt" text NOT NULL,
+	"title" text NOT NULL,
+	"output" text NOT NULL,
+	"lines" jsonb NOT NULL,
+	"client_id" uuid,
+	"request_id" uuid,
+	"work_order_id" uuid,
+	"financial_doc_id" uuid,
+	"is_admin_only" boolean NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "ai_drafts_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "sessions" (
 	"token_hash" text PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
@@ -41,6 +62,13 @@ CREATE TABLE "users" (
 	"name" text NOT NULL,
 	"email" text NOT NULL,
 	CONSTRAINT "users_google_sub_unique" UNIQUE("google_sub")
+);
+--> statement-breakpoint
+CREATE TABLE "purchases" (
+	"transaction_id" text PRIMARY KEY NOT NULL,
+	"company_id" uuid,
+	"product_id" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "calendar_events" (
@@ -112,6 +140,7 @@ CREATE TABLE "companies" (
 	"week_starts_on" smallint NOT NULL,
 	"portal_enabled" boolean DEFAULT true NOT NULL,
 	"plan_tier" text NOT NULL,
+	"plan_expires_at" timestamp (3) with time zone,
 	"seat_limit" integer NOT NULL,
 	"ai_quota_monthly" integer NOT NULL,
 	"ai_used_this_month" integer DEFAULT 0 NOT NULL,
@@ -119,6 +148,7 @@ CREATE TABLE "companies" (
 	"storage_quota_bytes" bigint NOT NULL,
 	"storage_used_bytes" bigint DEFAULT 0 NOT NULL,
 	"period_start" date NOT NULL,
+	"period_day" smallint NOT NULL,
 	"next_work_order_number" integer DEFAULT 1001 NOT NULL,
 	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name || ' ' || city, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL,
@@ -504,7 +534,10 @@ CREATE TABLE "work_orders" (
 ALTER TABLE "mutations" ADD CONSTRAINT "mutations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "activity_events" ADD CONSTRAINT "activity_events_actor_fk" FOREIGN KEY ("company_id","actor_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_drafts" ADD CONSTRAINT "ai_drafts_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "ai_drafts" ADD CONSTRAINT "ai_drafts_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "purchases" ADD CONSTRAINT "purchases_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_events" ADD CONSTRAINT "calendar_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_events" ADD CONSTRAINT "calendar_events_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -561,7 +594,10 @@ ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_lead_fk" FOREIGN KEY ("com
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_request_fk" FOREIGN KEY ("company_id","request_id") REFERENCES "public"."requests"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "mutations_idempotency_index" ON "mutations" USING btree ("member_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "activity_events_sync_index" ON "activity_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "ai_drafts_sync_index" ON "ai_drafts" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "ai_drafts_member_index" ON "ai_drafts" USING btree ("company_id","member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "purchases_company_index" ON "purchases" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "calendar_events_sync_index" ON "calendar_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "calendar_events_start_index" ON "calendar_events" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "clients_sync_index" ON "clients" USING btree ("company_id","sync_version","id");--> statement-breakpoint

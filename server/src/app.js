@@ -14,6 +14,8 @@ import { createPortalPagesApp } from './portalPages/app.js';
  * @property {(honoContext: import('hono').Context) => string} getClientAddress Keys the limits on public writes.
  * @property {() => Date} getCurrentTime
  * @property {(idToken: string) => Promise<{ googleSub: string, name: string, email: string }>} verifyGoogleToken
+ * @property {import('./adapters/aiClient.js').AiClient | null} aiClient
+ * @property {import('./features/billing/service.js').ReceiptVerifier | null} verifyReceipt Null refuses purchases.
  * @property {import('hono').MiddlewareHandler[]} [middleware] Runs before every route.
  */
 

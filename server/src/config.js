@@ -15,9 +15,37 @@ const environmentSchema = z.object({
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
 
-/** Validates the production environment variables, and throws an error that names each invalid one. */
-export function parseConfig(environment) {
-  const result = environmentSchema.safeParse(environment);
+const aiEnvironmentSchema = z
+  .object({
+    AI_BASE_URL: z
+      .url({ protocol: /^https?$/ })
+      .or(z.literal(''))
+      .optional(),
+    AI_MODEL: z.string().default('default'),
+    AI_API_KEY: z.string().optional(),
+  })
+  .transform(({ AI_BASE_URL, AI_MODEL, AI_API_KEY }) => ({
+    baseUrl: AI_BASE_URL,
+    model: AI_MODEL,
+    apiKey: AI_API_KEY,
+  }));
+
+/** Throws an error that names each invalid variable. */
+function parseEnvironment(schema, environment) {
+  const result = schema.safeParse(environment);
   if (!result.success) throw new Error(`Invalid environment variables:\n${z.prettifyError(result.error)}`);
   return result.data;
+}
+
+export function parseConfig(environment) {
+  return parseEnvironment(environmentSchema, environment);
+}
+
+/** Returns the options of `createAiClient`. */
+export function parseAiConfig(environment) {
+  return parseEnvironment(aiEnvironmentSchema, environment);
+}
+
+export function parseDatabaseUrl(environment) {
+  return parseEnvironment(environmentSchema.pick({ DATABASE_URL: true }), environment).DATABASE_URL;
 }

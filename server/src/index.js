@@ -1,6 +1,7 @@
+import { createAiClient } from './adapters/aiClient.js';
 import { createGoogleTokenVerifier } from './adapters/googleTokenVerifier.js';
 import { createMediaStorage } from './adapters/mediaStorage.js';
-import { parseConfig } from './config.js';
+import { parseAiConfig, parseConfig } from './config.js';
 import { openDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
 import { createClientAddressReader } from './http/clientAddress.js';
@@ -8,6 +9,7 @@ import { createLogger } from './logger.js';
 import { closeOnSignals, startServer } from './server.js';
 
 const config = parseConfig(process.env);
+const aiClient = createAiClient(parseAiConfig(process.env));
 const logger = createLogger(config.LOG_LEVEL);
 
 await migrateDatabase(config.DATABASE_URL);
@@ -21,6 +23,8 @@ const dependencies = {
   getClientAddress: createClientAddressReader(config.TRUSTED_PROXY_COUNT),
   getCurrentTime: () => new Date(),
   verifyGoogleToken: createGoogleTokenVerifier({ clientIds: config.GOOGLE_CLIENT_IDS }),
+  aiClient,
+  verifyReceipt: null,
 };
 
 const server = await startServer(dependencies, { port: config.PORT });

@@ -19,8 +19,3 @@ export const getPriceListItemSearchText = defineSearchText((item) => [item.name,
 export function sortPriceListItems(items) {
   return sortByKey(items, getPriceListItemSearchText);
 }
-
-/** @param {import('@services/api/apiClient').ApiSchemas['PriceListItem']} item */
-export function convertItemToLine({ name, description, unitPrice, taxable }) {
-  return { desc: `${name}\n${description}`.trim(), qty: '1', unitPrice, taxable };
-}

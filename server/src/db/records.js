@@ -9,6 +9,11 @@ export function scopeToCompany(context, table, ...conditions) {
   return and(eq(table.companyId, context.companyId), isNull(table.deletedAt), ...conditions);
 }
 
+/** Like `scopeToCompany`, but matches only the rows of `entity` that the context's member may see. */
+export function scopeToViewer(context, entity, ...conditions) {
+  return and(getVisibilityCondition(entity, getViewer(context)), isNull(entity.table.deletedAt), ...conditions);
+}
+
 function createNotFoundError(entity, id) {
   return new ApiError(404, 'not_found', `${entity.name} has no record with id ${id}`);
 }
@@ -18,7 +23,7 @@ export async function selectRecords(context, entity, condition) {
   const rows = await context.db
     .select(entity.columns)
     .from(entity.table)
-    .where(and(getVisibilityCondition(entity, getViewer(context)), isNull(entity.table.deletedAt), condition));
+    .where(scopeToViewer(context, entity, condition));
   return rows.map((row) => entity.toRecord(row, context.member));
 }
 

@@ -4,7 +4,9 @@ import { payrollSettingsRoutes } from './payrollSettings/routes.js';
 import { payProfileRoutes } from './payProfiles/routes.js';
 import { paycheckRoutes } from './paychecks/routes.js';
 import { payAdjustmentRoutes } from './payAdjustments/routes.js';
+import { aiDraftRoutes } from './aiDrafts/routes.js';
 import { authRoutes } from './auth/routes.js';
+import { billingRoutes } from './billing/routes.js';
 import { calendarEventRoutes } from './calendarEvents/routes.js';
 import { clientRoutes } from './clients/routes.js';
 import { clockActionRoutes } from './clockActions/routes.js';
@@ -27,7 +29,9 @@ import { workOrderRoutes } from './workOrders/routes.js';
 
 /** @type {import('../http/registerRoute.js').Route[]} */
 export const apiRoutes = [
+  ...aiDraftRoutes,
   ...authRoutes,
+  ...billingRoutes,
   ...calendarEventRoutes,
   ...clientRoutes,
   ...clockActionRoutes,

@@ -19,12 +19,14 @@ function createSlugCandidates(name) {
 }
 
 async function insertCompany({ db, now }, profile) {
+  const periodStart = getDateInZone(now, profile.timeZone);
   const values = {
     ...profile,
     ...PLAN_LIMITS.free,
     planTier: 'free',
     phone: normalizePhoneField(profile.phone, profile.country),
-    periodStart: getDateInZone(now, profile.timeZone),
+    periodStart,
+    periodDay: Number(periodStart.slice(-2)),
     createdAt: now.toISOString(),
   };
   for (const slug of createSlugCandidates(profile.name)) {

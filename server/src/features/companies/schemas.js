@@ -7,6 +7,7 @@ import {
   dateSchema,
   emailSchema,
   idSchema,
+  instantSchema,
   nameSchema,
   phoneInputSchema,
   shortTextSchema,
@@ -40,7 +41,10 @@ export const companySchema = profileSchema
     slug: z.string(),
     portalEnabled: z.boolean(),
     publicUrl: z.string().describe("The origin of the portal's pages"),
+    aiEnabled: z.boolean().describe('Whether the server has an AI endpoint'),
+    purchasesEnabled: z.boolean().describe('Whether the server can verify store receipts'),
     planTier: z.enum(PLAN_TIERS),
+    planExpiresAt: instantSchema.nullable(),
     seatLimit: z.int(),
     aiQuotaMonthly: z.int(),
     aiUsedThisMonth: z.int(),
@@ -48,6 +52,7 @@ export const companySchema = profileSchema
     storageQuotaBytes: z.int(),
     storageUsedBytes: z.int(),
     periodStart: dateSchema,
+    periodDay: z.int().describe('The day of the month on which aiUsedThisMonth resets'),
   })
   .openapi('Company');
 

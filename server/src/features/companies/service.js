@@ -7,9 +7,14 @@ import { companies } from './tables.js';
 const storedFields = Object.keys(companySchema.shape).filter((field) => field in companies);
 const companyColumns = Object.fromEntries(storedFields.map((field) => [field, companies[field]]));
 
+/** Returns the fields of a company record that come from the server's configuration. */
+export function getServerSettings({ publicUrl, aiClient, verifyReceipt }) {
+  return { publicUrl, aiEnabled: Boolean(aiClient), purchasesEnabled: Boolean(verifyReceipt) };
+}
+
 export async function getCompany({ db, companyId, dependencies }) {
   const [company] = await db.select(companyColumns).from(companies).where(eq(companies.id, companyId));
-  return { ...company, publicUrl: dependencies.publicUrl };
+  return { ...company, ...getServerSettings(dependencies) };
 }
 
 export async function updateCompanyRow({ db, companyId, syncVersion, dependencies }, changes) {
@@ -18,7 +23,7 @@ export async function updateCompanyRow({ db, companyId, syncVersion, dependencie
     .set({ ...changes, syncVersion })
     .where(eq(companies.id, companyId))
     .returning(companyColumns);
-  return { ...company, publicUrl: dependencies.publicUrl };
+  return { ...company, ...getServerSettings(dependencies) };
 }
 
 export async function updateCompanyProfile(context, changes) {

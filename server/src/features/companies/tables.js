@@ -16,6 +16,7 @@ export const companies = pgTable('companies', {
   weekStartsOn: smallint().notNull(),
   portalEnabled: boolean().notNull().default(true),
   planTier: text().notNull(),
+  planExpiresAt: instantColumn(),
   seatLimit: integer().notNull(),
   aiQuotaMonthly: integer().notNull(),
   aiUsedThisMonth: integer().notNull().default(0),
@@ -23,6 +24,8 @@ export const companies = pgTable('companies', {
   storageQuotaBytes: counterColumn().notNull(),
   storageUsedBytes: counterColumn().notNull().default(0),
   periodStart: date().notNull(),
+  // The day of the month on which periods start. periodStart loses it in a shorter month.
+  periodDay: smallint().notNull(),
   nextWorkOrderNumber: integer().notNull().default(1001),
   searchText: searchTextColumn(`name || ' ' || city`),
   createdAt: instantColumn().notNull(),

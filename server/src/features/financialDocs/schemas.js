@@ -35,11 +35,12 @@ const quantitySchema = z
     `Expected a decimal string with at most ${MAX_QUANTITY_PLACES} places`,
   );
 
-const lineSchema = z.object({
+export const lineSchema = z.object({
   desc: createTextSchema(MAX_LINE_DESCRIPTION_LENGTH).min(1),
   qty: requirePositive(quantitySchema),
   unitPrice: moneySchema,
   taxable: z.boolean().default(true),
+  needsReview: z.boolean().optional().describe('An AI line that is not from the price list; sending removes it'),
 });
 
 const paymentSchema = z.object({

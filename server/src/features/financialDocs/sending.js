@@ -22,6 +22,7 @@ export async function issueFinancialDoc(context, financialDoc) {
   const changes = {
     status: financialDoc.status === 'draft' ? 'sent' : financialDoc.status,
     portalToken: randomBytes(PORTAL_TOKEN_BYTES).toString('hex'),
+    lines: financialDoc.lines.map(({ needsReview, ...line }) => line),
     issueDate,
     dueDate: resolveDueDate({ ...financialDoc, issueDate }),
   };

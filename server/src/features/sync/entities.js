@@ -3,6 +3,7 @@ import { payrollSettingsEntity } from '../payrollSettings/entity.js';
 import { payProfileEntity } from '../payProfiles/entity.js';
 import { paycheckEntity } from '../paychecks/entity.js';
 import { payAdjustmentEntity } from '../payAdjustments/entity.js';
+import { aiDraftEntity } from '../aiDrafts/entity.js';
 import { calendarEventEntity } from '../calendarEvents/entity.js';
 import { clientEntity } from '../clients/entity.js';
 import { documentEntity } from '../documents/entity.js';
@@ -20,6 +21,7 @@ import { workOrderEntity, workOrderNoteEntity } from '../workOrders/entity.js';
 
 /** The entities that phones cache. The company record is sent beside them, as `companies`. */
 export const syncedEntities = [
+  aiDraftEntity,
   calendarEventEntity,
   clientEntity,
   documentEntity,

@@ -5,7 +5,9 @@ import { z } from 'zod';
 import { decodeCursor } from '../../db/cursor.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { mutations } from '../../db/tables.js';
+import { getServerSettings } from '../companies/service.js';
 import { companies } from '../companies/tables.js';
+import { dueTaskColumns } from '../dueTasks/service.js';
 import { members } from '../members/tables.js';
 import { syncedEntities } from './entities.js';
 
@@ -41,6 +43,7 @@ const selectSyncHead = definePreparedQuery((db) =>
       nonce: companies.syncNonce,
       role: members.role,
       visibilityVersion: members.visibilityVersion,
+      dueTaskFields: dueTaskColumns,
     })
     .from(companies)
     .innerJoin(members, and(eq(members.companyId, companies.id), eq(members.id, placeholder('memberId'))))
@@ -55,12 +58,13 @@ const selectNonce = definePreparedQuery((db) =>
 );
 
 /**
- * Returns the company's latest `version` and `nonce`, the member's `role`, and a `scope` that changes with the member,
- * their visibility version, and the fields that this release syncs.
+ * Returns the company's latest `version`, `nonce` and `dueTaskFields`, the member's `role`, and a `scope` that changes
+ * with the member, their visibility version, the server's settings and the fields that this release syncs.
  */
-export async function getSyncHead({ db, companyId, member }) {
+export async function getSyncHead({ db, companyId, member, dependencies }) {
   const [{ visibilityVersion, ...head }] = await selectSyncHead(db, { companyId, memberId: member.id });
   const scopeHash = createHash('sha256').update(`${member.id} ${visibilityVersion} ${recordFormat}`);
+  scopeHash.update(JSON.stringify(getServerSettings(dependencies)));
   return { ...head, scope: scopeHash.digest('base64url').slice(0, HASH_LENGTH) };
 }
 

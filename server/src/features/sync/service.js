@@ -1,5 +1,6 @@
 import { encodeCursor } from '../../db/cursor.js';
 import { getCompany } from '../companies/service.js';
+import { runDueTasks } from '../dueTasks/service.js';
 import { createPagePosition, readChanges } from './changes.js';
 import { findResumablePosition, getSyncHead } from './position.js';
 
@@ -35,8 +36,9 @@ async function readPage(requestContext, cursor) {
 export async function getSyncPage(context, cursor) {
   // Most pulls find nothing, and one query without a transaction is enough to tell.
   const head = await getSyncHead(context);
+  const hasRunTasks = await runDueTasks(context, head.dueTaskFields);
   const position = await findResumablePosition(context, cursor, head);
-  if (position?.version === head.version && !position.page) {
+  if (!hasRunTasks && position?.version === head.version && !position.page) {
     return { cursor, hasMore: false, reset: false, records: {}, deletedIds: {} };
   }
   const { runTransaction } = context.dependencies.database;

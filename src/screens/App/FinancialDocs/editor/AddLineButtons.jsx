@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { convertItemToLine } from '@truckside/domain/financialDocs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,7 +9,7 @@ import OptionPicker from '@components/organisms/OptionPicker';
 import { useFormatter } from '@context/FormatterContext';
 import { useWorkspace } from '@context/SessionContext';
 import { useRecords } from '@hooks/useRecords';
-import { convertItemToLine, sortPriceListItems } from '@repositories/priceListItems';
+import { sortPriceListItems } from '@repositories/priceListItems';
 import { buildHoursLine, EMPTY_LINE } from '@screens/App/FinancialDocs/prefill';
 import { spacing } from '@themes/metrics';
 import { joinDetails } from '@utils/text';

@@ -1,0 +1,15 @@
+import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../db/columns.js';
+import { companies } from '../companies/tables.js';
+
+/** The key spans all companies, and a row outlives its company, so that a store transaction counts once. */
+export const purchases = pgTable(
+  'purchases',
+  {
+    transactionId: text().primaryKey(),
+    companyId: uuid().references(() => companies.id, { onDelete: 'set null' }),
+    productId: text().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index('purchases_company_index').on(table.companyId)],
+);
