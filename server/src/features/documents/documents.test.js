@@ -1,3 +1,4 @@
+import sharp from 'sharp';
 import { expect, test } from 'vitest';
 import { createEmployee, createOwner } from '../../../test/fixtures.js';
 import {
@@ -32,12 +33,26 @@ test("a document has its file's key, size and type", async () => {
 
 test.each([
   ['PDF', () => PDF_BYTES],
-  ['large image', () => createImage(3000, 100).png().toBuffer()],
+  ['large image with no metadata', () => createImage(3000, 100).png().toBuffer()],
 ])('a %s comes back byte for byte', async (_description, createBytes) => {
   const bytes = await createBytes();
   const { owner, filePath } = await createDocument({ bytes });
 
   expect(await owner.get(filePath)).toEqual(bytes);
+});
+
+test.each(['jpeg', 'png', 'webp'])('a %s photo comes back upright, at full size, without EXIF data', async (format) => {
+  const bytes = await createImage(3000, 100)
+    .withMetadata({ orientation: 6 })
+    .withExifMerge({ IFD3: { GPSLatitude: '45/1 31/1 12/1' } })
+    .toFormat(format)
+    .toBuffer();
+  const { owner, filePath } = await createDocument({ bytes });
+
+  const metadata = await sharp(await owner.get(filePath)).metadata();
+
+  expect(metadata).toMatchObject({ format, width: 100, height: 3000 });
+  expect(metadata.exif).toBeUndefined();
 });
 
 test.each([

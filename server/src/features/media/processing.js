@@ -22,6 +22,8 @@ import { ApiError } from '../../errors.js';
 const MAX_INPUT_PIXELS = 100_000_000;
 const MAX_GRAPHIC_EDGE_PIXELS = 1024;
 const THUMBNAIL_EDGE_PIXELS = 480;
+// With force: false, these options apply only to an input of that format.
+const DOCUMENT_ENCODING_OPTIONS = { quality: 92, force: false };
 
 function resizeUpright(bytes, maxEdgePixels) {
   // The default, failOn: 'warning', also refuses the harmless irregularities of some phones' JPEGs.
@@ -39,6 +41,14 @@ async function encodeImage(image) {
   return { bytes: data, mime: `image/${info.format}`, width: info.width, height: info.height };
 }
 
+/** Keeps the image's format and size. Encoding loses detail, so an image with no metadata to remove stays unchanged. */
+function removeImageMetadata({ bytes, mime, metadata }) {
+  const { exif, xmp, iptc, comments, width, height } = metadata;
+  if (!exif && !xmp && !iptc && !comments) return { bytes, mime, width, height };
+  const image = resizeUpright(bytes, Math.max(width, height));
+  return encodeImage(image.jpeg(DOCUMENT_ENCODING_OPTIONS).webp(DOCUMENT_ENCODING_OPTIONS));
+}
+
 // sharp writes no metadata, so encoding drops EXIF data, the GPS position included.
 const fileKinds = {
   photo: {
@@ -51,7 +61,7 @@ const fileKinds = {
     maxBytes: MAX_PHOTO_BYTES,
     convertImage: ({ bytes }) => encodeImage(resizeUpright(bytes, MAX_GRAPHIC_EDGE_PIXELS).png()),
   },
-  document: { mimeTypes: DOCUMENT_MIME_TYPES, maxBytes: MAX_DOCUMENT_BYTES, convertImage: (original) => original },
+  document: { mimeTypes: DOCUMENT_MIME_TYPES, maxBytes: MAX_DOCUMENT_BYTES, convertImage: removeImageMetadata },
 };
 
 function rejectCorruptFile(cause) {
@@ -60,12 +70,12 @@ function rejectCorruptFile(cause) {
 
 async function processImage(bytes, mime, convertImage) {
   const metadata = await sharp(bytes, { limitInputPixels: false }).metadata().catch(rejectCorruptFile);
-  const { width, height } = metadata.autoOrient;
+  const { width, height } = metadata;
   if (width * height > MAX_INPUT_PIXELS) {
     throw new ApiError(413, 'payload_too_large', `A ${width}x${height} image exceeds ${MAX_INPUT_PIXELS} pixels`);
   }
   try {
-    const image = await convertImage({ bytes, mime, width, height });
+    const image = await convertImage({ bytes, mime, metadata });
     const thumbnailBytes = await convertToJpeg(resizeUpright(image.bytes, THUMBNAIL_EDGE_PIXELS)).toBuffer();
     return { ...image, thumbnailBytes };
   } catch (error) {
@@ -75,7 +85,8 @@ async function processImage(bytes, mime, convertImage) {
 
 /**
  * Validates a file by its content and prepares it for storage. A `photo` becomes an upright JPEG, a `graphic` a PNG
- * that keeps its transparency, and a `document` stays unchanged. This is slow, so call it outside a mutation.
+ * that keeps its transparency, and a `document` image loses only its metadata. This is slow, so call it outside a
+ * mutation.
  *
  * @param {Pick<import('../../http/multipart.js').UploadedFile, 'sizeBytes' | 'readBytes'>} uploadedFile
  * @param {keyof typeof fileKinds} fileKind
