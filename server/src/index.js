@@ -1,6 +1,6 @@
 import { createAiClient } from './adapters/aiClient.js';
 import { createGoogleTokenVerifier } from './adapters/googleTokenVerifier.js';
-import { createMediaStorage } from './adapters/mediaStorage.js';
+import { assertMediaDirectoryWritable, createMediaStorage } from './adapters/mediaStorage.js';
 import { parseAiConfig, parseConfig } from './config.js';
 import { openDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
@@ -12,6 +12,7 @@ const config = parseConfig(process.env);
 const aiClient = createAiClient(parseAiConfig(process.env));
 const logger = createLogger(config.LOG_LEVEL);
 
+await assertMediaDirectoryWritable(config.MEDIA_DIRECTORY);
 await migrateDatabase(config.DATABASE_URL);
 const database = openDatabase(config.DATABASE_URL, logger);
 

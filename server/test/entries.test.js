@@ -26,6 +26,13 @@ describe('production entry', () => {
     expect(serverProcess.getOutput()).toContain('GOOGLE_CLIENT_IDS');
   });
 
+  test('exits when MEDIA_DIRECTORY is not a writable directory', async () => {
+    const serverProcess = spawnNodeProcess(['src/index.js'], { MEDIA_DIRECTORY: 'package.json' });
+
+    expect(await serverProcess.waitForExit()).toBe(1);
+    expect(serverProcess.getOutput()).toContain('MEDIA_DIRECTORY "package.json" is not writable');
+  });
+
   test('answers the request in progress before exiting on SIGTERM', async () => {
     const owner = await createOwner(createTestApp({ getCurrentTime: () => new Date() }));
     const server = await startProductionServer();

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { mkdir, open, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 
@@ -24,4 +25,16 @@ export function createMediaStorage(rootDirectory) {
     },
     deleteFile: (key) => rm(getPath(key), { force: true }),
   };
+}
+
+/** Writes a real file, because permission bits do not reveal a full or read-only network volume. */
+export async function assertMediaDirectoryWritable(rootDirectory) {
+  const storage = createMediaStorage(rootDirectory);
+  const key = `write-check-${randomUUID()}`;
+  try {
+    await storage.writeFile(key, key);
+    await storage.deleteFile(key);
+  } catch (error) {
+    throw new Error(`MEDIA_DIRECTORY "${rootDirectory}" is not writable: ${error.message}`, { cause: error });
+  }
 }
