@@ -30,7 +30,7 @@ module.exports = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: brandColors.gold,
     },
-    blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
+    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
     '@react-native-community/datetimepicker',
@@ -56,6 +56,7 @@ module.exports = {
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-splash-screen', { image: './assets/splash-icon.png', imageWidth: 120, backgroundColor: brandColors.navy }],
     ['./plugins/withAsyncStorageSize', { sizeMegabytes: 200 }],
+    './plugins/withLegacyStoragePermission',
     ...googleSignInPlugins,
   ],
 };
