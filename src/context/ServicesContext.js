@@ -5,6 +5,7 @@ import { createContext, use } from 'react';
  *
  * @typedef {ReturnType<typeof import('@services/device/deviceServices').createDeviceServices> & {
  *   apiUrl: string,
+ *   billing: import('@services/billing/unavailableBilling').Billing,
  *   googleSignIn: ReturnType<typeof import('@services/device/googleSignIn').createGoogleSignIn>,
  * }} Services
  */

@@ -1,3 +1,4 @@
+import { aiDraftMutationTypes } from './aiDrafts';
 import { calendarEventMutationTypes } from './calendarEvents';
 import { clientMutationTypes } from './clients';
 import { clockMutationTypes } from './clockActions';
@@ -17,6 +18,7 @@ import { workOrderMutationTypes } from './workOrders';
  * @type {Record<string, import('@sync/recordView').MutationType>}
  */
 export const mutationTypes = {
+  ...aiDraftMutationTypes,
   ...calendarEventMutationTypes,
   ...clientMutationTypes,
   ...clockMutationTypes,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Platform } from 'react-native';
 import { WebSocket } from 'ws';
+import { unavailableBilling } from '@services/billing/unavailableBilling';
 import NativeDateTimePicker from '@services/device/NativeDateTimePicker';
 import { SITE_LOCATION } from '../../server/test/fixtures';
 import { createMemoryFiles } from './memoryFiles';
@@ -27,6 +28,7 @@ export function createTestServices(network) {
     DateTimePicker: NativeDateTimePicker,
     WebSocket,
     apiUrl: network.url,
+    billing: unavailableBilling,
     createId: randomUUID,
     googleSignIn: { requestIdToken: jest.fn(), signOut: jest.fn() },
     keyValueStorage: createMemoryStorage(),

@@ -1,6 +1,7 @@
 import { addDaysToDate, getDateInZone, getInstantInZone } from '@truckside/domain/dates';
 import { createApp } from '../../src/app.js';
 import { signInAs } from '../apiSession.js';
+import { seedAiDrafts } from './aiDrafts.js';
 import { seedCalendar } from './calendar.js';
 import { seedClients } from './clients.js';
 import { seedFinancialDocs } from './financialDocs.js';
@@ -42,5 +43,6 @@ export async function seedDemoCompany(dependencies) {
   await seedFinancialDocs(demo);
   await seedPortal(demo);
   await seedMessages(demo);
+  await seedAiDrafts(demo);
   await seedPayroll(demo);
 }

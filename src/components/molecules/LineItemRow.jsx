@@ -5,6 +5,7 @@ import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
 import { useFormatter } from '@context/FormatterContext';
 import { joinDetails } from '@utils/text';
+import IconLabel from './IconLabel';
 
 /** A line of an estimate or invoice. `hasTax` tells whether its document has a tax rate. */
 export default function LineItemRow({ line, hasTax }) {
@@ -18,6 +19,9 @@ export default function LineItemRow({ line, hasTax }) {
         <AppText variant="label" color="secondaryText">
           {joinDetails(calculation, hasTax && !line.taxable && t('lines.untaxed'))}
         </AppText>
+        {line.needsReview && (
+          <IconLabel icon="alert-outline" variant="caption" color="warning" label={t('assistant:unchecked.label')} />
+        )}
       </Fill>
       <AppText isBold>{formatMoney(calculateLineAmount(line))}</AppText>
     </Row>

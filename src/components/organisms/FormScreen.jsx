@@ -21,9 +21,11 @@ import ScrollContent from './ScrollContent';
  */
 export default function FormScreen({
   title,
+  banner,
   initialValues,
   schema,
   submitLabel,
+  submitIcon,
   onSubmit,
   secondarySubmit,
   onError,
@@ -74,13 +76,19 @@ export default function FormScreen({
           onPress={() => submitForm(secondarySubmit.onSubmit)}
         />
       )}
-      <AppButton label={submitLabel ?? t('save')} isLoading={isSubmitting} onPress={() => submitForm(onSubmit)} />
+      <AppButton
+        icon={submitIcon}
+        label={submitLabel ?? t('save')}
+        isLoading={isSubmitting}
+        onPress={() => submitForm(onSubmit)}
+      />
     </ActionBar>
   );
 
   return (
     <FormikProvider value={form}>
       <ScreenFrame title={title}>
+        {banner}
         <ScrollContent footer={footer}>{children}</ScrollContent>
       </ScreenFrame>
     </FormikProvider>

@@ -5,6 +5,7 @@ import { countOpenReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { hasFieldWork } from '@repositories/workOrders';
 import AccountScreen from '@screens/App/Account/AccountScreen';
+import AssistantScreen from '@screens/App/Assistant/AssistantScreen';
 import CalendarScreen from '@screens/App/Calendar/CalendarScreen';
 import ClientListScreen from '@screens/App/Clients/ClientListScreen';
 import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
@@ -71,6 +72,13 @@ export const drawerRoutes = [
     icon: 'file-document-outline',
     section: 'office',
     roles: ADMIN_ROLES,
+  },
+  {
+    name: 'Assistant',
+    component: AssistantScreen,
+    labelKey: 'assistant:title',
+    icon: 'creation-outline',
+    section: 'office',
   },
   {
     name: 'DocumentList',

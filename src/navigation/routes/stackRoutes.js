@@ -1,3 +1,4 @@
+import { assistantRoutes } from './assistantRoutes';
 import { calendarRoutes } from './calendarRoutes';
 import { clientRoutes } from './clientRoutes';
 import { clockRoutes } from './clockRoutes';
@@ -14,6 +15,7 @@ import { workOrderRoutes } from './workOrderRoutes';
 
 /** The screens that open above the drawer. Their route parameters hold ids, never records. */
 export const stackRoutes = [
+  ...assistantRoutes,
   ...calendarRoutes,
   ...clientRoutes,
   ...clockRoutes,

@@ -1,14 +1,8 @@
+import { raceWithTimeout } from '@utils/timeouts';
+
 const GPS_TIMEOUT_MILLISECONDS = 5_000;
 // The permission prompt can stay open for hours. It must not hold the queue, or add a much later position to the tap.
 const TOTAL_TIMEOUT_MILLISECONDS = 60_000;
-
-function raceWithTimeout(promise, timeoutMilliseconds) {
-  let timeoutId;
-  const timeoutPromise = new Promise((resolve) => {
-    timeoutId = setTimeout(() => resolve(null), timeoutMilliseconds);
-  });
-  return Promise.race([promise, timeoutPromise]).finally(() => clearTimeout(timeoutId));
-}
 
 async function requestPosition(locationService) {
   if (!(await locationService.requestPermission())) return null;

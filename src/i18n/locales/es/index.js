@@ -1,4 +1,5 @@
 export { default as account } from './account.json';
+export { default as assistant } from './assistant.json';
 export { default as auth } from './auth.json';
 export { default as calendar } from './calendar.json';
 export { default as clients } from './clients.json';
@@ -9,6 +10,7 @@ export { default as financialDocs } from './financialDocs.json';
 export { default as media } from './media.json';
 export { default as messages } from './messages.json';
 export { default as payroll } from './payroll.json';
+export { default as plan } from './plan.json';
 export { default as portal } from '@truckside/domain/portalTexts/es';
 export { default as portalSettings } from './portalSettings.json';
 export { default as priceListItems } from './priceListItems.json';

@@ -1,6 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import Fill from '@components/atoms/Fill';
 import FloatingAddButton from '@components/atoms/FloatingAddButton';
+import Row from '@components/atoms/Row';
 import IconLabel from '@components/molecules/IconLabel';
 import ListRow from '@components/molecules/ListRow';
 import SearchField from '@components/molecules/SearchField';
@@ -10,6 +12,7 @@ import { useFormatter } from '@context/FormatterContext';
 import { useCompany, useIsAdmin } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
 import { getDocumentSearchText, listFolders, sortDocuments } from '@repositories/documents';
+import PlanButton from '@screens/App/Plan/PlanButton';
 import { filterByQuery } from '@utils/search';
 import DocumentIcon from './DocumentIcon';
 import DocumentRow from './DocumentRow';
@@ -27,7 +30,14 @@ function StorageUsage() {
   const { formatFileSize } = useFormatter();
   const { storageUsedBytes, storageQuotaBytes } = useCompany();
   const label = t('storageUsage', { used: formatFileSize(storageUsedBytes), quota: formatFileSize(storageQuotaBytes) });
-  return <IconLabel icon="cloud-outline" label={label} />;
+  return (
+    <Row>
+      <Fill>
+        <IconLabel icon="cloud-outline" label={label} />
+      </Fill>
+      <PlanButton />
+    </Row>
+  );
 }
 
 /** The top level, whose search covers every folder, or the folder named by the parameter `folder`. */

@@ -9,6 +9,7 @@ import { useRecordSelector } from '@hooks/useRecords';
 import { useWorkOrderTimeEntries } from '@hooks/useWorkOrderTimeEntries';
 import { findWorkOrderDoc } from '@repositories/financialDocs';
 import { isOutsideWorkingSet } from '@repositories/workOrders';
+import DraftWithAiButton from '@screens/App/Assistant/DraftWithAiButton';
 import FinancialDocRow from './FinancialDocRow';
 
 /** For admins: the work order's estimate and invoice, and once it is done, the button that bills it. */
@@ -49,6 +50,7 @@ export default function WorkOrderBillingCard({ workOrder }) {
           onPress={() => navigation.navigate('FinancialDocForm', { type: 'invoice', workOrderId })}
         />
       )}
+      {canBill && <DraftWithAiButton editorParams={{ type: 'invoice', workOrderId }} />}
     </SectionCard>
   );
 }

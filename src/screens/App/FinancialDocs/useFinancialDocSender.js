@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '@context/ConfirmationContext';
 import { useFormatter } from '@context/FormatterContext';
 import { useServices } from '@context/ServicesContext';
 import { useWorkspace } from '@context/SessionContext';
@@ -11,6 +12,7 @@ export function useFinancialDocSender() {
   const { t } = useTranslation('financialDocs');
   const workspace = useWorkspace();
   const company = useCompany();
+  const requestConfirmation = useConfirmation();
   const { formatMoney } = useFormatter();
   const { localFiles, shareText, sms } = useServices();
 
@@ -28,18 +30,32 @@ export function useFinancialDocSender() {
     };
   }
 
+  /** Wraps `send`, so that it asks first when the document has AI lines that nobody checked. */
+  function requireReview(send) {
+    return async (financialDocId) => {
+      const { lines } = workspace.view.getRecord('financialDocs', financialDocId) ?? { lines: [] };
+      const count = lines.filter((line) => line.needsReview).length;
+      const confirmation = {
+        title: t('assistant:unchecked.title'),
+        message: t('assistant:unchecked.message', { count }),
+        confirmLabel: t('assistant:unchecked.confirm'),
+      };
+      if (count === 0 || (await requestConfirmation(confirmation))) await send(financialDocId);
+    };
+  }
+
   return {
-    async sendBySms(financialDocId) {
+    sendBySms: requireReview(async (financialDocId) => {
       const { phone, text } = await prepareMessage(financialDocId);
       if (await sms.isAvailable()) await sms.openComposer(phone ? [phone] : [], text);
       else await shareText(text);
-    },
-    async shareLink(financialDocId) {
+    }),
+    shareLink: requireReview(async (financialDocId) => {
       await shareText((await prepareMessage(financialDocId)).text);
-    },
-    async sharePdf(financialDocId) {
+    }),
+    sharePdf: requireReview(async (financialDocId) => {
       await postFinancialDocAction(workspace, financialDocId, 'send');
       await localFiles.shareFile(await downloadFinancialDocPdf(workspace, financialDocId));
-    },
+    }),
   };
 }

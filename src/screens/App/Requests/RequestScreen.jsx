@@ -11,7 +11,9 @@ import { useWorkspace } from '@context/SessionContext';
 import { useRecords } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { transitionRequest } from '@repositories/requests';
+import DraftWithAiButton from '@screens/App/Assistant/DraftWithAiButton';
 import FinancialDocCard from '@screens/App/FinancialDocs/FinancialDocCard';
+import PlanButton from '@screens/App/Plan/PlanButton';
 import { showErrorToast } from '@utils/toasts';
 import DeclineButton from './DeclineButton';
 import RequestActionBar from './RequestActionBar';
@@ -42,7 +44,11 @@ function RequestDetails({ request }) {
         {unsavedPhotoCount > 0 && (
           <NoticeBanner isInset icon="image-off-outline" message={t('unsavedPhotos', { count: unsavedPhotoCount })} />
         )}
+        {unsavedPhotoCount > 0 && <PlanButton />}
         <PhotoSection title={t('photos')} target={{ ownerType: 'request', ownerId: id }} />
+        {request.status !== 'declined' && financialDocs.length === 0 && (
+          <DraftWithAiButton editorParams={{ type: 'estimate', requestId: id }} />
+        )}
         {financialDocs.map((financialDoc) => (
           <FinancialDocCard key={financialDoc.id} financialDoc={financialDoc} />
         ))}

@@ -9,6 +9,7 @@ import { useFormatter } from '@context/FormatterContext';
 import { translateError } from '@i18n/translations';
 import { isClockMutation, isStoredForReview } from '@repositories/clockActions';
 import { getMutationContent, getMutationTitleKey } from '@repositories/failedMutations';
+import PlanButton from '@screens/App/Plan/PlanButton';
 import { isUploadMutation } from '@sync/uploadEngine';
 import MutationGroupActions from './MutationGroupActions';
 import UploadGroupContent from './UploadGroupContent';
@@ -47,6 +48,7 @@ export default function MutationGroupCard({ mutations }) {
         />
       )}
       {isInReview && <IconLabel icon="check-circle-outline" color="success" label={t('sentForReview')} />}
+      {failure?.code === 'storage_quota_exceeded' && <PlanButton />}
       <MutationGroupActions mutations={mutations} />
     </SectionCard>
   );

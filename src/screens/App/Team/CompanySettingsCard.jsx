@@ -24,6 +24,7 @@ const SETTINGS_LINKS = [
     hintKey: 'financialDocs:settings.hint',
   },
   { routeName: 'PriceList', icon: 'tag-outline', titleKey: 'priceListItems:title', hintKey: 'priceListItems:hint' },
+  { routeName: 'Plan', icon: 'gauge', titleKey: 'plan:title', hintKey: 'plan:hint' },
 ];
 
 export default function CompanySettingsCard() {

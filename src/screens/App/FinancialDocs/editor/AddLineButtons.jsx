@@ -37,7 +37,7 @@ function PriceListPicker({ onAdd, onDismiss }) {
   );
 }
 
-export default function AddLineButtons({ lines, workOrderIds, onAdd }) {
+export default function AddLineButtons({ lines, workOrderIds, onAdd, onDraftWithAi }) {
   const { t } = useTranslation('financialDocs');
   const { view } = useWorkspace();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -62,6 +62,9 @@ export default function AddLineButtons({ lines, workOrderIds, onAdd }) {
           label={t('lines.addHours')}
           onPress={() => onAdd(missingHoursLine)}
         />
+      )}
+      {onDraftWithAi && (
+        <AppButton variant="text" icon="creation-outline" label={t('assistant:draftWithAi')} onPress={onDraftWithAi} />
       )}
       {isPickerOpen && <PriceListPicker onAdd={onAdd} onDismiss={() => setIsPickerOpen(false)} />}
     </Row>

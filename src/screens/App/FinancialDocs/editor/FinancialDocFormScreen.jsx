@@ -7,25 +7,38 @@ import TextField from '@components/molecules/TextField';
 import FormScreen from '@components/organisms/FormScreen';
 import { useWorkspace } from '@context/SessionContext';
 import { useInitialRecord } from '@hooks/useInitialRecord';
+import { updateAiDraft } from '@repositories/aiDrafts';
 import { createFinancialDoc, updateFinancialDoc } from '@repositories/financialDocMutations';
 import { getFinancialDocName } from '@repositories/financialDocs';
+import ReviewBanner from '@screens/App/Assistant/ReviewBanner';
 import { getNewDocFields } from '@screens/App/FinancialDocs/prefill';
 import { useFinancialDocSender } from '@screens/App/FinancialDocs/useFinancialDocSender';
 import { AppError } from '@utils/errors';
 import { showSuccessToast } from '@utils/toasts';
+import AiDraftCard from './AiDraftCard';
+import { mergeAiDraft } from './aiDraftFields';
 import { convertToApiFields, financialDocSchema, getFormValues } from './financialDocForm';
 import HeaderFields from './HeaderFields';
 import LinesEditor from './LinesEditor';
 import TotalsEditor from './TotalsEditor';
 
-/** The route's parameters are `{ financialDocId }`, or `{ type, clientId?, requestId?, workOrderId? }` for a new draft. */
+/**
+ * The route's parameters are `{ financialDocId }`, or `{ type, clientId?, requestId?, workOrderId? }` for a new draft.
+ * `aiDraftId` fills that from an AI draft, and `startsAiDraft` requests one.
+ */
 export default function FinancialDocFormScreen({ navigation, route }) {
   const { t } = useTranslation('financialDocs');
   const workspace = useWorkspace();
   const { sendBySms } = useFinancialDocSender();
   const savedDoc = useInitialRecord('financialDocs', route.params.financialDocId);
-  const [initialFields] = useState(() => savedDoc ?? getNewDocFields(workspace.view, route.params));
-  const { type, status = 'draft', aiDrafted, answeredAt, workOrderIds } = initialFields;
+  const [aiDraft, setAiDraft] = useState(useInitialRecord('aiDrafts', route.params.aiDraftId));
+  const [aiCardProps, setAiCardProps] = useState(route.params.startsAiDraft ? { submitsOnMount: true } : null);
+  const [initialFields] = useState(() => {
+    const fields = savedDoc ?? getNewDocFields(workspace.view, route.params);
+    return aiDraft ? mergeAiDraft(fields, aiDraft) : fields;
+  });
+  const { type, status = 'draft', answeredAt, workOrderIds } = initialFields;
+  const isAiDrafted = Boolean(aiDraft || initialFields.aiDrafted);
   const isDraft = status === 'draft';
 
   /** Saves and leaves the form. Returns the document's id. */
@@ -35,13 +48,14 @@ export default function FinancialDocFormScreen({ navigation, route }) {
       requiresLines && fields.lines.length === 0 ? 'document_has_no_lines' : findAmountViolation(fields);
     if (violationCode) throw new AppError(violationCode, `The ${type} violates the rule ${violationCode}`);
 
-    if (savedDoc) {
-      await updateFinancialDoc(workspace, savedDoc, convertToApiFields(changedValues));
-      navigation.goBack();
-      return savedDoc.id;
-    }
-    const financialDocId = await createFinancialDoc(workspace, { ...initialFields, ...fields });
-    navigation.replace('FinancialDoc', { financialDocId });
+    const aiFields = aiDraft && { aiDrafted: true };
+    if (savedDoc) await updateFinancialDoc(workspace, savedDoc, { ...convertToApiFields(changedValues), ...aiFields });
+    const financialDocId =
+      savedDoc?.id ?? (await createFinancialDoc(workspace, { ...initialFields, ...fields, ...aiFields }));
+    if (aiDraft) await updateAiDraft(workspace, aiDraft, { financialDocId });
+
+    if (savedDoc) navigation.goBack();
+    else navigation.replace('FinancialDoc', { financialDocId });
     return financialDocId;
   }
 
@@ -54,9 +68,20 @@ export default function FinancialDocFormScreen({ navigation, route }) {
     await sendBySms(await saveDocument(values, changedValues, { requiresLines: true }));
   }
 
+  // The card stays in view: above the lines when it opens with the screen, and otherwise under its button.
+  const aiCard = aiCardProps && (
+    <AiDraftCard
+      {...aiCardProps}
+      initialFields={initialFields}
+      onDrafted={setAiDraft}
+      onClose={() => setAiCardProps(null)}
+    />
+  );
+
   const submitProps = isDraft
     ? {
         submitLabel: t('send.sms'),
+        submitIcon: 'message-text-outline',
         onSubmit: saveAndSend,
         secondarySubmit: { label: t('saveDraft'), onSubmit: saveWithToast },
       }
@@ -65,14 +90,20 @@ export default function FinancialDocFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={savedDoc ? getFinancialDocName(savedDoc) : t(`${type}.new`)}
+      banner={isDraft && isAiDrafted && <ReviewBanner />}
       initialValues={getFormValues(initialFields)}
       schema={financialDocSchema}
       {...submitProps}
     >
-      {isDraft && aiDrafted && <NoticeBanner isInset icon="creation-outline" message={t('aiDrafted')} />}
       {Boolean(answeredAt) && <NoticeBanner isInset icon="alert-outline" message={t('needsNewAnswer')} />}
       <HeaderFields financialDoc={{ ...initialFields, status }} />
-      <LinesEditor workOrderIds={type === 'invoice' ? workOrderIds : []} />
+      {aiCardProps?.submitsOnMount && aiCard}
+      <LinesEditor
+        key={aiDraft?.id}
+        workOrderIds={type === 'invoice' && !isAiDrafted ? workOrderIds : []}
+        onDraftWithAi={isDraft && !aiCardProps ? () => setAiCardProps({ submitsOnMount: false }) : undefined}
+      />
+      {!aiCardProps?.submitsOnMount && aiCard}
       <TotalsEditor />
       <SectionCard>
         <TextField multiline name="notes" label={t('fields.notes')} />

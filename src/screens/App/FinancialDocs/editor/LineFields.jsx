@@ -17,13 +17,14 @@ import { isLineComplete, parseLineAmounts } from './financialDocForm';
 export default function LineFields({ index, onFocus, onDone, onRemove }) {
   const { t } = useTranslation('financialDocs');
   const { formatMoney } = useFormatter();
-  const { values, setFieldTouched } = useFormikContext();
+  const { values, setFieldTouched, setFieldValue } = useFormikContext();
   const line = values.lines[index];
   const parsedLine = parseLineAmounts(line);
   const name = `lines.${index}`;
 
   function finishLine() {
     Keyboard.dismiss();
+    if (line.needsReview) setFieldValue(`${name}.needsReview`, undefined);
     if (isLineComplete(line)) onDone();
     else for (const field of ['desc', 'qty', 'unitPrice']) setFieldTouched(`${name}.${field}`);
   }

@@ -22,7 +22,7 @@ const CollapsedLine = memo(function CollapsedLine({ line, index, hasTax, onExpan
 });
 
 /** The tapped line and every incomplete one show their inputs; the others show as the client will read them. */
-export default function LinesEditor({ workOrderIds }) {
+export default function LinesEditor({ workOrderIds, onDraftWithAi }) {
   const { t } = useTranslation('financialDocs');
   const { lines, taxPercent } = useFormikContext().values;
   const [expandedIndex, setExpandedIndex] = useState(() => lines.findIndex((line) => !isLineComplete(line)));
@@ -57,7 +57,9 @@ export default function LinesEditor({ workOrderIds }) {
             <Divider />
           </Fragment>
         ))}
-        {lines.length < MAX_LINE_COUNT && <AddLineButtons lines={lines} workOrderIds={workOrderIds} onAdd={addLine} />}
+        {lines.length < MAX_LINE_COUNT && (
+          <AddLineButtons lines={lines} workOrderIds={workOrderIds} onAdd={addLine} onDraftWithAi={onDraftWithAi} />
+        )}
       </SectionCard>
     );
   }

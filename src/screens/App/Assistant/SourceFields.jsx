@@ -1,0 +1,86 @@
+import { isValidReportPeriod } from '@truckside/domain/aiDrafts';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import DateRangePicker from '@components/molecules/DateRangePicker';
+import PickerButton from '@components/molecules/PickerButton';
+import OptionPicker from '@components/organisms/OptionPicker';
+import { useWorkspace } from '@context/SessionContext';
+import { useRecord } from '@hooks/useRecords';
+import { sortClients } from '@repositories/clients';
+import { findWorkOrderDoc } from '@repositories/financialDocs';
+import { getRequestTitle } from '@repositories/requests';
+import { getWorkOrderHeading, sortWorkOrders } from '@repositories/workOrders';
+import { sortByKey } from '@utils/collections';
+
+const NEWEST_FIRST = { isDescending: true };
+
+const workOrderSource = {
+  field: 'workOrderId',
+  entityName: 'workOrders',
+  getLabel: getWorkOrderHeading,
+  sortRecords: (workOrders) => sortWorkOrders(workOrders, NEWEST_FIRST),
+};
+
+const SOURCES_BY_DOC_TYPE = {
+  estimate: {
+    field: 'requestId',
+    entityName: 'requests',
+    getLabel: getRequestTitle,
+    sortRecords: (requests) => sortByKey(requests, (request) => request.createdAt, NEWEST_FIRST),
+    isOffered: (request) => !['completed', 'declined'].includes(request.status),
+  },
+  invoice: {
+    ...workOrderSource,
+    isOffered: ({ id, status }, view) => status === 'done' && !findWorkOrderDoc(view, id, 'invoice'),
+  },
+  client_letter: { field: 'clientId', entityName: 'clients', getLabel: ({ name }) => name, sortRecords: sortClients },
+  office_note: workOrderSource,
+};
+
+function SourcePicker({ source, sources, onChange }) {
+  const { field, entityName, getLabel, sortRecords, isOffered = () => true } = source;
+  const { t } = useTranslation('assistant');
+  const { view } = useWorkspace();
+  const [isOpen, setIsOpen] = useState(false);
+  const selectedRecord = useRecord(entityName, sources[field]);
+  const label = t(`fields.${field}`);
+
+  function listOptions() {
+    const records = [...view.getRecords(entityName).values()].filter((record) => isOffered(record, view));
+    return sortRecords(records).map((record) => ({
+      value: record.id,
+      label: getLabel(record),
+      description: view.getRecord('clients', record.clientId)?.name ?? record.address,
+    }));
+  }
+
+  return (
+    <>
+      <PickerButton label={label} text={selectedRecord && getLabel(selectedRecord)} onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <OptionPicker
+          title={label}
+          options={[{ value: null, label: t('noSource') }, ...listOptions()]}
+          selectedValues={[selectedRecord?.id ?? null]}
+          onSelect={(id) => onChange({ [field]: id })}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Edits `sources`: the fields of a draft request that name the record or the period to draft from. */
+export default function SourceFields({ docType, sources, onChange }) {
+  const { t } = useTranslation('assistant');
+  if (docType !== 'report') {
+    return <SourcePicker source={SOURCES_BY_DOC_TYPE[docType]} sources={sources} onChange={onChange} />;
+  }
+  return (
+    <DateRangePicker
+      {...sources.period}
+      hint={isValidReportPeriod(sources.period) ? undefined : t('periodLimit')}
+      onChange={(firstDate, lastDate) => onChange({ period: { firstDate, lastDate } })}
+    />
+  );
+}

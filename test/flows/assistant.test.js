@@ -1,0 +1,176 @@
+import { screen } from '@testing-library/react-native';
+import { createClockActionSender, createCrew } from '../../server/test/fixtures';
+import { setAiUsage } from '../../server/test/planFixtures';
+import {
+  expectNoText,
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  selectOption,
+  tapButton,
+  tapControl,
+  tapDialogButton,
+  tapTab,
+  typeText,
+  waitForScreen,
+} from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+const PROMPT_LABEL = 'What should it cover?';
+const UNCHECKED_TEXT = /Not in your price list/;
+
+let server;
+let crew;
+let owner;
+
+beforeEach(async () => {
+  server = await startTestServer();
+  crew = await createCrew(server);
+  owner = crew.owner;
+  await owner.post('/price-list-items', { name: 'Irrigation labor', unitPrice: '85.00' });
+  await owner.post('/price-list-items', { name: 'Zone valve', unitPrice: '42.99' });
+});
+
+async function typePrompt(docTypeName, prompt, session = owner) {
+  const phone = await launchSignedIn(server, session);
+  await openDrawerScreen('AI assistant');
+  await tapControl('radio', docTypeName);
+  await typeText(PROMPT_LABEL, prompt);
+  return phone;
+}
+
+async function requestFirstDraft(buttonName = 'Write draft') {
+  await tapButton(buttonName);
+  await expectText('What is sent to the AI');
+  await tapDialogButton('Continue');
+}
+
+async function expectInputValue(value) {
+  expect(await waitForScreen(() => screen.getByDisplayValue(value))).toBeOnTheScreen();
+}
+
+describe('quota', () => {
+  test('acceptance 2: with the monthly messages used, a draft appears and the top-up balance drops to 2', async () => {
+    await setAiUsage(server.queryRows, owner, { aiUsedThisMonth: 200, aiTopupBalance: 3 });
+    await typePrompt('Client letter', 'Rain moves the job to Friday');
+
+    await requestFirstDraft();
+
+    await expectInputValue(/Dear.*Rain moves the job to Friday/s);
+    await expectText('Review before use.');
+    await expectText('2 left');
+    expect(await owner.get('/company')).toMatchObject({ aiUsedThisMonth: 200, aiTopupBalance: 2 });
+  });
+
+  test('acceptance 3: with no messages left, no draft is made and the buy prompt is shown', async () => {
+    await setAiUsage(server.queryRows, owner, { aiUsedThisMonth: 200 });
+    await typePrompt('Office note', 'Order valves');
+
+    await tapButton('Write draft');
+
+    await expectText("You're out of AI messages");
+    await tapDialogButton('Buy messages');
+    await expectText('AI top-up');
+    expect((await owner.get('/ai/drafts')).items).toEqual([]);
+  });
+
+  test('offline, the screen asks for a connection and keeps the prompt through a restart', async () => {
+    const phone = await typePrompt('Office note', 'Order valves');
+    await phone.network.setMode('offline');
+    await requestFirstDraft();
+    await expectText(/AI needs a connection/);
+
+    phone.launchApp();
+    await openDrawerScreen('AI assistant');
+
+    await expectInputValue('Order valves');
+  });
+
+  test('a retry after a lost response is charged once', async () => {
+    const phone = await typePrompt('Office note', 'Order valves');
+    await phone.network.setMode('losesResponses');
+    await requestFirstDraft();
+    await expectServerItems(owner, '/ai/drafts', [{ prompt: 'Order valves' }]);
+    await phone.network.setMode('online');
+
+    await tapButton('Write draft');
+
+    await expectText('199 left');
+  });
+});
+
+describe('text drafts', () => {
+  test("an employee's edit is shared, and kept after leaving the screen", async () => {
+    const phone = await typePrompt('Office note', 'Order valves', crew.helper);
+    expect(screen.queryByText('Invoice')).toBeNull();
+    await requestFirstDraft();
+
+    await typeText('Text', 'Order 3 valves.');
+    await tapButton('Share');
+    await tapButton('Back');
+
+    expect(phone.services.shareText).toHaveBeenCalledWith('Order 3 valves.');
+    await expectServerItems(crew.helper, '/ai/drafts', [{ output: 'Order 3 valves.' }]);
+  });
+
+  test('Save as PDF adds the edited draft to Documents', async () => {
+    await typePrompt('Client letter', 'Rain moves the job to Friday');
+    await requestFirstDraft();
+    await typeText('Title', 'Rain delay');
+
+    await tapButton('Save as PDF');
+
+    await expectServerItems(owner, '/documents', [{ name: 'Rain delay', mime: 'application/pdf' }]);
+  });
+});
+
+describe('estimates and invoices', () => {
+  test('an estimate opens in its editor, and its draft then leads to the saved document', async () => {
+    await typePrompt('Estimate', 'Replace a valve');
+    await requestFirstDraft();
+    await selectOption('Client', /Harbor Dental/);
+    await tapButton('Save draft');
+    await expectServerItems(owner, '/financial-docs', [{ aiDrafted: true, total: '172.99' }]);
+    await tapButton('Back');
+
+    await tapButton(/Replace a valve/);
+
+    await expectText('Estimate #1');
+  });
+
+  test("a done work order's invoice has the crew's hours and materials, and asks about an unchecked line", async () => {
+    const { lead, workOrder } = crew;
+    const sendClockAction = createClockActionSender(lead, workOrder.id);
+    await sendClockAction('clock_in', '03:00');
+    await sendClockAction('clock_out', '06:30', { note: 'Replaced one valve' });
+    await lead.post(`/work-orders/${workOrder.id}/complete`);
+    await launchSignedIn(server, owner);
+    await openDrawerScreen('Work orders');
+    await tapTab(/^Done/);
+    await tapButton(/Irrigation repair/);
+
+    await requestFirstDraft('Draft invoice with AI');
+    await expectText('3.5 × $85.00');
+    await tapButton('Send by text');
+    await tapDialogButton('Send anyway');
+
+    const expectedInvoice = { status: 'sent', aiDrafted: true, total: '385.49', workOrderIds: [workOrder.id] };
+    await expectServerItems(owner, '/financial-docs', [expectedInvoice]);
+  });
+
+  test("a request's estimate marks an unlisted line until it is checked", async () => {
+    const request = await owner.post('/requests', { clientId: crew.workOrder.clientId, details: 'A valve leaks' });
+    await launchSignedIn(server, owner);
+    await openDrawerScreen(/Requests/);
+    await tapButton(/A valve leaks/);
+    await requestFirstDraft('Draft estimate with AI');
+
+    await tapButton(UNCHECKED_TEXT);
+    await tapButton('Done');
+
+    await expectNoText(UNCHECKED_TEXT);
+    await tapButton('Save draft');
+    await expectServerItems(owner, '/financial-docs', [{ requestId: request.id, aiDrafted: true }]);
+  });
+});
