@@ -22,7 +22,9 @@ const fontsByPath = new Map();
 function loadFont(path) {
   if (!fontsByPath.has(path)) {
     const bytes = readFileSync(resolvePackageFile(path));
-    fontsByPath.set(path, { bytes, parsedFont: parseFont(bytes) });
+    const font = parseFont(bytes);
+    const codePoints = new Set(font.characterSet.filter((codePoint) => font.hasGlyphForCodePoint(codePoint)));
+    fontsByPath.set(path, { bytes, codePoints });
   }
   return fontsByPath.get(path);
 }
@@ -32,7 +34,7 @@ export function splitIntoFontRuns(text, isBold) {
   const paths = isBold ? BOLD_FONT_PATHS : REGULAR_FONT_PATHS;
   const runs = [];
   for (const character of text) {
-    const hasGlyph = (path) => loadFont(path).parsedFont.hasGlyphForCodePoint(character.codePointAt(0));
+    const hasGlyph = (path) => loadFont(path).codePoints.has(character.codePointAt(0));
     const fontBytes = loadFont(paths.find(hasGlyph) ?? paths[0]).bytes;
     if (runs.at(-1)?.fontBytes === fontBytes) runs.at(-1).text += character;
     else runs.push({ fontBytes, text: character });

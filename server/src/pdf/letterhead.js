@@ -7,7 +7,7 @@ const LOGO_MAX_HEIGHT = 56;
 /**
  * Draws the company's logo and details at the left, and `title` with `subtitle` at the right.
  *
- * @param {{ company: object, logoBytes?: Buffer, formatter: object }} letterhead From `loadLetterhead`.
+ * @param {{ company: object, logoBytes?: Uint8Array, formatter: object }} letterhead
  * @param {{ title: string, subtitle?: import('./text.js').Paragraph }} heading
  */
 export function drawLetterhead(pdf, { company, logoBytes, formatter }, { title, subtitle = {} }) {

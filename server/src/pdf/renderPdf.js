@@ -19,7 +19,7 @@ function drawFooters(pdf, title) {
 }
 
 /** Returns the bytes of the PDF that `drawContent(pdf)` draws, on `country`'s paper size and with numbered pages. */
-export async function renderPdf({ title, language, country }, drawContent) {
+export function renderPdf({ title, language, country }, drawContent) {
   const pdf = new PDFDocument({
     size: LETTER_PAPER_COUNTRIES.includes(country) ? 'LETTER' : 'A4',
     margins: MARGINS,
@@ -27,7 +27,7 @@ export async function renderPdf({ title, language, country }, drawContent) {
     info: { Title: title, Creator: 'Truckside' },
     bufferPages: true,
   });
-  await drawContent(pdf);
+  drawContent(pdf);
   drawFooters(pdf, title);
   pdf.end();
   return buffer(pdf);

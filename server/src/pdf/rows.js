@@ -1,5 +1,4 @@
 // Each function draws at `pdf.y`, across the page's content width, and leaves `pdf.y` under what it drew.
-import { setImmediate } from 'node:timers/promises';
 import { COLORS, TEXT_STYLES } from './styles.js';
 import { drawTextLine, layOutParagraph } from './text.js';
 
@@ -78,7 +77,7 @@ export function drawSection(pdf, label, paragraphs) {
  * @param {(Cell & { header: string })[]} columns
  * @param {import('./text.js').Paragraph[][][]} rows Each row has the paragraphs of each column.
  */
-export async function drawTable(pdf, columns, rows) {
+export function drawTable(pdf, columns, rows) {
   function drawHeader() {
     const cells = columns.map((column) => ({
       ...column,
@@ -97,7 +96,5 @@ export async function drawTable(pdf, columns, rows) {
     const cells = columns.map((column, index) => ({ ...column, paragraphs: row[index] }));
     drawRow(pdf, cells, { verticalPadding: CELL_PADDING, addPage });
     drawDivider(pdf);
-    // Yields the event loop, so that a long table does not delay other requests.
-    await setImmediate();
   }
 }

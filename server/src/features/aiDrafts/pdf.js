@@ -2,24 +2,17 @@ import { isFinancialDocType } from '@truckside/domain/aiDrafts';
 import { PDF_MIME_TYPE } from '@truckside/domain/media';
 import { getRecord, insertRecord } from '../../db/records.js';
 import { createValidationError } from '../../errors.js';
-import { drawLetterhead } from '../../pdf/letterhead.js';
-import { renderPdf } from '../../pdf/renderPdf.js';
-import { CELL_PADDING, drawRow } from '../../pdf/rows.js';
-import { TEXT_STYLES } from '../../pdf/styles.js';
+import { renderPdfInWorker } from '../../pdf/workerPool.js';
 import { loadLetterhead } from '../companies/letterhead.js';
 import { documentEntity } from '../documents/entity.js';
 import { attachFile } from '../media/attachments.js';
 import { executeMutationWithFiles } from '../media/files.js';
 import { aiDraftEntity } from './entity.js';
 
-async function renderDraftPdf(context, { title, output, language }) {
-  const letterhead = await loadLetterhead(context, language);
-  const subtitle = { text: letterhead.formatter.formatInstantDate(context.now), style: TEXT_STYLES.secondary };
-  return renderPdf({ title, language, country: letterhead.company.country }, (pdf) => {
-    drawLetterhead(pdf, letterhead, { title: '', subtitle });
-    drawRow(pdf, [{ paragraphs: [{ text: title, style: TEXT_STYLES.heading }] }]);
-    drawRow(pdf, [{ paragraphs: [{ text: output }] }], { verticalPadding: CELL_PADDING });
-  });
+const LAYOUT_URL = new URL('./pdfLayout.js', import.meta.url);
+
+async function renderDraftPdf(context, aiDraft) {
+  return renderPdfInWorker(LAYOUT_URL, { ...(await loadLetterhead(context)), aiDraft, now: context.now });
 }
 
 /** Adds the draft's current text to Documents, as a PDF on the company's letterhead. Returns the document. */

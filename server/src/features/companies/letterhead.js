@@ -2,7 +2,6 @@ import { buffer } from 'node:stream/consumers';
 import { and, eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { selectRecords } from '../../db/records.js';
-import { createFormatter } from '../../formatter.js';
 import { mediaEntity } from '../media/entity.js';
 import { media } from '../media/tables.js';
 import { getCompany } from './service.js';
@@ -11,7 +10,7 @@ async function readLogo(context) {
   const isLogo = and(eq(media.ownerId, context.companyId), eq(media.ownerType, 'companyLogo'));
   const [logo] = await selectRecords(context, mediaEntity, isLogo);
   const file = logo && (await context.dependencies.mediaStorage.openFile(logo.key));
-  // PDFKit would split a PNG's alpha channel on the event loop; it embeds an opaque PNG without decoding it.
+  // PDFKit decodes a PNG to split its alpha channel, but embeds an opaque PNG without decoding it.
   return (
     file &&
     sharp(await buffer(file.stream))
@@ -21,8 +20,7 @@ async function readLogo(context) {
   );
 }
 
-/** Returns what `drawLetterhead` needs. */
-export async function loadLetterhead(context, language) {
+export async function loadLetterhead(context) {
   const [company, logoBytes] = await Promise.all([getCompany(context), readLogo(context)]);
-  return { company, logoBytes, formatter: createFormatter(language, company) };
+  return { company, logoBytes };
 }

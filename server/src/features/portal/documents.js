@@ -9,7 +9,7 @@ import { financialDocs } from '../financialDocs/tables.js';
 import { getInvoiceSettings } from '../invoiceSettings/service.js';
 import { isInvoiceReviewed } from '../reviews/service.js';
 import { openPortalByToken } from './companies.js';
-import { consumePublicWriteLimit } from './rateLimits.js';
+import { consumePublicPdfLimit, consumePublicWriteLimit } from './rateLimits.js';
 import { portalDocSchema } from './schemas.js';
 
 export function openDocumentLink(publicContext, portalToken) {
@@ -34,6 +34,7 @@ export async function getPortalDoc(publicContext, portalToken) {
 
 export async function renderPortalPdf(publicContext, portalToken, language) {
   const { context, record } = await openDocumentLink(publicContext, portalToken);
+  await consumePublicPdfLimit(context);
   return renderFinancialDocPdf(context, record.id, language);
 }
 

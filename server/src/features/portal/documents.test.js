@@ -26,6 +26,14 @@ test('a link downloads the PDF', async () => {
   expect(String(await visitor.get(`/portal/docs/${portalToken}/pdf`))).toMatch(/^%PDF-/);
 });
 
+test('the eleventh PDF download in a row from one address is refused', async () => {
+  const { portalToken } = await createSentInvoice(owner);
+  const path = `/portal/docs/${portalToken}/pdf`;
+  await Promise.all(Array.from({ length: 10 }, () => visitor.get(path)));
+
+  expectApiError(await visitor.send('GET', path), 429, 'rate_limited');
+});
+
 describe('answers', () => {
   test.each([
     ['accept', 'accepted'],
