@@ -90,6 +90,31 @@ CREATE TABLE "calendar_events" (
 	CONSTRAINT "calendar_events_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "checklist_items" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"text" text NOT NULL,
+	"position" integer NOT NULL,
+	"checked_at" timestamp (3) with time zone,
+	"checked_by" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "checklist_items_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "checklist_templates" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"item_texts" jsonb NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "checklist_templates_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "clients" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -242,6 +267,19 @@ CREATE TABLE "invoice_settings" (
 	"deleted_at" timestamp (3) with time zone,
 	"sync_version" bigint NOT NULL,
 	CONSTRAINT "invoice_settings_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "materials" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"price_list_item_id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"qty" numeric NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "materials_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
 CREATE TABLE "media" (
@@ -440,6 +478,20 @@ CREATE TABLE "reviews" (
 	CONSTRAINT "reviews_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "signatures" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"work_order_id" uuid NOT NULL,
+	"signer_name" text NOT NULL,
+	"path" text NOT NULL,
+	"signed_at" timestamp (3) with time zone NOT NULL,
+	"collected_by" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "signatures_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "time_entries" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -540,6 +592,10 @@ ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY
 ALTER TABLE "purchases" ADD CONSTRAINT "purchases_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_events" ADD CONSTRAINT "calendar_events_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "calendar_events" ADD CONSTRAINT "calendar_events_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_items" ADD CONSTRAINT "checklist_items_member_fk" FOREIGN KEY ("company_id","checked_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "checklist_templates" ADD CONSTRAINT "checklist_templates_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clients" ADD CONSTRAINT "clients_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "clock_actions" ADD CONSTRAINT "clock_actions_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -554,6 +610,9 @@ ALTER TABLE "work_order_links" ADD CONSTRAINT "work_order_links_company_id_compa
 ALTER TABLE "work_order_links" ADD CONSTRAINT "work_order_links_doc_fk" FOREIGN KEY ("company_id","financial_doc_id") REFERENCES "public"."financial_docs"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_order_links" ADD CONSTRAINT "work_order_links_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invoice_settings" ADD CONSTRAINT "invoice_settings_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "materials" ADD CONSTRAINT "materials_price_list_item_fk" FOREIGN KEY ("company_id","price_list_item_id") REFERENCES "public"."price_list_items"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "media" ADD CONSTRAINT "media_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
@@ -577,6 +636,9 @@ ALTER TABLE "price_list_items" ADD CONSTRAINT "price_list_items_company_id_compa
 ALTER TABLE "requests" ADD CONSTRAINT "requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "requests" ADD CONSTRAINT "requests_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reviews" ADD CONSTRAINT "reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "signatures" ADD CONSTRAINT "signatures_member_fk" FOREIGN KEY ("company_id","collected_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
@@ -600,6 +662,9 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> sta
 CREATE INDEX "purchases_company_index" ON "purchases" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "calendar_events_sync_index" ON "calendar_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "calendar_events_start_index" ON "calendar_events" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "checklist_items_sync_index" ON "checklist_items" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "checklist_items_work_order_index" ON "checklist_items" USING btree ("company_id","work_order_id");--> statement-breakpoint
+CREATE INDEX "checklist_templates_sync_index" ON "checklist_templates" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "clients_sync_index" ON "clients" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "clients_name_index" ON "clients" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "clients_phone_index" ON "clients" USING btree ("company_id","phone");--> statement-breakpoint
@@ -619,6 +684,8 @@ CREATE INDEX "work_order_links_sync_index" ON "work_order_links" USING btree ("c
 CREATE UNIQUE INDEX "work_order_links_work_order_index" ON "work_order_links" USING btree ("company_id","work_order_id","financial_doc_type") WHERE "work_order_links"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "work_order_links_doc_index" ON "work_order_links" USING btree ("company_id","financial_doc_id");--> statement-breakpoint
 CREATE INDEX "invoice_settings_sync_index" ON "invoice_settings" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "materials_sync_index" ON "materials" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "materials_work_order_index" ON "materials" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "media_sync_index" ON "media" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "media_owner_index" ON "media" USING btree ("company_id","owner_id","added_at");--> statement-breakpoint
 CREATE INDEX "members_sync_index" ON "members" USING btree ("company_id","sync_version","id");--> statement-breakpoint
@@ -648,6 +715,8 @@ CREATE INDEX "requests_phone_index" ON "requests" USING btree ("phone","created_
 CREATE INDEX "reviews_sync_index" ON "reviews" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "reviews_invoice_index" ON "reviews" USING btree ("company_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "reviews_created_index" ON "reviews" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "signatures_sync_index" ON "signatures" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "signatures_work_order_index" ON "signatures" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "time_entries_sync_index" ON "time_entries" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "time_entries_one_open_index" ON "time_entries" USING btree ("company_id","member_id") WHERE clock_out is null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "time_entries_clock_in_index" ON "time_entries" USING btree ("company_id","clock_in","id");--> statement-breakpoint

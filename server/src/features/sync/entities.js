@@ -1,21 +1,24 @@
-import { timeEntryReviewEntity } from '../timeEntryReviews/entity.js';
-import { payrollSettingsEntity } from '../payrollSettings/entity.js';
-import { payProfileEntity } from '../payProfiles/entity.js';
-import { paycheckEntity } from '../paychecks/entity.js';
-import { payAdjustmentEntity } from '../payAdjustments/entity.js';
 import { aiDraftEntity } from '../aiDrafts/entity.js';
 import { calendarEventEntity } from '../calendarEvents/entity.js';
+import { checklistItemEntity, checklistTemplateEntity } from '../checklists/entity.js';
 import { clientEntity } from '../clients/entity.js';
 import { documentEntity } from '../documents/entity.js';
 import { financialDocEntity } from '../financialDocs/entity.js';
 import { invoiceSettingsEntity } from '../invoiceSettings/entity.js';
+import { materialEntity, materialOptionEntity } from '../materials/entity.js';
 import { mediaEntity } from '../media/entity.js';
 import { memberEntity } from '../members/entity.js';
 import { messageEntity, readMarkerEntity } from '../messages/entity.js';
+import { payAdjustmentEntity } from '../payAdjustments/entity.js';
+import { paycheckEntity } from '../paychecks/entity.js';
+import { payProfileEntity } from '../payProfiles/entity.js';
+import { payrollSettingsEntity } from '../payrollSettings/entity.js';
 import { priceListItemEntity } from '../priceListItems/entity.js';
 import { requestEntity } from '../requests/entity.js';
 import { reviewEntity } from '../reviews/entity.js';
+import { signatureEntity } from '../signatures/entity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
+import { timeEntryReviewEntity } from '../timeEntryReviews/entity.js';
 import { timeOffRequestEntity } from '../timeOff/entity.js';
 import { workOrderEntity, workOrderNoteEntity } from '../workOrders/entity.js';
 
@@ -23,10 +26,14 @@ import { workOrderEntity, workOrderNoteEntity } from '../workOrders/entity.js';
 export const syncedEntities = [
   aiDraftEntity,
   calendarEventEntity,
+  checklistItemEntity,
+  checklistTemplateEntity,
   clientEntity,
   documentEntity,
   financialDocEntity,
   invoiceSettingsEntity,
+  materialEntity,
+  materialOptionEntity,
   mediaEntity,
   memberEntity,
   messageEntity,
@@ -38,6 +45,7 @@ export const syncedEntities = [
   readMarkerEntity,
   requestEntity,
   reviewEntity,
+  signatureEntity,
   timeEntryEntity,
   timeEntryReviewEntity,
   timeOffRequestEntity,

@@ -11,10 +11,19 @@ export const workOrderEntity = defineEntity({
   getWorkingSetCondition: isWorkOrderInWorkingSet,
 });
 
-export const workOrderNoteEntity = defineEntity({
+/** Defines an entity whose records are visible and cached whenever the work order in their `workOrderId` is. */
+export function defineWorkOrderChildEntity({ name, table, schema }) {
+  return defineEntity({
+    name,
+    table,
+    schema,
+    getEmployeeCondition: (memberId) => hasParentWorkOrderWhere(table, hasCrewMember(memberId)),
+    getWorkingSetCondition: (cutoff) => hasParentWorkOrderWhere(table, isWorkOrderInWorkingSet(cutoff)),
+  });
+}
+
+export const workOrderNoteEntity = defineWorkOrderChildEntity({
   name: 'workOrderNotes',
   table: workOrderNotes,
   schema: workOrderNoteSchema,
-  getEmployeeCondition: (memberId) => hasParentWorkOrderWhere(workOrderNotes, hasCrewMember(memberId)),
-  getWorkingSetCondition: (cutoff) => hasParentWorkOrderWhere(workOrderNotes, isWorkOrderInWorkingSet(cutoff)),
 });

@@ -1,11 +1,7 @@
-import {
-  canCompleteWorkOrder,
-  getClockInChanges,
-  getReopenedStatus,
-  isWorkOrderOpen,
-} from '@truckside/domain/workOrders';
+import { getClockInChanges, getReopenedStatus, isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { getRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
+import { getWorkOrderAsLead } from './childRecords.js';
 import { workOrderEntity } from './entity.js';
 import { hasTimeEntries, recordWorkOrderActivity, saveWorkOrderChanges } from './service.js';
 
@@ -20,10 +16,7 @@ async function closeWorkOrder(context, workOrder, { status, eventName }) {
 }
 
 export async function completeWorkOrder(context, workOrderId) {
-  const workOrder = await getRecord(context, workOrderEntity, workOrderId);
-  if (!canCompleteWorkOrder(workOrder, context.member)) {
-    throw new ApiError(403, 'not_lead', `memberId ${context.member.id} is not the lead of workOrderId ${workOrderId}`);
-  }
+  const workOrder = await getWorkOrderAsLead(context, workOrderId);
   return closeWorkOrder(context, workOrder, { status: 'done', eventName: 'completed' });
 }
 
