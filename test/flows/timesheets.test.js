@@ -1,0 +1,183 @@
+import { createClockActionSender, createCrew, createWorkOrder } from '../../server/test/fixtures';
+import { addShopTime } from '../../server/test/payrollFixtures';
+import {
+  expectNoText,
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  pickDateTime,
+  selectOption,
+  tapButton,
+  tapControl,
+  tapDialogButton,
+  tapMenuItem,
+  tapTab,
+  typeText,
+} from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+async function startCompany() {
+  const server = await startTestServer();
+  async function tapAtTime(time, buttonName, expectedText) {
+    await server.setCurrentTime(time);
+    await tapButton(buttonName);
+    await expectText(expectedText);
+  }
+  return { server, tapAtTime, ...(await createCrew(server, { weekStartsOn: 1 })) };
+}
+
+async function openTimesheets(server, owner) {
+  await launchSignedIn(server, owner);
+  await openDrawerScreen(/Timesheets & payroll/);
+}
+
+describe('the office', () => {
+  test('adds hours across midnight, with a break', async () => {
+    const { server, owner } = await startCompany();
+    await openTimesheets(server, owner);
+    await tapButton('Previous week');
+
+    await tapButton('Add hours');
+    await selectOption('Person', 'Dana Cole');
+    await selectOption('Work order', /Irrigation repair/);
+    await pickDateTime('Start time', '2027-02-22T22:30');
+    await pickDateTime('End time', '2027-02-22T01:15');
+    await expectText(/must be after the start/);
+    await pickDateTime('End date', '2027-02-23T01:15');
+    await tapButton('Add break');
+    await pickDateTime('To', '2027-02-23T00:45');
+    await typeText('Reason', 'Burst pipe');
+    await tapButton('Save');
+
+    await expectText('Total 2 h 30 min');
+    await expectText('Added by the office');
+  });
+
+  test('corrects a clock-in, and the entry shows the original', async () => {
+    const { server, owner, helper } = await startCompany();
+    await addShopTime(owner, helper.member.id, '2027-02-22', 4);
+    await openTimesheets(server, owner);
+    for (const name of ['Previous week', 'Dana Cole', 'Shop time · 4 h', 'Correct hours']) await tapButton(name);
+
+    await pickDateTime('Start time', '2027-02-22T07:00');
+    await typeText('Reason', 'Came in early');
+    await tapButton('Save');
+
+    await expectText('5.00 hours worked');
+    await expectText(/^Before: Shop time.*4 h$/);
+  });
+
+  test('accepts a review that has no clock-out, with the real finish time', async () => {
+    const { server, owner, helper, workOrder } = await startCompany();
+    await owner.delete(`/work-orders/${workOrder.id}`);
+    await createClockActionSender(helper, workOrder.id)('clock_in', '02:00');
+    await openTimesheets(server, owner);
+    await tapTab('To review');
+    for (const name of ['Dana Cole', 'Correct hours']) await tapButton(name);
+
+    await tapControl('switch', 'Still on the clock');
+    await pickDateTime('End time', '2027-03-01T05:00');
+    await typeText('Reason', 'Phone died');
+    await tapButton('Accept hours');
+
+    await expectText('No hours to review');
+    await expectServerItems(owner, '/time-entries', [{ entryType: 'shop', workedHours: '3.00' }]);
+  });
+
+  test('finds and removes a future-dated entry', async () => {
+    const { server, owner, helper, workOrder } = await startCompany();
+    await createClockActionSender(helper, workOrder.id)('clock_in', '2028-03-01T08:00:00Z');
+    await openTimesheets(server, owner);
+
+    await tapButton(/Dana Cole has hours dated in the future/);
+    await tapMenuItem('Remove hours');
+    await typeText('Reason', 'Wrong year');
+    await tapButton('Remove hours');
+
+    await expectText('No hours this week');
+    await expectServerItems(owner, '/time-entries', []);
+  });
+});
+
+describe('a helper taken off the job while offline', () => {
+  async function clockInAfterRemoval() {
+    const company = await startCompany();
+    const phone = await launchSignedIn(company.server, company.helper);
+    await phone.network.setMode('offline');
+    await company.owner.patch(`/work-orders/${company.workOrder.id}`, { helperIds: [] });
+    await company.tapAtTime('08:00', 'Clock in', 'On the clock');
+    return { ...company, phone };
+  }
+
+  test('has the day on the next paycheck once the admin accepts it', async () => {
+    const { server, owner, phone, tapAtTime } = await clockInAfterRemoval();
+    await tapAtTime('16:00', 'Clock out', '8 h worked');
+    await phone.network.setMode('online');
+    await expectServerItems(owner, '/time-entry-reviews', [{ actions: [{}, {}] }]);
+    await server.setCurrentTime('2027-03-08T09:00:00Z');
+    await openTimesheets(server, owner);
+
+    await tapTab('To review');
+    await tapButton('Dana Cole');
+    await tapButton('Accept hours');
+    await tapTab('Paychecks');
+    await tapButton('Run payroll');
+    await tapButton('Issue paychecks');
+    await tapDialogButton('Issue');
+
+    await expectServerItems(owner, '/paychecks', [{ hours: '8.00' }]);
+  });
+
+  test('clocks out of an entry that was accepted during the shift', async () => {
+    const { owner, phone, tapAtTime } = await clockInAfterRemoval();
+    await phone.network.setMode('online');
+    await expectText('Some hours went to the office for review.');
+    const [review] = (await owner.get('/time-entry-reviews')).items;
+
+    await owner.post(`/time-entry-reviews/${review.id}/accept`);
+    await expectNoText('Some hours went to the office for review.');
+    await tapAtTime('12:00', 'Clock out', '4 h worked');
+
+    await expectServerItems(owner, '/time-entries', [{ workedHours: '4.00' }]);
+  });
+});
+
+describe('the crew', () => {
+  test('goes from the shop to a job with no gap in the hours', async () => {
+    const { server, owner, helper, workOrder, tapAtTime } = await startCompany();
+    const nextWorkOrder = await createWorkOrder(owner, {
+      title: 'Mowing',
+      leadId: helper.member.id,
+      start: '2027-03-01T11:00:00Z',
+    });
+    await launchSignedIn(server, helper);
+
+    await tapAtTime('08:00', 'Shop time', 'On the clock · Shop time');
+    await tapAtTime('08:30', 'Next job', 'Travel to Irrigation repair');
+    await tapAtTime('09:00', "I've arrived", 'On the clock');
+    await tapAtTime('11:00', 'Next job', 'Travel to Mowing');
+
+    await expectServerItems(owner, '/time-entries', [
+      { entryType: 'travel', workOrderId: nextWorkOrder.id, workedHours: null },
+      { entryType: 'job', workOrderId: workOrder.id, workedHours: '2.00' },
+      { entryType: 'travel', workOrderId: workOrder.id, workedHours: '0.50' },
+      { entryType: 'shop', workOrderId: null, workedHours: '0.50' },
+    ]);
+  });
+
+  test('settles a forgotten clock-out at the next clock-in', async () => {
+    const { server, owner, helper } = await startCompany();
+    await createClockActionSender(helper, null)('clock_in', '2027-02-28T08:00:00Z', { entryType: 'shop' });
+    await launchSignedIn(server, helper);
+
+    await tapButton('Clock in');
+    await pickDateTime('End time', '2027-02-28T16:30');
+    await tapButton('Save and clock in');
+
+    await expectServerItems(owner, '/time-entries', [
+      { entryType: 'job', clockOut: null },
+      { workedHours: '8.50', clockOutLoc: null, flags: ['manual_time'] },
+    ]);
+  });
+});
