@@ -8,3 +8,7 @@ export function groupByKey(items, getKey) {
   }
   return groups;
 }
+
+export function sumBy(items, getValue) {
+  return items.reduce((sum, item) => sum + getValue(item), 0);
+}

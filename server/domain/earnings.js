@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { groupByKey } from './collections.js';
+import { groupByKey, sumBy } from './collections.js';
 import { getDateInZone, getWeekStart } from './dates.js';
 import { convertToHours, getIntervalMilliseconds, getWorkedMilliseconds, MILLISECONDS_PER_HOUR } from './hours.js';
 import { divideToAmount } from './money.js';
@@ -8,7 +8,8 @@ import { getRateOnDate } from './payProfiles.js';
 export const HOURLY_LINE_TYPES = ['regular', 'paid_break', 'overtime', 'overtime_premium'];
 
 const MILLISECONDS_PER_MINUTE = 60_000;
-const RATE_PLACES = 4;
+// With only 2 places, a line's printed hours × rate would visibly differ from its amount.
+const FACTOR_PLACES = 4;
 
 /**
  * What a paycheck stores of a time entry.
@@ -20,10 +21,6 @@ const RATE_PLACES = 4;
  * @property {number} workedMilliseconds
  * @property {number} paidBreakMilliseconds
  */
-
-function sumBy(items, getValue) {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
 
 function getPaidMilliseconds(entry) {
   return entry.workedMilliseconds + entry.paidBreakMilliseconds;
@@ -119,8 +116,8 @@ function buildLine(segments) {
   const milliseconds = sumBy(segments, (segment) => segment.milliseconds);
   return {
     type,
-    hours: convertToHours(milliseconds),
-    rate: rateNumerator.div(rateDenominator).round(RATE_PLACES).toFixed(),
+    hours: new Big(milliseconds).div(MILLISECONDS_PER_HOUR).round(FACTOR_PLACES).toFixed(),
+    rate: rateNumerator.div(rateDenominator).round(FACTOR_PLACES).toFixed(),
     amount: divideToAmount(rateNumerator.times(milliseconds), rateDenominator.times(MILLISECONDS_PER_HOUR)),
   };
 }

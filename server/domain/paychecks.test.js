@@ -51,7 +51,7 @@ describe('the examples in docs/payroll-rules.md', () => {
 
     const paycheck = payEntries([createTimeEntry('2027-03-05', 3)], { hourlyRate: '30.00', earlierPaychecks });
 
-    expect(paycheck.earningLines).toEqual([{ type: 'overtime', hours: '3.00', rate: '45', amount: '135.00' }]);
+    expect(paycheck.earningLines).toEqual([{ type: 'overtime', hours: '3', rate: '45', amount: '135.00' }]);
   });
 
   test('two rates in one week give a premium on their weighted average', () => {
@@ -60,7 +60,7 @@ describe('the examples in docs/payroll-rules.md', () => {
     expect(paycheck.gross).toBe('1210.00');
     expect(paycheck.earningLines.at(-1)).toEqual({
       type: 'overtime_premium',
-      hours: '10.00',
+      hours: '10',
       rate: '11',
       amount: '110.00',
     });
@@ -106,7 +106,9 @@ describe('earnings', () => {
   });
 
   test('a line rounds once, from exact durations', () => {
-    expect(payEntries(createDailyEntries([1 / 3, 1 / 3])).gross).toBe('13.33');
+    expect(payEntries(createDailyEntries([1 / 3, 1 / 3])).earningLines).toMatchObject([
+      { hours: '0.6667', amount: '13.33' },
+    ]);
   });
 
   test("an entry takes the rate of its clock-in's date in the company's time zone", () => {

@@ -16,6 +16,7 @@ export default function StatusTabs({ tabs, children }) {
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,
+    tabBarBadgeStyle: styles.badge,
     tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
   };
 
@@ -39,4 +40,7 @@ export default function StatusTabs({ tabs, children }) {
   );
 }
 
-const styles = StyleSheet.create({ label: { fontSize: fontSizes.caption, lineHeight: 16 } });
+const styles = StyleSheet.create({
+  label: { fontSize: fontSizes.caption, lineHeight: 16 },
+  badge: { fontSize: fontSizes.caption, fontWeight: '600', lineHeight: 18 },
+});

@@ -1,26 +1,13 @@
 import { DEFAULT_INVOICE_SETTINGS, NEXT_NUMBER_FIELDS } from '@truckside/domain/financialDocs';
 import { and, eq, max } from 'drizzle-orm';
-import { buildNewRow, findRecord } from '../../db/records.js';
+import { findRecord, upsertRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { financialDocs } from '../financialDocs/tables.js';
 import { invoiceSettingsEntity } from './entity.js';
-import { invoiceSettings } from './tables.js';
 
 export async function getInvoiceSettings(context) {
   const settings = await findRecord(context, invoiceSettingsEntity, context.companyId);
   return settings ?? { ...DEFAULT_INVOICE_SETTINGS, id: context.companyId };
-}
-
-async function upsertSettings(context, changes) {
-  const [settings] = await context.db
-    .insert(invoiceSettings)
-    .values(buildNewRow(context, { ...DEFAULT_INVOICE_SETTINGS, ...changes, id: context.companyId }))
-    .onConflictDoUpdate({
-      target: [invoiceSettings.companyId, invoiceSettings.id],
-      set: { ...changes, syncVersion: context.syncVersion },
-    })
-    .returning(invoiceSettingsEntity.columns);
-  return settings;
 }
 
 /** Deleted documents count too, because a client may hold a copy. */
@@ -39,12 +26,12 @@ export async function updateInvoiceSettings(context, changes) {
   for (const [type, field] of Object.entries(NEXT_NUMBER_FIELDS)) {
     if (field in changes) await assertAboveUsedNumbers(context, type, changes[field]);
   }
-  return upsertSettings(context, changes);
+  return upsertRecord(context, invoiceSettingsEntity, { ...(await getInvoiceSettings(context)), ...changes });
 }
 
 /** `settings` must have been read in the same mutation. */
 export async function allocateDocumentNumber(context, settings, type) {
   const field = NEXT_NUMBER_FIELDS[type];
-  await upsertSettings(context, { [field]: settings[field] + 1 });
+  await upsertRecord(context, invoiceSettingsEntity, { ...settings, [field]: settings[field] + 1 });
   return settings[field];
 }

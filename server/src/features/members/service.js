@@ -67,7 +67,7 @@ export async function updateMember(context, memberId, changes) {
   if (isRoleChanged || isActiveChanged) await invalidateCaches(context, eq(members.id, memberId));
   const activationEventName = member.active ? 'reactivated' : 'deactivated';
   await recordMemberActivity(context, isActiveChanged ? activationEventName : 'updated', member);
-  if (member.hourlyRate !== previous.hourlyRate) {
+  if ('hourlyRate' in changes) {
     await applyMemberRate(context, member);
     await recordMemberActivity(context, 'rate_changed', member);
   }

@@ -71,6 +71,17 @@ describe('voiding', () => {
     expect(await runPayroll(owner, FIRST_PERIOD)).toMatchObject([{ gross: '195.00', ytdGross: '195.00' }]);
   });
 
+  test("of a run's only paycheck keeps its entries out of other periods", async () => {
+    const { owner, path } = await createPaycheck();
+
+    await owner.post(`${path}/void`);
+
+    expect(await owner.post('/payroll-runs?dryRun=true', SECOND_PERIOD)).toMatchObject({
+      paychecks: [{ entries: [] }],
+      earliestExcludedDate: '2027-02-15',
+    });
+  });
+
   test('is refused when the member has a later paycheck', async () => {
     const { owner, memberId, path } = await createPaycheck();
     await addShopTime(owner, memberId, '2027-02-22', 8);

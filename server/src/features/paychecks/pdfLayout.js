@@ -1,3 +1,4 @@
+import { groupByKey, sumBy } from '@truckside/domain/collections';
 import { createFormatter } from '../../formatter.js';
 import { convertToHours } from '@truckside/domain/hours';
 import { subtractAmounts } from '@truckside/domain/money';
@@ -55,14 +56,15 @@ function buildSummaryTable({ paycheck: { gross, deductions, net, ytdGross, ytdNe
   };
 }
 
-function buildEntriesTable({ paycheck, texts, formatter: { formatDate, formatDecimal, formatRate } }) {
+function buildDailyHoursTable({ paycheck, texts, formatter: { formatDate, formatDecimal, formatRate } }) {
+  const formatHours = (entries, field) => formatDecimal(convertToHours(sumBy(entries, (entry) => entry[field])));
   return {
-    headers: [texts.entries, texts.workedHours, texts.lineTypes.paid_break, texts.rate],
-    rows: paycheck.entries.map(({ date, workedMilliseconds, paidBreakMilliseconds, hourlyRate }) => [
+    headers: [texts.date, texts.workedHours, texts.lineTypes.paid_break, texts.rate],
+    rows: [...groupByKey(paycheck.entries, (entry) => entry.date)].map(([date, entries]) => [
       formatDate(date),
-      formatDecimal(convertToHours(workedMilliseconds)),
-      formatDecimal(convertToHours(paidBreakMilliseconds)),
-      formatRate(hourlyRate),
+      formatHours(entries, 'workedMilliseconds'),
+      formatHours(entries, 'paidBreakMilliseconds'),
+      formatRate(entries[0].hourlyRate),
     ]),
   };
 }
@@ -88,7 +90,7 @@ export default function renderLayout({ title, language, company, ...data }) {
   return renderPdf({ title, language, country: company.country }, (pdf) => {
     drawLetterhead(pdf, content, { title: texts.title, subtitle });
     drawHeading(pdf, content);
-    for (const buildTable of [buildEarningsTable, buildDeductionsTable, buildSummaryTable, buildEntriesTable]) {
+    for (const buildTable of [buildEarningsTable, buildDeductionsTable, buildSummaryTable, buildDailyHoursTable]) {
       drawValueTable(pdf, buildTable(content));
     }
   });

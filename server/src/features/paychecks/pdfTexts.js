@@ -22,7 +22,7 @@ export const PDF_TEXTS = {
     gross: 'Gross',
     deductions: 'Deductions',
     net: 'Net pay',
-    entries: 'Time entries',
+    date: 'Date',
     workedHours: 'Hours worked',
   },
   es: {
@@ -48,7 +48,7 @@ export const PDF_TEXTS = {
     gross: 'Bruto',
     deductions: 'Deducciones',
     net: 'Pago neto',
-    entries: 'Registros de horas',
+    date: 'Fecha',
     workedHours: 'Horas trabajadas',
   },
 };

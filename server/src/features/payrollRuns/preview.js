@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 import { groupByKey } from '@truckside/domain/collections';
-import { getDateInZone, getDayInterval, getWeekStart } from '@truckside/domain/dates';
+import { getDateInZone, getDateRangeInterval, getDayInterval, getWeekStart } from '@truckside/domain/dates';
 import { calculatePaycheck } from '@truckside/domain/paychecks';
 import { EMPTY_PAY_PROFILE } from '@truckside/domain/payProfiles';
 import { selectRecords } from '../../db/records.js';
@@ -21,28 +21,29 @@ function groupByMember(records) {
   return groupByKey(records, (record) => record.memberId);
 }
 
-/** Groups `unpaidEntries`, which are in order of clock-in, by what this run does with them, and adds their `date`. */
-async function classifyTimeEntries(context, unpaidEntries, { period, rules, payProfilesById }) {
-  const datedEntries = unpaidEntries.map((entry) => ({ ...entry, date: getDateInZone(entry.clockIn, rules.timeZone) }));
-  const coveredPeriods = [period, ...(await selectRunPeriods(context, datedEntries[0]?.date ?? period.periodStart))];
+function getFirstDate([firstEntry], { timeZone }) {
+  return firstEntry ? getDateInZone(firstEntry.clockIn, timeZone) : null;
+}
 
-  function getCategory({ memberId, date, clockOut }) {
+/** Groups `unpaidEntries`, which are in order of clock-in, by what this run does with them. */
+async function classifyTimeEntries(context, unpaidEntries, { period, rules, payProfilesById }) {
+  const runPeriods = await selectRunPeriods(context, getFirstDate(unpaidEntries, rules) ?? period.periodStart);
+  const coveredIntervals = [period, ...runPeriods].map(({ periodStart, periodEnd }) =>
+    getDateRangeInterval(periodStart, periodEnd, rules.timeZone),
+  );
+
+  function getCategory({ memberId, clockIn, clockOut }) {
     const hasRate = payProfilesById.get(memberId)?.rates.length > 0;
     if (!clockOut) return 'open';
-    if (coveredPeriods.some(({ periodStart, periodEnd }) => periodStart <= date && date <= periodEnd)) {
+    if (coveredIntervals.some(({ start, end }) => start <= clockIn && clockIn < end)) {
       return hasRate ? 'payable' : 'unrated';
     }
     // Days that no run has covered may have been paid outside Truckside.
     return hasRate ? 'excluded' : 'ignored';
   }
 
-  return {
-    open: [],
-    payable: [],
-    unrated: [],
-    excluded: [],
-    ...Object.fromEntries(groupByKey(datedEntries, getCategory)),
-  };
+  const entriesByCategory = Object.fromEntries(groupByKey(unpaidEntries, getCategory));
+  return { open: [], payable: [], unrated: [], excluded: [], ...entriesByCategory };
 }
 
 function assertPayDateInOrder({ payDate }, latestPaycheck) {
@@ -52,7 +53,7 @@ function assertPayDateInOrder({ payDate }, latestPaycheck) {
 }
 
 async function calculatePaychecks(context, payableEntries, { period, rules, payProfilesById }) {
-  const [earliestDate] = [period.periodStart, payableEntries[0]?.date].sort();
+  const [earliestDate] = [period.periodStart, getFirstDate(payableEntries, rules) ?? period.periodStart].sort();
   const earliestWeekStart = getWeekStart(earliestDate, rules.weekStartsOn);
   const timeEntriesByMember = groupByMember(payableEntries);
   const adjustmentsByMember = groupByMember(await selectUnpaidAdjustments(context));
@@ -94,6 +95,6 @@ export async function previewPayrollRun(context, period) {
     openTimeEntries: open.map(({ id, memberId, clockIn }) => ({ id, memberId, clockIn })),
     timeEntryReviews: await selectOpenReviews(context, endInstant),
     unratedMemberIds: [...groupByMember(unrated).keys()],
-    earliestExcludedDate: excluded[0]?.date ?? null,
+    earliestExcludedDate: getFirstDate(excluded, rules),
   };
 }

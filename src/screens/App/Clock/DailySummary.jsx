@@ -35,7 +35,10 @@ export default function DailySummary({ today, day, workOrders }) {
   const isVisited = ({ id }) =>
     id === workOrder?.id ||
     todaysEntries.some(({ entryType, workOrderId }) => entryType === 'job' && workOrderId === id);
-  const nextWorkOrder = workOrders.find((candidate) => isWorkOrderOpen(candidate) && !isVisited(candidate));
+  const remainingWorkOrders = workOrders.filter((candidate) => isWorkOrderOpen(candidate) && !isVisited(candidate));
+  // A job that was skipped earlier in the day comes last.
+  const nextWorkOrder =
+    remainingWorkOrders.find(({ start }) => !workOrder || start >= workOrder.start) ?? remainingWorkOrders[0];
 
   function openRunningEntry() {
     if (workOrder) navigation.navigate('WorkOrder', { workOrderId: workOrder.id, screen: 'Clock' });
