@@ -1,6 +1,6 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useMemo, useRef, useState } from 'react';
+import { useMemo } from 'react';
 import { useServices } from '@context/ServicesContext';
+import { useApiResource } from '@hooks/useApiResource';
 import { createApiClient } from '@services/api/apiClient';
 
 /** Returns an API client that sends no session token. */
@@ -9,33 +9,6 @@ export function usePortalApi() {
   return useMemo(() => createApiClient({ apiUrl }), [apiUrl]);
 }
 
-/**
- * Fetches `url` when it changes and when the screen gains focus. Returns `{ data, error, reload }`. `data` survives a
- * failed reload, so that a form built on it keeps its input.
- */
-export function usePortalResource(url, { debounceMilliseconds = 0 } = {}) {
-  const api = usePortalApi();
-  const [data, setData] = useState(null);
-  const [error, setError] = useState(null);
-  const abortControllerRef = useRef(null);
-
-  const reload = useCallback(async () => {
-    abortControllerRef.current?.abort();
-    abortControllerRef.current = new AbortController();
-    const { signal } = abortControllerRef.current;
-    setError(null);
-    await api.sendRequest({ url, signal }).then(setData, (fetchError) => signal.aborted || setError(fetchError));
-  }, [api, url]);
-
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(reload, debounceMilliseconds);
-      return () => {
-        clearTimeout(timer);
-        abortControllerRef.current?.abort();
-      };
-    }, [reload, debounceMilliseconds]),
-  );
-
-  return { data, error, reload };
+export function usePortalResource(url, options) {
+  return useApiResource(usePortalApi(), url, options);
 }
