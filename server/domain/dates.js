@@ -30,6 +30,11 @@ export function getTimeInZone(instant, timeZone) {
   return getWallClockIsoString(instant, timeZone).slice(11, 16);
 }
 
+/** Returns the wall-clock time of `instant` in `timeZone`, as YYYY-MM-DD HH:mm. */
+export function getDateTimeInZone(instant, timeZone) {
+  return getWallClockIsoString(instant, timeZone).slice(0, 16).replace('T', ' ');
+}
+
 /** The inverse of `parseISO(date)`, for calendar arithmetic with date-fns. */
 export function formatLocalDate(localDate) {
   return lightFormat(localDate, DATE_PATTERN);

@@ -20,8 +20,10 @@ CREATE TABLE "activity_events" (
 	"id" uuid NOT NULL,
 	"actor_id" uuid,
 	"type" text NOT NULL,
+	"category" text NOT NULL,
 	"target_id" uuid NOT NULL,
 	"summary" text NOT NULL,
+	"at" timestamp (3) with time zone NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"sync_version" bigint NOT NULL,
@@ -656,6 +658,8 @@ ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_lead_fk" FOREIGN KEY ("com
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_request_fk" FOREIGN KEY ("company_id","request_id") REFERENCES "public"."requests"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "mutations_idempotency_index" ON "mutations" USING btree ("member_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "activity_events_sync_index" ON "activity_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "activity_events_at_index" ON "activity_events" USING btree ("company_id","at","id");--> statement-breakpoint
+CREATE INDEX "activity_events_category_index" ON "activity_events" USING btree ("company_id","category","at","id");--> statement-breakpoint
 CREATE INDEX "ai_drafts_sync_index" ON "ai_drafts" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "ai_drafts_member_index" ON "ai_drafts" USING btree ("company_id","member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint

@@ -1,4 +1,5 @@
 import { aiDraftRoutes } from './aiDrafts/routes.js';
+import { activityRoutes } from './activity/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { billingRoutes } from './billing/routes.js';
 import { calendarEventRoutes } from './calendarEvents/routes.js';
@@ -7,6 +8,7 @@ import { clientRoutes } from './clients/routes.js';
 import { clockActionRoutes } from './clockActions/routes.js';
 import { companyRoutes } from './companies/routes.js';
 import { documentRoutes } from './documents/routes.js';
+import { exportRoutes } from './exports/routes.js';
 import { financialDocRoutes } from './financialDocs/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { invoiceSettingsRoutes } from './invoiceSettings/routes.js';
@@ -22,6 +24,7 @@ import { payrollRunRoutes } from './payrollRuns/routes.js';
 import { payrollSettingsRoutes } from './payrollSettings/routes.js';
 import { portalRoutes } from './portal/routes.js';
 import { priceListItemRoutes } from './priceListItems/routes.js';
+import { reportRoutes } from './reports/routes.js';
 import { requestRoutes } from './requests/routes.js';
 import { reviewRoutes } from './reviews/routes.js';
 import { signatureRoutes } from './signatures/routes.js';
@@ -33,6 +36,7 @@ import { workOrderRoutes } from './workOrders/routes.js';
 
 /** @type {import('../http/registerRoute.js').Route[]} */
 export const apiRoutes = [
+  ...activityRoutes,
   ...aiDraftRoutes,
   ...authRoutes,
   ...billingRoutes,
@@ -42,6 +46,7 @@ export const apiRoutes = [
   ...clockActionRoutes,
   ...companyRoutes,
   ...documentRoutes,
+  ...exportRoutes,
   ...financialDocRoutes,
   ...healthRoutes,
   ...invoiceSettingsRoutes,
@@ -57,6 +62,7 @@ export const apiRoutes = [
   ...payrollSettingsRoutes,
   ...portalRoutes,
   ...priceListItemRoutes,
+  ...reportRoutes,
   ...requestRoutes,
   ...reviewRoutes,
   ...signatureRoutes,

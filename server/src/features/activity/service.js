@@ -1,15 +1,40 @@
+import { getActivityCategory } from '@truckside/domain/activity';
+import { eq, gte, lt } from 'drizzle-orm';
+import { v7 as createOrderedId } from 'uuid';
+import { defineListQuery } from '../../db/listQuery.js';
 import { buildNewRow } from '../../db/records.js';
+import { activityEventEntity } from './entity.js';
 import { activityEvents } from './tables.js';
+
+export const listActivityEvents = defineListQuery({
+  entity: activityEventEntity,
+  sortField: 'at',
+  isDescending: true,
+  filters: {
+    type: (type) => eq(activityEvents.type, type),
+    category: (category) => eq(activityEvents.category, category),
+    atFrom: (instant) => gte(activityEvents.at, instant),
+    atBefore: (instant) => lt(activityEvents.at, instant),
+  },
+});
 
 /**
  * Writes an activity event in the mutation's transaction.
  *
  * @param {object} context
  * @param {object} event
- * @param {string} event.type `<entity>.<past participle>`, such as `work_order.created`.
+ * @param {string} event.type One of ACTIVITY_EVENT_TYPES.
  * @param {string} event.targetId
  * @param {string} event.summary The target's name or number. It has no prose, so that readers can translate `type`.
  */
 export async function recordActivity(context, event) {
-  await context.db.insert(activityEvents).values(buildNewRow(context, { ...event, actorId: context.member?.id }));
+  const row = buildNewRow(context, {
+    ...event,
+    // The events of one mutation share `at`, so the id keeps their order.
+    id: createOrderedId(),
+    actorId: context.member?.id,
+    category: getActivityCategory(event.type),
+    at: context.now.toISOString(),
+  });
+  await context.db.insert(activityEvents).values(row);
 }

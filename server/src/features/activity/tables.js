@@ -1,4 +1,5 @@
-import { text, uuid } from 'drizzle-orm/pg-core';
+import { index, text, uuid } from 'drizzle-orm/pg-core';
+import { instantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 
@@ -7,8 +8,14 @@ export const activityEvents = defineTenantTable(
   {
     actorId: uuid(),
     type: text().notNull(),
+    category: text().notNull(),
     targetId: uuid().notNull(),
     summary: text().notNull(),
+    at: instantColumn().notNull(),
   },
-  (table) => [defineTenantReference('activity_events_actor_fk', table, 'actorId', members)],
+  (table) => [
+    defineTenantReference('activity_events_actor_fk', table, 'actorId', members),
+    index('activity_events_at_index').on(table.companyId, table.at, table.id),
+    index('activity_events_category_index').on(table.companyId, table.category, table.at, table.id),
+  ],
 );

@@ -1,8 +1,9 @@
 import { calculateBalanceDue } from '@truckside/domain/financialDocs';
-import { gte, isNull, or, sql } from 'drizzle-orm';
+import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import { defineEntity } from '../../db/entity.js';
+import { hasParentWorkOrderWhere, isWorkOrderInWorkingSet } from '../workOrders/conditions.js';
 import { financialDocSchema } from './schemas.js';
-import { financialDocs } from './tables.js';
+import { financialDocs, workOrderLinks } from './tables.js';
 
 // Columns are named in SQL because Drizzle omits table names in the select list of a single-table query.
 const computedColumns = {
@@ -26,11 +27,22 @@ const computedColumns = {
   )`,
 };
 
+// Without its prepaid invoice, a cached work order would appear not to be invoiced.
+function hasWorkOrderInWorkingSet(cutoff) {
+  const condition = and(
+    eq(workOrderLinks.companyId, financialDocs.companyId),
+    eq(workOrderLinks.financialDocId, financialDocs.id),
+    isNull(workOrderLinks.deletedAt),
+    hasParentWorkOrderWhere(workOrderLinks, isWorkOrderInWorkingSet(cutoff)),
+  );
+  return sql`exists (select from ${workOrderLinks} where ${condition})`;
+}
+
 export const financialDocEntity = defineEntity({
   name: 'financialDocs',
   table: financialDocs,
   schema: financialDocSchema,
   computedColumns,
-  getWorkingSetCondition: (cutoff) => or(isNull(financialDocs.closedAt), gte(financialDocs.closedAt, cutoff)),
+  getWorkingSetCondition: (cutoff) => or(isNull(financialDocs.closedAt), gte(financialDocs.closedAt, cutoff), hasWorkOrderInWorkingSet(cutoff)),
   toRecord: (row) => ({ ...row, number: String(row.number), balanceDue: calculateBalanceDue(row) }),
 });

@@ -14,10 +14,15 @@ export const listPayAdjustments = defineListQuery({
   filters: { memberId: (memberId) => eq(payAdjustments.memberId, memberId) },
 });
 
+// The target is the member, because an adjustment is shown only with its member's pay.
+function recordAdjustmentActivity(context, eventName, { memberId }) {
+  return recordActivityForMember(context, `pay_adjustment.${eventName}`, { id: memberId, memberId });
+}
+
 export async function createPayAdjustment(context, fields) {
   await getRecord(context, memberEntity, fields.memberId);
   const adjustment = await insertRecord(context, payAdjustmentEntity, fields);
-  await recordActivityForMember(context, 'pay_adjustment.created', adjustment);
+  await recordAdjustmentActivity(context, 'created', adjustment);
   return adjustment;
 }
 
@@ -30,6 +35,6 @@ export async function deletePayAdjustment(context, adjustmentId) {
       `adjustmentId ${adjustmentId} is on paycheckId ${adjustment.paycheckId}`,
     );
   }
-  await recordActivityForMember(context, 'pay_adjustment.deleted', adjustment);
+  await recordAdjustmentActivity(context, 'deleted', adjustment);
   return softDeleteRecord(context, payAdjustmentEntity, adjustmentId);
 }

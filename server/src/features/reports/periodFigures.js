@@ -1,6 +1,6 @@
 import { getDateRangeInterval } from '@truckside/domain/dates';
 import { normalizeAmount } from '@truckside/domain/money';
-import { and, between, count, eq, gte, lt, ne, sql } from 'drizzle-orm';
+import { count, eq, ne, sql } from 'drizzle-orm';
 import { isRestrictedMember } from '../../db/entity.js';
 import { scopeToCompany, scopeToViewer } from '../../db/records.js';
 import { financialDocs, payments } from '../financialDocs/tables.js';
@@ -8,11 +8,8 @@ import { requests } from '../requests/tables.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { workOrders } from '../workOrders/tables.js';
+import { isInInterval, isInPeriod, isInvoicedInPeriod } from './conditions.js';
 import { getWorkedHours } from './workedHours.js';
-
-function isInInterval(column, { start, end }) {
-  return and(gte(column, start), lt(column, end));
-}
 
 async function sumColumn(context, column, ...conditions) {
   const [figure] = await context.db
@@ -33,17 +30,16 @@ async function getWorkFigures(context, interval) {
   };
 }
 
-async function getOfficeFigures(context, interval, { firstDate, lastDate }) {
+async function getOfficeFigures(context, interval, period) {
   const { type, status, total, issueDate, answeredAt } = financialDocs;
-  const sumDocs = (docType, ...conditions) => sumColumn(context, total, eq(type, docType), ...conditions);
-  const isIssuedInPeriod = between(issueDate, firstDate, lastDate);
+  const sumEstimates = (...conditions) => sumColumn(context, total, eq(type, 'estimate'), ...conditions);
   const isNewRequest = scopeToCompany(context, requests, isInInterval(requests.createdAt, interval));
   return {
     newRequestCount: await context.db.$count(requests, isNewRequest),
-    sentEstimates: await sumDocs('estimate', isIssuedInPeriod),
-    acceptedEstimates: await sumDocs('estimate', eq(status, 'accepted'), isInInterval(answeredAt, interval)),
-    issuedInvoices: await sumDocs('invoice', ne(status, 'void'), isIssuedInPeriod),
-    receivedPayments: await sumColumn(context, payments.amount, between(payments.paidOn, firstDate, lastDate)),
+    sentEstimates: await sumEstimates(isInPeriod(issueDate, period)),
+    acceptedEstimates: await sumEstimates(eq(status, 'accepted'), isInInterval(answeredAt, interval)),
+    issuedInvoices: await sumColumn(context, total, isInvoicedInPeriod(period)),
+    receivedPayments: await sumColumn(context, payments.amount, isInPeriod(payments.paidOn, period)),
   };
 }
 

@@ -1,30 +1,51 @@
 import { groupByKey } from '@truckside/domain/collections';
-import { convertToHours, sumWorkedMilliseconds } from '@truckside/domain/hours';
-import { and, eq, isNotNull } from 'drizzle-orm';
-import { scopeToViewer } from '../../db/records.js';
+import { getDateRangeInterval } from '@truckside/domain/dates';
+import { convertToHours } from '@truckside/domain/hours';
+import { eq, isNotNull, sql } from 'drizzle-orm';
+import { scopeToCompany, scopeToViewer } from '../../db/records.js';
+import { getCompany } from '../companies/service.js';
 import { members } from '../members/tables.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
 import { timeEntries } from '../timeEntries/tables.js';
+import { isInInterval } from './conditions.js';
 
-function sumHours(entries) {
-  return convertToHours(sumWorkedMilliseconds(entries));
+const { memberId, entryType, clockIn, clockOut, breaks } = timeEntries;
+
+// The SQL form of getWorkedMilliseconds, since a year has too many entries to load.
+const workedInterval = sql`${clockOut} - ${clockIn} - case when jsonb_array_length(${breaks}) = 0 then interval '0' else (
+  select sum((value ->> 'end')::timestamptz - (value ->> 'start')::timestamptz) from jsonb_array_elements(${breaks})
+) end`;
+
+function sumHours(totals) {
+  return convertToHours(totals.reduce((sum, total) => sum + total.milliseconds, 0));
 }
 
 /** Sums the closed time entries that satisfy `conditions` and that the context's member may see. */
 export async function getWorkedHours(context, ...conditions) {
-  const { memberId, entryType, clockIn, clockOut, breaks } = timeEntries;
-  const entries = await context.db
-    .select({ memberId, memberName: members.name, entryType, clockIn, clockOut, breaks })
+  const milliseconds = sql`extract(epoch from sum(${workedInterval})) * 1000`.mapWith(Number).as('milliseconds');
+  const sums = context.db
+    .select({ memberId, entryType, milliseconds })
     .from(timeEntries)
-    .innerJoin(members, and(eq(members.companyId, timeEntries.companyId), eq(members.id, memberId)))
-    .where(scopeToViewer(context, timeEntryEntity, isNotNull(clockOut), ...conditions));
+    .where(scopeToViewer(context, timeEntryEntity, isNotNull(clockOut), ...conditions))
+    .groupBy(memberId, entryType)
+    .as('sums');
+  const totals = await context.db
+    .select({ memberId: members.id, name: members.name, entryType: sums.entryType, milliseconds: sums.milliseconds })
+    .from(sums)
+    .innerJoin(members, scopeToCompany(context, members, eq(members.id, sums.memberId)))
+    .orderBy(members.name);
 
-  const entriesByType = groupByKey(entries, (entry) => entry.entryType);
+  const totalsByType = groupByKey(totals, (total) => total.entryType);
   return {
-    total: sumHours(entries),
-    byEntryType: Object.fromEntries([...entriesByType].map(([type, group]) => [type, sumHours(group)])),
-    byMember: [...groupByKey(entries, (entry) => entry.memberId).values()]
-      .map((group) => ({ name: group[0].memberName, hours: sumHours(group) }))
+    total: sumHours(totals),
+    byEntryType: Object.fromEntries([...totalsByType].map(([type, group]) => [type, sumHours(group)])),
+    byMember: [...groupByKey(totals, (total) => total.memberId).values()]
+      .map((group) => ({ name: group[0].name, hours: sumHours(group) }))
       .sort((first, second) => second.hours - first.hours),
   };
+}
+
+export async function getHoursReport(context, { firstDate, lastDate }) {
+  const { timeZone } = await getCompany(context);
+  return getWorkedHours(context, isInInterval(clockIn, getDateRangeInterval(firstDate, lastDate, timeZone)));
 }

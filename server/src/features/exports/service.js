@@ -1,0 +1,44 @@
+import { stringify } from 'csv-stringify/sync';
+import { ApiError } from '../../errors.js';
+import { getCompany } from '../companies/service.js';
+import { buildQuickBooksTables, buildXeroTables } from './accountingLayouts.js';
+import { buildGustoTables } from './gustoLayout.js';
+import { buildInvoiceTables, buildPaycheckTables, buildPaymentTables, buildTimesheetTables } from './spreadsheets.js';
+import { EXPORT_TEXTS } from './texts.js';
+
+// `buildTables` returns one `{ header, rows }` per file. Excel needs a byte order mark to read UTF-8, but an importer
+// may take it for part of the first column's name.
+const LAYOUTS = {
+  invoices: { buildTables: buildInvoiceTables, hasByteOrderMark: true },
+  payments: { buildTables: buildPaymentTables, hasByteOrderMark: true },
+  timesheets: { buildTables: buildTimesheetTables, hasByteOrderMark: true },
+  paychecks: { buildTables: buildPaycheckTables, hasByteOrderMark: true },
+  gusto: { buildTables: buildGustoTables },
+  quickbooks: { buildTables: buildQuickBooksTables },
+  xero: { buildTables: buildXeroTables },
+};
+
+const CSV_OPTIONS = {
+  escape_formulas: true,
+  record_delimiter: 'windows',
+  // Spreadsheets may also split on these, which would start a cell with unescaped text.
+  quoted_match: /[\r\n\t;]/,
+};
+
+export async function buildExport(context, exportType, { language, ...query }) {
+  const { buildTables, hasByteOrderMark = false } = LAYOUTS[exportType];
+  const { firstDate, lastDate } = query;
+  const company = await getCompany(context);
+  const tables = await buildTables(context, { ...query, company, texts: EXPORT_TEXTS[language] });
+  if (tables.every(({ rows }) => rows.length === 0)) {
+    throw new ApiError(409, 'export_empty', `exportType "${exportType}" has no rows from ${firstDate} to ${lastDate}`);
+  }
+
+  const files = tables.map(({ header, rows }, index) => {
+    const csv = stringify([header, ...rows], { ...CSV_OPTIONS, bom: hasByteOrderMark });
+    const suffix = tables.length > 1 ? `_${index + 1}` : '';
+    const name = `${exportType}_${firstDate}_${lastDate}${suffix}.csv`;
+    return { name, rowCount: rows.length, base64: Buffer.from(csv).toString('base64') };
+  });
+  return { files };
+}
