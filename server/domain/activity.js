@@ -6,7 +6,14 @@ const WRITE_EVENTS = ['created', 'updated', 'deleted'];
 
 const EVENT_TYPES_BY_CATEGORY = {
   requests: listTypes('request', [...WRITE_EVENTS, 'opened', 'estimated', 'scheduled', 'completed', 'declined']),
-  work_orders: listTypes('work_order', [...WRITE_EVENTS, 'started', 'note_added', 'completed', 'cancelled', 'reopened']),
+  work_orders: listTypes('work_order', [
+    ...WRITE_EVENTS,
+    'started',
+    'note_added',
+    'completed',
+    'cancelled',
+    'reopened',
+  ]),
   estimates: listTypes('estimate', [...WRITE_EVENTS, 'sent', 'accepted', 'declined', 'scheduled', 'converted']),
   invoices: listTypes('invoice', [...WRITE_EVENTS, 'sent', 'voided']),
   payments: listTypes('invoice', ['partly_paid', 'paid', 'payment_reversed']),
@@ -19,7 +26,15 @@ const EVENT_TYPES_BY_CATEGORY = {
     ...listTypes('pay_adjustment', ['created', 'deleted']),
     'member.rate_changed',
   ],
-  team: listTypes('member', ['invited', 'joined', 'updated', 'deactivated', 'reactivated', 'became_owner', 'account_deleted']),
+  team: listTypes('member', [
+    'invited',
+    'joined',
+    'updated',
+    'deactivated',
+    'reactivated',
+    'became_owner',
+    'account_deleted',
+  ]),
   reviews: listTypes('review', ['created', 'hidden', 'shown']),
   company: ['company.updated'],
 };

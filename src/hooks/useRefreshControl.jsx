@@ -3,11 +3,17 @@ import { useAppearance } from '@context/AppearanceContext';
 import { useWorkspace } from '@context/SessionContext';
 import { useAsyncAction } from './useAsyncAction';
 
-/** Returns the element for a scroll view's `refreshControl` prop, which syncs when pulled. */
-export function useRefreshControl() {
+/** Returns the element for a scroll view's `refreshControl` prop, which calls `onRefresh`, or else syncs. */
+export function useRefreshControl(onRefresh) {
   const { colors } = useAppearance();
-  const [runSync, isSyncing] = useAsyncAction(useWorkspace().engine.runSync);
+  const { engine } = useWorkspace();
+  const [runRefresh, isRefreshing] = useAsyncAction(onRefresh ?? engine.runSync);
   return (
-    <RefreshControl refreshing={isSyncing} colors={[colors.toolbar]} tintColor={colors.primary} onRefresh={runSync} />
+    <RefreshControl
+      refreshing={isRefreshing}
+      colors={[colors.toolbar]}
+      tintColor={colors.primary}
+      onRefresh={runRefresh}
+    />
   );
 }

@@ -7,6 +7,9 @@ import { drawerRoutes, getHomeRouteName } from './routes/drawerRoutes';
 
 const Drawer = createDrawerNavigator();
 
+// A new `instanceId` remounts the screen, which clears its search and filters.
+const getInstanceId = ({ params }) => params?.instanceId;
+
 export default function MainDrawer() {
   const member = useCurrentMember();
   const routes = filterRoutesByRole(drawerRoutes, member.role);
@@ -20,7 +23,7 @@ export default function MainDrawer() {
       )}
     >
       {routes.map(({ name, component }) => (
-        <Drawer.Screen key={name} name={name} component={component} />
+        <Drawer.Screen key={name} name={name} component={component} getId={getInstanceId} />
       ))}
     </Drawer.Navigator>
   );

@@ -6,7 +6,7 @@ export function sortTimeEntries(timeEntries) {
   return sortByKey(timeEntries, (timeEntry) => timeEntry.clockIn);
 }
 
-const listOpenTimeEntries = memoizeByReference((timeEntriesById) =>
+export const listOpenTimeEntries = memoizeByReference((timeEntriesById) =>
   sortTimeEntries([...timeEntriesById.values()].filter((timeEntry) => !timeEntry.clockOut)),
 );
 

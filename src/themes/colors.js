@@ -9,6 +9,8 @@ const sharedColors = {
   leadAvatar: '#2C6088',
   avatar: '#6B7280',
   onAvatar: '#FFFFFF',
+  tiles: { workOrders: brandColors.navy, requests: '#087F8C', invoices: '#B45309', hours: '#2E7D32' },
+  onTile: '#FFFFFF',
   viewer: '#000000',
   onViewer: '#FFFFFF',
   backdrop: 'rgba(0, 0, 0, 0.55)',

@@ -9,11 +9,13 @@ import AssistantScreen from '@screens/App/Assistant/AssistantScreen';
 import CalendarScreen from '@screens/App/Calendar/CalendarScreen';
 import ClientListScreen from '@screens/App/Clients/ClientListScreen';
 import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
+import DashboardScreen from '@screens/App/Dashboard/DashboardScreen';
 import DocumentListScreen from '@screens/App/Documents/DocumentListScreen';
 import FinancialDocListScreen from '@screens/App/FinancialDocs/FinancialDocListScreen';
 import ThreadListScreen from '@screens/App/Messages/ThreadListScreen';
 import OwnPayrollScreen from '@screens/App/Payroll/OwnPayrollScreen';
 import TeamPayrollScreen from '@screens/App/Payroll/TeamPayrollScreen';
+import ActivityAndReportsScreen from '@screens/App/Reports/ActivityAndReportsScreen';
 import RequestListScreen from '@screens/App/Requests/RequestListScreen';
 import TeamSettingsScreen from '@screens/App/Team/TeamSettingsScreen';
 import TimeOffListScreen from '@screens/App/TimeOff/TimeOffListScreen';
@@ -24,6 +26,13 @@ import WorkOrderListScreen from '@screens/App/WorkOrders/WorkOrderListScreen';
  * change to the records.
  */
 export const drawerRoutes = [
+  {
+    name: 'Dashboard',
+    component: DashboardScreen,
+    labelKey: 'dashboard:title',
+    icon: 'view-dashboard-outline',
+    roles: ADMIN_ROLES,
+  },
   {
     name: 'DailySchedule',
     component: DailyScheduleScreen,
@@ -88,6 +97,14 @@ export const drawerRoutes = [
     section: 'office',
   },
   {
+    name: 'ActivityAndReports',
+    component: ActivityAndReportsScreen,
+    labelKey: 'reports:title',
+    icon: 'chart-line',
+    section: 'office',
+    roles: ADMIN_ROLES,
+  },
+  {
     name: 'TeamPayroll',
     component: TeamPayrollScreen,
     labelKey: 'payroll:title',
@@ -130,5 +147,5 @@ export const drawerRoutes = [
 ];
 
 export function getHomeRouteName(member) {
-  return isAdmin(member) ? 'WorkOrderList' : 'DailySchedule';
+  return isAdmin(member) ? 'Dashboard' : 'DailySchedule';
 }

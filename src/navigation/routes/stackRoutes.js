@@ -5,6 +5,7 @@ import { clockRoutes } from './clockRoutes';
 import { documentRoutes } from './documentRoutes';
 import { financialDocRoutes } from './financialDocRoutes';
 import { messageRoutes } from './messageRoutes';
+import { officeRoutes } from './officeRoutes';
 import { payrollRoutes } from './payrollRoutes';
 import { requestRoutes } from './requestRoutes';
 import { syncRoutes } from './syncRoutes';
@@ -22,6 +23,7 @@ export const stackRoutes = [
   ...documentRoutes,
   ...financialDocRoutes,
   ...messageRoutes,
+  ...officeRoutes,
   ...payrollRoutes,
   ...requestRoutes,
   ...syncRoutes,

@@ -19,7 +19,10 @@ async function listEvents(query = '') {
 
 /** Returns the types of the record's events, oldest first. */
 async function listEventTypes(targetId) {
-  return (await listEvents()).filter((event) => event.targetId === targetId).map((event) => event.type).reverse();
+  return (await listEvents())
+    .filter((event) => event.targetId === targetId)
+    .map((event) => event.type)
+    .reverse();
 }
 
 describe('writes', () => {
@@ -62,7 +65,12 @@ describe('writes', () => {
     await owner.patch(`/members/${member.id}`, { role: 'admin' });
     await owner.patch(`/members/${member.id}`, { active: false });
 
-    expect(await listEventTypes(member.id)).toEqual(['member.invited', 'member.joined', 'member.updated', 'member.deactivated']);
+    expect(await listEventTypes(member.id)).toEqual([
+      'member.invited',
+      'member.joined',
+      'member.updated',
+      'member.deactivated',
+    ]);
   });
 
   test('each payment and reversal is logged', async () => {
@@ -71,7 +79,11 @@ describe('writes', () => {
     await owner.post(`/financial-docs/${id}/mark-paid`);
     await owner.delete(`/financial-docs/${id}/payments/${payments[0].id}`);
 
-    expect((await listEventTypes(id)).slice(2)).toEqual(['invoice.partly_paid', 'invoice.paid', 'invoice.payment_reversed']);
+    expect((await listEventTypes(id)).slice(2)).toEqual([
+      'invoice.partly_paid',
+      'invoice.paid',
+      'invoice.payment_reversed',
+    ]);
   });
 
   test('a time entry logs its addition, correction and removal', async () => {
@@ -98,7 +110,12 @@ describe('list', () => {
   test('an event names its actor, target and instant', async () => {
     const { id } = await createWorkOrder(owner);
 
-    expect((await listEvents())[0]).toMatchObject({ actorId: owner.member.id, targetId: id, summary: '#1001 Irrigation repair', at: TEST_START_TIME });
+    expect((await listEvents())[0]).toMatchObject({
+      actorId: owner.member.id,
+      targetId: id,
+      summary: '#1001 Irrigation repair',
+      at: TEST_START_TIME,
+    });
   });
 
   test("pages keep the order of one mutation's events", async () => {

@@ -1,12 +1,22 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildLine, createInvoice, createSentInvoice } from '../../../test/financialDocFixtures.js';
-import { createClient, createClockActionSender, createEmployee, createOwner, createWorkOrder } from '../../../test/fixtures.js';
+import {
+  createClient,
+  createClockActionSender,
+  createEmployee,
+  createOwner,
+  createWorkOrder,
+} from '../../../test/fixtures.js';
 import { addShopTime, FIRST_PERIOD, runPayroll } from '../../../test/payrollFixtures.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
 
 const XERO_OPTIONS = { accountCode: '400', taxType: 'Tax on Sales', exemptTaxType: 'Tax Exempt' };
 const DISCOUNTED_FIELDS = {
-  lines: [buildLine('19.99', { desc: 'Mulch', qty: '2.5' }), buildLine('10.05', { desc: 'Seed' }), buildLine('40.00', { desc: 'Labor', taxable: false })],
+  lines: [
+    buildLine('19.99', { desc: 'Mulch', qty: '2.5' }),
+    buildLine('10.05', { desc: 'Seed' }),
+    buildLine('40.00', { desc: 'Labor', taxable: false }),
+  ],
   discount: '10.00',
   taxRate: '0.0825',
 };
@@ -44,7 +54,9 @@ describe('spreadsheets', () => {
     const { id } = await createSentInvoice(owner, { taxRate: '0.08' });
     await owner.post(`/financial-docs/${id}/payments`, { amount: '54', paymentMethod: 'cash' });
 
-    expect((await exportLines('payments', { language: 'es' }))[1]).toBe('2027-03-01,1,Harbor Dental,Efectivo,54.00,4.00,Por cobrar,USD');
+    expect((await exportLines('payments', { language: 'es' }))[1]).toBe(
+      '2027-03-01,1,Harbor Dental,Efectivo,54.00,4.00,Por cobrar,USD',
+    );
   });
 
   test("timesheets use the company's time zone", async () => {
@@ -59,7 +71,9 @@ describe('spreadsheets', () => {
     await owner.post(`/paychecks/${id}/void`);
     await runPayroll(owner, FIRST_PERIOD);
 
-    expect((await exportLines('paychecks')).slice(1)).toEqual(['Tam Nguyen,2027-02-22,2027-02-15,2027-02-21,8.00,0.00,160.00,0.00,160.00,160.00,160.00,USD']);
+    expect((await exportLines('paychecks')).slice(1)).toEqual([
+      'Tam Nguyen,2027-02-22,2027-02-15,2027-02-21,8.00,0.00,160.00,0.00,160.00,160.00,160.00,USD',
+    ]);
   });
 });
 

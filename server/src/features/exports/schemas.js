@@ -14,5 +14,7 @@ export const exportQuerySchema = createPeriodQuerySchema({
 });
 
 export const exportSchema = z
-  .object({ files: z.array(z.object({ name: z.string(), rowCount: z.int(), base64: z.base64().describe('UTF-8 CSV') })) })
+  .object({
+    files: z.array(z.object({ name: z.string(), rowCount: z.int(), base64: z.base64().describe('UTF-8 CSV') })),
+  })
   .openapi('Export');

@@ -43,6 +43,7 @@ export const financialDocEntity = defineEntity({
   table: financialDocs,
   schema: financialDocSchema,
   computedColumns,
-  getWorkingSetCondition: (cutoff) => or(isNull(financialDocs.closedAt), gte(financialDocs.closedAt, cutoff), hasWorkOrderInWorkingSet(cutoff)),
+  getWorkingSetCondition: (cutoff) =>
+    or(isNull(financialDocs.closedAt), gte(financialDocs.closedAt, cutoff), hasWorkOrderInWorkingSet(cutoff)),
   toRecord: (row) => ({ ...row, number: String(row.number), balanceDue: calculateBalanceDue(row) }),
 });

@@ -2,7 +2,13 @@ import { createPageSchema, pageQuerySchema } from '../../http/schemas.js';
 import { getAgingReport } from './aging.js';
 import { listJobCosts } from './jobCosts.js';
 import { getRevenueReport } from './revenue.js';
-import { agingReportSchema, createPeriodQuerySchema, hoursReportSchema, jobCostSchema, revenueReportSchema } from './schemas.js';
+import {
+  agingReportSchema,
+  createPeriodQuerySchema,
+  hoursReportSchema,
+  jobCostSchema,
+  revenueReportSchema,
+} from './schemas.js';
 import { getHoursReport } from './workedHours.js';
 
 export const reportRoutes = [

@@ -2,7 +2,10 @@ import { z } from '@hono/zod-openapi';
 import { AGING_BUCKETS, isValidReportPeriod, MAX_REPORT_DAYS } from '@truckside/domain/reports';
 import { dateSchema, idSchema, instantSchema } from '../../http/schemas.js';
 
-const decimalSchema = z.string().regex(/^-?\d+\.\d\d$/).openapi({ example: '49.98' });
+const decimalSchema = z
+  .string()
+  .regex(/^-?\d+\.\d\d$/)
+  .openapi({ example: '49.98' });
 
 /** A query with the fields of `shape` and an inclusive range of dates in the company's time zone. */
 export function createPeriodQuerySchema(shape) {
@@ -28,7 +31,9 @@ export const revenueReportSchema = z
 
 export const agingReportSchema = z
   .object({
-    buckets: z.array(z.object({ name: z.enum(AGING_BUCKETS.map(({ name }) => name)), invoiceCount: z.int(), balance: decimalSchema })),
+    buckets: z.array(
+      z.object({ name: z.enum(AGING_BUCKETS.map(({ name }) => name)), invoiceCount: z.int(), balance: decimalSchema }),
+    ),
     total: decimalSchema,
   })
   .openapi('AgingReport');

@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import LoadState from '@components/molecules/LoadState';
+import { useWorkspace } from '@context/SessionContext';
+import { useApiResource } from '@hooks/useApiResource';
+import { useAsyncAction } from '@hooks/useAsyncAction';
+import { useRefreshControl } from '@hooks/useRefreshControl';
+import RecordList from './RecordList';
+
+/** Keeps the loaded items that follow a refreshed first page, unless they no longer connect to it. */
+function mergePages(firstPage, loadedPages) {
+  const lastId = firstPage.items.at(-1)?.id;
+  const overlapIndex = loadedPages.items.findIndex(({ id }) => id === lastId);
+  if (overlapIndex === -1) return firstPage;
+  return { ...loadedPages, items: [...firstPage.items, ...loadedPages.items.slice(overlapIndex + 1)] };
+}
+
+function PagedList({ url, ...listProps }) {
+  const { api } = useWorkspace();
+  const { data: firstPage, error, reload } = useApiResource(api, url);
+  const refreshControl = useRefreshControl(reload);
+  const [loadedPages, setLoadedPages] = useState({ items: [] });
+  const pages = firstPage && mergePages(firstPage, loadedPages);
+
+  const [loadMore, isLoading] = useAsyncAction(async () => {
+    const nextPage = await api.sendRequest({ url, params: { cursor: pages.nextCursor } });
+    setLoadedPages({ ...nextPage, items: [...pages.items, ...nextPage.items] });
+  });
+
+  if (!pages) return <LoadState error={error} onRetry={reload} />;
+  return (
+    <RecordList
+      {...listProps}
+      data={pages.items}
+      refreshControl={refreshControl}
+      olderRecords={{ hasMore: pages.nextCursor !== null, isLoading, loadMore }}
+      renderItem={({ item, index }) => listProps.renderItem(item, pages.items[index - 1])}
+    />
+  );
+}
+
+/** A RecordList of the pages at `url`, which the phone does not cache. It calls `renderItem(item, previousItem)`. */
+export default function ServerList(props) {
+  return <PagedList key={props.url} {...props} />;
+}

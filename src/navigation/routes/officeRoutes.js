@@ -1,0 +1,10 @@
+import { ADMIN_ROLES } from '@truckside/domain/members';
+import WorkOrderViewScreen from '@screens/App/Dashboard/WorkOrderViewScreen';
+import XeroExportScreen from '@screens/App/Reports/XeroExportScreen';
+import SearchScreen from '@screens/App/Search/SearchScreen';
+
+export const officeRoutes = [
+  { name: 'Search', component: SearchScreen, roles: ADMIN_ROLES },
+  { name: 'WorkOrderView', component: WorkOrderViewScreen, roles: ADMIN_ROLES },
+  { name: 'XeroExport', component: XeroExportScreen, roles: ADMIN_ROLES },
+];

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { countDaysBetween, getDateInZone } from '@truckside/domain/dates';
+import { isOverdueInvoice } from '@truckside/domain/financialDocs';
+import { useTranslation } from 'react-i18next';
+import DetailRow from '@components/molecules/DetailRow';
+import SectionCard from '@components/molecules/SectionCard';
+import { useCompany, useCurrentMember } from '@hooks/useMembership';
+import { useRecords, useRecordsById, useRecordSelector } from '@hooks/useRecords';
+import { useToday } from '@hooks/useToday';
+import { countOpenReviews } from '@repositories/timeEntryReviews';
+import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
+import { useListOpener } from './useListOpener';
+
+function useOpenEntryAlerts(openTimeEntries) {
+  const { t } = useTranslation('dashboard');
+  const navigation = useNavigation();
+  const membersById = useRecordsById('members');
+  const { timeZone } = useCompany();
+  const today = useToday();
+  const countOpenDays = ({ clockIn }) => countDaysBetween(getDateInZone(clockIn, timeZone), today);
+  return openTimeEntries
+    .filter((timeEntry) => countOpenDays(timeEntry) > 0)
+    .map((timeEntry) => ({
+      id: timeEntry.id,
+      icon: 'clock-alert-outline',
+      label: t('alerts.openEntry', { count: countOpenDays(timeEntry) }),
+      value: membersById.get(timeEntry.memberId)?.name,
+      onPress: () => navigation.navigate('TimeEntry', { timeEntryId: timeEntry.id }),
+    }));
+}
+
+function useCountAlerts(uninvoicedCount) {
+  const { t } = useTranslation('dashboard');
+  const navigation = useNavigation();
+  const openList = useListOpener();
+  const member = useCurrentMember();
+  const today = useToday();
+  const alerts = [
+    {
+      id: 'reviews',
+      icon: 'timer-alert-outline',
+      count: useRecordSelector(countOpenReviews),
+      onPress: () => openList('TeamPayroll', 'reviews'),
+    },
+    {
+      id: 'workOrders',
+      icon: 'file-alert-outline',
+      count: uninvoicedCount,
+      onPress: () => navigation.navigate('WorkOrderView', { viewName: 'uninvoiced' }),
+    },
+    {
+      id: 'invoices',
+      icon: 'cash-clock',
+      count: useRecords('financialDocs').filter((financialDoc) => isOverdueInvoice(financialDoc, today)).length,
+      onPress: () => openList('FinancialDocList', 'overdue'),
+    },
+    {
+      id: 'timeOff',
+      icon: 'beach',
+      count: useRecordSelector((view) => countUnansweredTimeOffRequests(view, member)),
+      onPress: () => openList('TimeOffList', 'pending'),
+    },
+  ];
+  return alerts
+    .filter(({ count }) => count > 0)
+    .map(({ count, ...alert }) => ({
+      ...alert,
+      label: t(`alerts.${alert.id}`),
+      value: t(`counts.${alert.id}`, { count }),
+    }));
+}
+
+export default function AlertsCard({ openTimeEntries, uninvoicedCount }) {
+  const { t } = useTranslation('dashboard');
+  const dashboardAlerts = [...useOpenEntryAlerts(openTimeEntries), ...useCountAlerts(uninvoicedCount)];
+  if (dashboardAlerts.length === 0) return null;
+  return (
+    <SectionCard title={t('alerts.title')}>
+      {dashboardAlerts.map(({ id, ...rowProps }) => (
+        <DetailRow key={id} {...rowProps} />
+      ))}
+    </SectionCard>
+  );
+}

@@ -1,0 +1,70 @@
+import { useNavigation } from '@react-navigation/native';
+import { isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { useTranslation } from 'react-i18next';
+import Touchable from '@components/atoms/Touchable';
+import LoadState from '@components/molecules/LoadState';
+import SectionCard from '@components/molecules/SectionCard';
+import ScrollContent from '@components/organisms/ScrollContent';
+import UsageBars from '@components/organisms/UsageBars';
+import WorkOrderCard from '@components/organisms/WorkOrderCard';
+import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { useWorkspace } from '@context/SessionContext';
+import { useRecordsById, useRecordSelector } from '@hooks/useRecords';
+import { useRefreshControl } from '@hooks/useRefreshControl';
+import { useSyncStatus } from '@hooks/useSyncStatus';
+import { listOpenTimeEntries } from '@repositories/timeEntries';
+import AlertsCard from './AlertsCard';
+import DashboardTiles from './DashboardTiles';
+import OnboardingCard from './OnboardingCard';
+import OpenTimeEntriesCard from './OpenTimeEntriesCard';
+import { useWorkOrderViews } from './useWorkOrderViews';
+
+const MAX_WORK_ORDER_CARDS = 3;
+const TILE_ENTITY_NAMES = ['workOrders', 'requests', 'financialDocs', 'timeEntries'];
+
+function hasTileRecords(view) {
+  return TILE_ENTITY_NAMES.some((entityName) => view.getRecords(entityName).size > 0);
+}
+
+function DashboardContent() {
+  const navigation = useNavigation();
+  const showsTiles = useRecordSelector(hasTileRecords);
+  const workOrderViews = useWorkOrderViews();
+  const openTimeEntries = listOpenTimeEntries(useRecordsById('timeEntries'));
+  const nextWorkOrders = workOrderViews.today.filter(isWorkOrderOpen).slice(0, MAX_WORK_ORDER_CARDS);
+  return (
+    <ScrollContent refreshControl={useRefreshControl()}>
+      {showsTiles ? (
+        <DashboardTiles todayWorkOrders={workOrderViews.today} onClockCount={openTimeEntries.length} />
+      ) : (
+        <OnboardingCard />
+      )}
+      <AlertsCard openTimeEntries={openTimeEntries} uninvoicedCount={workOrderViews.uninvoiced.length} />
+      {nextWorkOrders.map((workOrder) => (
+        <WorkOrderCard key={workOrder.id} workOrder={workOrder} />
+      ))}
+      {openTimeEntries.length > 0 && <OpenTimeEntriesCard timeEntries={openTimeEntries} />}
+      <Touchable onPress={() => navigation.navigate('Plan')}>
+        <SectionCard>
+          <UsageBars />
+        </SectionCard>
+      </Touchable>
+    </ScrollContent>
+  );
+}
+
+export default function DashboardScreen({ navigation }) {
+  const { t } = useTranslation('dashboard');
+  const { engine } = useWorkspace();
+  const { hasPulled, errorCode } = useSyncStatus();
+  const searchAction = { icon: 'magnify', label: t('common:search'), onPress: () => navigation.navigate('Search') };
+  return (
+    <WorkspaceScreen title={t('title')} actions={[searchAction]}>
+      {hasPulled ? (
+        <DashboardContent />
+      ) : (
+        <LoadState error={errorCode && { code: errorCode }} onRetry={engine.runSync} />
+      )}
+    </WorkspaceScreen>
+  );
+}

@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import AppIcon from '@components/atoms/AppIcon';
+import AppText from '@components/atoms/AppText';
+import Row from '@components/atoms/Row';
+import Touchable from '@components/atoms/Touchable';
+import { useAppearance } from '@context/AppearanceContext';
+import { radii, spacing } from '@themes/metrics';
+
+const MAX_HEADLINE_LENGTH = 7;
+
+/** `color` is a key of the theme's `tiles`. */
+export default function Tile({ color, icon, value, label, detail, onPress }) {
+  const backgroundColor = useAppearance().colors.tiles[color];
+  const variant = String(value).length > MAX_HEADLINE_LENGTH ? 'title' : 'headline';
+  return (
+    <Touchable
+      aria-label={`${label}: ${value}. ${detail}`}
+      style={[styles.tile, { backgroundColor }]}
+      onPress={onPress}
+    >
+      <Row wraps gap="xs" style={styles.valueRow}>
+        <AppText adjustsFontSizeToFit numberOfLines={1} variant={variant} color="onTile">
+          {value}
+        </AppText>
+        <AppIcon name={icon} color="onTile" />
+      </Row>
+      <AppText isBold color="onTile">
+        {label}
+      </AppText>
+      <AppText variant="caption" color="onTile">
+        {detail}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexBasis: '40%', flexGrow: 1, padding: spacing.md, borderRadius: radii.card },
+  valueRow: { justifyContent: 'space-between', minHeight: spacing.xxxl },
+});

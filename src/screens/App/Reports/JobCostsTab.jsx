@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { MILLISECONDS_PER_HOUR } from '@truckside/domain/hours';
+import { isGreaterAmount } from '@truckside/domain/money';
+import { useTranslation } from 'react-i18next';
+import AppText from '@components/atoms/AppText';
+import StripedCard from '@components/molecules/StripedCard';
+import ValueRow from '@components/molecules/ValueRow';
+import ServerList from '@components/organisms/ServerList';
+import { useFormatter } from '@context/FormatterContext';
+import { useRecord } from '@hooks/useRecords';
+import { getWorkOrderHeading } from '@repositories/workOrders';
+import { joinDetails } from '@utils/text';
+import PeriodFilter from './PeriodFilter';
+
+function getBadge({ margin, hasUnratedHours }) {
+  if (margin === null) return { tone: 'warning', labelKey: 'financialDocs:billing.notInvoiced' };
+  if (isGreaterAmount(0, margin)) return { tone: 'danger', labelKey: 'jobCosts.loss' };
+  return hasUnratedHours ? { tone: 'warning', labelKey: 'jobCosts.unrated' } : { tone: 'success' };
+}
+
+function JobCostCard({ jobCost }) {
+  const { t } = useTranslation('reports');
+  const navigation = useNavigation();
+  const { formatDuration, formatInstantDate, formatMoney } = useFormatter();
+  const { id, clientId, start, revenue, laborHours, laborCost, margin } = jobCost;
+  const { tone, labelKey } = getBadge(jobCost);
+  const duration = formatDuration(laborHours * MILLISECONDS_PER_HOUR);
+  return (
+    <StripedCard
+      title={getWorkOrderHeading(jobCost)}
+      subtitle={joinDetails(useRecord('clients', clientId)?.name, formatInstantDate(start))}
+      tone={tone}
+      badgeLabel={labelKey && t(labelKey)}
+      onPress={() => navigation.navigate('WorkOrder', { workOrderId: id })}
+    >
+      {revenue && <ValueRow label={t('jobCosts.revenue')} value={formatMoney(revenue)} />}
+      <ValueRow label={joinDetails(t('jobCosts.labor'), duration)} value={formatMoney(laborCost)} />
+      {margin && <ValueRow isBold color="text" label={t('jobCosts.margin')} value={formatMoney(margin)} />}
+    </StripedCard>
+  );
+}
+
+export default function JobCostsTab() {
+  const { t } = useTranslation('reports');
+  return (
+    <PeriodFilter initialPreset="sixMonths">
+      {(period) => (
+        <ServerList
+          url={`/reports/job-costs?${new URLSearchParams(period)}`}
+          emptyState={{ icon: 'scale-balance', title: t('jobCosts.emptyTitle'), message: t('jobCosts.emptyMessage') }}
+          ListHeaderComponent={
+            <AppText variant="caption" color="secondaryText">
+              {t('jobCosts.note')}
+            </AppText>
+          }
+          renderItem={(jobCost) => <JobCostCard jobCost={jobCost} />}
+        />
+      )}
+    </PeriodFilter>
+  );
+}

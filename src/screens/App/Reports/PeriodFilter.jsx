@@ -1,0 +1,65 @@
+import { isValidReportPeriod } from '@truckside/domain/reports';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import Fill from '@components/atoms/Fill';
+import DateOrTimePicker from '@components/molecules/DateOrTimePicker';
+import EmptyState from '@components/molecules/EmptyState';
+import { useFormatter } from '@context/FormatterContext';
+import { useCompany } from '@hooks/useMembership';
+import { useToday } from '@hooks/useToday';
+import FilterBar from './FilterBar';
+import FilterPicker from './FilterPicker';
+import { getPresetPeriods } from './periods';
+
+/**
+ * Renders `children({ firstDate, lastDate })` under a picker of the period, and of `otherFilter` if given. With no
+ * `initialPreset` the period is optional, and starts undefined.
+ */
+export default function PeriodFilter({ initialPreset, otherFilter, children }) {
+  const { t } = useTranslation('reports');
+  const { formatDateRange } = useFormatter();
+  const presetPeriods = getPresetPeriods(useToday(), useCompany().weekStartsOn);
+  const [presetName, setPresetName] = useState(initialPreset);
+  const [customPeriod, setCustomPeriod] = useState(presetPeriods.thisMonth);
+  const isCustom = presetName === 'custom';
+  const period = isCustom ? customPeriod : presetPeriods[presetName];
+
+  const options = [
+    ...(initialPreset ? [] : [{ value: undefined, label: t('periods.any') }]),
+    ...Object.entries(presetPeriods).map(([value, { firstDate, lastDate }]) => ({
+      value,
+      label: t(`periods.${value}`),
+      description: formatDateRange(firstDate, lastDate),
+    })),
+    { value: 'custom', label: t('periods.custom') },
+  ];
+
+  const renderDatePicker = (field, label) => (
+    <DateOrTimePicker
+      mode="date"
+      label={label}
+      value={customPeriod[field]}
+      onChange={(date) => setCustomPeriod({ ...customPeriod, [field]: date })}
+    />
+  );
+
+  return (
+    <Fill>
+      <FilterBar>
+        {otherFilter}
+        <FilterPicker label={t('period')} options={options} value={presetName} onChange={setPresetName} />
+        {isCustom && renderDatePicker('firstDate', t('calendar:dateRange.first'))}
+        {isCustom && renderDatePicker('lastDate', t('calendar:dateRange.last'))}
+      </FilterBar>
+      {isCustom && !isValidReportPeriod(period) ? (
+        <EmptyState
+          icon="calendar-alert-outline"
+          title={t('invalidPeriod.title')}
+          message={t('invalidPeriod.message')}
+        />
+      ) : (
+        children(period)
+      )}
+    </Fill>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { useAppearance } from '@context/AppearanceContext';
+import { useFormatter } from '@context/FormatterContext';
+import { fontSizes } from '@themes/metrics';
+
+const DEFAULT_HEIGHT = 200;
+
+/**
+ * Draws `rows` as bars, or nothing when every value is zero. Each of `series` is `{ yKey, label, tone }`. Screen
+ * readers skip the chart, because its card lists the same figures.
+ */
+export default function ReportChart({ rows, getLabel, series, height = DEFAULT_HEIGHT, orientation }) {
+  const { colors } = useAppearance();
+  const { formatDecimal } = useFormatter();
+  const [width, setWidth] = useState(0);
+  const getValues = (row) => Object.fromEntries(series.map(({ yKey }) => [yKey, Number(row[yKey])]));
+  // Bars are keyed by index, because two rows can have the same label.
+  const data = rows.map((row, index) => ({ rowIndex: String(index), ...getValues(row) }));
+  if (data.every((values) => series.every(({ yKey }) => values[yKey] === 0))) return null;
+
+  const theme = {
+    background: colors.surface,
+    plotBackground: colors.surface,
+    grid: colors.border,
+    axis: colors.border,
+    text: colors.text,
+    mutedText: colors.secondaryText,
+    typography: { axisLabelSize: fontSizes.caption, legendLabelSize: fontSizes.caption },
+  };
+
+  return (
+    <View
+      aria-hidden
+      testID="report-chart"
+      style={{ height }}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+    >
+      {width > 0 && (
+        <BarChart
+          data={data}
+          xKey="rowIndex"
+          series={series.map(({ yKey, label, tone }) => ({ yKey, label, color: colors.tones[tone].strong }))}
+          width={width}
+          height={height}
+          orientation={orientation}
+          legend={series.length > 1}
+          theme={theme}
+          formatXLabel={(rowIndex) => getLabel(rows[rowIndex])}
+          formatYLabel={formatDecimal}
+        />
+      )}
+    </View>
+  );
+}

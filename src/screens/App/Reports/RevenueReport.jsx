@@ -1,0 +1,62 @@
+import { isPositiveAmount } from '@truckside/domain/money';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '@components/atoms/AppText';
+import Row from '@components/atoms/Row';
+import { useFormatter } from '@context/FormatterContext';
+import { spacing } from '@themes/metrics';
+import ReportChart from './ReportChart';
+
+function TableRow({ cells, ...textProps }) {
+  return (
+    <Row accessible>
+      {cells.map((text, index) => (
+        <AppText key={index} variant="label" style={index === 0 ? styles.label : styles.amount} {...textProps}>
+          {text}
+        </AppText>
+      ))}
+    </Row>
+  );
+}
+
+/** `fields` names the invoiced amount, then the collected one. Months that have neither are omitted. */
+function MonthTable({ months, totals, fields }) {
+  const { t } = useTranslation('reports');
+  const { formatDateAs, formatMoney } = useFormatter();
+  const formatAmounts = (row) => fields.map((field) => formatMoney(row[field]));
+  const listedMonths = months.filter((row) => fields.some((field) => isPositiveAmount(row[field])));
+  return (
+    <>
+      <TableRow color="secondaryText" cells={[t('revenue.month'), t('revenue.invoiced'), t('revenue.collected')]} />
+      {listedMonths.map((row) => (
+        <TableRow key={row.month} cells={[formatDateAs(row.month, 'MMM yyyy'), ...formatAmounts(row)]} />
+      ))}
+      <TableRow isBold cells={[t('revenue.total'), ...formatAmounts(totals)]} />
+    </>
+  );
+}
+
+export default function RevenueReport(report) {
+  const { t } = useTranslation('reports');
+  const { formatDateAs } = useFormatter();
+  const series = [
+    { yKey: 'invoiced', label: t('revenue.invoiced'), tone: 'primary' },
+    { yKey: 'collected', label: t('revenue.collected'), tone: 'success' },
+  ];
+  return (
+    <>
+      <ReportChart rows={report.months} getLabel={({ month }) => formatDateAs(month, 'MMM')} series={series} />
+      <MonthTable {...report} fields={['invoiced', 'collected']} />
+      <AppText role="heading" variant="heading" style={styles.heading}>
+        {t('revenue.taxTitle')}
+      </AppText>
+      <MonthTable {...report} fields={['taxInvoiced', 'taxCollected']} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 3 },
+  amount: { flex: 4, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  heading: { marginTop: spacing.md },
+});

@@ -1,0 +1,111 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createSentInvoice } from '../../server/test/financialDocFixtures';
+import { createClient, createOwner, createWorkOrder } from '../../server/test/fixtures';
+import { addShopTime } from '../../server/test/payrollFixtures';
+import {
+  expectNoText,
+  expectText,
+  openDrawerScreen,
+  selectOption,
+  tapButton,
+  tapTab,
+  typeText,
+} from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+let server;
+let owner;
+beforeEach(async () => {
+  server = await startTestServer();
+  owner = await createOwner(server);
+});
+
+async function launchOnTab(tabLabel) {
+  const phone = await launchSignedIn(server, owner);
+  await openDrawerScreen('Activity & reports');
+  await tapTab(tabLabel);
+  return phone;
+}
+
+async function readSharedFile({ services: { localFiles } }) {
+  await waitFor(() => expect(localFiles.shareFile).toHaveBeenCalled());
+  const [{ uri, name }] = localFiles.shareFile.mock.lastCall;
+  return { name, text: localFiles.readBytes(uri).toString() };
+}
+
+test('activity is filtered by type and date, and a row opens its record', async () => {
+  await createWorkOrder(owner, { title: 'Mowing' });
+  await server.setCurrentTime('2027-03-02T09:00:00Z');
+  await createWorkOrder(owner, { title: 'Hedges', notes: 'Gate code 4411' });
+  await createSentInvoice(owner);
+  await launchOnTab('Activity');
+  await expectText('Invoice issued');
+
+  await selectOption('Type', 'Work orders');
+  await selectOption('Dates', /^Today/);
+  await expectText('#1002 Hedges');
+  await expectNoText(/Invoice issued|Mowing/);
+  await tapButton('#1002 Hedges');
+
+  await expectText('Gate code 4411');
+});
+
+test('reports need a connection, and load on retry', async () => {
+  const { id } = await createSentInvoice(owner, { taxRate: '0.08' });
+  await owner.post(`/financial-docs/${id}/payments`, { amount: '27.00' });
+  await addShopTime(owner, owner.member.id, '2027-02-16', 2.75);
+  const phone = await launchOnTab('Activity');
+  await phone.network.setMode('offline');
+  await tapTab('Reports');
+  await waitFor(() => expect(screen.getAllByLabelText('Try again')).toHaveLength(3));
+
+  await phone.network.setMode('online');
+  for (const button of screen.getAllByLabelText('Try again')) fireEvent.press(button);
+
+  for (const expectedText of ['$108.00', '$27.00', '$2.00', '$81.00', '2 h 45 min']) await expectText(expectedText);
+  for (const chart of screen.getAllByTestId('report-chart', { includeHiddenElements: true })) {
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+    expect(chart).not.toBeEmptyElement();
+  }
+});
+
+test('an export opens the share sheet, and an empty period says so', async () => {
+  await createSentInvoice(owner);
+  const phone = await launchOnTab('Export');
+
+  await tapButton('Payments');
+  await expectText(/nothing to export on these dates/);
+  await tapButton('Invoices');
+
+  expect(await readSharedFile(phone)).toEqual({
+    name: 'invoices_2027-03-01_2027-03-31.csv',
+    text: expect.stringContaining('1,Harbor Dental'),
+  });
+});
+
+test('the Xero export remembers the account code', async () => {
+  await createSentInvoice(owner, { taxRate: '0.08' });
+  const phone = await launchOnTab('Export');
+
+  await tapButton('Xero');
+  await typeText('Sales account code', '400');
+  await typeText('Tax rate name for taxed lines', 'Tax on Sales');
+  await tapButton('Share file');
+
+  expect((await readSharedFile(phone)).text).toContain('400,Tax on Sales,8.00');
+  await tapButton('Xero');
+  expect(await screen.findByLabelText('Sales account code')).toHaveDisplayValue('400');
+});
+
+test("invoices past QuickBooks' limit are offered as several files", async () => {
+  const { id: clientId } = await createClient(owner);
+  for (let index = 0; index < 101; index += 1) await createSentInvoice(owner, { clientId });
+  const phone = await launchOnTab('Export');
+
+  await tapButton('QuickBooks Online');
+  await expectText('QuickBooks takes 100 invoices at a time, so these are in 2 files. Import each one.');
+  await tapButton('Share file 2 of 2');
+
+  expect((await readSharedFile(phone)).text).toContain('101,Harbor Dental');
+});
