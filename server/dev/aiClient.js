@@ -19,7 +19,12 @@ function buildLines(jobText, { priceList, existingLines, workOrder }) {
   const isMentioned = (item) => jobText.toLowerCase().includes(getSearchTerms(item.name).at(-1));
   const listedLines = priceList
     .filter((item) => isLabor(item) || isMentioned(item))
-    .map((item) => ({ ...item, desc: item.name, qty: (isLabor(item) && Number(workOrder?.workedHours.total)) || 1 }));
+    .map((item) => ({
+      itemNumber: item.itemNumber,
+      unitPrice: Number(item.unitPrice),
+      desc: item.name,
+      qty: (isLabor(item) && Number(workOrder?.workedHours.total)) || 1,
+    }));
   return [...listedLines, UNLISTED_LINE].filter(
     ({ desc }) => !existingLines.some((line) => line.desc.startsWith(desc)),
   );

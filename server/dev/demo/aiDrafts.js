@@ -2,7 +2,7 @@ export async function seedAiDrafts({ team, clients, getInstant, setTime }) {
   setTime(getInstant(-2, '18:10'));
   await team.maya.post('/ai/draft', {
     docType: 'client_letter',
-    clientId: Object.values(clients)[0].id,
+    clientId: clients.harborDental.id,
     prompt: 'Your backflow test is due. We can do it during our next visit, and it takes about 30 minutes.',
   });
   setTime(getInstant(-1, '16:40'));
@@ -11,4 +11,5 @@ export async function seedAiDrafts({ team, clients, getInstant, setTime }) {
     prompt: 'Trailer light is out. Please order a left rear lamp before Friday.',
   });
   await team.maya.post('/ai/draft', { docType: 'report' });
+  await team.maya.post('/ai/draft', { docType: 'estimate', prompt: 'Side yard drainage. Lay pipe, plus hauling.' });
 }
