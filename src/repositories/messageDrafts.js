@@ -1,11 +1,11 @@
 import { createJsonStorage } from '@services/storage/jsonStorage';
 import { memoizeByReference } from '@utils/collections';
 import { createObservable } from '@utils/observable';
-import { sendMessage } from './messages';
+import { enqueueMessage, enqueueMessagePhotos } from './messages';
 
 /** @typedef {{ text: string, photos: { id: string, mime: string, width: number, height: number }[] }} MessageDraft */
 
-const EMPTY_DRAFT = { text: '', photos: [], isPickerOpen: false };
+const EMPTY_DRAFT = { text: '', photos: [], isPickerOpen: false, outgoingMessage: null };
 
 function createDraftStore(workspace, threadId) {
   const { services, memberId, mediaFiles } = workspace;
@@ -27,6 +27,21 @@ function createDraftStore(workspace, threadId) {
     }
   }
 
+  // Sending takes several writes. `outgoingMessage` is stored first, so that an interrupted send is completed, not repeated.
+  const hasUnfinishedSend = () => Boolean(workspace.view.getRecord('messages', getValue().outgoingMessage?.id));
+
+  /** Queues the outgoing message's photos, then clears the draft except for what was added in the meantime. */
+  async function finishSend() {
+    const { outgoingMessage } = getValue();
+    await enqueueMessagePhotos(workspace, outgoingMessage);
+    const { text, photos } = getValue();
+    await updateDraft({
+      text: text.startsWith(outgoingMessage.text) ? text.slice(outgoingMessage.text.length) : '',
+      photos: photos.filter((photo) => !outgoingMessage.photos.some(({ id }) => id === photo.id)),
+      outgoingMessage: null,
+    });
+  }
+
   return {
     getValue,
     subscribe,
@@ -37,6 +52,7 @@ function createDraftStore(workspace, threadId) {
       const storedDraft = await storage.readValue(threadId);
       if (!storedDraft || getValue() !== EMPTY_DRAFT) return;
       await updateDraft({ ...storedDraft, isPickerOpen: false });
+      if (hasUnfinishedSend()) await finishSend();
       // Android may kill the app while the camera is open.
       if (storedDraft.isPickerOpen) await addPhotos(await services.photoPicker.getPendingPhotos());
     },
@@ -51,15 +67,14 @@ function createDraftStore(workspace, threadId) {
       mediaFiles.deleteUpload(photo);
     },
 
-    /** Clears the draft only after the message is queued, and keeps what was added in the meantime. */
-    async sendDraft(title) {
-      const sentDraft = getValue();
-      await sendMessage(workspace, { id: threadId, title }, sentDraft);
-      const { text, photos } = getValue();
-      await updateDraft({
-        text: text.startsWith(sentDraft.text) ? text.slice(sentDraft.text.length) : '',
-        photos: photos.filter((photo) => !sentDraft.photos.includes(photo)),
-      });
+    async sendDraft(label) {
+      if (!hasUnfinishedSend()) {
+        const { text, photos } = getValue();
+        const outgoingMessage = { id: services.createId(), threadId, label, text, photos };
+        await updateDraft({ outgoingMessage });
+        await enqueueMessage(workspace, outgoingMessage);
+      }
+      await finishSend();
     },
   };
 }

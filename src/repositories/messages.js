@@ -28,19 +28,24 @@ export const messageMutationTypes = {
   },
 };
 
+/** @typedef {import('./messageDrafts').MessageDraft & { id: string, threadId: string, label: string }} OutgoingMessage */
+
+/** @param {OutgoingMessage} message */
+export function enqueueMessage(workspace, { id, threadId, label, text, photos }) {
+  const payload = { threadId, text: text.trim(), photoIds: photos.map((photo) => photo.id) };
+  return workspace.enqueueMutation({ type: 'messages.create', recordId: id, payload, label });
+}
+
 /**
- * @param {{ id: string, title: string }} thread
- * @param {import('./messageDrafts').MessageDraft} draft
+ * Queues the photos of a queued message, except those that are already queued or uploaded.
+ *
+ * @param {OutgoingMessage} message
  */
-export async function sendMessage(workspace, thread, { text, photos }) {
-  const { recordId } = await workspace.enqueueMutation({
-    type: 'messages.create',
-    recordId: workspace.services.createId(),
-    payload: { threadId: thread.id, text: text.trim(), photoIds: photos.map((photo) => photo.id) },
-    label: thread.title,
-  });
-  const target = { ownerType: 'message', ownerId: recordId, label: thread.title };
-  for (const photo of photos) await enqueueUpload(workspace, target, photo);
+export async function enqueueMessagePhotos(workspace, { id, label, photos }) {
+  const target = { ownerType: 'message', ownerId: id, label };
+  for (const photo of photos) {
+    if (!workspace.view.getRecord('media', photo.id)) await enqueueUpload(workspace, target, photo);
+  }
 }
 
 export function markThreadRead(workspace, threadId, lastReadSequence) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { waitFor } from '@testing-library/react-native';
 import { getDraftStore } from '@repositories/messageDrafts';
-import { markThreadRead, sendMessage, subscribeToThread } from '@repositories/messages';
+import { enqueueMessage, markThreadRead, subscribeToThread } from '@repositories/messages';
 import { listThreadMessages } from '@repositories/threads';
 import { createClient, createOwner } from '../../server/test/fixtures';
 import { startTestServer } from '../support/testServer';
@@ -20,7 +20,7 @@ function reconnectSocket({ socket }) {
 }
 
 function sendText(workspace, text, threadId = 'company') {
-  return sendMessage(workspace, { id: threadId, title: 'Thread' }, { text, photos: [] });
+  return enqueueMessage(workspace, { id: randomUUID(), threadId, label: 'Thread', text, photos: [] });
 }
 
 const listTexts = ({ view }) => listThreadMessages(view, 'company').map((message) => message.text);
@@ -92,6 +92,43 @@ test('a draft stays when its message cannot be stored', async () => {
   await expect(draftStore.sendDraft('Thread')).rejects.toMatchObject({ code: 'storage_failed' });
 
   expect(draftStore.getValue().text).toBe('Gate code is 4410');
+});
+
+describe('a send that stops between the message and its photo', () => {
+  async function interruptSend() {
+    const phone = await openOwnerWorkspace();
+    const draftStore = getDraftStore(phone.workspace, 'company');
+    await draftStore.setText('Flat tire');
+    await draftStore.addPhotos([phone.services.photoPicker.createPhoto()]);
+    jest.spyOn(phone.workspace.uploadQueue, 'addMutation').mockRejectedValueOnce(new Error('ENOSPC'));
+    await expect(draftStore.sendDraft('Thread')).rejects.toThrow('ENOSPC');
+    return phone;
+  }
+
+  async function expectOneMessageWithPhoto(owner, workspace) {
+    await workspace.engine.runSync();
+    await workspace.uploadEngine.runUploads();
+    const { items } = await owner.get('/messages?threadId=company');
+    expect(items).toMatchObject([{ text: 'Flat tire', photoIds: [expect.any(String)] }]);
+    expect(getDraftStore(workspace, 'company').getValue()).toMatchObject({ text: '', photos: [] });
+  }
+
+  test('is completed after a restart', async () => {
+    const { owner, reopenWorkspace } = await interruptSend();
+
+    const workspace = await reopenWorkspace();
+    await getDraftStore(workspace, 'company').loadDraft();
+
+    await expectOneMessageWithPhoto(owner, workspace);
+  });
+
+  test('is completed, not repeated, by sending again', async () => {
+    const { owner, workspace } = await interruptSend();
+
+    await getDraftStore(workspace, 'company').sendDraft('Thread');
+
+    await expectOneMessageWithPhoto(owner, workspace);
+  });
 });
 
 test('a draft recovers the photo of a camera that was open when the app was killed', async () => {
