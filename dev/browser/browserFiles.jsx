@@ -14,6 +14,7 @@ export const browserLocalFiles = {
   hasFile: (path) => urisByPath.has(path),
   moveFile: async (sourceUri, path) => urisByPath.set(path, sourceUri),
   deleteFile: (path) => urisByPath.delete(path),
+  deletePickedFile: (uri) => URL.revokeObjectURL(uri),
   listFileNames: (directory) =>
     [...urisByPath.keys()].filter((path) => path.startsWith(`${directory}/`)).map((path) => path.split('/').at(-1)),
   downloadFile: async ({ uri, headers }, path) =>

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 import { loadAsync } from 'expo-font';
+import { createPhotoPicker } from '@services/device/photoPicker';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserLocalFiles, BrowserPdfView } from './browserFiles';
 import BrowserWebSocket from './BrowserWebSocket';
@@ -15,6 +16,7 @@ export function createBrowserServices() {
     WebSocket: BrowserWebSocket,
     localFiles: browserLocalFiles,
     pdfViewer: { PdfView: BrowserPdfView },
+    photoPicker: createPhotoPicker(browserLocalFiles),
     shareText: async (text) => window.alert(text),
     tokenStorage: {
       getToken: () => AsyncStorage.getItem(TOKEN_KEY),

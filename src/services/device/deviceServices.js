@@ -10,7 +10,7 @@ import { localFiles } from './localFiles';
 import { locationService } from './location';
 import NativeDateTimePicker from './NativeDateTimePicker';
 import { pdfViewer } from './pdfViewer';
-import { photoPicker } from './photoPicker';
+import { createPhotoPicker } from './photoPicker';
 import { qrScanner } from './qrScanner';
 import { getRegionSettings } from './regionSettings';
 import { tokenStorage } from './tokenStorage';
@@ -26,7 +26,7 @@ export function createDeviceServices() {
     openSettings: () => Linking.openSettings(),
     openUrl: (url) => Linking.openURL(url),
     pdfViewer,
-    photoPicker,
+    photoPicker: createPhotoPicker(localFiles),
     pickDocuments,
     playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),
     qrScanner,

@@ -18,6 +18,9 @@ import { AppError } from '@utils/errors';
 // File systems allow 255 bytes, and a character takes up to 4.
 const MAX_FILE_NAME_LENGTH = 60;
 
+// The pickers write here. A file stays when it is refused, or when the app stops before it is queued.
+const PICKER_DIRECTORIES = ['cache/DocumentPicker', 'cache/ImageManipulator', 'cache/ImagePicker'];
+
 function resolvePath(path) {
   const [rootName, ...segments] = path.split('/');
   return [Paths[rootName], ...segments];
@@ -28,6 +31,11 @@ const getDirectory = (path) => new Directory(...resolvePath(path));
 
 function deleteIfExists(entry) {
   if (entry.exists) entry.delete();
+}
+
+function getTemporaryFile() {
+  getDirectory(TEMPORARY_DIRECTORY).create({ intermediates: true, idempotent: true });
+  return getFile(`${TEMPORARY_DIRECTORY}/${randomUUID()}`);
 }
 
 async function relocateFile(operationName, sourceUri, path) {
@@ -49,10 +57,11 @@ export const localFiles = {
   hasFile: (path) => getFile(path).exists,
   moveFile: (sourceUri, path) => relocateFile('move', sourceUri, path),
   deleteFile: (path) => deleteIfExists(getFile(path)),
+  deletePickedFile: (uri) => deleteIfExists(new File(uri)),
 
   /** Returns the URI of a new file in the cache. */
   writeTemporaryFile(base64) {
-    const file = new File(Paths.cache, randomUUID());
+    const file = getTemporaryFile();
     file.create();
     file.write(base64, { encoding: 'base64' });
     return file.uri;
@@ -65,7 +74,7 @@ export const localFiles = {
 
   async downloadFile({ uri, headers }, path) {
     // On Android a failed download leaves a partial file, so only a complete one is moved to `path`.
-    const temporaryFile = new File(Paths.cache, randomUUID());
+    const temporaryFile = getTemporaryFile();
     try {
       await File.downloadFileAsync(uri, temporaryFile, { headers });
     } catch (error) {
@@ -93,7 +102,7 @@ export const localFiles = {
   },
 
   async clearCaches() {
-    deleteIfExists(getDirectory(TEMPORARY_DIRECTORY));
-    await Image.clearDiskCache();
+    for (const path of [TEMPORARY_DIRECTORY, ...PICKER_DIRECTORIES]) deleteIfExists(getDirectory(path));
+    await Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
   },
 };
