@@ -51,6 +51,20 @@ function listTimeOffItems(requests, range, timeZone) {
     }));
 }
 
+/** Passes over `items` once: a day has the previous day's unfinished items, and those that start before it ends. */
+function assignItemsToDays(items, days) {
+  const sortedItems = sortByKey(items, (item) => item.start + item.id);
+  let nextIndex = 0;
+  let dayItems = [];
+  return days.map((day) => {
+    dayItems = dayItems.filter((item) => item.end > day.start);
+    for (; nextIndex < sortedItems.length && sortedItems[nextIndex].start < day.end; nextIndex += 1) {
+      dayItems.push(sortedItems[nextIndex]);
+    }
+    return { ...day, items: dayItems };
+  });
+}
+
 /**
  * Returns `{ date, start, end, items }` for each of the consecutive `dates`, with its items in order of start. With a
  * `memberId`, only that member's items and the whole team's are kept.
@@ -68,10 +82,7 @@ export function selectCalendarDays({ events, workOrdersById, timeOffRequests }, 
     ...listEventItems(listedEvents, range, timeZone),
     ...listWorkOrderItems(workOrdersById, range),
   ].filter(({ memberIds }) => !memberId || memberIds.length === 0 || memberIds.includes(memberId));
-  const sortedItems = sortByKey(items, (item) => item.start + item.id);
 
-  return dates.map((date, index) => {
-    const day = { date, start: boundaries[index], end: boundaries[index + 1] };
-    return { ...day, items: sortedItems.filter((item) => doIntervalsOverlap(item, day)) };
-  });
+  const days = dates.map((date, index) => ({ date, start: boundaries[index], end: boundaries[index + 1] }));
+  return assignItemsToDays(items, days);
 }
