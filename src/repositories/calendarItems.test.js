@@ -9,7 +9,13 @@ test.each([
   ['covers exactly a 23-hour day', '03-14T05:00', '03-15T04:00', ['2027-03-14']],
   ['ends as the period starts', '03-12T14:00', '03-13T05:00', []],
 ])('an event that %s is on the days that it overlaps', (_description, start, end, expectedDates) => {
-  const event = { id: 'event', repeat: 'none', memberIds: [], start: `2027-${start}:00.000Z`, end: `2027-${end}:00.000Z` };
+  const event = {
+    id: 'event',
+    repeat: 'none',
+    memberIds: [],
+    start: `2027-${start}:00.000Z`,
+    end: `2027-${end}:00.000Z`,
+  };
 
   const days = selectCalendarDays({ events: [event], workOrdersById: new Map(), timeOffRequests: [] }, PERIOD);
 

@@ -117,6 +117,26 @@ test("a photo added on the clock belongs to the time entry, and shows in the job
   await expectServerItems(owner, '/time-entries', [{ photoIds: [expect.any(String)] }]);
 });
 
+test("a photo added on a member's time entry screen shows on the office's", async () => {
+  const { server, owner } = await launchAtTab('Clock');
+  await tapButton('Clock in');
+  await expectText('On the clock');
+  await server.setCurrentTime('09:00');
+  await tapButton('Clock out');
+  await tapButton(/^Dana Cole · /);
+  await addPhotos('Add photos');
+  await expectServerItems(owner, '/time-entries', [{ photoIds: [expect.any(String)] }]);
+
+  await launchSignedIn(server, owner);
+  await openDrawerScreen('Work orders');
+  await tapTab('In progress');
+  await openWorkOrderTab('Clock');
+  await tapButton(/^Dana Cole · /);
+  await tapButton('Photo 1 of 1');
+
+  await expectText(/^Dana Cole · Mon, Mar 1 · 9:0/);
+});
+
 test('a photo is recovered after the system kills the app while the camera is open', async () => {
   const { phone, expectServerPhotos } = await launchAtTab('Photos');
   const { photoPicker } = phone.services;
