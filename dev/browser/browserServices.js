@@ -1,7 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
-import { loadAsync } from 'expo-font';
 import { createPhotoPicker } from '@services/device/photoPicker';
+import { loadAsync } from 'expo-font';
 import BrowserDateTimePicker from './BrowserDateTimePicker';
 import { browserLocalFiles, BrowserPdfView } from './browserFiles';
 import BrowserWebSocket from './BrowserWebSocket';
