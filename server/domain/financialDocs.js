@@ -1,5 +1,5 @@
 import { MAX_MONEY_DIGITS } from './limits.js';
-import { calculateTotals, isGreaterAmount, isPositiveAmount, subtractAmounts, sumAmounts } from './money.js';
+import { convertRateToPercent, isGreaterAmount, isPositiveAmount, subtractAmounts, sumAmounts } from './money.js';
 
 export const FINANCIAL_DOC_TYPES = ['estimate', 'invoice'];
 export const FINANCIAL_DOC_STATUSES = ['draft', 'sent', 'accepted', 'declined', 'paid', 'void'];
@@ -28,10 +28,9 @@ export const DEFAULT_INVOICE_SETTINGS = {
   paymentLink: null,
 };
 
-/** Returns the code of the rule that the document's amounts violate, or undefined. */
-export function findAmountViolation(financialDoc) {
-  const { subtotal, total } = calculateTotals(financialDoc);
-  if (isGreaterAmount(financialDoc.discount, subtotal)) return 'discount_exceeds_subtotal';
+/** Returns the code of the rule that a result of `calculateTotals` violates, or undefined. */
+export function findAmountViolation({ subtotal, discount, total }) {
+  if (isGreaterAmount(discount, subtotal)) return 'discount_exceeds_subtotal';
   return [subtotal, total].some((amount) => isGreaterAmount(amount, MAX_AMOUNT)) ? 'total_too_large' : undefined;
 }
 
@@ -43,20 +42,28 @@ export function calculateBalanceDue({ type, status, total, payments }) {
   return type === 'invoice' && status !== 'void' ? subtractAmounts(total, sumPayments(payments)) : '0.00';
 }
 
-/**
- * Returns the rows that every rendering of a document shows under its lines. Deductions have negative amounts.
- *
- * @returns {{ key: 'subtotal' | 'discount' | 'tax' | 'total' | 'amountPaid' | 'balanceDue', amount: string }[]}
- */
-export function getTotalRows({ subtotal, discount, taxRate, tax, total, balanceDue, payments = [] }) {
+function getTotalRows({ subtotal, discount, discountRate, taxRate, tax, total, balanceDue, payments = [] }) {
   return [
     { key: 'subtotal', amount: subtotal },
-    isPositiveAmount(discount) && { key: 'discount', amount: subtractAmounts(0, discount) },
-    isPositiveAmount(taxRate) && { key: 'tax', amount: tax },
+    isPositiveAmount(discount) && { key: 'discount', amount: subtractAmounts(0, discount), rate: discountRate },
+    isPositiveAmount(taxRate) && { key: 'tax', amount: tax, rate: taxRate },
     { key: 'total', amount: total },
     payments.length > 0 && { key: 'amountPaid', amount: subtractAmounts(0, sumPayments(payments)) },
     payments.length > 0 && { key: 'balanceDue', amount: balanceDue },
   ].filter(Boolean);
+}
+
+/**
+ * Returns the rows that every rendering of a document shows under its lines. Deductions have negative values.
+ *
+ * @param {(key: 'subtotal' | 'discount' | 'tax' | 'total' | 'amountPaid' | 'balanceDue') => string} translateKey
+ * @returns {{ label: string, value: string }[]}
+ */
+export function formatTotalRows(financialDoc, translateKey, { formatDecimal, formatMoney }) {
+  return getTotalRows(financialDoc).map(({ key, amount, rate }) => ({
+    label: rate ? `${translateKey(key)} ${formatDecimal(convertRateToPercent(rate))}%` : translateKey(key),
+    value: formatMoney(amount),
+  }));
 }
 
 export function isUnpaidInvoice({ type, status }) {
@@ -89,8 +96,9 @@ export function canChangeClient({ status, requestId, estimateId, workOrderIds })
 }
 
 export function getInvoiceFieldsFromEstimate(estimate) {
-  const { id, clientId, requestId, title, address, lines, taxRate, discount, notes } = estimate;
-  return { type: 'invoice', estimateId: id, clientId, requestId, title, address, lines, taxRate, discount, notes };
+  const { id, clientId, requestId, title, address, lines, taxRate, discount, discountRate, notes } = estimate;
+  const content = { title, address, lines, taxRate, discount, discountRate, notes };
+  return { type: 'invoice', estimateId: id, clientId, requestId, ...content };
 }
 
 /** An edit discards an estimate's answer, because the client agreed to other content. */

@@ -33,15 +33,19 @@ export function calculateLineAmount({ qty, unitPrice }) {
   return new Money(qty).times(unitPrice).toFixed(2);
 }
 
-/** `taxRate` is a fraction. `discount` is an amount, taken before tax and pro rata over taxable and untaxed lines. */
-export function calculateTotals({ lines, taxRate, discount }) {
+/**
+ * `taxRate` and `discountRate` are fractions. The discount is `discountRate` of the subtotal when that is set, and the
+ * amount `discount` otherwise. It is taken before tax, pro rata over taxable and untaxed lines.
+ */
+export function calculateTotals({ lines, taxRate, discount: fixedDiscount, discountRate }) {
   const subtotal = sumAmounts(lines.map(calculateLineAmount));
+  const discount = normalizeAmount(discountRate ? new Money(subtotal).times(discountRate) : fixedDiscount);
   const taxableSubtotal = sumAmounts(lines.filter((line) => line.taxable).map(calculateLineAmount));
   const discountedSubtotal = subtractAmounts(subtotal, discount);
   const tax = isPositiveAmount(subtotal)
     ? new Money(taxableSubtotal).times(discountedSubtotal).times(taxRate).div(subtotal).toFixed(2)
     : '0.00';
-  return { subtotal, tax, total: sumAmounts([discountedSubtotal, tax]) };
+  return { subtotal, discount, tax, total: sumAmounts([discountedSubtotal, tax]) };
 }
 
 export function convertRateToPercent(rate) {

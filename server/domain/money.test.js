@@ -30,9 +30,16 @@ describe('calculateTotals', () => {
 
     expect(calculateTotals({ lines, taxRate: '0.1', discount: '40' })).toEqual({
       subtotal: '400.00',
+      discount: '40.00',
       tax: '27.00',
       total: '387.00',
     });
+  });
+
+  test('a percentage discount rounds half up once, before tax', () => {
+    const totals = calculateTotals({ lines: [buildLine('1', '100.05')], taxRate: '0.1', discountRate: '0.1' });
+
+    expect(totals).toEqual({ subtotal: '100.05', discount: '10.01', tax: '9.00', total: '99.04' });
   });
 
   test('agrees with integer arithmetic on any document', () => {
@@ -67,6 +74,7 @@ describe('calculateTotals', () => {
         expect(totals).toEqual({
           subtotal: formatScaled(subtotal, 2),
           tax: formatScaled(tax, 2),
+          discount: formatScaled(discount, 2),
           total: formatScaled(subtotal - discount + tax, 2),
         });
       },

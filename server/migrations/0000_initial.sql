@@ -209,6 +209,7 @@ CREATE TABLE "financial_docs" (
 	"lines" jsonb NOT NULL,
 	"tax_rate" numeric NOT NULL,
 	"discount" numeric(14, 2) NOT NULL,
+	"discount_rate" numeric,
 	"subtotal" numeric(14, 2) NOT NULL,
 	"tax" numeric(14, 2) NOT NULL,
 	"total" numeric(14, 2) NOT NULL,

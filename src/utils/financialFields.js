@@ -6,13 +6,13 @@ import { createMoneySchema, createParsedSchema, deferTranslation } from './field
 
 const COMMON_TERMS_DAYS = [0, 7, 15, 30, 45, 60];
 
-function parseTaxPercent(text) {
+function parsePercent(text) {
   // No rate has a thousands separator, so the comma in "9,975" is a decimal one.
   const percent = parseDecimalInput(text.replace(',', '.'), MAX_TAX_PERCENT_PLACES);
   return Number(percent) <= 100 ? percent : null;
 }
 
-export const taxPercentSchema = createParsedSchema(parseTaxPercent, 'financialDocs:validation.taxPercent');
+export const percentSchema = createParsedSchema(parsePercent, 'financialDocs:validation.taxPercent');
 export const requiredMoneySchema = createMoneySchema().required(deferTranslation('validation.required'));
 
 export function getTaxPercentText(taxRate) {

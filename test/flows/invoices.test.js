@@ -84,6 +84,24 @@ test('Send by text saves a taxed invoice and opens the composer with its link', 
   expect(services.sms.openComposer).toHaveBeenCalledWith(['+15035550123'], expectedText);
 });
 
+test('a discount is a percentage until it is switched to an amount', async () => {
+  const { owner, launchOnList } = await setUpBilling();
+  await launchOnList();
+  await tapButton('New invoice');
+  await selectOption('Client', /Harbor Dental/);
+  await addLine('Mulch', '1', '250');
+  await typeText('Discount (%)', '10');
+  await expectText('$225.00');
+  await tapButton('Save draft');
+  await expectServerItems(owner, '/financial-docs', [{ discountRate: '0.1', total: '225.00' }]);
+
+  await tapButton('Edit');
+  await tapControl('radio', 'Amount off');
+  await tapButton('Save draft');
+
+  await expectServerItems(owner, '/financial-docs', [{ discountRate: null, total: '240.00' }]);
+});
+
 test('a phone that cannot send texts shares the link', async () => {
   const { owner, clientId, launchOnList } = await setUpBilling();
   await createInvoice(owner, { clientId });

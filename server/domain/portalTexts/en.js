@@ -134,7 +134,7 @@ export default {
     totals: {
       subtotal: 'Subtotal',
       discount: 'Discount',
-      tax: 'Tax {{percent}}%',
+      tax: 'Tax',
       total: 'Total',
       amountPaid: 'Paid',
       balanceDue: 'Balance due',

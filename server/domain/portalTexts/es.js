@@ -132,7 +132,7 @@ export default {
     totals: {
       subtotal: 'Subtotal',
       discount: 'Descuento',
-      tax: 'Impuesto {{percent}}%',
+      tax: 'Impuesto',
       total: 'Total',
       amountPaid: 'Pagado',
       balanceDue: 'Saldo pendiente',

@@ -5,12 +5,13 @@ import { useBottomInset } from '@hooks/useBottomInset';
 import { useStyles } from '@hooks/useStyles';
 import { spacing } from '@themes/metrics';
 
-/** Holds a screen's main buttons at the bottom, in equal widths. */
-export default function ActionBar({ children }) {
+/** Holds a screen's main buttons at the bottom, in equal widths, under an optional `summary`. */
+export default function ActionBar({ summary, children }) {
   const styles = useStyles(buildStyles);
   return (
     <View style={[styles.bar, { paddingBottom: useBottomInset() + spacing.md }]}>
-      {Children.map(children, (child) => child && <Fill>{child}</Fill>)}
+      {summary}
+      <View style={styles.buttons}>{Children.map(children, (child) => child && <Fill>{child}</Fill>)}</View>
     </View>
   );
 }
@@ -18,12 +19,12 @@ export default function ActionBar({ children }) {
 const buildStyles = (colors) =>
   StyleSheet.create({
     bar: {
-      flexDirection: 'row',
-      gap: spacing.md,
+      gap: spacing.sm,
       paddingHorizontal: spacing.lg,
       paddingTop: spacing.md,
       borderTopWidth: 1,
       borderTopColor: colors.border,
       backgroundColor: colors.surface,
     },
+    buttons: { flexDirection: 'row', gap: spacing.md },
   });

@@ -1,20 +1,12 @@
-import { getTotalRows } from '@truckside/domain/financialDocs';
-import { convertRateToPercent } from '@truckside/domain/money';
+import { formatTotalRows } from '@truckside/domain/financialDocs';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@context/FormatterContext';
 import ValueRow from './ValueRow';
 
 export default function TotalRows({ financialDoc }) {
   const { t } = useTranslation('financialDocs');
-  const { formatDecimal, formatMoney } = useFormatter();
-  const percent = formatDecimal(convertRateToPercent(financialDoc.taxRate));
-  const rows = getTotalRows(financialDoc);
-  return rows.map(({ key, amount }) => (
-    <ValueRow
-      key={key}
-      label={t(`totals.${key}`, { percent })}
-      value={formatMoney(amount)}
-      {...(key === rows.at(-1).key && { variant: 'title', color: 'text' })}
-    />
+  const rows = formatTotalRows(financialDoc, (key) => t(`totals.${key}`), useFormatter());
+  return rows.map((row) => (
+    <ValueRow key={row.label} {...row} {...(row === rows.at(-1) && { variant: 'title', color: 'text' })} />
   ));
 }

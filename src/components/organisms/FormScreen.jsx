@@ -17,13 +17,16 @@ import ScrollContent from './ScrollContent';
  *
  * `onSubmit(fields, changedFields)` gets the values as cast by the Yup `schema`, and those among them that the user
  * changed. It navigates away when it succeeds; an error that it throws goes to `onError` (a toast by default), and the
- * input stays. `secondarySubmit` is `{ label, onSubmit }`, for a second way to submit.
+ * input stays. `secondarySubmit` is `{ label, onSubmit }`, for a second way to submit. `validateValues` replaces
+ * validation by `schema`, and `summary` stays visible above the buttons.
  */
 export default function FormScreen({
   title,
   banner,
   initialValues,
   schema,
+  validateValues,
+  summary,
   submitLabel,
   submitIcon,
   onSubmit,
@@ -34,7 +37,8 @@ export default function FormScreen({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const requestConfirmation = useConfirmation();
-  const form = useFormik({ initialValues, validationSchema: schema });
+  const validation = validateValues ? { validate: validateValues } : { validationSchema: schema };
+  const form = useFormik({ initialValues, ...validation });
   const isSavingRef = useRef(false);
 
   usePreventRemove(form.dirty, async ({ data }) => {
@@ -67,7 +71,7 @@ export default function FormScreen({
   }, onError);
 
   const footer = (
-    <ActionBar>
+    <ActionBar summary={summary}>
       {secondarySubmit && (
         <AppButton
           variant="outlined"

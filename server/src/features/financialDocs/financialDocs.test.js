@@ -41,6 +41,22 @@ describe('amounts', () => {
     expect(invoice).toMatchObject({ discount: '20.00', tax: '8.00', total: '88.00', notes: 'Thank you', version: 2 });
   });
 
+  test('a percentage discount follows the lines', async () => {
+    const { id } = await createInvoice(owner, { discountRate: '0.1' });
+
+    const invoice = await owner.patch(`/financial-docs/${id}`, { lines: [buildLine('250')] });
+
+    expect(invoice).toMatchObject({ discountRate: '0.1', discount: '25.00', total: '225.00' });
+  });
+
+  test('a discount amount replaces a percentage', async () => {
+    const { id } = await createInvoice(owner, { discountRate: '0.1' });
+
+    const invoice = await owner.patch(`/financial-docs/${id}`, { discount: '5' });
+
+    expect(invoice).toMatchObject({ discountRate: null, total: '95.00' });
+  });
+
   test.each([
     ['a zero quantity', { lines: [buildLine('5', { qty: '0.0' })] }, 'invalid_input'],
     ['a negative price', { lines: [buildLine('-5')] }, 'invalid_input'],
@@ -215,13 +231,16 @@ describe('access', () => {
     const recordsBeforeBilling = await createSyncReplica(crew.lead).pull();
     const { id: workOrderId, clientId } = crew.workOrder;
 
-    await crew.owner.post('/price-list-items', { name: 'Rotor head', unitPrice: '18.50' });
+    const { id, name } = await crew.owner.post('/price-list-items', { name: 'Rotor head', unitPrice: '18.50' });
     await crew.owner.patch('/invoice-settings', { paymentInstructions: 'Account 4417' });
     const estimate = await createEstimate(crew.owner, { clientId, workOrderIds: [workOrderId] });
     const invoice = await crew.owner.post(`/financial-docs/${estimate.id}/convert`);
     await crew.owner.post(`/financial-docs/${invoice.id}/mark-paid`);
 
-    expect(await createSyncReplica(crew.lead).pull()).toEqual(recordsBeforeBilling);
+    expect(await createSyncReplica(crew.lead).pull()).toEqual({
+      ...recordsBeforeBilling,
+      materialOptions: { [id]: { id, name } },
+    });
   });
 
   test("another company's document is a 404", async () => {

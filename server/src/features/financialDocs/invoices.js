@@ -1,5 +1,6 @@
 import { getDateInZone } from '@truckside/domain/dates';
-import { isGreaterAmount, isPositiveAmount } from '@truckside/domain/money';
+import { canReceivePayment } from '@truckside/domain/financialDocs';
+import { isGreaterAmount, isPositiveAmount, normalizeAmount } from '@truckside/domain/money';
 import { and, eq } from 'drizzle-orm';
 import { buildNewRow, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
@@ -38,6 +39,16 @@ export async function recordPayment(context, invoiceId, fields) {
   return isGreaterAmount(balanceDue, amount)
     ? saveFinancialDocChanges(context, invoiceId, {}, 'partly_paid')
     : saveFinancialDocChanges(context, invoiceId, { status: 'paid', closedAt: context.now.toISOString() }, 'paid');
+}
+
+/** `expectedBalanceDue` is the amount that the user saw, so a concurrent change cannot alter what is recorded as received. */
+export async function markInvoicePaid(context, invoiceId, { expectedBalanceDue, paymentMethod }) {
+  const invoice = await getInvoice(context, invoiceId);
+  if (expectedBalanceDue && canReceivePayment(invoice) && normalizeAmount(expectedBalanceDue) !== invoice.balanceDue) {
+    const message = `invoiceId ${invoiceId} has balanceDue ${invoice.balanceDue}; expected ${expectedBalanceDue}`;
+    throw new ApiError(409, 'balance_changed', message);
+  }
+  return recordPayment(context, invoiceId, { paymentMethod });
 }
 
 export async function reversePayment(context, invoiceId, paymentId) {

@@ -49,6 +49,13 @@ describe('payments', () => {
     expect(payments[1]).toMatchObject({ amount: '30.00', paidOn: '2027-03-01', paymentMethod: 'cash' });
   });
 
+  test('Mark paid is refused when the balance changed after the user saw it', async () => {
+    const path = `/financial-docs/${(await createSentInvoice(owner, { discount: '20' })).id}`;
+    await owner.patch(path, { discount: '0' });
+
+    expectApiError(await owner.send('POST', `${path}/mark-paid?expectedBalanceDue=80.00`), 409, 'balance_changed');
+  });
+
   test('Mark paid closes an invoice of zero without a payment', async () => {
     const { id } = await createSentInvoice(owner, { discount: '100' });
 

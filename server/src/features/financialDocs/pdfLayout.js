@@ -1,6 +1,6 @@
 import { createFormatter } from '../../formatter.js';
-import { canReceivePayment, getTotalRows } from '@truckside/domain/financialDocs';
-import { calculateLineAmount, convertRateToPercent, isPositiveAmount } from '@truckside/domain/money';
+import { canReceivePayment, formatTotalRows } from '@truckside/domain/financialDocs';
+import { calculateLineAmount, isPositiveAmount } from '@truckside/domain/money';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
 import { CELL_PADDING, drawRow, drawSection, drawTable, reserveHeight, SECTION_GAP } from '../../pdf/rows.js';
@@ -61,17 +61,15 @@ function drawLines(pdf, { financialDoc: { lines, taxRate }, texts, formatter }) 
 }
 
 function drawTotals(pdf, { financialDoc, texts, formatter }) {
-  const taxPercent = formatter.formatDecimal(convertRateToPercent(financialDoc.taxRate));
-  const labels = { ...texts.totals, tax: `${texts.totals.tax} ${taxPercent}%` };
-  const totalRows = getTotalRows(financialDoc);
+  const totalRows = formatTotalRows(financialDoc, (key) => texts.totals[key], formatter);
   pdf.y += CELL_PADDING;
   reserveHeight(pdf, totalRows.length * MAX_TOTAL_ROW_HEIGHT);
-  for (const { key, amount } of totalRows) {
-    const style = key === totalRows.at(-1).key ? TEXT_STYLES.heading : TEXT_STYLES.body;
+  for (const row of totalRows) {
+    const style = row === totalRows.at(-1) ? TEXT_STYLES.heading : TEXT_STYLES.body;
     const cells = [
       { widthRatio: 0.48 },
-      { widthRatio: 0.24, paragraphs: [{ text: labels[key], style }] },
-      { widthRatio: 0.28, align: 'right', paragraphs: [{ text: formatter.formatMoney(amount), style }] },
+      { widthRatio: 0.24, paragraphs: [{ text: row.label, style }] },
+      { widthRatio: 0.28, align: 'right', paragraphs: [{ text: row.value, style }] },
     ];
     drawRow(pdf, cells, { verticalPadding: 2 });
   }

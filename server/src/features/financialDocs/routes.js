@@ -4,7 +4,7 @@ import { createPdfResponse, pdfQuerySchema } from '../../http/pdfResponse.js';
 import { createPageSchema, deletedRecordSchema, idParamsSchema } from '../../http/schemas.js';
 import { financialDocEntity } from './entity.js';
 import { addEstimateWorkOrder, recordOfficeAnswer } from './estimates.js';
-import { recordPayment, reversePayment, voidInvoice } from './invoices.js';
+import { markInvoicePaid, recordPayment, reversePayment, voidInvoice } from './invoices.js';
 import { renderFinancialDocPdf } from './pdf.js';
 import {
   createFinancialDocSchema,
@@ -124,7 +124,7 @@ export const financialDocRoutes = [
     operationId: 'markInvoicePaid',
     summary: 'Records a payment of the remaining balance, dated today',
     query: markPaidQuerySchema,
-    mutate: (context, { params, query }) => recordPayment(context, params.id, query),
+    mutate: (context, { params, query }) => markInvoicePaid(context, params.id, query),
   }),
   defineDocumentRoute('post', '/void', {
     operationId: 'voidInvoice',

@@ -56,7 +56,8 @@ const editableFieldsSchema = z.object({
   address: addressSchema.describe('The service address'),
   lines: z.array(lineSchema).max(MAX_LINE_COUNT),
   taxRate: taxRateSchema,
-  discount: moneySchema.describe('An amount, taken before tax'),
+  discount: moneySchema.describe('An amount, taken before tax. Setting it alone clears discountRate'),
+  discountRate: taxRateSchema.nullable().describe('When set, discount is this fraction of the subtotal'),
   notes: longTextSchema,
   termsDays: termsDaysSchema,
   dueDate: dateSchema.nullable().describe('When null, sending an invoice sets it from termsDays'),
@@ -115,5 +116,7 @@ export const financialDocQuerySchema = pageQuerySchema.extend({
 
 export const createPaymentSchema = paymentSchema.omit({ id: true }).partial({ paidOn: true, paymentMethod: true });
 export const paymentParamsSchema = z.object({ id: idSchema, paymentId: idSchema });
-export const markPaidQuerySchema = createPaymentSchema.pick({ paymentMethod: true });
+export const markPaidQuerySchema = createPaymentSchema.pick({ paymentMethod: true }).extend({
+  expectedBalanceDue: moneySchema.optional().describe('Refused when an unpaid invoice has another balanceDue'),
+});
 export const workOrderLinkSchema = z.object({ workOrderId: idSchema });

@@ -49,9 +49,9 @@ export const listFinancialDocs = defineListQuery({
 
 function calculateValidTotals(content) {
   const totals = calculateTotals(content);
-  const violationCode = findAmountViolation(content);
+  const violationCode = findAmountViolation(totals);
   if (violationCode) {
-    const message = `subtotal ${totals.subtotal} and discount ${content.discount} give total ${totals.total}, which is out of range`;
+    const message = `subtotal ${totals.subtotal} and discount ${totals.discount} give total ${totals.total}, which is out of range`;
     throw new ApiError(422, violationCode, message);
   }
   return totals;
@@ -103,7 +103,8 @@ export async function updateFinancialDoc(context, financialDocId, { expectedStat
   assertEditable(previous, { expectedStatus, clientId: changes.clientId });
   if (changes.clientId) await getRecord(context, clientEntity, changes.clientId);
 
-  const next = await updateRecord(context, financialDocEntity, financialDocId, changes);
+  const impliedChanges = changes.discount === undefined ? {} : { discountRate: null };
+  const next = await updateRecord(context, financialDocEntity, financialDocId, { ...impliedChanges, ...changes });
   if (isDeepStrictEqual(next, previous)) return next;
   const isIssued = next.portalToken !== null;
   if (isIssued) assertHasLines(next);

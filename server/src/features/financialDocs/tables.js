@@ -19,6 +19,7 @@ export const financialDocs = defineTenantTable(
     lines: jsonb().notNull(),
     taxRate: numeric().notNull(),
     discount: moneyColumn().notNull(),
+    discountRate: numeric(),
     subtotal: moneyColumn().notNull(),
     tax: moneyColumn().notNull(),
     total: moneyColumn().notNull(),

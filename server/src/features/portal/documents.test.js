@@ -20,6 +20,14 @@ test('two lines of 1.5 × 33.33 total 100.00 in the API and on the page', async 
   expect(String(await visitor.get(`/d/${portalToken}`))).toMatch(/Total<\/th>\s*<td>\$100\.00/);
 });
 
+test("an estimate's percentage discount shows on its invoice's page", async () => {
+  const estimate = await createSentEstimate(owner, { discountRate: '0.125' });
+  const invoice = await owner.post(`/financial-docs/${estimate.id}/convert`);
+  const { portalToken } = await owner.post(`/financial-docs/${invoice.id}/send`);
+
+  expect(String(await visitor.get(`/d/${portalToken}`))).toMatch(/Discount 12\.5%<\/th>\s*<td>-\$12\.50/);
+});
+
 test('a link downloads the PDF', async () => {
   const { portalToken } = await createSentInvoice(owner);
 

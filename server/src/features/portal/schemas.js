@@ -102,6 +102,7 @@ export const portalDocSchema = financialDocSchema
     lines: true,
     taxRate: true,
     discount: true,
+    discountRate: true,
     subtotal: true,
     tax: true,
     total: true,

@@ -1,5 +1,5 @@
-import { getTotalRows, isUnpaidInvoice } from '@truckside/domain/financialDocs';
-import { calculateLineAmount, convertRateToPercent, isPositiveAmount } from '@truckside/domain/money';
+import { formatTotalRows, isUnpaidInvoice } from '@truckside/domain/financialDocs';
+import { calculateLineAmount, isPositiveAmount } from '@truckside/domain/money';
 import { isAwaitingAnswer, summarizeDocument } from '@truckside/domain/portal';
 import { getDocumentPath } from '@truckside/domain/portalLinks';
 import { html } from 'hono/html';
@@ -27,8 +27,8 @@ function renderSummary({ t }, portalDoc, formatter) {
   </section>`;
 }
 
-function renderLines({ t }, portalDoc, { formatDecimal, formatMoney }) {
-  const percent = formatDecimal(convertRateToPercent(portalDoc.taxRate));
+function renderLines({ t }, portalDoc, formatter) {
+  const { formatDecimal, formatMoney } = formatter;
   const untaxedSuffix = isPositiveAmount(portalDoc.taxRate) && ` · ${t('document.untaxed')}`;
   const lineRows = portalDoc.lines.map(
     (line) =>
@@ -42,11 +42,11 @@ function renderLines({ t }, portalDoc, { formatDecimal, formatMoney }) {
         <td>${formatMoney(calculateLineAmount(line))}</td>
       </tr>`,
   );
-  const totalRows = getTotalRows(portalDoc).map(
-    ({ key, amount }) =>
+  const totalRows = formatTotalRows(portalDoc, (key) => t(`document.totals.${key}`), formatter).map(
+    ({ label, value }) =>
       html`<tr>
-        <th scope="row">${t(`document.totals.${key}`, { percent })}</th>
-        <td>${formatMoney(amount)}</td>
+        <th scope="row">${label}</th>
+        <td>${value}</td>
       </tr>`,
   );
   return html`<section class="card">

@@ -96,7 +96,7 @@ export function useFinancialDocActions(financialDoc) {
     defineAction(
       PAYMENT_METHOD_ICONS[paymentMethod],
       `payments.methods.${paymentMethod}`,
-      () => postAction('mark-paid', { params: { paymentMethod } }),
+      () => postAction('mark-paid', { params: { paymentMethod, expectedBalanceDue: balanceDue } }),
       { successMessage: t('payments.done') },
     ),
   );

@@ -10,7 +10,7 @@ import SelectField from '@components/organisms/SelectField';
 import { useWorkspace } from '@context/SessionContext';
 import { getInvoiceSettings, updateInvoiceSettings } from '@repositories/invoiceSettings';
 import { createParsedSchema, createTextSchema, deferTranslation } from '@utils/fieldSchemas';
-import { convertTaxPercentField, getTaxPercentText, getTermsOptions, taxPercentSchema } from '@utils/financialFields';
+import { convertTaxPercentField, getTaxPercentText, getTermsOptions, percentSchema } from '@utils/financialFields';
 import { showSuccessToast } from '@utils/toasts';
 import LogoCard from './LogoCard';
 
@@ -25,7 +25,7 @@ const documentNumberSchema = number()
 const parsePaymentLink = (text) => (PAYMENT_LINK_PATTERN.test(text) ? text : null);
 
 const schema = object({
-  taxPercent: taxPercentSchema,
+  taxPercent: percentSchema,
   paymentInstructions: createTextSchema(MAX_TEXT_LENGTH),
   paymentLink: createParsedSchema(parsePaymentLink, 'financialDocs:validation.paymentLink').max(
     MAX_PAYMENT_LINK_LENGTH,

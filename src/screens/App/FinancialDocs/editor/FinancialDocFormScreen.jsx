@@ -1,4 +1,5 @@
 import { findAmountViolation } from '@truckside/domain/financialDocs';
+import { calculateTotals } from '@truckside/domain/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import NoticeBanner from '@components/molecules/NoticeBanner';
@@ -17,9 +18,10 @@ import { AppError } from '@utils/errors';
 import { showSuccessToast } from '@utils/toasts';
 import AiDraftCard from './AiDraftCard';
 import { mergeAiDraft } from './aiDraftFields';
-import { convertToApiFields, financialDocSchema, getFormValues } from './financialDocForm';
+import { convertToApiFields, financialDocSchema, getFormValues, validateFormValues } from './financialDocForm';
 import HeaderFields from './HeaderFields';
 import LinesEditor from './LinesEditor';
+import LiveTotal from './LiveTotal';
 import TotalsEditor from './TotalsEditor';
 
 /**
@@ -45,7 +47,9 @@ export default function FinancialDocFormScreen({ navigation, route }) {
   async function saveDocument(values, changedValues, { requiresLines = !isDraft } = {}) {
     const fields = convertToApiFields(values);
     const violationCode =
-      requiresLines && fields.lines.length === 0 ? 'document_has_no_lines' : findAmountViolation(fields);
+      requiresLines && fields.lines.length === 0
+        ? 'document_has_no_lines'
+        : findAmountViolation(calculateTotals(fields));
     if (violationCode) throw new AppError(violationCode, `The ${type} violates the rule ${violationCode}`);
 
     const aiFields = aiDraft && { aiDrafted: true };
@@ -93,6 +97,8 @@ export default function FinancialDocFormScreen({ navigation, route }) {
       banner={isDraft && isAiDrafted && <ReviewBanner />}
       initialValues={getFormValues(initialFields)}
       schema={financialDocSchema}
+      validateValues={validateFormValues}
+      summary={<LiveTotal />}
       {...submitProps}
     >
       {Boolean(answeredAt) && <NoticeBanner isInset icon="alert-outline" message={t('needsNewAnswer')} />}

@@ -15,9 +15,12 @@ import LineFields from './LineFields';
 
 const CollapsedLine = memo(function CollapsedLine({ line, index, hasTax, onExpand }) {
   return (
-    <Touchable style={styles.collapsedLine} onPress={() => onExpand(index)}>
-      <LineItemRow line={parseLineAmounts(line)} hasTax={hasTax} />
-    </Touchable>
+    <>
+      <Touchable style={styles.collapsedLine} onPress={() => onExpand(index)}>
+        <LineItemRow line={parseLineAmounts(line)} hasTax={hasTax} />
+      </Touchable>
+      <Divider />
+    </>
   );
 });
 
@@ -42,21 +45,27 @@ export default function LinesEditor({ workOrderIds, onDraftWithAi }) {
     return (
       <SectionCard>
         {lines.length === 0 && <AppText color="secondaryText">{t('lines.empty')}</AppText>}
-        {lines.map((line, index) => (
-          <Fragment key={index}>
-            {index === expandedIndex || !isLineComplete(line) ? (
+        {lines.map((line, index) =>
+          index === expandedIndex || !isLineComplete(line) ? (
+            <Fragment key={index}>
               <LineFields
                 index={index}
                 onFocus={() => setExpandedIndex(index)}
                 onDone={collapseLine}
                 onRemove={() => removeLine(index)}
               />
-            ) : (
-              <CollapsedLine line={line} index={index} hasTax={taxPercent !== ''} onExpand={setExpandedIndex} />
-            )}
-            <Divider />
-          </Fragment>
-        ))}
+              <Divider />
+            </Fragment>
+          ) : (
+            <CollapsedLine
+              key={index}
+              line={line}
+              index={index}
+              hasTax={taxPercent !== ''}
+              onExpand={setExpandedIndex}
+            />
+          ),
+        )}
         {lines.length < MAX_LINE_COUNT && (
           <AddLineButtons lines={lines} workOrderIds={workOrderIds} onAdd={addLine} onDraftWithAi={onDraftWithAi} />
         )}

@@ -6,6 +6,7 @@ import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
 import FieldMessage from '@components/molecules/FieldMessage';
 import SectionCard from '@components/molecules/SectionCard';
+import SegmentedField from '@components/molecules/SegmentedField';
 import TextField from '@components/molecules/TextField';
 import TotalRows from '@components/molecules/TotalRows';
 import { spacing } from '@themes/metrics';
@@ -13,7 +14,9 @@ import { calculateTypedAmounts } from './financialDocForm';
 
 export default function TotalsEditor() {
   const { t } = useTranslation('financialDocs');
-  const amounts = calculateTypedAmounts(useFormikContext().values);
+  const { values } = useFormikContext();
+  const amounts = calculateTypedAmounts(values);
+  const discountOptions = ['percent', 'amount'].map((value) => ({ value, label: t(`discount.types.${value}`) }));
   const violationCode = findAmountViolation(amounts);
 
   return (
@@ -23,9 +26,10 @@ export default function TotalsEditor() {
           <TextField name="taxPercent" kind="decimal" label={t('fields.taxPercent')} />
         </Fill>
         <Fill>
-          <TextField name="discount" kind="decimal" label={t('totals.discount')} placeholder="0.00" />
+          <TextField name="discount.value" kind="decimal" label={t(`discount.labels.${values.discount.type}`)} />
         </Fill>
       </Row>
+      <SegmentedField name="discount.type" label={t('discount.type')} options={discountOptions} />
       {violationCode ? <FieldMessage error={t(`errors.${violationCode}`)} /> : <TotalRows financialDoc={amounts} />}
     </SectionCard>
   );
