@@ -1,5 +1,6 @@
 // The stand-in for a model. It fills English templates from the facts, so the same input gives the same draft.
 import { getSearchTerms } from '@truckside/domain/search';
+import { createFormatter } from '../src/formatter.js';
 
 const MAX_TITLE_WORD_COUNT = 6;
 const MAX_EXCERPT_LENGTH = 5_000;
@@ -32,13 +33,14 @@ function buildLines(jobText, { priceList, existingLines, workOrder }) {
 
 function buildReportText({ period, company }) {
   const { firstDate, lastDate, completedWorkOrderCount, workedHours, issuedInvoices, receivedPayments } = period;
+  const { formatDate, formatMoney } = createFormatter('en', { ...company, country: 'US' });
   const lines = [
-    `From ${firstDate} to ${lastDate}\n`,
+    `From ${formatDate(firstDate)} to ${formatDate(lastDate)}\n`,
     `Jobs completed: ${completedWorkOrderCount}`,
     `Hours worked: ${workedHours.total}`,
     ...workedHours.byMember.map(({ name, hours }) => `- ${name}: ${hours}`),
-    issuedInvoices && `Invoiced: ${issuedInvoices.amount} ${company.currency}`,
-    receivedPayments && `Collected: ${receivedPayments.amount} ${company.currency}`,
+    issuedInvoices && `Invoiced: ${formatMoney(issuedInvoices.amount)}`,
+    receivedPayments && `Collected: ${formatMoney(receivedPayments.amount)}`,
   ];
   return lines.filter(Boolean).join('\n');
 }

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createClockActionSender, createCrew } from '../../server/test/fixtures';
-import { setAiUsage } from '../../server/test/planFixtures';
+import { fillStorage, setAiUsage } from '../../server/test/planFixtures';
 import {
   expectNoText,
   expectServerItems,
@@ -122,6 +122,17 @@ describe('text drafts', () => {
     await tapButton('Save as PDF');
 
     await expectServerItems(owner, '/documents', [{ name: 'Rain delay', mime: 'application/pdf' }]);
+  });
+
+  test('with storage full, Save as PDF leads to the Plan screen', async () => {
+    await fillStorage(server.queryRows, owner);
+    await typePrompt('Office note', 'Order valves');
+    await requestFirstDraft();
+
+    await tapButton('Save as PDF');
+    await tapDialogButton('See plans');
+
+    await expectText('500 MB of 500 MB');
   });
 });
 

@@ -49,6 +49,9 @@ export default function AddLineButtons({ lines, workOrderIds, onAdd, onDraftWith
   return (
     <Row wraps style={styles.buttons}>
       <AppButton variant="text" icon="plus" label={t('lines.add')} onPress={() => onAdd(EMPTY_LINE)} />
+      {onDraftWithAi && (
+        <AppButton variant="text" icon="creation-outline" label={t('assistant:draftWithAi')} onPress={onDraftWithAi} />
+      )}
       <AppButton
         variant="text"
         icon="tag-outline"
@@ -62,9 +65,6 @@ export default function AddLineButtons({ lines, workOrderIds, onAdd, onDraftWith
           label={t('lines.addHours')}
           onPress={() => onAdd(missingHoursLine)}
         />
-      )}
-      {onDraftWithAi && (
-        <AppButton variant="text" icon="creation-outline" label={t('assistant:draftWithAi')} onPress={onDraftWithAi} />
       )}
       {isPickerOpen && <PriceListPicker onAdd={onAdd} onDismiss={() => setIsPickerOpen(false)} />}
     </Row>
