@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCrew, createWorkOrder, SITE_LOCATION } from '../../server/test/fixtures';
+import { addCleanup } from '../support/cleanup';
 import {
   expectServerItems,
   expectText,
@@ -84,7 +85,8 @@ describe('location', () => {
 
   test('closing the app while GPS is searching keeps the clock-in and its time', async () => {
     const { server, owner, phone } = await launchAsHelper();
-    phone.services.location.requestPermission.mockReturnValue(new Promise(() => {}));
+    // Resolving at cleanup clears captureLocation's timeout, which would keep the Jest worker from exiting.
+    phone.services.location.requestPermission.mockReturnValue(new Promise((resolve) => addCleanup(resolve)));
     await tapAtTimes(server, { '08:00': 'Clock in' });
     await expectText('Finding location…');
 
