@@ -1,6 +1,5 @@
-import { addMilliseconds } from 'date-fns/addMilliseconds';
-import { addDaysToDate, countDaysBetween, getDateInZone, getInstantInZone, getTimeInZone } from './dates.js';
-import { getIntervalMilliseconds } from './hours.js';
+import { addDaysToDate, countDaysBetween, getDateInZone } from './dates.js';
+import { createIntervalMover } from './intervals.js';
 import { getDayOfMonth, getOccurrenceDate, getOccurrenceIndex, listOccurrenceDates } from './recurrence.js';
 
 /**
@@ -29,25 +28,10 @@ function getRecurrence({ start, repeat, repeatUntil, dayOfMonth }, timeZone) {
 
 /** Returns `{ date, start, end }` for the occurrences that start from `firstDate` to `lastDate` inclusive. */
 function listOccurrencesByStartDate(event, firstDate, lastDate, timeZone) {
-  const recurrence = getRecurrence(event, timeZone);
-  const daySpan = countDaysBetween(recurrence.startDate, getDateInZone(event.end, timeZone));
-  const [startTime, endTime] = [event.start, event.end].map((instant) => getTimeInZone(instant, timeZone));
-
-  function buildOccurrence(date) {
-    if (date === recurrence.startDate) return { date, start: event.start, end: event.end };
-    const start = getInstantInZone(date, startTime, timeZone);
-    const end = getInstantInZone(addDaysToDate(date, daySpan), endTime, timeZone);
-    // A start time that daylight saving skips moves forward, possibly past the end time.
-    return {
-      date,
-      start,
-      end: end > start ? end : addMilliseconds(start, getIntervalMilliseconds(event)).toISOString(),
-    };
-  }
-
-  return listOccurrenceDates(recurrence, firstDate, lastDate)
+  const moveToDate = createIntervalMover(event, timeZone);
+  return listOccurrenceDates(getRecurrence(event, timeZone), firstDate, lastDate)
     .filter((date) => !event.excludedDates.includes(date))
-    .map(buildOccurrence);
+    .map((date) => ({ date, ...moveToDate(date) }));
 }
 
 /**

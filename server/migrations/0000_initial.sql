@@ -177,6 +177,7 @@ CREATE TABLE "companies" (
 	"period_start" date NOT NULL,
 	"period_day" smallint NOT NULL,
 	"next_work_order_number" integer DEFAULT 1001 NOT NULL,
+	"visits_generated_through" date,
 	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(name || ' ' || city, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"sync_version" bigint DEFAULT 0 NOT NULL,
@@ -565,25 +566,50 @@ CREATE TABLE "work_order_notes" (
 CREATE TABLE "work_orders" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
-	"number" integer NOT NULL,
 	"client_id" uuid NOT NULL,
-	"request_id" uuid,
 	"title" text NOT NULL,
 	"address" text NOT NULL,
-	"lat" double precision,
-	"lng" double precision,
 	"start" timestamp (3) with time zone NOT NULL,
 	"end" timestamp (3) with time zone NOT NULL,
 	"lead_id" uuid NOT NULL,
 	"helper_ids" jsonb NOT NULL,
-	"status" text DEFAULT 'scheduled' NOT NULL,
 	"notes" text DEFAULT '' NOT NULL,
+	"price" numeric(14, 2),
+	"number" integer NOT NULL,
+	"request_id" uuid,
+	"series_id" uuid,
+	"occurrence_date" date,
+	"lat" double precision,
+	"lng" double precision,
+	"status" text DEFAULT 'scheduled' NOT NULL,
 	"closed_at" timestamp (3) with time zone,
 	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(number::text || ' ' || title || ' ' || address, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"sync_version" bigint NOT NULL,
 	CONSTRAINT "work_orders_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
+CREATE TABLE "work_order_series" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"client_id" uuid NOT NULL,
+	"title" text NOT NULL,
+	"address" text NOT NULL,
+	"start" timestamp (3) with time zone NOT NULL,
+	"end" timestamp (3) with time zone NOT NULL,
+	"lead_id" uuid NOT NULL,
+	"helper_ids" jsonb NOT NULL,
+	"notes" text DEFAULT '' NOT NULL,
+	"price" numeric(14, 2),
+	"repeat" text NOT NULL,
+	"repeat_until" date,
+	"paused_from" date,
+	"resumes_on" date,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "work_order_series_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
 ALTER TABLE "mutations" ADD CONSTRAINT "mutations_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -657,6 +683,10 @@ ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_company_id_companies_id_fk
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_lead_fk" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_request_fk" FOREIGN KEY ("company_id","request_id") REFERENCES "public"."requests"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_orders" ADD CONSTRAINT "work_orders_series_fk" FOREIGN KEY ("company_id","series_id") REFERENCES "public"."work_order_series"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_series" ADD CONSTRAINT "work_order_series_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_series" ADD CONSTRAINT "work_order_series_client_fk" FOREIGN KEY ("company_id","client_id") REFERENCES "public"."clients"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "work_order_series" ADD CONSTRAINT "work_order_series_lead_fk" FOREIGN KEY ("company_id","lead_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE UNIQUE INDEX "mutations_idempotency_index" ON "mutations" USING btree ("member_id","idempotency_key");--> statement-breakpoint
 CREATE INDEX "activity_events_sync_index" ON "activity_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "activity_events_at_index" ON "activity_events" USING btree ("company_id","at","id");--> statement-breakpoint
@@ -734,7 +764,9 @@ CREATE INDEX "time_off_requests_start_index" ON "time_off_requests" USING btree 
 CREATE INDEX "work_order_notes_sync_index" ON "work_order_notes" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "work_order_notes_work_order_index" ON "work_order_notes" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "work_orders_sync_index" ON "work_orders" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "work_orders_occurrence_index" ON "work_orders" USING btree ("company_id","series_id","occurrence_date");--> statement-breakpoint
 CREATE INDEX "work_orders_request_index" ON "work_orders" USING btree ("company_id","request_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "work_orders_number_index" ON "work_orders" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "work_orders_start_index" ON "work_orders" USING btree ("company_id","start","id");--> statement-breakpoint
-CREATE INDEX "work_orders_client_index" ON "work_orders" USING btree ("company_id","client_id","start");
+CREATE INDEX "work_orders_client_index" ON "work_orders" USING btree ("company_id","client_id","start");--> statement-breakpoint
+CREATE INDEX "work_order_series_sync_index" ON "work_order_series" USING btree ("company_id","sync_version","id");

@@ -1,3 +1,4 @@
+import { workOrderSeriesRoutes } from './workOrderSeries/routes.js';
 import { aiDraftRoutes } from './aiDrafts/routes.js';
 import { activityRoutes } from './activity/routes.js';
 import { authRoutes } from './auth/routes.js';
@@ -71,4 +72,5 @@ export const apiRoutes = [
   ...timeEntryRoutes,
   ...timeOffRoutes,
   ...workOrderRoutes,
+  ...workOrderSeriesRoutes,
 ];

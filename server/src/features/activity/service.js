@@ -2,7 +2,7 @@ import { getActivityCategory } from '@truckside/domain/activity';
 import { eq, gte, lt } from 'drizzle-orm';
 import { v7 as createOrderedId } from 'uuid';
 import { defineListQuery } from '../../db/listQuery.js';
-import { buildNewRow } from '../../db/records.js';
+import { insertRows } from '../../db/bulkWrites.js';
 import { activityEventEntity } from './entity.js';
 import { activityEvents } from './tables.js';
 
@@ -27,14 +27,18 @@ export const listActivityEvents = defineListQuery({
  * @param {string} event.targetId
  * @param {string} event.summary The target's name or number. It has no prose, so that readers can translate `type`.
  */
-export async function recordActivity(context, event) {
-  const row = buildNewRow(context, {
+export function recordActivity(context, event) {
+  return recordActivities(context, [event]);
+}
+
+export async function recordActivities(context, events) {
+  const valuesList = events.map((event) => ({
     ...event,
     // The events of one mutation share `at`, so the id keeps their order.
     id: createOrderedId(),
     actorId: context.member?.id,
     category: getActivityCategory(event.type),
     at: context.now.toISOString(),
-  });
-  await context.db.insert(activityEvents).values(row);
+  }));
+  await insertRows(context, activityEvents, valuesList);
 }

@@ -12,7 +12,7 @@ import { getRecord, insertRecord, selectRecords, softDeleteRecord, updateRecord 
 import { ApiError, createValidationError } from '../../errors.js';
 import { memberEntity } from '../members/entity.js';
 import { members } from '../members/tables.js';
-import { assertEndAfterStart } from '../workOrders/service.js';
+import { assertEndAfterStart } from '../workOrders/validation.js';
 import { calendarEventEntity, mayEndAfter } from './entity.js';
 import { calendarEvents } from './tables.js';
 

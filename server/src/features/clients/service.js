@@ -1,6 +1,7 @@
+import { workOrderSeries } from '../workOrderSeries/tables.js';
 import { eq } from 'drizzle-orm';
 import { defineListQuery, matchesSearchQuery } from '../../db/listQuery.js';
-import { hasRows, insertRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
+import { hasRows, insertRecord, softDeleteRecord, updateRecord, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
 import { financialDocs } from '../financialDocs/tables.js';
@@ -31,5 +32,7 @@ export async function deleteClient(context, clientId) {
     }
   }
   await deleteClientRequests(context, clientId);
+  const deletedAt = context.now.toISOString();
+  await updateRows(context, workOrderSeries, eq(workOrderSeries.clientId, clientId), { deletedAt });
   return softDeleteRecord(context, clientEntity, clientId);
 }

@@ -33,12 +33,12 @@ export async function updateCompanyProfile(context, changes) {
   return company;
 }
 
-/** Returns the value of the company's counter `counterField`, and increments the counter. */
-export async function allocateNumber({ db, companyId }, counterField) {
+/** Returns the value of the company's counter `counterField`, and adds `count` to the counter. */
+export async function allocateNumbers({ db, companyId }, counterField, count) {
   const [{ nextNumber }] = await db
     .update(companies)
-    .set({ [counterField]: sql`${companies[counterField]} + 1` })
+    .set({ [counterField]: sql`${companies[counterField]} + ${count}` })
     .where(eq(companies.id, companyId))
     .returning({ nextNumber: companies[counterField] });
-  return nextNumber - 1;
+  return nextNumber - count;
 }

@@ -27,6 +27,8 @@ export const companies = pgTable('companies', {
   // The day of the month on which periods start. periodStart loses it in a shorter month.
   periodDay: smallint().notNull(),
   nextWorkOrderNumber: integer().notNull().default(1001),
+  // Null until the company has a work order series.
+  visitsGeneratedThrough: date(),
   searchText: searchTextColumn(`name || ' ' || city`),
   createdAt: instantColumn().notNull(),
   syncVersion: counterColumn().notNull().default(0),

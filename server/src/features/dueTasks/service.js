@@ -1,3 +1,4 @@
+import { visitGenerationTask } from '../workOrderSeries/generation.js';
 import { eq } from 'drizzle-orm';
 import { executeMutation } from '../../db/executeMutation.js';
 import { companies } from '../companies/tables.js';
@@ -14,7 +15,7 @@ import { planExpiryTask } from '../plans/service.js';
  */
 
 /** @type {DueTask[]} */
-const dueTasks = [quotaResetTask, planExpiryTask];
+const dueTasks = [quotaResetTask, planExpiryTask, visitGenerationTask];
 
 export const dueTaskColumns = Object.fromEntries(
   dueTasks.flatMap((task) => task.companyFields).map((field) => [field, companies[field]]),

@@ -1,6 +1,7 @@
+import { insertRows } from '../../db/bulkWrites.js';
 import { FINANCIAL_DOC_TYPES } from '@truckside/domain/financialDocs';
 import { and, eq, inArray } from 'drizzle-orm';
-import { buildNewRow, hasRows, selectRecords, updateRows } from '../../db/records.js';
+import { hasRows, selectRecords, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { workOrders } from '../workOrders/tables.js';
@@ -24,14 +25,19 @@ async function assertLinkable(context, { type, clientId }, workOrderIds) {
   }
 }
 
+/** Links each of `records` to its `workOrderIds`, which the caller has checked. */
+export function insertWorkOrderLinks(context, records) {
+  const links = records.flatMap(({ id, type, workOrderIds }) =>
+    workOrderIds.map((workOrderId) => ({ financialDocId: id, financialDocType: type, workOrderId })),
+  );
+  return insertRows(context, workOrderLinks, links);
+}
+
 export async function linkWorkOrders(context, financialDoc, workOrderIds) {
   const newIds = [...new Set(workOrderIds)].filter((workOrderId) => !financialDoc.workOrderIds.includes(workOrderId));
   if (newIds.length === 0) return;
   await assertLinkable(context, financialDoc, newIds);
-  const link = { financialDocId: financialDoc.id, financialDocType: financialDoc.type };
-  await context.db
-    .insert(workOrderLinks)
-    .values(newIds.map((workOrderId) => buildNewRow(context, { ...link, workOrderId })));
+  await insertWorkOrderLinks(context, [{ ...financialDoc, workOrderIds: newIds }]);
   await updateRows(context, financialDocs, eq(financialDocs.id, financialDoc.id), {});
 }
 
@@ -45,9 +51,12 @@ export async function releaseLinkedRecords(context, { id, estimateId }) {
   if (estimateId) await updateRows(context, financialDocs, eq(financialDocs.id, estimateId), { closedAt: null });
 }
 
-/** Removes a work order from its documents of the given types. */
-export async function unlinkWorkOrder(context, workOrderId, types = FINANCIAL_DOC_TYPES) {
-  const isLink = and(eq(workOrderLinks.workOrderId, workOrderId), inArray(workOrderLinks.financialDocType, types));
+/** Removes work orders from their documents of the given types. */
+export async function unlinkWorkOrders(context, workOrderIds, types = FINANCIAL_DOC_TYPES) {
+  const isLink = and(
+    inArray(workOrderLinks.workOrderId, workOrderIds),
+    inArray(workOrderLinks.financialDocType, types),
+  );
   const links = await deleteLinks(context, isLink).returning();
   const financialDocIds = links.map((link) => link.financialDocId);
   await updateRows(context, financialDocs, inArray(financialDocs.id, financialDocIds), {});

@@ -1,5 +1,5 @@
 // These functions run inside a mutation, whose company lock keeps storageUsedBytes exact. They check no permission.
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { insertRecord, scopeToCompany, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { getCompany, updateCompanyRow } from '../companies/service.js';
@@ -46,17 +46,27 @@ export async function attachFile(context, storedFile, fields) {
   return mediaRecord;
 }
 
+/** Deletes the media that satisfy `condition`, frees their quota, and returns their count. */
+async function deleteMediaWhere(context, condition) {
+  const rows = await updateRows(context, media, condition, { deletedAt: context.now.toISOString() }).returning();
+  if (rows.length === 0) return 0;
+  await changeStorageUsage(context, -rows.reduce((totalBytes, row) => totalBytes + row.sizeBytes, 0));
+  const keys = rows.map((row) => row.key);
+  context.runAfterCommit(() => deleteUnreferencedFiles(context.dependencies, keys));
+  return rows.length;
+}
+
 /**
- * Deletes the media of `owner` that satisfy `condition`, or all of them, and frees their quota.
+ * Deletes the media of `owner` that satisfy `condition`, or all of them.
  *
  * @param {{ ownerType: string, ownerId: string }} owner
  */
 export async function deleteOwnerMedia(context, owner, condition) {
-  const changes = { deletedAt: context.now.toISOString() };
-  const rows = await updateRows(context, media, and(hasOwner(owner), condition), changes).returning();
-  if (rows.length === 0) return;
-  await changeStorageUsage(context, -rows.reduce((totalBytes, row) => totalBytes + row.sizeBytes, 0));
-  await mediaOwnerTypes[owner.ownerType].stampOwner(context, owner.ownerId);
-  const keys = rows.map((row) => row.key);
-  context.runAfterCommit(() => deleteUnreferencedFiles(context.dependencies, keys));
+  const deletedCount = await deleteMediaWhere(context, and(hasOwner(owner), condition));
+  if (deletedCount > 0) await mediaOwnerTypes[owner.ownerType].stampOwner(context, owner.ownerId);
+}
+
+/** For owners that the same mutation deletes, so it does not stamp them. */
+export async function deleteMediaOfOwners(context, ownerType, ownerIds) {
+  await deleteMediaWhere(context, and(eq(media.ownerType, ownerType), inArray(media.ownerId, ownerIds)));
 }

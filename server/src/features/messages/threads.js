@@ -1,7 +1,7 @@
 import { getThreadWorkOrderId } from '@truckside/domain/messages';
-import { eq, sql } from 'drizzle-orm';
+import { inArray, sql } from 'drizzle-orm';
 import { buildNewRow, getRecord, selectRecords, updateRows } from '../../db/records.js';
-import { deleteOwnerMedia } from '../media/attachments.js';
+import { deleteMediaOfOwners } from '../media/attachments.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { messageEntity, readMarkerEntity } from './entity.js';
 import { messages, readMarkers } from './tables.js';
@@ -37,11 +37,12 @@ export async function saveReadMarker(context, { threadId, lastReadSequence }) {
   return readMarker;
 }
 
-export async function deleteThread(context, threadId) {
-  for (const { id, photoIds } of await selectRecords(context, messageEntity, eq(messages.threadId, threadId))) {
-    if (photoIds.length > 0) await deleteOwnerMedia(context, { ownerType: 'message', ownerId: id });
-  }
+export async function deleteThreads(context, threadIds) {
+  const isThreadMessage = inArray(messages.threadId, threadIds);
+  const threadMessages = await selectRecords(context, messageEntity, isThreadMessage);
+  const photoMessageIds = threadMessages.filter(({ photoIds }) => photoIds.length > 0).map(({ id }) => id);
+  await deleteMediaOfOwners(context, 'message', photoMessageIds);
   const deletedAt = context.now.toISOString();
-  await updateRows(context, messages, eq(messages.threadId, threadId), { deletedAt });
-  await updateRows(context, readMarkers, eq(readMarkers.threadId, threadId), { deletedAt });
+  await updateRows(context, messages, isThreadMessage, { deletedAt });
+  await updateRows(context, readMarkers, inArray(readMarkers.threadId, threadIds), { deletedAt });
 }

@@ -1,3 +1,4 @@
+import { workOrderSeriesEntity } from '../workOrderSeries/entity.js';
 import { aiDraftEntity } from '../aiDrafts/entity.js';
 import { calendarEventEntity } from '../calendarEvents/entity.js';
 import { checklistItemEntity, checklistTemplateEntity } from '../checklists/entity.js';
@@ -51,4 +52,5 @@ export const syncedEntities = [
   timeOffRequestEntity,
   workOrderEntity,
   workOrderNoteEntity,
+  workOrderSeriesEntity,
 ];

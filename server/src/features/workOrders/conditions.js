@@ -19,3 +19,9 @@ export function hasWorkOrderWhere(table, ...conditions) {
 export function hasParentWorkOrderWhere(table, condition) {
   return hasWorkOrderWhere(table, eq(workOrders.id, table.workOrderId), condition);
 }
+
+/** Matches the work orders that have an undeleted row of `table` which satisfies `condition` (optional). */
+export function hasChildRowWhere(table, condition) {
+  const isChildRow = and(eq(table.companyId, workOrders.companyId), eq(table.workOrderId, workOrders.id));
+  return sql`exists (select from ${table} where ${and(isChildRow, isNull(table.deletedAt), condition)})`;
+}

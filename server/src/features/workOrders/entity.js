@@ -1,4 +1,4 @@
-import { defineEntity } from '../../db/entity.js';
+import { defineEntity, isRestrictedMember } from '../../db/entity.js';
 import { hasCrewMember, hasParentWorkOrderWhere, isWorkOrderInWorkingSet } from './conditions.js';
 import { workOrderNoteSchema, workOrderSchema } from './schemas.js';
 import { workOrderNotes, workOrders } from './tables.js';
@@ -9,6 +9,8 @@ export const workOrderEntity = defineEntity({
   schema: workOrderSchema,
   getEmployeeCondition: hasCrewMember,
   getWorkingSetCondition: isWorkOrderInWorkingSet,
+  toRecord: ({ price, ...sharedFields }, member) =>
+    isRestrictedMember(member) ? sharedFields : { ...sharedFields, price },
 });
 
 /** Defines an entity whose records are visible and cached whenever the work order in their `workOrderId` is. */

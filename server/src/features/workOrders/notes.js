@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, insertRecord } from '../../db/records.js';
 import { workOrderEntity, workOrderNoteEntity } from './entity.js';
-import { recordWorkOrderActivity } from './service.js';
+import { recordWorkOrderActivities } from './writes.js';
 import { workOrderNotes } from './tables.js';
 
 const listNotes = defineListQuery({
@@ -18,7 +18,7 @@ export async function listWorkOrderNotes(context, workOrderId, pageQuery) {
 
 export async function addWorkOrderNote(context, workOrderId, fields) {
   const workOrder = await getRecord(context, workOrderEntity, workOrderId);
-  await recordWorkOrderActivity(context, 'note_added', workOrder);
+  await recordWorkOrderActivities(context, 'note_added', [workOrder]);
   return insertRecord(context, workOrderNoteEntity, {
     ...fields,
     workOrderId,

@@ -5,12 +5,14 @@ import { addWorkOrderNote, listWorkOrderNotes } from './notes.js';
 import {
   createWorkOrderNoteSchema,
   createWorkOrderSchema,
+  dispatchResultSchema,
+  dispatchSchema,
   updateWorkOrderSchema,
   workOrderNoteSchema,
   workOrderQuerySchema,
   workOrderSchema,
 } from './schemas.js';
-import { createWorkOrder, deleteWorkOrder, listWorkOrders, updateWorkOrder } from './service.js';
+import { createWorkOrder, deleteWorkOrder, dispatchWorkOrders, listWorkOrders, updateWorkOrder } from './service.js';
 import { cancelWorkOrder, completeWorkOrder, reopenWorkOrder } from './status.js';
 
 export const workOrderRoutes = [
@@ -34,6 +36,16 @@ export const workOrderRoutes = [
     status: 201,
     response: workOrderSchema,
     mutate: (context, { body }) => createWorkOrder(context, body),
+  },
+  {
+    method: 'patch',
+    path: '/work-orders',
+    operationId: 'dispatchWorkOrders',
+    summary: 'Moves or reassigns many work orders; closed and deleted ones are left out',
+    access: 'admin',
+    body: dispatchSchema,
+    response: dispatchResultSchema,
+    mutate: (context, { body }) => dispatchWorkOrders(context, body.items),
   },
   {
     method: 'get',

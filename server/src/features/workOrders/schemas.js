@@ -3,15 +3,19 @@ import { MAX_HELPER_COUNT } from '@truckside/domain/limits';
 import { WORK_ORDER_STATUSES } from '@truckside/domain/workOrders';
 import {
   addressSchema,
+  dateSchema,
   idSchema,
   instantSchema,
   longTextSchema,
+  moneySchema,
   nameSchema,
   pageQuerySchema,
   shortTextSchema,
 } from '../../http/schemas.js';
 
-const editableFieldsSchema = z.object({
+const MAX_DISPATCH_COUNT = 2_000;
+
+export const editableFieldsSchema = z.object({
   title: nameSchema,
   clientId: idSchema,
   address: addressSchema,
@@ -20,6 +24,7 @@ const editableFieldsSchema = z.object({
   leadId: idSchema,
   helperIds: z.array(idSchema).max(MAX_HELPER_COUNT),
   notes: longTextSchema,
+  price: moneySchema.nullish().describe('The agreed price before tax; omitted for employees'),
 });
 
 export const workOrderSchema = editableFieldsSchema
@@ -28,6 +33,8 @@ export const workOrderSchema = editableFieldsSchema
     companyId: idSchema,
     number: z.int(),
     requestId: idSchema.nullable(),
+    seriesId: idSchema.nullable(),
+    occurrenceDate: dateSchema.nullable().describe("The date of the series' rule that this visit stands for"),
     status: z.enum(WORK_ORDER_STATUSES),
     lat: z.number().nullable(),
     lng: z.number().nullable(),
@@ -43,6 +50,13 @@ export const createWorkOrderSchema = editableFieldsSchema.partial({ notes: true 
 });
 
 export const updateWorkOrderSchema = editableFieldsSchema.partial();
+
+const dispatchEditSchema = updateWorkOrderSchema
+  .pick({ start: true, end: true, leadId: true, helperIds: true })
+  .extend({ id: idSchema });
+
+export const dispatchSchema = z.object({ items: z.array(dispatchEditSchema).min(1).max(MAX_DISPATCH_COUNT) });
+export const dispatchResultSchema = z.object({ updatedIds: z.array(idSchema) });
 
 export const workOrderQuerySchema = pageQuerySchema.extend({
   status: z.enum(WORK_ORDER_STATUSES).optional(),

@@ -3,7 +3,13 @@ import { getRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { getWorkOrderAsLead } from './childRecords.js';
 import { workOrderEntity } from './entity.js';
-import { hasTimeEntries, recordWorkOrderActivity, saveWorkOrderChanges } from './service.js';
+import { hasTimeEntries } from './service.js';
+import { recordWorkOrderActivities, saveWorkOrders } from './writes.js';
+
+async function saveStatus(context, workOrder, changes, eventName) {
+  const [record] = await saveWorkOrders(context, [{ ...workOrder, ...changes }], Object.keys(changes), eventName);
+  return record;
+}
 
 async function closeWorkOrder(context, workOrder, { status, eventName }) {
   // Two phones can queue the same change offline; the second one has nothing left to do.
@@ -12,7 +18,7 @@ async function closeWorkOrder(context, workOrder, { status, eventName }) {
     const message = `workOrderId ${workOrder.id} has status "${workOrder.status}"; expected an open status`;
     throw new ApiError(409, 'work_order_closed', message);
   }
-  return saveWorkOrderChanges(context, workOrder.id, { status, closedAt: context.now.toISOString() }, eventName);
+  return saveStatus(context, workOrder, { status, closedAt: context.now.toISOString() }, eventName);
 }
 
 export async function completeWorkOrder(context, workOrderId) {
@@ -29,7 +35,7 @@ export async function reopenWorkOrder(context, workOrderId) {
   const workOrder = await getRecord(context, workOrderEntity, workOrderId);
   if (isWorkOrderOpen(workOrder)) return workOrder;
   const status = getReopenedStatus({ hasTimeEntries: await hasTimeEntries(context, workOrderId) });
-  return saveWorkOrderChanges(context, workOrderId, { status, closedAt: null }, 'reopened');
+  return saveStatus(context, workOrder, { status, closedAt: null }, 'reopened');
 }
 
 /** Applies the effects of a clock-in at `location` (nullable) to `workOrder`. */
@@ -37,5 +43,5 @@ export async function startWorkOrder(context, workOrder, location) {
   const changes = getClockInChanges(workOrder, location);
   if (Object.keys(changes).length === 0) return;
   await updateRecord(context, workOrderEntity, workOrder.id, changes);
-  if (changes.status) await recordWorkOrderActivity(context, 'started', workOrder);
+  if (changes.status) await recordWorkOrderActivities(context, 'started', [workOrder]);
 }

@@ -1,26 +1,23 @@
-import { doublePrecision, index, integer, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { date, doublePrecision, index, integer, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn, searchTextColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { clients } from '../clients/tables.js';
 import { members } from '../members/tables.js';
 import { requests } from '../requests/tables.js';
+import { workOrderSeries } from '../workOrderSeries/tables.js';
+import { templateColumns } from './templateColumns.js';
 
 export const workOrders = defineTenantTable(
   'work_orders',
   {
+    ...templateColumns(),
     number: integer().notNull(),
-    clientId: uuid().notNull(),
     requestId: uuid(),
-    title: text().notNull(),
-    address: text().notNull(),
+    seriesId: uuid(),
+    occurrenceDate: date(),
     lat: doublePrecision(),
     lng: doublePrecision(),
-    start: instantColumn().notNull(),
-    end: instantColumn().notNull(),
-    leadId: uuid().notNull(),
-    helperIds: jsonb().notNull(),
     status: text().notNull().default('scheduled'),
-    notes: text().notNull().default(''),
     closedAt: instantColumn(),
     searchText: searchTextColumn(`number::text || ' ' || title || ' ' || address`),
   },
@@ -28,6 +25,8 @@ export const workOrders = defineTenantTable(
     defineTenantReference('work_orders_client_fk', table, 'clientId', clients),
     defineTenantReference('work_orders_lead_fk', table, 'leadId', members),
     defineTenantReference('work_orders_request_fk', table, 'requestId', requests),
+    defineTenantReference('work_orders_series_fk', table, 'seriesId', workOrderSeries),
+    uniqueIndex('work_orders_occurrence_index').on(table.companyId, table.seriesId, table.occurrenceDate),
     index('work_orders_request_index').on(table.companyId, table.requestId),
     uniqueIndex('work_orders_number_index').on(table.companyId, table.number),
     index('work_orders_start_index').on(table.companyId, table.start, table.id),

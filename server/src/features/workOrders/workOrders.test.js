@@ -91,7 +91,7 @@ describe('list', () => {
     const { owner, helper, workOrder } = await createScheduledWorkOrder();
     await createWorkOrder(owner);
 
-    expect((await helper.get('/work-orders')).items).toEqual([workOrder]);
+    expect((await helper.get('/work-orders')).items).toEqual([{ ...workOrder, price: undefined }]);
   });
 
   test("the memberId filter does not reveal another member's work orders", async () => {
@@ -126,7 +126,7 @@ describe('status', () => {
     const { owner, lead, path } = await createScheduledWorkOrder();
     const completedWorkOrder = await owner.post(`${path}/complete`);
 
-    expect(await lead.post(`${path}/complete`)).toEqual(completedWorkOrder);
+    expect(await lead.post(`${path}/complete`)).toEqual({ ...completedWorkOrder, price: undefined });
   });
 
   test('a cancelled work order cannot be completed', async () => {

@@ -1,0 +1,34 @@
+import { z } from '@hono/zod-openapi';
+import { REPEAT_RULES } from '@truckside/domain/recurrence';
+import { dateSchema, idSchema } from '../../http/schemas.js';
+import { editableFieldsSchema } from '../workOrders/schemas.js';
+
+const repeatFields = {
+  repeat: z.enum(REPEAT_RULES).exclude(['none']),
+  repeatUntil: dateSchema.nullable().describe('The last date on which a visit may start'),
+};
+
+export const workOrderSeriesSchema = editableFieldsSchema
+  .extend({
+    ...repeatFields,
+    id: idSchema,
+    pausedFrom: dateSchema.nullable().describe('No visits are created from this date until resumesOn'),
+    resumesOn: dateSchema.nullable(),
+  })
+  .openapi('WorkOrderSeries');
+
+export const createSeriesSchema = z.object({
+  ...repeatFields,
+  id: idSchema.optional(),
+  workOrderId: idSchema.describe('Becomes the first visit, and the template of the later ones'),
+  repeatUntil: repeatFields.repeatUntil.default(null),
+});
+
+export const updateSeriesSchema = editableFieldsSchema
+  .extend(repeatFields)
+  .partial()
+  .extend({
+    fromDate: dateSchema.describe('The occurrenceDate of the first visit to change, which gets start and end'),
+  });
+
+export const seriesTransitionSchema = z.object({ fromDate: dateSchema });

@@ -1,0 +1,71 @@
+import { getDateInZone } from '@truckside/domain/dates';
+import { moveIntervalToDate } from '@truckside/domain/intervals';
+import { getCrewIds } from '@truckside/domain/workOrders';
+import { getHorizonDate, getTemplateFields, SERIES_PLANNERS } from '@truckside/domain/workOrderSeries';
+import { sql } from 'drizzle-orm';
+import { updateRowsById } from '../../db/bulkWrites.js';
+import { getRecord, insertRecord, updateRecord } from '../../db/records.js';
+import { ApiError, createValidationError } from '../../errors.js';
+import { updateCompanyRow } from '../companies/service.js';
+import { companies } from '../companies/tables.js';
+import { clientEntity } from '../clients/entity.js';
+import { workOrderEntity } from '../workOrders/entity.js';
+import { workOrders } from '../workOrders/tables.js';
+import { assertActiveMembers, assertEndAfterStart } from '../workOrders/validation.js';
+import { deleteWorkOrders, updateWorkOrders } from '../workOrders/writes.js';
+import { workOrderSeriesEntity } from './entity.js';
+import { generateVisits } from './generation.js';
+import { selectPlannedVisits } from './visits.js';
+
+function assertValidSchedule({ start, end, repeatUntil }, timeZone) {
+  assertEndAfterStart({ start, end });
+  const startDate = getDateInZone(start, timeZone);
+  if (repeatUntil && repeatUntil < startDate) {
+    throw createValidationError({ repeatUntil: `Expected the start date ${startDate} or later` });
+  }
+}
+
+export async function createSeries(context, { workOrderId, ...fields }) {
+  const { now, timeZone } = context;
+  const workOrder = await getRecord(context, workOrderEntity, workOrderId);
+  if (workOrder.seriesId) {
+    throw new ApiError(409, 'already_repeats', `workOrderId ${workOrderId} has seriesId ${workOrder.seriesId}`);
+  }
+  assertValidSchedule({ ...workOrder, ...fields }, timeZone);
+
+  const series = await insertRecord(context, workOrderSeriesEntity, { ...getTemplateFields(workOrder), ...fields });
+  const occurrenceDate = getDateInZone(workOrder.start, timeZone);
+  await updateRecord(context, workOrderEntity, workOrderId, { seriesId: series.id, occurrenceDate });
+  await generateVisits(context, [series], occurrenceDate);
+  // An earlier date stays, because the company's other series are generated only that far.
+  const horizonDate = getHorizonDate(getDateInZone(now, timeZone));
+  await updateCompanyRow(context, {
+    visitsGeneratedThrough: sql`least(${companies.visitsGeneratedThrough}, ${horizonDate})`,
+  });
+  return series;
+}
+
+/** Frees the dates of removed visits, so that a resumed series can fill them. */
+async function saveOccurrenceDates(context, { occurrenceEdits, removedIds }) {
+  const releasedDates = removedIds.map((id) => ({ id, occurrenceDate: null }));
+  await updateRowsById(context, workOrders, [...occurrenceEdits, ...releasedDates], ['occurrenceDate']);
+}
+
+/** @param {keyof typeof SERIES_PLANNERS} operation */
+export async function changeSeries(context, seriesId, operation, input) {
+  const { timeZone } = context;
+  const previous = await getRecord(context, workOrderSeriesEntity, seriesId);
+  const firstOccurrence = { ...moveIntervalToDate(previous, input.fromDate, timeZone), ...input };
+  assertValidSchedule(firstOccurrence, timeZone);
+  if (input.clientId) await getRecord(context, clientEntity, input.clientId);
+  const addedIds = getCrewIds({ ...previous, ...input }).filter((memberId) => !getCrewIds(previous).includes(memberId));
+  await assertActiveMembers(context, addedIds);
+
+  const plan = SERIES_PLANNERS[operation](previous, await selectPlannedVisits(context, seriesId), input, timeZone);
+  const series = await updateRecord(context, workOrderSeriesEntity, seriesId, plan.seriesChanges);
+  await saveOccurrenceDates(context, plan);
+  await deleteWorkOrders(context, plan.removedIds);
+  await updateWorkOrders(context, plan.visitEdits);
+  await generateVisits(context, [series], getDateInZone(firstOccurrence.start, timeZone));
+  return series;
+}

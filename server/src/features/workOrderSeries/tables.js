@@ -1,0 +1,20 @@
+import { date, text } from 'drizzle-orm/pg-core';
+import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
+import { clients } from '../clients/tables.js';
+import { members } from '../members/tables.js';
+import { templateColumns } from '../workOrders/templateColumns.js';
+
+export const workOrderSeries = defineTenantTable(
+  'work_order_series',
+  {
+    ...templateColumns(),
+    repeat: text().notNull(),
+    repeatUntil: date(),
+    pausedFrom: date(),
+    resumesOn: date(),
+  },
+  (table) => [
+    defineTenantReference('work_order_series_client_fk', table, 'clientId', clients),
+    defineTenantReference('work_order_series_lead_fk', table, 'leadId', members),
+  ],
+);

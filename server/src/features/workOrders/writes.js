@@ -1,0 +1,128 @@
+// Every write to work orders, with its effects on other records. The query count does not depend on the list's length.
+import { getCrewIds, isOnCrew, normalizeHelperIds } from '@truckside/domain/workOrders';
+import { and, inArray, not } from 'drizzle-orm';
+import { insertRows, updateRowsById } from '../../db/bulkWrites.js';
+import { hasRows, selectRecords, updateRows } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
+import { recordActivities } from '../activity/service.js';
+import { upsertWorkOrderEvents } from '../calendarEvents/workOrderEvents.js';
+import { clients } from '../clients/tables.js';
+import { allocateNumbers } from '../companies/service.js';
+import { unlinkWorkOrders } from '../financialDocs/links.js';
+import { deleteMediaOfOwners } from '../media/attachments.js';
+import { invalidateCaches, invalidateEmployeeCaches } from '../members/visibility.js';
+import { deleteThreads } from '../messages/threads.js';
+import { refreshRequestStatus } from '../requests/status.js';
+import { getWorkingSetCutoff } from '../sync/workingSet.js';
+import { isWorkOrderInWorkingSet } from './conditions.js';
+import { workOrderEntity } from './entity.js';
+import { workOrderNotes, workOrders } from './tables.js';
+import { assertActiveMembers, assertEndAfterStart } from './validation.js';
+
+const listIds = (records) => records.map((record) => record.id);
+const listDistinct = (items, getValues) => [...new Set(items.flatMap(getValues))];
+const isAmong = (records) => inArray(workOrders.id, listIds(records));
+
+export function recordWorkOrderActivities(context, eventName, records) {
+  const type = `work_order.${eventName}`;
+  const events = records.map(({ id, number, title }) => ({ type, targetId: id, summary: `#${number} ${title}` }));
+  return recordActivities(context, events);
+}
+
+/** Stamps the clients, so that the crews' next pull brings them with the work orders. Throws a 404 if one is missing. */
+async function restampClients(context, records) {
+  const clientIds = listDistinct(records, (workOrder) => workOrder.clientId);
+  const rows = await updateRows(context, clients, inArray(clients.id, clientIds), {}).returning({ id: clients.id });
+  if (rows.length < clientIds.length) throw new ApiError(404, 'not_found', `One of clientIds ${clientIds} is missing`);
+}
+
+async function refreshRequestStatuses(context, records, options) {
+  for (const requestId of listDistinct(records, (workOrder) => workOrder.requestId)) {
+    await refreshRequestStatus(context, requestId, options);
+  }
+}
+
+/** The caller has validated the times and crews of `valuesList`. */
+export async function insertWorkOrders(context, valuesList) {
+  await restampClients(context, valuesList);
+  const firstNumber = await allocateNumbers(context, 'nextWorkOrderNumber', valuesList.length);
+  const numberedValues = valuesList.map((values, index) => ({ ...values, number: firstNumber + index }));
+  const rows = await insertRows(context, workOrders, numberedValues, workOrderEntity.columns);
+  await upsertWorkOrderEvents(context, isAmong(rows));
+  await recordWorkOrderActivities(context, 'created', rows);
+  await refreshRequestStatuses(context, rows, { addsWork: true });
+  return rows.map((row) => workOrderEntity.toRecord(row, context.member));
+}
+
+/** Writes the `fields` of each of `records`, and the activity event `eventName`. Returns the saved records. */
+export async function saveWorkOrders(context, records, fields, eventName) {
+  const isInWorkingSet = isWorkOrderInWorkingSet(getWorkingSetCutoff(context));
+  const oldRecords = await selectRecords(context, workOrderEntity, and(isAmong(records), not(isInWorkingSet)));
+  await updateRowsById(context, workOrders, records, fields);
+  // Phones have dropped an old work order's child records, and only a reset sends unchanged rows.
+  if (oldRecords.length > 0 && (await hasRows(context, workOrders, isAmong(oldRecords), isInWorkingSet))) {
+    await invalidateCaches(context);
+  }
+  await upsertWorkOrderEvents(context, isAmong(records));
+  await recordWorkOrderActivities(context, eventName, records);
+  if (fields.includes('status')) await refreshRequestStatuses(context, records);
+  return selectRecords(context, workOrderEntity, isAmong(records));
+}
+
+async function applyCrewChanges(context, revisions) {
+  const listMissingIds = (workOrder, other) => getCrewIds(workOrder).filter((memberId) => !isOnCrew(other, memberId));
+  const addedIds = listDistinct(revisions, ({ previous, next }) => listMissingIds(next, previous));
+  const removedIds = listDistinct(revisions, ({ previous, next }) => listMissingIds(previous, next));
+  await assertActiveMembers(context, addedIds);
+  await invalidateEmployeeCaches(context, [...addedIds, ...removedIds]);
+}
+
+async function applyClientChanges(context, revisions) {
+  const records = revisions.filter(({ previous, next }) => next.clientId !== previous.clientId).map(({ next }) => next);
+  if (records.length === 0) return;
+  await restampClients(context, records);
+  await invalidateEmployeeCaches(context, listDistinct(records, getCrewIds));
+  // The link to an invoice stays, so that the work is not billed a second time.
+  await unlinkWorkOrders(context, listIds(records), ['estimate']);
+}
+
+function applyEdit(previous, edit) {
+  const next = { ...previous, ...edit };
+  assertEndAfterStart(next);
+  const clearedCoordinates = next.address === previous.address ? {} : { lat: null, lng: null };
+  return { ...next, ...clearedCoordinates, helperIds: normalizeHelperIds(next) };
+}
+
+/** Each of `edits` is an `id` with changed fields. Work orders that are missing or fail `condition` are left out. */
+export async function updateWorkOrders(context, edits, condition) {
+  const editsById = new Map(edits.map((edit) => [edit.id, edit]));
+  const previousRecords = await selectRecords(context, workOrderEntity, and(isAmong(edits), condition));
+  if (previousRecords.length === 0) return [];
+  const revisions = previousRecords.map((previous) => ({
+    previous,
+    next: applyEdit(previous, editsById.get(previous.id)),
+  }));
+  await applyCrewChanges(context, revisions);
+  await applyClientChanges(context, revisions);
+
+  const fields = listDistinct(edits, ({ id, ...changes }) => [...Object.keys(changes), 'helperIds', 'lat', 'lng']);
+  const nextRecords = revisions.map(({ next }) => next);
+  return saveWorkOrders(context, nextRecords, fields, 'updated');
+}
+
+/** The caller has checked that none of `workOrderIds` has time entries. */
+export async function deleteWorkOrders(context, workOrderIds) {
+  if (workOrderIds.length === 0) return;
+  const isDeleted = inArray(workOrders.id, workOrderIds);
+  const tombstone = { deletedAt: context.now.toISOString() };
+  await updateRows(context, workOrderNotes, inArray(workOrderNotes.workOrderId, workOrderIds), tombstone);
+  await deleteMediaOfOwners(context, 'workOrder', workOrderIds);
+  await unlinkWorkOrders(context, workOrderIds);
+  await deleteThreads(context, workOrderIds);
+
+  const rows = await updateRows(context, workOrders, isDeleted, tombstone).returning(workOrderEntity.columns);
+  await invalidateEmployeeCaches(context, listDistinct(rows, getCrewIds));
+  await upsertWorkOrderEvents(context, isDeleted);
+  await recordWorkOrderActivities(context, 'deleted', rows);
+  await refreshRequestStatuses(context, rows);
+}
