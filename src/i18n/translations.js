@@ -21,6 +21,6 @@ i18n.use(initReactI18next).init({
 });
 
 /** Returns the user's text for an error code. Each namespace keeps its own codes under `errors`. */
-export function translateError({ code }) {
-  return i18n.t([`errors.${code}`, 'errors.unknown'], { ns: namespaces });
+export function translateError({ code, fields }) {
+  return i18n.t([`errors.${code}`, 'errors.unknown'], { ns: namespaces, replace: fields });
 }

@@ -7,8 +7,8 @@ const Stack = createNativeStackNavigator();
 export default function RouteStack({ routes }) {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
-      {[...routes, ...portalRoutes].map(({ name, component }) => (
-        <Stack.Screen key={name} name={name} component={component} />
+      {[...routes, ...portalRoutes].map(({ name, component, options }) => (
+        <Stack.Screen key={name} name={name} component={component} options={options} />
       ))}
     </Stack.Navigator>
   );

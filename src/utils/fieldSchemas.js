@@ -1,3 +1,4 @@
+import { MAX_QUANTITY_PLACES } from '@truckside/domain/financialDocs';
 import { MAX_MONEY_DIGITS, MAX_NAME_LENGTH } from '@truckside/domain/limits';
 import { normalizePhoneNumber } from '@truckside/domain/phoneNumbers';
 import { string } from 'yup';
@@ -57,5 +58,16 @@ export function createMoneySchema() {
     'range',
     deferTranslation('validation.tooLarge'),
     (amount) => !(Number(amount) >= 10 ** MAX_MONEY_DIGITS),
+  );
+}
+
+function parseQuantity(text) {
+  const quantity = parseDecimalInput(text, MAX_QUANTITY_PLACES);
+  return Number(quantity) > 0 && Number(quantity) < 10 ** MAX_MONEY_DIGITS ? quantity : null;
+}
+
+export function createQuantitySchema() {
+  return createParsedSchema(parseQuantity, 'financialDocs:validation.quantity').required(
+    deferTranslation('validation.required'),
   );
 }

@@ -9,6 +9,7 @@ import { seedMessages } from './messages.js';
 import { seedPayroll } from './payroll.js';
 import { seedDocuments, seedPhotos } from './media.js';
 import { seedPortal } from './portal.js';
+import { seedProofOfWork } from './proofOfWork.js';
 import { OWNER_EMAIL, seedTeam } from './team.js';
 import { seedWorkOrders } from './workOrders.js';
 
@@ -41,6 +42,7 @@ export async function seedDemoCompany(dependencies) {
   await seedDocuments(demo);
   await seedCalendar(demo);
   await seedFinancialDocs(demo);
+  await seedProofOfWork(demo);
   await seedPortal(demo);
   await seedMessages(demo);
   await seedAiDrafts(demo);

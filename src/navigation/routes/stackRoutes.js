@@ -7,6 +7,7 @@ import { financialDocRoutes } from './financialDocRoutes';
 import { messageRoutes } from './messageRoutes';
 import { officeRoutes } from './officeRoutes';
 import { payrollRoutes } from './payrollRoutes';
+import { proofOfWorkRoutes } from './proofOfWorkRoutes';
 import { requestRoutes } from './requestRoutes';
 import { syncRoutes } from './syncRoutes';
 import { teamRoutes } from './teamRoutes';
@@ -25,6 +26,7 @@ export const stackRoutes = [
   ...messageRoutes,
   ...officeRoutes,
   ...payrollRoutes,
+  ...proofOfWorkRoutes,
   ...requestRoutes,
   ...syncRoutes,
   ...teamRoutes,

@@ -1,15 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { MAX_PRICE_DESCRIPTION_LENGTH } from '@truckside/domain/financialDocs';
-import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
-import AppButton from '@components/atoms/AppButton';
 import SectionCard from '@components/molecules/SectionCard';
 import SwitchField from '@components/molecules/SwitchField';
 import TextField from '@components/molecules/TextField';
+import FormDeleteButton from '@components/organisms/FormDeleteButton';
 import FormScreen from '@components/organisms/FormScreen';
 import { useWorkspace } from '@context/SessionContext';
-import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { createPriceListItem, deletePriceListItem, updatePriceListItem } from '@repositories/priceListItems';
 import { createRequiredTextSchema, createTextSchema } from '@utils/fieldSchemas';
@@ -21,34 +18,6 @@ const schema = object({
   description: createTextSchema(MAX_PRICE_DESCRIPTION_LENGTH),
   unitPrice: requiredMoneySchema,
 });
-
-function DeleteItemButton({ item }) {
-  const { t } = useTranslation('financialDocs');
-  const navigation = useNavigation();
-  const workspace = useWorkspace();
-  const { resetForm } = useFormikContext();
-  const [runAction] = useConfirmedAction();
-
-  async function deleteAndLeave() {
-    // A changed form would ask about discarding edits of the deleted item.
-    resetForm();
-    await deletePriceListItem(workspace, item);
-    navigation.goBack();
-  }
-
-  const confirmDeletion = () =>
-    runAction({
-      confirmation: {
-        title: t('delete.title', { name: item.name }),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
-      action: deleteAndLeave,
-      successMessage: t('delete.done'),
-    });
-
-  return <AppButton variant="dangerText" icon="delete-outline" label={t('common:delete')} onPress={confirmDeletion} />;
-}
 
 export default function PriceListItemFormScreen({ navigation, route }) {
   const { t } = useTranslation('financialDocs');
@@ -75,7 +44,7 @@ export default function PriceListItemFormScreen({ navigation, route }) {
         <TextField multiline name="description" label={t('fields.description')} />
         <SwitchField name="taxable" label={t('fields.taxable')} />
       </SectionCard>
-      {item && <DeleteItemButton item={item} />}
+      {item && <FormDeleteButton name={name} onDelete={() => deletePriceListItem(workspace, item)} />}
     </FormScreen>
   );
 }

@@ -24,6 +24,12 @@ const SETTINGS_LINKS = [
     hintKey: 'financialDocs:settings.hint',
   },
   { routeName: 'PriceList', icon: 'tag-outline', titleKey: 'priceListItems:title', hintKey: 'priceListItems:hint' },
+  {
+    routeName: 'ChecklistTemplates',
+    icon: 'format-list-checks',
+    titleKey: 'checklists:templates.title',
+    hintKey: 'checklists:templates.hint',
+  },
   { routeName: 'Plan', icon: 'gauge', titleKey: 'plan:title', hintKey: 'plan:hint' },
 ];
 

@@ -6,6 +6,8 @@ import ActionBar from '@components/molecules/ActionBar';
 import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
+import { useWorkOrderRecords } from '@hooks/useWorkOrderRecords';
+import { getChecklistProgress } from '@repositories/checklists';
 import { transitionWorkOrder } from '@repositories/workOrders';
 
 export default function StatusActionBar({ workOrder }) {
@@ -14,6 +16,9 @@ export default function StatusActionBar({ workOrder }) {
   const workspace = useWorkspace();
   const [runAction] = useConfirmedAction();
   const isClockedIn = useOpenTimeEntry()?.workOrderId === workOrder.id;
+  const { uncheckedCount } = getChecklistProgress(useWorkOrderRecords('checklistItems', workOrder.id));
+  const checklistWarning = uncheckedCount > 0 ? t('checklists:unchecked', { count: uncheckedCount }) : '';
+  const message = `${checklistWarning} ${t('complete.message')}`.trim();
 
   async function completeWorkOrder() {
     await transitionWorkOrder(workspace, workOrder, 'complete');
@@ -22,7 +27,7 @@ export default function StatusActionBar({ workOrder }) {
 
   const confirmCompletion = () =>
     runAction({
-      confirmation: { title: t('complete.title'), message: t('complete.message'), confirmLabel: t('complete.label') },
+      confirmation: { title: t('complete.title'), message, confirmLabel: t('complete.label') },
       action: completeWorkOrder,
       successMessage: isClockedIn ? t('complete.doneStillClockedIn') : t('complete.done'),
     });

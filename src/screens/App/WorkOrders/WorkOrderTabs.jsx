@@ -8,6 +8,9 @@ import { useStyles } from '@hooks/useStyles';
 import ClockTab from '@screens/App/Clock/ClockTab';
 import ChatTab from '@screens/App/Messages/ChatTab';
 import ChatTabBadge from '@screens/App/Messages/ChatTabBadge';
+import ChecklistTab from '@screens/App/ProofOfWork/ChecklistTab';
+import ChecklistTabBadge from '@screens/App/ProofOfWork/ChecklistTabBadge';
+import PhotosTabBadge from '@screens/App/ProofOfWork/PhotosTabBadge';
 import DetailsTab from './DetailsTab';
 import PhotosTab from './PhotosTab';
 import { buildStyles } from './WorkOrderTabs.styles';
@@ -17,7 +20,14 @@ const Tab = createMaterialTopTabNavigator();
 const TABS = [
   { name: 'Details', labelKey: 'workOrders:details', icon: 'information-outline', Content: DetailsTab },
   { name: 'Clock', labelKey: 'clock:tab', icon: 'clock-outline', Content: ClockTab },
-  { name: 'Photos', labelKey: 'media:title', icon: 'camera-outline', Content: PhotosTab },
+  {
+    name: 'Checklist',
+    labelKey: 'checklists:tab',
+    icon: 'format-list-checks',
+    Content: ChecklistTab,
+    Badge: ChecklistTabBadge,
+  },
+  { name: 'Photos', labelKey: 'media:title', icon: 'camera-outline', Content: PhotosTab, Badge: PhotosTabBadge },
   { name: 'Chat', labelKey: 'messages:tab', icon: 'message-outline', Content: ChatTab, Badge: ChatTabBadge },
 ];
 

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { useFormikContext } from 'formik';
+import { useTranslation } from 'react-i18next';
+import AppButton from '@components/atoms/AppButton';
+import { useConfirmedAction } from '@hooks/useConfirmedAction';
+
+/** Inside a FormScreen: asks about deleting the record called `name`, calls `onDelete`, and leaves the form. */
+export default function FormDeleteButton({ name, onDelete }) {
+  const { t } = useTranslation('financialDocs');
+  const navigation = useNavigation();
+  const { resetForm } = useFormikContext();
+  const [runAction] = useConfirmedAction();
+
+  async function deleteAndLeave() {
+    // A changed form would ask about discarding edits of the deleted record.
+    resetForm();
+    await onDelete();
+    navigation.goBack();
+  }
+
+  const confirmDeletion = () =>
+    runAction({
+      confirmation: { title: t('delete.title', { name }), confirmLabel: t('common:delete'), isDestructive: true },
+      action: deleteAndLeave,
+      successMessage: t('delete.done'),
+    });
+
+  return <AppButton variant="dangerText" icon="delete-outline" label={t('common:delete')} onPress={confirmDeletion} />;
+}

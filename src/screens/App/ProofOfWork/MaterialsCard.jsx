@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import AppButton from '@components/atoms/AppButton';
+import AppText from '@components/atoms/AppText';
+import ListRow from '@components/molecules/ListRow';
+import PendingLabel from '@components/molecules/PendingLabel';
+import SectionCard from '@components/molecules/SectionCard';
+import OlderRecordsFooter from '@components/organisms/OlderRecordsFooter';
+import { useFormatter } from '@context/FormatterContext';
+import { useRecords } from '@hooks/useRecords';
+import { useWorkOrderChildren } from '@hooks/useWorkOrderChildren';
+import { sortPriceListItems } from '@repositories/priceListItems';
+
+export default function MaterialsCard({ workOrder }) {
+  const { t } = useTranslation('materials');
+  const navigation = useNavigation();
+  const { formatDecimal } = useFormatter();
+  const { records: materials, olderRecords } = useWorkOrderChildren('materials', workOrder);
+  const hasOptions = useRecords('materialOptions').length > 0;
+  const openForm = (materialId) => navigation.navigate('MaterialForm', { workOrderId: workOrder.id, materialId });
+
+  return (
+    <SectionCard title={t('title')}>
+      {sortPriceListItems(materials).map(({ id, name, qty, isPending }) => (
+        <ListRow
+          key={id}
+          title={name}
+          trailing={<AppText isBold>× {formatDecimal(qty)}</AppText>}
+          onPress={() => openForm(id)}
+        >
+          {isPending && <PendingLabel />}
+        </ListRow>
+      ))}
+      {olderRecords && <OlderRecordsFooter {...olderRecords} />}
+      {hasOptions ? (
+        <AppButton variant="text" icon="plus" label={t('add')} onPress={() => openForm()} />
+      ) : (
+        <AppText color="secondaryText">{t('noOptions')}</AppText>
+      )}
+    </SectionCard>
+  );
+}
