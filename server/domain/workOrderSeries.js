@@ -6,7 +6,7 @@ import { normalizeHelperIds } from './workOrders.js';
 /**
  * A visit is a work order of a series. Its `occurrenceDate` is the date of the repeat rule that it stands for, which
  * stays when the visit alone is moved. The planning functions take visits with `isLocked`, which is true unless the
- * visit is scheduled and has no time entry, photo or invoice.
+ * visit is scheduled and has no time entry, photo, proof of work or invoice.
  *
  * @typedef {object} SeriesPlan
  * @property {object} seriesChanges

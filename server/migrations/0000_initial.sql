@@ -602,6 +602,7 @@ CREATE TABLE "work_order_series" (
 	"helper_ids" jsonb NOT NULL,
 	"notes" text DEFAULT '' NOT NULL,
 	"price" numeric(14, 2),
+	"checklist_texts" jsonb NOT NULL,
 	"repeat" text NOT NULL,
 	"repeat_until" date,
 	"paused_from" date,

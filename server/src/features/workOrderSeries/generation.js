@@ -1,3 +1,4 @@
+import { insertVisitChecklists } from './checklists.js';
 import { addDaysToDate, getDateInZone } from '@truckside/domain/dates';
 import { moveIntervalToDate } from '@truckside/domain/intervals';
 import { getCrewIds } from '@truckside/domain/workOrders';
@@ -52,7 +53,8 @@ export async function generateVisits(context, seriesList, fromDate) {
         occurrenceDate: date,
       })),
   );
-  if (visits.length > 0) await insertWorkOrders(context, visits);
+  if (visits.length === 0) return;
+  await insertVisitChecklists(context, seriesList, await insertWorkOrders(context, visits));
 }
 
 /** @type {import('../dueTasks/service.js').DueTask} */

@@ -1,7 +1,14 @@
+import { replaceSeriesChecklist } from './checklists.js';
 import { getRecord } from '../../db/records.js';
 import { idParamsSchema } from '../../http/schemas.js';
 import { workOrderSeriesEntity } from './entity.js';
-import { createSeriesSchema, seriesTransitionSchema, updateSeriesSchema, workOrderSeriesSchema } from './schemas.js';
+import {
+  createSeriesSchema,
+  seriesChecklistSchema,
+  seriesTransitionSchema,
+  updateSeriesSchema,
+  workOrderSeriesSchema,
+} from './schemas.js';
 import { changeSeries, createSeries } from './service.js';
 
 const seriesRoute = { access: 'admin', params: idParamsSchema, response: workOrderSeriesSchema };
@@ -46,6 +53,15 @@ export const workOrderSeriesRoutes = [
     summary: 'Changes the given fields of a visit and the later ones, except those with hours, photos or an invoice',
     body: updateSeriesSchema,
     mutate: (context, { params, body }) => changeSeries(context, params.id, 'update', body),
+  },
+  {
+    ...seriesRoute,
+    method: 'post',
+    path: '/work-order-series/{id}/checklist',
+    operationId: 'replaceWorkOrderSeriesChecklist',
+    summary: 'Replaces the checklist of the visits from a date on, except those where work has begun',
+    body: seriesChecklistSchema,
+    mutate: (context, { params, body }) => replaceSeriesChecklist(context, params.id, body),
   },
   defineTransitionRoute('pause', 'Removes the visits from a date on, until the series is resumed'),
   defineTransitionRoute('resume', 'Creates the visits of a paused series from a date on'),

@@ -1,3 +1,5 @@
+import { MAX_CHECKLIST_ITEM_COUNT } from '@truckside/domain/proofOfWork';
+import { checklistItemSchema } from '../checklists/schemas.js';
 import { z } from '@hono/zod-openapi';
 import { REPEAT_RULES } from '@truckside/domain/recurrence';
 import { dateSchema, idSchema } from '../../http/schemas.js';
@@ -12,6 +14,7 @@ export const workOrderSeriesSchema = editableFieldsSchema
   .extend({
     ...repeatFields,
     id: idSchema,
+    checklistTexts: z.array(checklistItemSchema.shape.text).max(MAX_CHECKLIST_ITEM_COUNT),
     pausedFrom: dateSchema.nullable().describe('No visits are created from this date until resumesOn'),
     resumesOn: dateSchema.nullable(),
   })
@@ -32,3 +35,7 @@ export const updateSeriesSchema = editableFieldsSchema
   });
 
 export const seriesTransitionSchema = z.object({ fromDate: dateSchema });
+
+export const seriesChecklistSchema = seriesTransitionSchema.extend({
+  checklistTexts: workOrderSeriesSchema.shape.checklistTexts,
+});

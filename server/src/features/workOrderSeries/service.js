@@ -1,3 +1,4 @@
+import { selectChecklistItems } from '../checklists/service.js';
 import { getDateInZone } from '@truckside/domain/dates';
 import { moveIntervalToDate } from '@truckside/domain/intervals';
 import { getCrewIds } from '@truckside/domain/workOrders';
@@ -33,7 +34,12 @@ export async function createSeries(context, { workOrderId, ...fields }) {
   }
   assertValidSchedule({ ...workOrder, ...fields }, timeZone);
 
-  const series = await insertRecord(context, workOrderSeriesEntity, { ...getTemplateFields(workOrder), ...fields });
+  const checklistTexts = (await selectChecklistItems(context, workOrderId)).map((item) => item.text);
+  const series = await insertRecord(context, workOrderSeriesEntity, {
+    ...getTemplateFields(workOrder),
+    ...fields,
+    checklistTexts,
+  });
   const occurrenceDate = getDateInZone(workOrder.start, timeZone);
   await updateRecord(context, workOrderEntity, workOrderId, { seriesId: series.id, occurrenceDate });
   await generateVisits(context, [series], occurrenceDate);

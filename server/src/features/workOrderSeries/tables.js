@@ -1,4 +1,4 @@
-import { date, text } from 'drizzle-orm/pg-core';
+import { date, jsonb, text } from 'drizzle-orm/pg-core';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { clients } from '../clients/tables.js';
 import { members } from '../members/tables.js';
@@ -8,6 +8,7 @@ export const workOrderSeries = defineTenantTable(
   'work_order_series',
   {
     ...templateColumns(),
+    checklistTexts: jsonb().notNull(),
     repeat: text().notNull(),
     repeatUntil: date(),
     pausedFrom: date(),

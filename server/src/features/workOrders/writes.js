@@ -1,4 +1,7 @@
 // Every write to work orders, with its effects on other records. The query count does not depend on the list's length.
+import { checklistItems } from '../checklists/tables.js';
+import { materials } from '../materials/tables.js';
+import { signatures } from '../signatures/tables.js';
 import { getCrewIds, isOnCrew, normalizeHelperIds } from '@truckside/domain/workOrders';
 import { and, inArray, not } from 'drizzle-orm';
 import { insertRows, updateRowsById } from '../../db/bulkWrites.js';
@@ -115,7 +118,9 @@ export async function deleteWorkOrders(context, workOrderIds) {
   if (workOrderIds.length === 0) return;
   const isDeleted = inArray(workOrders.id, workOrderIds);
   const tombstone = { deletedAt: context.now.toISOString() };
-  await updateRows(context, workOrderNotes, inArray(workOrderNotes.workOrderId, workOrderIds), tombstone);
+  for (const table of [workOrderNotes, checklistItems, materials, signatures]) {
+    await updateRows(context, table, inArray(table.workOrderId, workOrderIds), tombstone);
+  }
   await deleteMediaOfOwners(context, 'workOrder', workOrderIds);
   await unlinkWorkOrders(context, workOrderIds);
   await deleteThreads(context, workOrderIds);
