@@ -1,9 +1,9 @@
+import { parseDecimalInput } from '@truckside/domain/decimalInput';
 import { MAX_QUANTITY_PLACES } from '@truckside/domain/financialDocs';
 import { MAX_MONEY_DIGITS, MAX_NAME_LENGTH } from '@truckside/domain/limits';
 import { normalizePhoneNumber } from '@truckside/domain/phoneNumbers';
 import { string } from 'yup';
 import { i18n } from '@i18n/translations';
-import { parseDecimalInput } from './decimalInput';
 
 // Each schema validates a field's typed text and casts it to the API's value.
 

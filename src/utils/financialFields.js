@@ -1,7 +1,7 @@
+import { parseDecimalInput } from '@truckside/domain/decimalInput';
 import { MAX_TAX_PERCENT_PLACES } from '@truckside/domain/financialDocs';
 import { convertPercentToRate, convertRateToPercent, isPositiveAmount } from '@truckside/domain/money';
 import { i18n } from '@i18n/translations';
-import { parseDecimalInput } from './decimalInput';
 import { createMoneySchema, createParsedSchema, deferTranslation } from './fieldSchemas';
 
 const COMMON_TERMS_DAYS = [0, 7, 15, 30, 45, 60];

@@ -12,6 +12,7 @@ import { documentRoutes } from './documents/routes.js';
 import { exportRoutes } from './exports/routes.js';
 import { financialDocRoutes } from './financialDocs/routes.js';
 import { healthRoutes } from './health/routes.js';
+import { importRoutes } from './imports/routes.js';
 import { invoiceSettingsRoutes } from './invoiceSettings/routes.js';
 import { jobReportRoutes } from './jobReports/routes.js';
 import { materialRoutes } from './materials/routes.js';
@@ -50,6 +51,7 @@ export const apiRoutes = [
   ...exportRoutes,
   ...financialDocRoutes,
   ...healthRoutes,
+  ...importRoutes,
   ...invoiceSettingsRoutes,
   ...jobReportRoutes,
   ...materialRoutes,

@@ -4,6 +4,7 @@ import { clientRoutes } from './clientRoutes';
 import { clockRoutes } from './clockRoutes';
 import { documentRoutes } from './documentRoutes';
 import { financialDocRoutes } from './financialDocRoutes';
+import { importRoutes } from './importRoutes';
 import { messageRoutes } from './messageRoutes';
 import { officeRoutes } from './officeRoutes';
 import { payrollRoutes } from './payrollRoutes';
@@ -23,6 +24,7 @@ export const stackRoutes = [
   ...clockRoutes,
   ...documentRoutes,
   ...financialDocRoutes,
+  ...importRoutes,
   ...messageRoutes,
   ...officeRoutes,
   ...payrollRoutes,

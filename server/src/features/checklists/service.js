@@ -1,6 +1,7 @@
 import { MAX_CHECKLIST_ITEM_COUNT, sortChecklistItems } from '@truckside/domain/proofOfWork';
 import { eq } from 'drizzle-orm';
-import { getRecord, insertRecord, selectRecords, softDeleteRecord, updateRecord } from '../../db/records.js';
+import { insertRows } from '../../db/bulkWrites.js';
+import { getRecord, selectRecords, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { getWorkOrderAsLead } from '../workOrders/childRecords.js';
 import { checklistItemEntity } from './entity.js';
@@ -21,9 +22,7 @@ export async function addChecklistItems(context, { workOrderId, items }) {
   }
   const firstPosition = (existingItems.at(-1)?.position ?? -1) + 1;
   const valuesList = items.map((item, index) => ({ ...item, workOrderId, position: firstPosition + index }));
-  const addedItems = [];
-  for (const values of valuesList) addedItems.push(await insertRecord(context, checklistItemEntity, values));
-  return { items: addedItems };
+  return { items: await insertRows(context, checklistItems, valuesList, checklistItemEntity.columns) };
 }
 
 export async function updateChecklistItem(context, itemId, { checkedAt }) {

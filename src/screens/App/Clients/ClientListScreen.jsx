@@ -15,9 +15,13 @@ export default function ClientListScreen({ navigation }) {
   const clients = useRecords('clients');
   const sortedClients = useMemo(() => sortClients(clients), [clients]);
   const openForm = () => navigation.navigate('ClientForm');
+  const openImport = () => navigation.navigate('Import', { importType: 'clients' });
 
   return (
-    <WorkspaceScreen title={t('title')}>
+    <WorkspaceScreen
+      title={t('title')}
+      actions={[{ icon: 'file-import-outline', label: t('imports:clients.title'), onPress: openImport }]}
+    >
       <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />
       <RecordList
         data={filterByQuery(sortedClients, query, getClientSearchText)}

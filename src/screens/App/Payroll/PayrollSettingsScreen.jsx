@@ -1,3 +1,4 @@
+import { parseDecimalInput } from '@truckside/domain/decimalInput';
 import { PAYROLL_SETTING_RANGES, getDefaultPayrollSettings } from '@truckside/domain/payrollSettings';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
@@ -10,7 +11,6 @@ import { useInitialRecord } from '@hooks/useInitialRecord';
 import { useCompany } from '@hooks/useMembership';
 import { i18n } from '@i18n/translations';
 import { updatePayrollSettings } from '@repositories/payroll';
-import { parseDecimalInput } from '@utils/decimalInput';
 import { createParsedSchema } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
 import PayrollDisclaimer from './PayrollDisclaimer';

@@ -1,7 +1,7 @@
+import { parseDecimalInput } from '@truckside/domain/decimalInput';
 import { getYear } from '@truckside/domain/paychecks';
 import { MAX_DEDUCTION_PERCENT_PLACES } from '@truckside/domain/payProfiles';
 import { array, lazy, object, string } from 'yup';
-import { parseDecimalInput } from '@utils/decimalInput';
 import { createMoneySchema, createParsedSchema, createRequiredTextSchema, deferTranslation } from '@utils/fieldSchemas';
 
 const requiredMoneySchema = createMoneySchema().required(deferTranslation('validation.required'));

@@ -20,6 +20,7 @@ export default function PriceListScreen({ navigation }) {
   const items = useRecords('priceListItems');
   const sortedItems = useMemo(() => sortPriceListItems(items), [items]);
   const openEmptyForm = () => navigation.navigate('PriceListItemForm');
+  const openImport = () => navigation.navigate('Import', { importType: 'price-list-items' });
 
   const renderItem = ({ item }) => (
     <ListRow
@@ -34,7 +35,10 @@ export default function PriceListScreen({ navigation }) {
   );
 
   return (
-    <WorkspaceScreen title={t('title')}>
+    <WorkspaceScreen
+      title={t('title')}
+      actions={[{ icon: 'file-import-outline', label: t('imports:price-list-items.title'), onPress: openImport }]}
+    >
       <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />
       <RecordList
         data={filterByQuery(sortedItems, query, getPriceListItemSearchText)}

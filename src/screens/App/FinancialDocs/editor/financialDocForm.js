@@ -1,33 +1,25 @@
-import { MAX_LINE_DESCRIPTION_LENGTH, MAX_QUANTITY_PLACES } from '@truckside/domain/financialDocs';
-import { MAX_ADDRESS_LENGTH, MAX_MONEY_DIGITS, MAX_TEXT_LENGTH } from '@truckside/domain/limits';
+import { MAX_LINE_DESCRIPTION_LENGTH } from '@truckside/domain/financialDocs';
+import { MAX_ADDRESS_LENGTH, MAX_TEXT_LENGTH } from '@truckside/domain/limits';
 import { calculateTotals, convertPercentToRate, convertRateToPercent, isPositiveAmount } from '@truckside/domain/money';
 import { yupToFormErrors } from 'formik';
 import { array, lazy, object } from 'yup';
 import { memoizeByReference } from '@utils/collections';
-import { parseDecimalInput } from '@utils/decimalInput';
 import {
   createChoiceSchema,
   createMoneySchema,
-  createParsedSchema,
+  createQuantitySchema,
   createRequiredTextSchema,
   createTextSchema,
   deferTranslation,
 } from '@utils/fieldSchemas';
 import { convertTaxPercentField, getTaxPercentText, requiredMoneySchema, percentSchema } from '@utils/financialFields';
 
-function parseQuantity(text) {
-  const quantity = parseDecimalInput(text, MAX_QUANTITY_PLACES);
-  return Number(quantity) > 0 && Number(quantity) < 10 ** MAX_MONEY_DIGITS ? quantity : null;
-}
-
 function castValidInput(schema, input) {
   return schema.isValidSync(input) ? schema.cast(input) : null;
 }
 
 const lineAmountsSchema = object({
-  qty: createParsedSchema(parseQuantity, 'financialDocs:validation.quantity').required(
-    deferTranslation('validation.required'),
-  ),
+  qty: createQuantitySchema(),
   unitPrice: requiredMoneySchema,
 });
 

@@ -1,4 +1,5 @@
-import { parseDecimalInput } from './decimalInput';
+import { expect, test } from 'vitest';
+import { parseDecimalInput } from './decimalInput.js';
 
 test.each([
   ['$1,250.50', '1250.50'],

@@ -1,0 +1,74 @@
+import { groupByKey } from '@truckside/domain/collections';
+import { defineColumnRules, getComparisonKey } from './columns.js';
+
+// In order of preference for the client's main address, which is where the work is done.
+const ADDRESS_PREFIXES = [
+  'service',
+  'property',
+  'site',
+  'shipping',
+  'ship',
+  'address\\d+(?=[a-z])',
+  'home',
+  '',
+  'business',
+  'billing',
+  'bill',
+  'mailing',
+  'other',
+];
+const PREFIX = `(${ADDRESS_PREFIXES.join('|')})`;
+const PHONE = '(phone|telephone|tel)?(number|no)?s?';
+
+export const ADDRESS_FIELDS = ['address', 'addressLine2', 'city', 'state', 'postalCode'];
+
+export const CLIENT_COLUMN_RULES = defineColumnRules([
+  ['name', '(customer|client)?displayname'],
+  ['name', '(customer|client)s?((full)?name)?|clientes?|nombre(del?)?cliente'],
+  ['name', '(full)?names?|nombre(completo|yapellidos?)?'],
+  ['name', 'contact(name)?|contacto'],
+  ['firstName', '(first|given)name|first|nombres'],
+  ['lastName', '(last|family|sur)name|last|apellidos?'],
+  ['company', '(company|business|organi[sz]ation1?)(name)?|empresa|compania|razonsocial'],
+  ['phone', `(main|primary)(phone|number)${PHONE}`],
+  ['phone', `(mobile|cell)${PHONE}|(telefono)?(celular|movil)`],
+  ['phone', `(home|work|business|other|company|contact|customer|client)?(phone|telephone|tel)${PHONE}\\d*(value)?`],
+  ['phone', '(home|work)number|(numerode)?telefonos?\\d*'],
+  ['email', '(main|primary|contact|customer|client)?emails?\\d*(address|value)?|correo(electronico)?'],
+  ['addressLine2', `${PREFIX}(street|address|streetaddress)(line)?[23]|apt|suite|unit`],
+  ['address', `${PREFIX}((street|address|streetaddress)(line)?1?|formatted)|direccion|domicilio|calle`],
+  ['city', `${PREFIX}(city|town)|ciudad|localidad|municipio`],
+  ['state', `${PREFIX}(state|province|stateprovince|region)|estado|provincia`],
+  ['postalCode', `${PREFIX}(zip|postal|zippostal|post)(code)?|codigopostal|cp`],
+  ['notes', 'notes?|comments?|notas?|comentarios|observaciones'],
+  ['sourceId', '(j|client|customer)?id'],
+  ['archived', 'archived|archivado'],
+]);
+
+function getAddressPrefix({ header }) {
+  const key = getComparisonKey(header);
+  const matches = ADDRESS_PREFIXES.map((source, rank) => ({ rank, text: key.match(`^${source}`)?.[0] }));
+  return matches.find(({ text }) => text) ?? { rank: ADDRESS_PREFIXES.indexOf(''), text: '' };
+}
+
+function splitIntoAddresses(columns) {
+  // Google Contacts has each address twice: whole, and in parts.
+  const formattedColumn = columns.find(({ header }) => getComparisonKey(header).endsWith('formatted'));
+  if (formattedColumn) return [[formattedColumn]];
+  const selectColumns = (field) => columns.filter((column) => column.field === field);
+  const laterAddressColumns = selectColumns('address').slice(1);
+  const partColumns = ADDRESS_FIELDS.flatMap(selectColumns).filter((column) => !laterAddressColumns.includes(column));
+  return [partColumns, ...laterAddressColumns.map((column) => [column])];
+}
+
+/** Returns the columns of each address in a row, main address first. Headers with one prefix form one address. */
+export function groupAddressColumns(columns) {
+  const addressColumns = columns
+    .filter(({ field }) => ADDRESS_FIELDS.includes(field))
+    .map((column) => ({ ...column, prefix: getAddressPrefix(column) }))
+    .sort(
+      ({ prefix: first }, { prefix: second }) =>
+        first.rank - second.rank || first.text.localeCompare(second.text, 'en', { numeric: true }),
+    );
+  return [...groupByKey(addressColumns, ({ prefix }) => prefix.text).values()].flatMap(splitIntoAddresses);
+}

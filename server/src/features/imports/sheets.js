@@ -1,0 +1,74 @@
+import { detect as detectEncoding } from 'chardet';
+import { unzipSync } from 'fflate';
+import { fileTypeFromBuffer } from 'file-type';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import readExcelFile from 'read-excel-file/universal';
+import { ApiError } from '../../errors.js';
+
+/** @typedef {{ rows: string[][], name?: string, brokenQuoteRowNumber?: number }} Sheet */
+
+const SEPARATORS = [',', ';', '\t', '|'];
+const MAX_UNPACKED_BYTES = 100_000_000;
+const SPREADSHEET_PRECISION = 15;
+
+function convertCellToText(value) {
+  if (value instanceof Date) return value.toISOString().slice(0, 10);
+  // A formula's result has binary noise past the digits that a spreadsheet shows.
+  if (typeof value === 'number') return String(Number(value.toPrecision(SPREADSHEET_PRECISION)));
+  return String(value ?? '')
+    .toWellFormed()
+    .normalize()
+    .replace(/[\0\u200b\u202a-\u202e\ufeff]/g, '')
+    .replace(/^\s*="(.*)"\s*$/s, '$1')
+    .replace(/[^\S\n]+/g, ' ')
+    .trim();
+}
+
+const convertRowsToText = (rows) => rows.map((row) => row.map(convertCellToText));
+
+/** The reader unpacks each entry into a buffer of its declared size, so the declared sizes bound its memory. */
+function assertUnpackedSize(bytes) {
+  let unpackedBytes = 0;
+  function addEntrySize({ originalSize, size }) {
+    unpackedBytes += Math.max(originalSize, size);
+    return false;
+  }
+  unzipSync(bytes, { filter: addEntrySize });
+  if (unpackedBytes > MAX_UNPACKED_BYTES) {
+    throw new ApiError(
+      413,
+      'import_too_large',
+      `The workbook unpacks to ${unpackedBytes} bytes; expected at most ${MAX_UNPACKED_BYTES}`,
+    );
+  }
+}
+
+async function readWorkbook(bytes) {
+  assertUnpackedSize(bytes);
+  return (await readExcelFile(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: convertRowsToText(data) }));
+}
+
+function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
+  const text = iconv.decode(bytes, detectEncoding(bytes)).replace(/\r*\n|\r/g, '\n');
+  const parseText = (options) => Papa.parse(text, { newline: '\n', ...options });
+  // Papa's own guess is misled by a title line, so the separator is the one that yields the most known column names.
+  const scores = SEPARATORS.map((delimiter) => scoreRows(parseText({ delimiter, preview: searchedRowCount }).data));
+  const { data, errors } = parseText({ delimiter: SEPARATORS[scores.indexOf(Math.max(...scores))] });
+  return { rows: convertRowsToText(data), brokenQuoteRowNumber: errors[0] && errors[0].row + 1 };
+}
+
+/**
+ * @param {Uint8Array} bytes An XLSX file or delimited text.
+ * @param {{ searchedRowCount: number, scoreRows: (rows: string[][]) => number }} headerSearch
+ * @returns {Promise<Sheet[]>} Empty rows are kept, so a row's index gives the number that a spreadsheet shows.
+ */
+export async function readSheets(bytes, headerSearch) {
+  try {
+    const isWorkbook = (await fileTypeFromBuffer(bytes))?.ext === 'xlsx';
+    return isWorkbook ? await readWorkbook(bytes) : [readDelimitedText(bytes, headerSearch)];
+  } catch (error) {
+    if (error instanceof ApiError) throw error;
+    throw new ApiError(422, 'import_unreadable', `The file is not valid CSV or XLSX: ${error.message}`);
+  }
+}
