@@ -10,8 +10,8 @@ export const instantColumn = customType({
 export const counterColumn = () => bigint({ mode: 'number' });
 export const moneyColumn = () => numeric({ precision: 14, scale: 2 });
 
-/** A generated column that holds the SQL `expression` normalized as by `normalizeSearchText`. */
-export const searchTextColumn = (expression) =>
-  text().generatedAlwaysAs(
-    sql.raw(`lower(regexp_replace(normalize(${expression}, NFD), '[\\u0300-\\u036f]', '', 'g'))`),
-  );
+/** Normalizes the SQL `expression` as `normalizeSearchText` does. */
+export const normalizeSearchSql = (expression) =>
+  sql.raw(`lower(regexp_replace(normalize(${expression}, NFD), '[\\u0300-\\u036f]', '', 'g'))`);
+
+export const searchTextColumn = (expression) => text().generatedAlwaysAs(normalizeSearchSql(expression));
