@@ -112,10 +112,10 @@ describe('a refused import changes nothing', () => {
     writeExcelFile(['North', 'South'].map((sheet) => ({ sheet, data: SHEET_ROWS }))).toBuffer();
 
   async function writeOversizedWorkbook() {
-    const bytes = await writeWorkbook();
-    // The uncompressed size is 24 bytes into a central directory entry.
-    bytes.writeUInt32LE(2_000_000_000, bytes.lastIndexOf('PK\x01\x02') + 24);
-    return bytes;
+    return zipSync(
+      { ...unzipSync(await writeWorkbook()), 'xl/padding.xml': new Uint8Array(100_000_000) },
+      { level: 1 },
+    );
   }
 
   async function writeDamagedWorkbook() {

@@ -9,6 +9,8 @@ import { ApiError } from '../../errors.js';
 /** @typedef {{ rows: string[][], name?: string, brokenQuoteRowNumber?: number }} Sheet */
 
 const SEPARATORS = [',', ';', '\t', '|'];
+// file-type reports a large workbook as a plain ZIP when its content types are in a late entry.
+const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
 const MAX_UNPACKED_BYTES = 100_000_000;
 const SPREADSHEET_PRECISION = 15;
 
@@ -65,7 +67,7 @@ function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
  */
 export async function readSheets(bytes, headerSearch) {
   try {
-    const isWorkbook = (await fileTypeFromBuffer(bytes))?.ext === 'xlsx';
+    const isWorkbook = WORKBOOK_EXTENSIONS.includes((await fileTypeFromBuffer(bytes))?.ext);
     return isWorkbook ? await readWorkbook(bytes) : [readDelimitedText(bytes, headerSearch)];
   } catch (error) {
     if (error instanceof ApiError) throw error;
