@@ -36,8 +36,12 @@ export function findWorkOrderDoc(view, workOrderId, type) {
   );
 }
 
-/** The crew reads a work order, so it gets the estimate's descriptions and quantities, and no prices or notes. */
-export function getWorkOrderValuesFromEstimate({ clientId, requestId, title, address, lines }) {
-  const notes = lines.map(({ desc, qty }) => `${qty} × ${desc}`).join('\n');
+/**
+ * The crew reads a work order, so it gets the estimate's descriptions and quantities, and not its prices or notes.
+ * `request` is the one that the estimate answers, if any.
+ */
+export function getWorkOrderValuesFromEstimate({ clientId, requestId, title, address, lines }, request) {
+  const linesText = lines.map(({ desc, qty }) => `${qty} × ${desc}`).join('\n');
+  const notes = request ? `${linesText}\n\n${request.details}` : linesText;
   return { clientId, title, address, notes, ...(requestId && { requestId }) };
 }

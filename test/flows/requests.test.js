@@ -1,5 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Svg } from 'react-native-svg';
+import { buildLine, createSentEstimate } from '../../server/test/financialDocFixtures';
 import { createOwner } from '../../server/test/fixtures';
 import { createPortalRequest, createVisitor, sendReview } from '../../server/test/portalFixtures';
 import {
@@ -10,6 +11,7 @@ import {
   tapButton,
   tapControl,
   tapDialogButton,
+  tapMenuItem,
   tapTab,
   typeText,
   waitForScreen,
@@ -60,6 +62,20 @@ test("a work order is prefilled from its request, and shows the client's photo",
   ]);
   await tapTab('Photos');
   await expectText("Client's photos");
+});
+
+test("a work order made from an estimate keeps the request's details", async () => {
+  const lines = [buildLine('90', { desc: 'Valve repair' })];
+  await createSentEstimate(owner, { title: 'Leak', clientId: request.clientId, requestId: request.id, lines });
+  await openDrawerScreen('Estimates & invoices');
+  await tapControl('radio', 'Estimates');
+  await tapButton(/Estimate #1/);
+
+  await tapMenuItem('Create work order');
+  await selectOption('Lead', 'Maya Ortiz');
+  await tapButton('Save');
+
+  await expectServerItems(owner, '/work-orders', [{ notes: `1 × Valve repair\n\n${request.details}` }]);
 });
 
 test('an estimate is prefilled from its request, which becomes estimated', async () => {

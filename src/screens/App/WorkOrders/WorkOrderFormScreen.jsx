@@ -17,13 +17,13 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   const { timeZone } = useCompany();
   const workOrder = useInitialRecord('workOrders', route.params?.workOrderId);
   const client = useInitialRecord('clients', route.params?.clientId);
-  const request = useInitialRecord('requests', route.params?.requestId);
   const estimate = useInitialRecord('financialDocs', route.params?.estimateId);
+  const request = useInitialRecord('requests', route.params?.requestId ?? estimate?.requestId);
   const date = route.params?.date;
   const newValues = {
     ...getNewWorkOrderValues({ client, date, timeZone }),
     ...(request && getWorkOrderValuesFromRequest(request)),
-    ...(estimate && getWorkOrderValuesFromEstimate(estimate)),
+    ...(estimate && getWorkOrderValuesFromEstimate(estimate, request)),
   };
 
   async function saveWorkOrder(fields, changedFields) {
