@@ -23,7 +23,7 @@ const controlApp = new Hono()
     const clock = { offsetMilliseconds: 0 };
     const getCurrentTime = () => new Date(Date.now() + clock.offsetMilliseconds);
     const server = await startServer(
-      { ...createDevDependencies({ database, logger }), getCurrentTime },
+      { ...createDevDependencies({ database, logger }), ...(await honoContext.req.json()), getCurrentTime },
       LOOPBACK_ADDRESS,
     );
     instancesByPort.set(server.port, { server, clock });

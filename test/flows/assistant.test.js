@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createClockActionSender, createCrew } from '../../server/test/fixtures';
+import { createClockActionSender, createCrew, createOwner } from '../../server/test/fixtures';
 import { fillStorage, setAiUsage } from '../../server/test/planFixtures';
 import {
   expectNoText,
@@ -49,6 +49,16 @@ async function requestFirstDraft(buttonName = 'Write draft') {
 async function expectInputValue(value) {
   expect(await waitForScreen(() => screen.getByDisplayValue(value))).toBeOnTheScreen();
 }
+
+test('with no AI address on the server, the screen says that AI is not set up', async () => {
+  const serverWithoutAi = await startTestServer({ aiClient: null });
+  await launchSignedIn(serverWithoutAi, await createOwner(serverWithoutAi));
+
+  await openDrawerScreen('AI assistant');
+
+  await expectText(/AI isn't set up/);
+  expect(screen.getByRole('button', { name: 'Write draft' })).toBeDisabled();
+});
 
 describe('quota', () => {
   test('acceptance 2: with the monthly messages used, a draft appears and the top-up balance drops to 2', async () => {

@@ -29,9 +29,9 @@ function createFetchPath(port) {
 }
 
 /** Starts the real server for one test. Its clock and the phones' start at 07:45 UTC on Monday 2027-03-01. */
-export async function startTestServer() {
+export async function startTestServer(dependencyOverrides = {}) {
   const host = createApiSession(createFetchPath(process.env.FLOW_TEST_HOST_PORT));
-  const { port } = await host.post('/servers');
+  const { port } = await host.post('/servers', dependencyOverrides);
   jest.useFakeTimers({ doNotFake: REAL_TIMER_APIS, advanceTimers: true });
   addCleanup(async () => {
     jest.useRealTimers();
