@@ -1,4 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
 import { createSentInvoice } from '../../server/test/financialDocFixtures';
 import { createClient, createOwner, createWorkOrder } from '../../server/test/fixtures';
 import { addShopTime } from '../../server/test/payrollFixtures';
@@ -49,6 +50,18 @@ test('activity is filtered by type and date, and a row opens its record', async 
   await tapButton('#1002 Hedges');
 
   await expectText('Gate code 4411');
+});
+
+test('older activity is added below the first page', async () => {
+  const { id } = await createWorkOrder(owner);
+  for (let index = 0; index < 50; index += 1) await owner.patch(`/work-orders/${id}`, { title: `Visit ${index}` });
+  await launchOnTab('Activity');
+
+  await tapButton('Show older');
+
+  await expectNoText('Show older');
+  const { items } = await owner.get('/activity-events?limit=200');
+  expect(screen.UNSAFE_getByType(FlatList).props.data).toEqual(items);
 });
 
 test('reports need a connection, and load on retry', async () => {

@@ -60,9 +60,11 @@ describe('spreadsheets', () => {
   });
 
   test("timesheets use the company's time zone", async () => {
-    await addShopTime(owner, owner.member.id, '2027-02-16', 2.75);
+    const { id } = await addShopTime(owner, owner.member.id, '2027-02-16', 2.75);
+    const breaks = [{ start: '2027-02-16T09:00:00Z', end: '2027-02-16T09:30:00Z' }];
+    await owner.patch(`/time-entries/${id}`, { breaks, reason: 'Missed break' });
 
-    expect((await exportLines('timesheets'))[1]).toBe('Maya Ortiz,Shop,,,2027-02-16 03:00,2027-02-16 05:45,0.00,2.75,');
+    expect((await exportLines('timesheets'))[1]).toBe('Maya Ortiz,Shop,,,2027-02-16 03:00,2027-02-16 05:45,0.50,2.25,');
   });
 
   test('a void paycheck is omitted', async () => {
