@@ -18,8 +18,8 @@ export default function Tile({ color, icon, value, label, detail, onPress }) {
       style={[styles.tile, { backgroundColor }]}
       onPress={onPress}
     >
-      <Row wraps gap="xs" style={styles.valueRow}>
-        <AppText adjustsFontSizeToFit numberOfLines={1} variant={variant} color="onTile">
+      <Row gap="xs" style={styles.valueRow}>
+        <AppText adjustsFontSizeToFit numberOfLines={1} variant={variant} color="onTile" style={styles.value}>
           {value}
         </AppText>
         <AppIcon name={icon} color="onTile" />
@@ -36,5 +36,6 @@ export default function Tile({ color, icon, value, label, detail, onPress }) {
 
 const styles = StyleSheet.create({
   tile: { flexBasis: '40%', flexGrow: 1, padding: spacing.md, borderRadius: radii.card },
-  valueRow: { justifyContent: 'space-between', minHeight: spacing.xxxl },
+  valueRow: { minHeight: spacing.xxxl },
+  value: { flex: 1 },
 });

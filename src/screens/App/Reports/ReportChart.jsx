@@ -5,13 +5,15 @@ import { useAppearance } from '@context/AppearanceContext';
 import { useFormatter } from '@context/FormatterContext';
 import { fontSizes } from '@themes/metrics';
 
-const DEFAULT_HEIGHT = 200;
+const VERTICAL_CHART_HEIGHT = 200;
+const HORIZONTAL_BAR_HEIGHT = 28;
+const AXIS_HEIGHT = 56;
 
 /**
  * Draws `rows` as bars, or nothing when every value is zero. Each of `series` is `{ yKey, label, tone }`. Screen
  * readers skip the chart, because its card lists the same figures.
  */
-export default function ReportChart({ rows, getLabel, series, height = DEFAULT_HEIGHT, orientation }) {
+export default function ReportChart({ rows, getLabel, series, isHorizontal }) {
   const { colors } = useAppearance();
   const { formatDecimal } = useFormatter();
   const [width, setWidth] = useState(0);
@@ -20,6 +22,7 @@ export default function ReportChart({ rows, getLabel, series, height = DEFAULT_H
   const data = rows.map((row, index) => ({ rowIndex: String(index), ...getValues(row) }));
   if (data.every((values) => series.every(({ yKey }) => values[yKey] === 0))) return null;
 
+  const height = isHorizontal ? rows.length * HORIZONTAL_BAR_HEIGHT + AXIS_HEIGHT : VERTICAL_CHART_HEIGHT;
   const theme = {
     background: colors.surface,
     plotBackground: colors.surface,
@@ -44,7 +47,8 @@ export default function ReportChart({ rows, getLabel, series, height = DEFAULT_H
           series={series.map(({ yKey, label, tone }) => ({ yKey, label, color: colors.tones[tone].strong }))}
           width={width}
           height={height}
-          orientation={orientation}
+          orientation={isHorizontal ? 'horizontal' : 'vertical'}
+ yTickCount={isHorizontal ? 3 : 5}
           legend={series.length > 1}
           theme={theme}
           formatXLabel={(rowIndex) => getLabel(rows[rowIndex])}

@@ -9,9 +9,6 @@ import ReportCard from './ReportCard';
 import ReportChart from './ReportChart';
 import RevenueReport from './RevenueReport';
 
-const MEMBER_BAR_HEIGHT = 28;
-const AXIS_HEIGHT = 56;
-
 function AgingReport({ buckets, total }) {
   const { t } = useTranslation('reports');
   const { formatMoney } = useFormatter();
@@ -19,7 +16,7 @@ function AgingReport({ buckets, total }) {
     <>
       <ValueRow isBold color="text" label={t('aging.total')} value={formatMoney(total)} />
       <ReportChart
-        rows={buckets}
+        isHorizontal rows={buckets}
         getLabel={({ name }) => t(`aging.axis.${name}`)}
         series={[{ yKey: 'balance', tone: 'warning' }]}
       />
@@ -38,8 +35,7 @@ function HoursReport({ total, byMember }) {
     <>
       <ValueRow isBold color="text" label={t('hours.total')} value={formatHours(total)} />
       <ReportChart
-        orientation="horizontal"
-        height={byMember.length * MEMBER_BAR_HEIGHT + AXIS_HEIGHT}
+        isHorizontal
         rows={byMember}
         getLabel={({ name }) => name.split(' ')[0]}
         series={[{ yKey: 'hours', tone: 'success' }]}
