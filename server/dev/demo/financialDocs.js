@@ -45,11 +45,28 @@ const ESTIMATES = [
   ['Front walkway', 'whitfield', { labor: '14', pavers: '75' }, []],
 ];
 
+// Labor hours of a monthly contract, oldest month first. They give the reports a history.
+const CONTRACT_HOURS = ['58', '71', '64', '49', '37'];
+
 function buildLines(quantities) {
   return Object.entries(quantities).map(([itemKey, qty]) => {
     const { name, unitPrice, taxable } = PRICE_LIST[itemKey];
     return { desc: name, qty, unitPrice, taxable };
   });
+}
+
+async function seedContractInvoices(demo, owner) {
+  const { id: clientId, address } = demo.clients.pineRidge;
+  const fields = { type: 'invoice', clientId, address, title: 'Grounds contract', taxRate: SETTINGS.taxRate };
+  await owner.patch('/invoice-settings', { nextInvoiceNumber: SETTINGS.nextInvoiceNumber - CONTRACT_HOURS.length });
+  for (const [index, labor] of CONTRACT_HOURS.entries()) {
+    const dayOffset = (index - CONTRACT_HOURS.length) * 30;
+    demo.setTime(demo.getInstant(dayOffset, '10:00'));
+    const { id } = await owner.post('/financial-docs', { ...fields, lines: buildLines({ labor, hauling: '4' }) });
+    await owner.post(`/financial-docs/${id}/send`);
+    demo.setTime(demo.getInstant(dayOffset + 25, '10:00'));
+    await owner.post(`/financial-docs/${id}/mark-paid?paymentMethod=check`);
+  }
 }
 
 async function seedInvoices(demo, owner) {
@@ -81,6 +98,7 @@ export async function seedFinancialDocs(demo) {
   const owner = demo.team.maya;
   const logoBytes = await sharp(Buffer.from(LOGO_SVG)).png().toBuffer();
   await owner.post('/media', buildUploadForm({ ownerType: 'companyLogo', ownerId: owner.company.id }, logoBytes));
+  await seedContractInvoices(demo, owner);
   await owner.patch('/invoice-settings', SETTINGS);
   for (const item of Object.values(PRICE_LIST)) await owner.post('/price-list-items', item);
   await seedInvoices(demo, owner);
