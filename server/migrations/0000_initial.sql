@@ -712,9 +712,12 @@ CREATE INDEX "financial_docs_sync_index" ON "financial_docs" USING btree ("compa
 CREATE UNIQUE INDEX "financial_docs_number_index" ON "financial_docs" USING btree ("company_id","type","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "financial_docs_estimate_index" ON "financial_docs" USING btree ("company_id","estimate_id") WHERE "financial_docs"."deleted_at" is null and "financial_docs"."status" <> 'void';--> statement-breakpoint
 CREATE INDEX "financial_docs_created_index" ON "financial_docs" USING btree ("company_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "financial_docs_issue_date_index" ON "financial_docs" USING btree ("company_id","issue_date");--> statement-breakpoint
+CREATE INDEX "financial_docs_status_index" ON "financial_docs" USING btree ("company_id","type","status");--> statement-breakpoint
 CREATE INDEX "financial_docs_request_index" ON "financial_docs" USING btree ("company_id","request_id");--> statement-breakpoint
 CREATE INDEX "financial_docs_client_index" ON "financial_docs" USING btree ("company_id","client_id","created_at");--> statement-breakpoint
 CREATE INDEX "payments_sync_index" ON "payments" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "payments_paid_on_index" ON "payments" USING btree ("company_id","paid_on");--> statement-breakpoint
 CREATE INDEX "payments_invoice_index" ON "payments" USING btree ("company_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "work_order_links_sync_index" ON "work_order_links" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE UNIQUE INDEX "work_order_links_work_order_index" ON "work_order_links" USING btree ("company_id","work_order_id","financial_doc_type") WHERE "work_order_links"."deleted_at" is null;--> statement-breakpoint

@@ -26,6 +26,8 @@ export function openDatabase(databaseUrl, logger) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
     lock_timeout: LOCK_TIMEOUT_MILLISECONDS,
+    // Correlated subqueries have high cost estimates, and compiling them takes longer than running them.
+    options: '-c jit=off',
   });
 
   // Each connection keeps one Drizzle handle, so that its prepared queries are reused across transactions.

@@ -17,6 +17,10 @@ export function matchesSearchQuery(searchText, query) {
   return sql`${searchText} like all (${sql.param(query, likePatternEncoder)}::text[])`;
 }
 
+export function matchesAnySearchTerm(searchText, query) {
+  return sql`${searchText} like any (${sql.param(query, likePatternEncoder)}::text[])`;
+}
+
 /**
  * Returns `list(context, { cursor, limit, ...filterValues })`, which pages through `entity` by (`sortField`, id).
  *

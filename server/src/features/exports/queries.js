@@ -20,10 +20,10 @@ export function selectInvoices(context, period, extraColumns) {
 
 /** Selects the entries whose clock-in is in the period, open ones included. */
 export function selectTimeEntries(context, { firstDate, lastDate, company }, extraColumns) {
-  const { memberId, clockIn, clockOut, breaks } = timeEntries;
+  const { memberId, clockIn } = timeEntries;
   const interval = getDateRangeInterval(firstDate, lastDate, company.timeZone);
   return context.db
-    .select({ memberId, memberName: members.name, clockIn, clockOut, breaks, ...extraColumns })
+    .select({ memberName: members.name, clockIn, clockOut: timeEntries.clockOut, ...extraColumns })
     .from(timeEntries)
     .innerJoin(members, isReferencedBy(members, memberId))
     .leftJoin(workOrders, isReferencedBy(workOrders, timeEntries.workOrderId))

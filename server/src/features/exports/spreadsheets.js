@@ -1,6 +1,6 @@
 import { getDateTimeInZone } from '@truckside/domain/dates';
-import { convertToHours, getIntervalMilliseconds, getWorkedMilliseconds } from '@truckside/domain/hours';
 import { subtractAmounts, sumAmounts } from '@truckside/domain/money';
+import { sql } from 'drizzle-orm';
 import { scopeToCompany } from '../../db/records.js';
 import { clients } from '../clients/tables.js';
 import { financialDocEntity } from '../financialDocs/entity.js';
@@ -10,6 +10,7 @@ import { isIssuedPaycheck } from '../paychecks/entity.js';
 import { paychecks } from '../paychecks/tables.js';
 import { isInPeriod, isReferencedBy } from '../reports/conditions.js';
 import { paymentTax } from '../reports/revenue.js';
+import { workedInterval } from '../reports/workedHours.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { workOrders } from '../workOrders/tables.js';
 import { selectInvoices, selectTimeEntries } from './queries.js';
@@ -52,12 +53,8 @@ export async function buildPaymentTables(context, { company, texts, ...period })
   return buildSingleTable(texts.headers.payments, rows);
 }
 
-/** Returns the break hours and the worked hours, which an open entry leaves blank. */
-function getHourCells(timeEntry) {
-  if (!timeEntry.clockOut) return ['', ''];
-  const workedMilliseconds = getWorkedMilliseconds(timeEntry);
-  const elapsedMilliseconds = getIntervalMilliseconds({ start: timeEntry.clockIn, end: timeEntry.clockOut });
-  return [convertToHours(elapsedMilliseconds - workedMilliseconds), convertToHours(workedMilliseconds)];
+function getHoursExpression(interval) {
+  return sql`round(extract(epoch from ${interval}) / 3600, 2)`;
 }
 
 export async function buildTimesheetTables(context, options) {
@@ -66,12 +63,14 @@ export async function buildTimesheetTables(context, options) {
     entryType: timeEntries.entryType,
     number: workOrders.number,
     title: workOrders.title,
+    breakHours: getHoursExpression(sql`${timeEntries.clockOut} - ${timeEntries.clockIn} - (${workedInterval})`),
+    workedHours: getHoursExpression(workedInterval),
     note: timeEntries.note,
   });
   const rows = entries.map((entry) => {
-    const { memberName, entryType, number, title, clockIn, clockOut, note } = entry;
+    const { memberName, entryType, number, title, clockIn, clockOut, breakHours, workedHours, note } = entry;
     const times = [clockIn, clockOut].map((instant) => instant && getDateTimeInZone(instant, company.timeZone));
-    return [memberName, texts.entryTypes[entryType], number, title, ...times, ...getHourCells(entry), note];
+    return [memberName, texts.entryTypes[entryType], number, title, ...times, breakHours, workedHours, note];
   });
   return buildSingleTable(texts.headers.timesheets, rows);
 }

@@ -45,6 +45,8 @@ export const financialDocs = defineTenantTable(
       .on(table.companyId, table.estimateId)
       .where(sql`${table.deletedAt} is null and ${table.status} <> 'void'`),
     index('financial_docs_created_index').on(table.companyId, table.createdAt, table.id),
+    index('financial_docs_issue_date_index').on(table.companyId, table.issueDate),
+    index('financial_docs_status_index').on(table.companyId, table.type, table.status),
     index('financial_docs_request_index').on(table.companyId, table.requestId),
     index('financial_docs_client_index').on(table.companyId, table.clientId, table.createdAt),
   ],
@@ -61,6 +63,7 @@ export const payments = defineTenantTable(
   },
   (table) => [
     defineTenantReference('payments_invoice_fk', table, 'invoiceId', financialDocs),
+    index('payments_paid_on_index').on(table.companyId, table.paidOn),
     index('payments_invoice_index').on(table.companyId, table.invoiceId),
   ],
 );

@@ -12,7 +12,7 @@ import { isInInterval } from './conditions.js';
 const { memberId, entryType, clockIn, clockOut, breaks } = timeEntries;
 
 // The SQL form of getWorkedMilliseconds, since a year has too many entries to load.
-const workedInterval = sql`${clockOut} - ${clockIn} - case when jsonb_array_length(${breaks}) = 0 then interval '0' else (
+export const workedInterval = sql`${clockOut} - ${clockIn} - case when jsonb_array_length(${breaks}) = 0 then interval '0' else (
   select sum((value ->> 'end')::timestamptz - (value ->> 'start')::timestamptz) from jsonb_array_elements(${breaks})
 ) end`;
 

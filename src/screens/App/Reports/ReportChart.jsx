@@ -48,7 +48,7 @@ export default function ReportChart({ rows, getLabel, series, isHorizontal }) {
           width={width}
           height={height}
           orientation={isHorizontal ? 'horizontal' : 'vertical'}
- yTickCount={isHorizontal ? 3 : 5}
+          yTickCount={isHorizontal ? 3 : 5}
           legend={series.length > 1}
           theme={theme}
           formatXLabel={(rowIndex) => getLabel(rows[rowIndex])}

@@ -16,7 +16,8 @@ function AgingReport({ buckets, total }) {
     <>
       <ValueRow isBold color="text" label={t('aging.total')} value={formatMoney(total)} />
       <ReportChart
-        isHorizontal rows={buckets}
+        isHorizontal
+        rows={buckets}
         getLabel={({ name }) => t(`aging.axis.${name}`)}
         series={[{ yKey: 'balance', tone: 'warning' }]}
       />
