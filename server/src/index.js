@@ -4,6 +4,7 @@ import { assertMediaDirectoryWritable, createMediaStorage } from './adapters/med
 import { parseAiConfig, parseConfig } from './config.js';
 import { openDatabase } from './db/database.js';
 import { migrateDatabase } from './db/migrate.js';
+import { startFileCleanupTimer } from './features/media/cleanup.js';
 import { createClientAddressReader } from './http/clientAddress.js';
 import { createLogger } from './logger.js';
 import { closeOnSignals, startServer } from './server.js';
@@ -30,3 +31,4 @@ const dependencies = {
 
 const server = await startServer(dependencies, { port: config.PORT });
 closeOnSignals(server, dependencies);
+startFileCleanupTimer(dependencies);

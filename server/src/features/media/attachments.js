@@ -3,8 +3,8 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { insertRecord, scopeToCompany, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { getCompany, updateCompanyRow } from '../companies/service.js';
+import { runFileCleanup, scheduleFileCleanup } from './cleanup.js';
 import { mediaEntity } from './entity.js';
-import { deleteUnreferencedFiles } from './files.js';
 import { mediaOwnerTypes } from './ownerTypes.js';
 import { media } from './tables.js';
 
@@ -52,7 +52,8 @@ async function deleteMediaWhere(context, condition) {
   if (rows.length === 0) return 0;
   await changeStorageUsage(context, -rows.reduce((totalBytes, row) => totalBytes + row.sizeBytes, 0));
   const keys = rows.map((row) => row.key);
-  context.runAfterCommit(() => deleteUnreferencedFiles(context.dependencies, keys));
+  await scheduleFileCleanup(context, keys);
+  context.runAfterCommit(() => runFileCleanup(context.dependencies, keys));
   return rows.length;
 }
 

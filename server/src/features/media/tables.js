@@ -1,4 +1,4 @@
-import { index, integer, text, uuid } from 'drizzle-orm/pg-core';
+import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { counterColumn, instantColumn } from '../../db/columns.js';
 import { defineTenantTable } from '../../db/tenantTable.js';
 
@@ -20,3 +20,9 @@ export const media = defineTenantTable(
   },
   (table) => [index('media_owner_index').on(table.companyId, table.ownerId, table.addedAt)],
 );
+
+/** Storage keys whose files must be deleted at `dueAt` unless a media row references them. Rows outlive their company. */
+export const fileCleanups = pgTable('file_cleanups', {
+  key: text().primaryKey(),
+  dueAt: instantColumn().notNull(),
+});
