@@ -286,6 +286,11 @@ CREATE TABLE "materials" (
 	CONSTRAINT "materials_company_id_id_pk" PRIMARY KEY("company_id","id")
 );
 --> statement-breakpoint
+CREATE TABLE "file_cleanups" (
+	"key" text PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "media" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,

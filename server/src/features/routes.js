@@ -8,6 +8,7 @@ import { checklistRoutes } from './checklists/routes.js';
 import { clientRoutes } from './clients/routes.js';
 import { clockActionRoutes } from './clockActions/routes.js';
 import { companyRoutes } from './companies/routes.js';
+import { companyDataRoutes } from './companyData/routes.js';
 import { documentRoutes } from './documents/routes.js';
 import { exportRoutes } from './exports/routes.js';
 import { financialDocRoutes } from './financialDocs/routes.js';
@@ -46,6 +47,7 @@ export const apiRoutes = [
   ...checklistRoutes,
   ...clientRoutes,
   ...clockActionRoutes,
+  ...companyDataRoutes,
   ...companyRoutes,
   ...documentRoutes,
   ...exportRoutes,

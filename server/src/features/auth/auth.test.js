@@ -99,12 +99,21 @@ describe('account deletion', () => {
     expect((await owner.get('/me')).member.active).toBe(true);
   });
 
-  test("a sole owner's deletion revokes open invites", async () => {
+  test("a sole owner must confirm with the company's name", async () => {
     const owner = await createOwner(createTestApp());
+
+    expectApiError(await owner.send('DELETE', '/me'), 409, 'company_name_mismatch');
+    expect((await owner.get('/me')).member.active).toBe(true);
+  });
+
+  test("a sole owner's company is deleted too, with its open invites", async () => {
+    const owner = await createOwner(createTestApp(), { name: 'Cedar' });
     const { inviteCode } = await owner.post('/members', { name: 'Sam' });
 
-    await owner.delete('/me');
+    await owner.delete('/me?companyName=Cedar');
 
+    expectApiError(await owner.send('GET', '/me'), 401, 'unauthenticated');
+    expect(await queryRows('select from companies where id = $1', [owner.company.id])).toEqual([]);
     const user = await createUser(owner);
     expectApiError(await user.send('POST', '/invites/accept', { inviteCode }), 404, 'invite_not_found');
   });

@@ -1,4 +1,5 @@
-import { successSchema } from '../../http/schemas.js';
+import { z } from '@hono/zod-openapi';
+import { nameSchema, successSchema } from '../../http/schemas.js';
 import { accountSchema, sessionSchema, signInSchema } from './schemas.js';
 import { deleteAccount, getAccount, signInWithGoogle } from './service.js';
 import { deleteSession } from './sessions.js';
@@ -38,7 +39,10 @@ export const authRoutes = [
     operationId: 'deleteAccount',
     summary: 'Deletes the sign-in identity; the company keeps time and pay records',
     access: 'user',
+    query: z.object({
+      companyName: nameSchema.optional().describe("Confirms that a sole owner's company is deleted too"),
+    }),
     response: successSchema,
-    handle: deleteAccount,
+    handle: (context, { query }) => deleteAccount(context, query.companyName),
   },
 ];

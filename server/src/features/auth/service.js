@@ -1,5 +1,6 @@
 import { executeMutation } from '../../db/executeMutation.js';
-import { detachMemberFromUser } from '../members/service.js';
+import { deleteCompany } from '../companyData/deletion.js';
+import { assertSoleMember, detachMemberFromUser } from '../members/service.js';
 import { findLatestMembership, getMembership } from './memberships.js';
 import { createSession } from './sessions.js';
 import { deleteUser, getUser, upsertUser } from './users.js';
@@ -15,11 +16,16 @@ export async function getAccount(context) {
   return { user: await getUser(context), ...(await getMembership(context)) };
 }
 
-/** Deletes the sign-in identity. Each company keeps its member record, with the time and pay history. */
-export async function deleteAccount(context) {
+/**
+ * Deletes the sign-in identity. Each company keeps its member record, with the time and pay history, except that a sole
+ * owner's company is deleted, which `companyName` confirms.
+ */
+export async function deleteAccount(context, companyName = '') {
   let membership = await findLatestMembership(context);
   while (membership) {
-    await executeMutation({ ...context, ...membership, idempotency: undefined }, detachMemberFromUser);
+    const memberContext = { ...context, ...membership, idempotency: undefined };
+    if (membership.member.role === 'owner') await deleteCompany(memberContext, companyName, assertSoleMember);
+    else await executeMutation(memberContext, detachMemberFromUser);
     membership = await findLatestMembership(context);
   }
   await deleteUser(context);

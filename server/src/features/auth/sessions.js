@@ -23,7 +23,12 @@ const isSessionMember = and(eq(members.userId, sessions.userId), eq(members.id, 
 
 const selectSession = definePreparedQuery((db) =>
   db
-    .select({ userId: sessions.userId, lastUsedAt: sessions.lastUsedAt, ...membershipColumns })
+    .select({
+      userId: sessions.userId,
+      memberId: sessions.memberId,
+      lastUsedAt: sessions.lastUsedAt,
+      ...membershipColumns,
+    })
     .from(sessions)
     .leftJoin(members, isSessionMember)
     .where(eq(sessions.tokenHash, sql.placeholder('tokenHash'))),
@@ -61,6 +66,10 @@ export async function authenticateToken({ db, now }, token) {
   const idleMilliseconds = session ? now - new Date(session.lastUsedAt) : Infinity;
   if (idleMilliseconds > IDLE_TIMEOUT_MILLISECONDS) {
     throw new ApiError(401, 'unauthenticated', 'The session token is unknown or expired');
+  }
+  // A member's row is removed only with its company.
+  if (session.memberId && !session.member && (await db.$count(members, eq(members.id, session.memberId))) === 0) {
+    throw new ApiError(401, 'company_deleted', `The company of memberId ${session.memberId} was deleted`);
   }
   if (idleMilliseconds > REFRESH_INTERVAL_MILLISECONDS) {
     await db.update(sessions).set({ lastUsedAt: now.toISOString() }).where(eq(sessions.tokenHash, tokenHash));

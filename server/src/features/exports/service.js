@@ -18,7 +18,7 @@ const LAYOUTS = {
   xero: { buildTables: buildXeroTables },
 };
 
-const CSV_OPTIONS = {
+export const CSV_OPTIONS = {
   escape_formulas: true,
   record_delimiter: 'windows',
   // Spreadsheets may also split on these, which would start a cell with unescaped text.

@@ -1,13 +1,12 @@
 import { applyMemberRate } from '../payProfiles/service.js';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
-import { getRecord, hasRows, insertRecord, updateRecord, updateRows } from '../../db/records.js';
+import { getRecord, hasRows, insertRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { recordActivity } from '../activity/service.js';
 import { assertAccess } from '../auth/access.js';
 import { lockActiveMembership } from '../auth/memberships.js';
 import { getUser } from '../auth/users.js';
-import { updateCompanyRow } from '../companies/service.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
 import { memberEntity } from './entity.js';
 import { assertSeatAvailable } from './seats.js';
@@ -88,20 +87,19 @@ export async function transferOwnership(context, memberId) {
   return owner;
 }
 
-/** Revokes open invites and turns the portal off, since nobody will be left to answer either. */
-async function closeCompany(context) {
+export async function assertSoleMember(context) {
   const isOtherActiveMember = and(eq(members.active, true), ne(members.id, context.member.id));
   if (await hasRows(context, members, isOtherActiveMember, isNotNull(members.userId))) {
     const message = `memberId ${context.member.id} owns a company with other active members; transfer ownership first`;
     throw new ApiError(409, 'owner_must_transfer', message);
   }
-  await updateRows(context, members, isOtherActiveMember, DEACTIVATED_FIELDS);
-  await updateCompanyRow(context, { portalEnabled: false });
 }
 
 /** Deactivates the context's member and removes its link to the user, whose account is being deleted. */
 export async function detachMemberFromUser(context) {
   const member = await updateRecord(context, memberEntity, context.member.id, { ...DEACTIVATED_FIELDS, userId: null });
-  if (member.role === 'owner') await closeCompany(context);
+  if (member.role === 'owner') {
+    throw new ApiError(409, 'owner_must_transfer', `memberId ${member.id} became the owner during this request`);
+  }
   await recordMemberActivity(context, 'account_deleted', member);
 }
