@@ -19,8 +19,9 @@ export function summarizeDocument(portalDoc, t, { formatDate, formatInstantDate 
     { label: t('document.issueDate'), value: formatDate(portalDoc.issueDate) },
     { label: t('document.dueDate'), value: dueDate && formatDate(dueDate) },
   ];
+  const statusKey = status === 'sent' && portalDoc.payments.length > 0 ? 'partlyPaid' : status;
   return {
-    badge: { tone: DOCUMENT_TONES[status], label: t(`document.statuses.${status}`, { context: type }) },
+    badge: { tone: DOCUMENT_TONES[status], label: t(`document.statuses.${statusKey}`, { context: type }) },
     details: details.filter(({ value }) => value),
     answerText: answeredBy && t(`answer.${status}`, { name: answeredBy, date: formatInstantDate(answeredAt) }),
   };

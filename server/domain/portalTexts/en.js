@@ -122,6 +122,7 @@ export default {
       sent_invoice: 'Unpaid',
       accepted: 'Accepted',
       declined: 'Declined',
+      partlyPaid: 'Partly paid',
       paid: 'Paid',
       void: 'Void',
     },

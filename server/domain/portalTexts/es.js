@@ -120,6 +120,7 @@ export default {
       sent_invoice: 'Por pagar',
       accepted: 'Aceptado',
       declined: 'Rechazado',
+      partlyPaid: 'Pago parcial',
       paid: 'Pagada',
       void: 'Anulada',
     },

@@ -28,6 +28,13 @@ test("an estimate's percentage discount shows on its invoice's page", async () =
   expect(String(await visitor.get(`/d/${portalToken}`))).toMatch(/Discount 12\.5%<\/th>\s*<td>-\$12\.50/);
 });
 
+test('an invoice with a payment shows as partly paid', async () => {
+  const { id, portalToken } = await createSentInvoice(owner);
+  await owner.post(`/financial-docs/${id}/payments`, { amount: '40' });
+
+  expect(String(await visitor.get(`/d/${portalToken}`))).toContain('Partly paid');
+});
+
 test('a link downloads the PDF', async () => {
   const { portalToken } = await createSentInvoice(owner);
 
