@@ -1,3 +1,4 @@
+import { normalizeAmount } from '@truckside/domain/money';
 import { getRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { financialDocEntity } from './entity.js';
@@ -50,10 +51,14 @@ async function acceptImplicitly(context, estimate) {
   await saveAnswer(context, estimate, 'accepted');
 }
 
-/** Closes an estimate whose invoice is about to be inserted. */
-export async function closeInvoicedEstimate(context, estimateId) {
+/** Closes an estimate whose invoice is about to be inserted. `expectedTotal` is its total when the lines were copied. */
+export async function closeInvoicedEstimate(context, estimateId, expectedTotal) {
   const estimate = await getEstimate(context, estimateId);
   assertNotInvoiced(estimate);
+  if (expectedTotal && normalizeAmount(expectedTotal) !== estimate.total) {
+    const message = `estimateId ${estimateId} has total ${estimate.total}; expected ${expectedTotal}`;
+    throw new ApiError(409, 'estimate_total_changed', message);
+  }
   await acceptImplicitly(context, estimate);
   return saveFinancialDocChanges(context, estimateId, { closedAt: context.now.toISOString() }, 'converted');
 }

@@ -134,3 +134,11 @@ describe('conversion to an invoice', () => {
     expect((await owner.get(`/financial-docs/${invoice.id}`)).workOrderIds).toEqual([workOrderId]);
   });
 });
+
+test('an invoice copied from an estimate that was repriced meanwhile is refused', async () => {
+  const { id: estimateId, clientId, lines, total: expectedEstimateTotal } = estimate;
+  const invoiceFields = { type: 'invoice', estimateId, clientId, lines, expectedEstimateTotal };
+  await owner.patch(estimatePath, { discount: '0' });
+
+  expectApiError(await owner.send('POST', '/financial-docs', invoiceFields), 409, 'estimate_total_changed');
+});

@@ -99,6 +99,7 @@ export const createFinancialDocSchema = editableFieldsSchema.partial().extend({
   discount: editableFieldsSchema.shape.discount.default('0'),
   requestId: idSchema.nullish(),
   estimateId: idSchema.nullish(),
+  expectedEstimateTotal: moneySchema.optional().describe('Refused when the estimate has another total'),
   workOrderIds: z.array(idSchema).max(MAX_LINE_COUNT).optional(),
 });
 

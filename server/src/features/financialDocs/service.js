@@ -57,10 +57,11 @@ function calculateValidTotals(content) {
   return totals;
 }
 
-export async function createFinancialDoc(context, { workOrderIds = [], ...fields }) {
+export async function createFinancialDoc(context, { workOrderIds = [], expectedEstimateTotal, ...fields }) {
   await getRecord(context, clientEntity, fields.clientId);
   if (fields.requestId) await getRecord(context, requestEntity, fields.requestId);
-  const estimate = fields.estimateId && (await closeInvoicedEstimate(context, fields.estimateId));
+  const estimate =
+    fields.estimateId && (await closeInvoicedEstimate(context, fields.estimateId, expectedEstimateTotal));
   if (estimate && (fields.type !== 'invoice' || fields.clientId !== estimate.clientId)) {
     throw createValidationError({ estimateId: `Expected only on an invoice for clientId ${estimate.clientId}` });
   }

@@ -21,7 +21,12 @@ export function buildHoursLine(view, workOrderId) {
 
 export function getConvertedInvoiceFields(view, estimate) {
   const { termsDays } = getInvoiceSettings(view);
-  return { ...getInvoiceFieldsFromEstimate(estimate), workOrderIds: estimate.workOrderIds, termsDays };
+  return {
+    ...getInvoiceFieldsFromEstimate(estimate),
+    expectedEstimateTotal: estimate.total,
+    workOrderIds: estimate.workOrderIds,
+    termsDays,
+  };
 }
 
 function getWorkOrderFields(view, { id, clientId, title, address }) {
