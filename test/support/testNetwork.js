@@ -11,7 +11,9 @@ globalAgent.keepAlive = false;
  * - `online`;
  * - `offline`, which refuses connections;
  * - `losesResponses`, which delivers requests and drops the answers;
- * - `{ status, contentType, body }`, which answers every request with that response.
+ * - `duplicatesRequests`, which delivers each request twice and returns the second answer;
+ * - `{ status, contentType, body }`, which answers every request with that response;
+ * - a function that returns one of these for each connection.
  */
 export async function startTestNetwork(serverPort) {
   const sockets = new Set();
@@ -23,21 +25,34 @@ export async function startTestNetwork(serverPort) {
     socket.once('data', () => socket.end(`${head}\r\n\r\n${body}`));
   }
 
-  function forwardToServer(socket) {
+  function forwardToServer(socket, connectionMode, earlierChunks = []) {
     const upstream = connect(serverPort, '127.0.0.1');
     upstream.on('error', () => socket.destroy());
     socket.on('close', () => upstream.destroy());
+    for (const chunk of earlierChunks) upstream.write(chunk);
     socket.pipe(upstream);
-    if (mode === 'losesResponses') upstream.once('data', () => socket.destroy());
+    if (connectionMode === 'losesResponses') upstream.once('data', () => socket.destroy());
+    else if (connectionMode === 'duplicatesRequests') repeatAfterResponse(socket, upstream);
     else upstream.pipe(socket);
+  }
+
+  function repeatAfterResponse(socket, upstream) {
+    const requestChunks = [];
+    socket.on('data', (chunk) => requestChunks.push(chunk));
+    upstream.once('data', () => {
+      socket.unpipe(upstream);
+      upstream.destroy();
+      forwardToServer(socket, 'online', requestChunks);
+    });
   }
 
   const proxy = createServer((socket) => {
     sockets.add(socket);
     socket.on('close', () => sockets.delete(socket)).on('error', () => socket.destroy());
-    if (mode === 'offline') socket.destroy();
-    else if (mode.status) answerWithFixedResponse(socket, mode);
-    else forwardToServer(socket);
+    const connectionMode = typeof mode === 'function' ? mode() : mode;
+    if (connectionMode === 'offline') socket.destroy();
+    else if (connectionMode.status) answerWithFixedResponse(socket, connectionMode);
+    else forwardToServer(socket, connectionMode);
   }).listen(0, '127.0.0.1');
   await once(proxy, 'listening');
 
