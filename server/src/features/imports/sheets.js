@@ -52,7 +52,7 @@ async function readWorkbook(bytes) {
 }
 
 function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
-  const text = iconv.decode(bytes, detectEncoding(bytes)).replace(/\r*\n|\r/g, '\n');
+  const text = iconv.decode(bytes, detectEncoding(bytes)).replace(/\r{1,2}\n|\r/g, '\n');
   const parseText = (options) => Papa.parse(text, { newline: '\n', ...options });
   // Papa's own guess is misled by a title line, so the separator is the one that yields the most known column names.
   const scores = SEPARATORS.map((delimiter) => scoreRows(parseText({ delimiter, preview: searchedRowCount }).data));

@@ -5,7 +5,7 @@ import { readSheets } from './sheets.js';
 
 const SEARCHED_ROW_COUNT = 50;
 const TOTAL_PATTERN = /^(grand )?total(s|es)?:?$/i;
-const TIMESTAMP_PATTERN = /\b\d{4}\b.*\d:\d\d/;
+const TIMESTAMP_PATTERN = /\b\d{4}\b.{1,10}\d:\d\d/;
 
 /** The header is the first of the top rows with the most known column names; `score` is their count. */
 function findHeader(rows, columnRules) {

@@ -54,15 +54,19 @@ function drawMaterials(pdf, { usedMaterials, texts, formatter }) {
   drawValueTable(pdf, [texts.materials, texts.quantity], rows);
 }
 
+function drawLabel(pdf, label) {
+  drawRow(pdf, [{ paragraphs: [{ text: label, style: TEXT_STYLES.label }] }], { verticalPadding: 2 });
+}
+
 function drawPhotoGrid(pdf, label, photos) {
   if (photos.length === 0) return;
   pdf.y += SECTION_GAP;
   reserveHeight(pdf, LABEL_HEIGHT + PHOTO_HEIGHT);
-  drawRow(pdf, [{ paragraphs: [{ text: label, style: TEXT_STYLES.label }] }], { verticalPadding: 2 });
+  drawLabel(pdf, label);
 
   const columnWidth = pdf.page.contentWidth / PHOTO_COLUMN_COUNT;
   for (let offset = 0; offset < photos.length; offset += PHOTO_COLUMN_COUNT) {
-    reserveHeight(pdf, PHOTO_HEIGHT);
+    reserveHeight(pdf, PHOTO_HEIGHT, () => drawLabel(pdf.addPage(), label));
     const top = pdf.y;
     for (const [columnIndex, bytes] of photos.slice(offset, offset + PHOTO_COLUMN_COUNT).entries()) {
       const left = pdf.page.margins.left + columnIndex * columnWidth + CELL_PADDING;
@@ -76,7 +80,7 @@ function drawSignature(pdf, { signature, texts, formatter }) {
   if (!signature) return;
   pdf.y += SECTION_GAP;
   reserveHeight(pdf, SIGNATURE_SECTION_HEIGHT);
-  drawRow(pdf, [{ paragraphs: [{ text: texts.signature, style: TEXT_STYLES.label }] }]);
+  drawLabel(pdf, texts.signature);
   pdf.save();
   pdf.translate(pdf.page.margins.left + CELL_PADDING, pdf.y).scale(SIGNATURE_SCALE);
   pdf.lineWidth(SIGNATURE_BOX.strokeWidth).lineCap('round').lineJoin('round');
