@@ -5,8 +5,8 @@ import AppText from '@components/atoms/AppText';
 import { useStyles } from '@hooks/useStyles';
 import { radii, spacing } from '@themes/metrics';
 
-/** `action` holds the props of the button for the next step. */
-export default function EmptyState({ icon, title, message, action }) {
+/** `action` holds the props of the button for the next step, and `secondaryAction` those of an alternative. */
+export default function EmptyState({ icon, title, message, action, secondaryAction }) {
   const styles = useStyles(buildStyles);
   return (
     <View style={styles.container}>
@@ -22,6 +22,7 @@ export default function EmptyState({ icon, title, message, action }) {
         </AppText>
       )}
       {action && <AppButton style={styles.action} {...action} />}
+      {secondaryAction && <AppButton variant="text" {...secondaryAction} />}
     </View>
   );
 }
