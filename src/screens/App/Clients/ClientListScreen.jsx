@@ -32,7 +32,7 @@ export default function ClientListScreen({ navigation }) {
           title: t('empty.title'),
           message: t('empty.message'),
           action: { label: t('empty.action'), onPress: openForm },
-secondaryAction: { label: t('imports:fromFile'), onPress: openImport },
+          secondaryAction: { label: t('imports:fromFile'), onPress: openImport },
         }}
       />
       <FloatingAddButton label={t('new')} onPress={openForm} />

@@ -49,7 +49,7 @@ export default function PriceListScreen({ navigation }) {
           title: t('emptyTitle'),
           message: t('emptyMessage'),
           action: { label: t('emptyAction'), onPress: openEmptyForm },
-secondaryAction: { label: t('imports:fromFile'), onPress: openImport },
+          secondaryAction: { label: t('imports:fromFile'), onPress: openImport },
         }}
       />
       <FloatingAddButton label={t('new')} onPress={openEmptyForm} />

@@ -1,0 +1,62 @@
+import { createClient, createOwner } from '../../server/test/fixtures';
+import { expectServerItems, expectText, openDrawerScreen, selectOption, tapButton } from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+async function launchAtScreen(drawerName, ...buttonNames) {
+  const server = await startTestServer();
+  const owner = await createOwner(server);
+  await createClient(owner);
+  const phone = await launchSignedIn(server, owner);
+  await openDrawerScreen(drawerName);
+  for (const buttonName of buttonNames) await tapButton(buttonName);
+  return { owner, phone };
+}
+
+async function chooseFile({ services }, text) {
+  const file = services.localFiles.createPickedFile(Buffer.from(text), { name: 'List.csv', mime: 'text/csv' });
+  services.pickDocuments.mockResolvedValueOnce([file]);
+  await tapButton('Choose a file');
+}
+
+test('the preview sorts the rows, and the import adds only the new client', async () => {
+  const { owner, phone } = await launchAtScreen('Clients', 'Import clients');
+
+  await chooseFile(phone, 'Name,Phone\nHarbor Dental,5035550123\nElm Laundry,5035550188\nJo Lee,555');
+  await expectText('Already here (1)');
+  await expectText('Row 4');
+  await expectText("“555” isn't a full phone number. Include the area code.");
+  await tapButton('Import 1 client');
+
+  await expectText('Elm Laundry');
+  await expectServerItems(owner, '/clients', [{ name: 'Elm Laundry' }, { name: 'Harbor Dental' }]);
+});
+
+test('an unknown price column is chosen by hand', async () => {
+  const { owner, phone } = await launchAtScreen('Team & settings', 'Price list', 'Import from a file');
+  await chooseFile(phone, 'Name;We charge\nMulch;45,50');
+  await expectText('Choose the column for “Price”.');
+
+  await selectOption('We charge', 'Price');
+  await tapButton('Import 1 item');
+
+  await expectText('1 item imported');
+  await expectServerItems(owner, '/price-list-items', [{ name: 'Mulch', unitPrice: '45.50' }]);
+});
+
+test('a refused file gets a message with the row', async () => {
+  const { phone } = await launchAtScreen('Clients', 'Import clients');
+
+  await chooseFile(phone, 'Name\nJo\n"Elm\nSam');
+
+  await expectText(/^Row 3 has a quotation mark/);
+});
+
+test('an import with no signal says that it needs a connection', async () => {
+  const { phone } = await launchAtScreen('Clients', 'Import clients');
+  await phone.network.setMode('offline');
+
+  await chooseFile(phone, 'Name\nJo');
+
+  await expectText('This needs a connection. Check your signal and try again.');
+});

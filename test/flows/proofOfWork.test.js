@@ -1,0 +1,156 @@
+import { act, screen } from '@testing-library/react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createCrew } from '../../server/test/fixtures';
+import { addChecklistItems, addMaterial, CHECKED_AT, createValveItem } from '../../server/test/proofOfWorkFixtures';
+import {
+  expectNoText,
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  selectOption,
+  tapButton,
+  tapControl,
+  tapDialogButton,
+  tapTab,
+  typeText,
+  waitForScreen,
+} from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+async function launchAtChecklist(memberKey, seedCompany = () => {}) {
+  const server = await startTestServer();
+  const crew = await createCrew(server);
+  const items = await addChecklistItems(crew.owner, crew.workOrder, ['Mow', 'Edge']);
+  await seedCompany(crew);
+  const phone = await launchSignedIn(server, crew[memberKey]);
+  await tapButton('Irrigation repair');
+  await tapTab('Checklist');
+  const expectServerRecords = (path, records) =>
+    expectServerItems(crew.owner, `${path}?workOrderId=${crew.workOrder.id}`, records);
+  return { ...crew, phone, items, expectServerRecords };
+}
+
+async function drawStroke() {
+  const points = [
+    { x: 20, y: 90 },
+    { x: 900, y: -5 },
+  ];
+  await act(async () => fireGestureHandler(getByGestureTestId('signature-gesture'), points));
+}
+
+test("a task checked offline and a crewmate's check of another task both count", async () => {
+  const { phone, lead, helper, items, expectServerRecords } = await launchAtChecklist('helper');
+  await phone.network.setMode('offline');
+
+  await tapControl('checkbox', 'Mow');
+  await expectText('1 of 2 done');
+  await lead.patch(`/checklist-items/${items[1].id}`, { checkedAt: CHECKED_AT });
+  await phone.network.setMode('online');
+
+  await expectText('2 of 2 done');
+  await expectServerRecords('/checklist-items', [{ checkedBy: helper.member.id }, { checkedBy: lead.member.id }]);
+});
+
+test('a saved checklist adds its missing tasks offline, and they can be checked at once', async () => {
+  const { phone, lead, expectServerRecords } = await launchAtChecklist('lead', ({ owner }) =>
+    owner.post('/checklist-templates', { name: 'Lawn', itemTexts: ['Mow', 'Close the gate'] }),
+  );
+  await phone.network.setMode('offline');
+
+  await tapButton('Edit checklist');
+  await tapButton('Use a saved checklist');
+  await tapControl('radio', 'Lawn');
+  await tapControl('checkbox', 'Close the gate');
+  await expectText('1 of 3 done');
+  await phone.network.setMode('online');
+
+  await expectServerRecords('/checklist-items', [
+    { text: 'Mow' },
+    { text: 'Edge' },
+    { text: 'Close the gate', checkedBy: lead.member.id },
+  ]);
+});
+
+test('the office types a saved checklist with one task on each line', async () => {
+  const server = await startTestServer();
+  const { owner } = await createCrew(server);
+  await launchSignedIn(server, owner);
+  await openDrawerScreen('Team & settings');
+  await tapButton('Saved checklists');
+
+  await tapButton('New checklist');
+  await typeText('Name', 'Lawn');
+  await typeText('Tasks', ' Mow\n\nEdge \n');
+  await tapButton('Save');
+
+  await expectServerItems(owner, '/checklist-templates', [{ name: 'Lawn', itemTexts: ['Mow', 'Edge'] }]);
+});
+
+test('a helper records a material offline and sees no price', async () => {
+  const { phone, expectServerRecords } = await launchAtChecklist('helper', ({ owner }) => createValveItem(owner));
+  await phone.network.setMode('offline');
+
+  await tapButton('Add material');
+  await selectOption('Material', 'Zone valve');
+  await typeText('Quantity', '2,5');
+  await tapButton('Save');
+
+  await expectText('× 2.5');
+  expectNoText(/42\.99/);
+  await phone.network.setMode('online');
+  await expectServerRecords('/materials', [{ name: 'Zone valve', qty: '2.5' }]);
+});
+
+test('a material is deleted from its form', async () => {
+  const { expectServerRecords } = await launchAtChecklist('helper', async ({ owner, workOrder }) =>
+    addMaterial(owner, workOrder, await createValveItem(owner)),
+  );
+
+  await tapButton('Zone valve');
+  await tapButton('Delete');
+  await tapDialogButton('Delete');
+
+  await expectServerRecords('/materials', []);
+});
+
+test("the lead completes a job offline with the client's signature", async () => {
+  const { phone, owner, expectServerRecords } = await launchAtChecklist('lead');
+  await phone.network.setMode('offline');
+
+  await tapButton('Get signature');
+  await expectText("2 tasks on the checklist aren't done.");
+  await typeText('Signed by', 'Ana Muñoz');
+  await drawStroke();
+  await tapButton('Complete job');
+
+  await expectText('Signed');
+  await phone.network.setMode('online');
+  await expectServerRecords('/signatures', [{ signerName: 'Ana Muñoz', path: 'M20 90L20 90L600 0' }]);
+  await expectServerItems(owner, '/work-orders', [{ status: 'done' }]);
+});
+
+test('a cleared signature is not saved', async () => {
+  await launchAtChecklist('lead');
+  await tapButton('Get signature');
+  await expectText('Sign here with your finger');
+
+  await drawStroke();
+  await tapButton('Clear');
+  await tapButton('Complete job');
+
+  await expectText('Sign in the box first.');
+});
+
+test('the job report opens as a PDF', async () => {
+  const { pdfViewer, localFiles } = (await launchAtChecklist('lead')).phone.services;
+
+  await tapButton('Job report');
+
+  const uri = await waitForScreen(() =>
+    pdfViewer.PdfView
+      ? screen.UNSAFE_getByType(pdfViewer.PdfView).props.uri
+      : pdfViewer.openExternally.mock.lastCall[0],
+  );
+  expect(localFiles.readBytes(uri).toString()).toMatch(/^%PDF/);
+});
