@@ -14,6 +14,7 @@ import { reviewMutationTypes } from './reviews';
 import { signatureMutationTypes } from './signatures';
 import { timeOffMutationTypes } from './timeOff';
 import { workOrderMutationTypes } from './workOrders';
+import { workOrderSeriesMutationTypes } from './workOrderSeries';
 
 /**
  * The keys and their payloads are stored in phones' queues, so a released one must stay readable.
@@ -37,4 +38,5 @@ export const mutationTypes = {
   ...signatureMutationTypes,
   ...timeOffMutationTypes,
   ...workOrderMutationTypes,
+  ...workOrderSeriesMutationTypes,
 };

@@ -5,6 +5,11 @@ import { createObservable } from '@utils/observable';
 import { discardAcceptedClockActions } from './clockActions';
 import { recoverPendingPhotos } from './media';
 import { mutationTypes } from './mutationTypes';
+import { deleteScheduleSnapshot } from './scheduleChanges';
+
+function clearCompanyData(workspace) {
+  return Promise.all([workspace.cache.clearCache(), deleteScheduleSnapshot(workspace)]);
+}
 
 /**
  * Owns the session and its workspace. Its value is null until `restoreSession` resolves, and then
@@ -27,7 +32,7 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
     await storage.deleteSession();
     await workspace?.closeWorkspace();
     setValue({ session: null, workspace: null, signOutCode });
-    await workspace?.cache.clearCache();
+    if (workspace) await clearCompanyData(workspace);
   }
 
   async function handleDeactivation() {
@@ -35,7 +40,7 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
     const inactiveSession = { ...session, member: { ...session.member, active: false } };
     setValue({ ...getValue(), session: inactiveSession });
     // Every pull repeats this error. Saving each time could restore the token during a sign-out.
-    await Promise.all([workspace.cache.clearCache(), session.member.active && storage.saveSession(inactiveSession)]);
+    await Promise.all([clearCompanyData(workspace), session.member.active && storage.saveSession(inactiveSession)]);
   }
 
   function handleSyncError(error) {

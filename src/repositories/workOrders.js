@@ -1,6 +1,6 @@
 import { doIntervalsOverlap } from '@truckside/domain/dates';
 import { WORKING_SET_DAYS } from '@truckside/domain/limits';
-import { getReopenedStatus, isOnCrew, isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { getReopenedStatus, isOnCrew, isWorkOrderOpen, normalizeHelperIds } from '@truckside/domain/workOrders';
 import { subDays } from 'date-fns/subDays';
 import { sortByKey } from '@utils/collections';
 import { defineSearchText } from '@utils/search';
@@ -32,14 +32,30 @@ function defineTransition(transition, getStatus) {
   };
 }
 
+/** Each of `edits` is an `id` with changed fields. */
+export function applyWorkOrderEdits(draft, edits, isEditable = () => true) {
+  for (const edit of edits) {
+    const workOrder = draft.getRecord('workOrders', edit.id);
+    if (!workOrder || !isEditable(workOrder)) continue;
+    draft.patchRecord('workOrders', edit.id, { ...edit, helperIds: normalizeHelperIds({ ...workOrder, ...edit }) });
+  }
+}
+
+export function applyWorkOrderDeletion(draft, workOrderId) {
+  draft.removeRecord('workOrders', workOrderId);
+  draft.removeRecord('calendarEvents', workOrderId);
+}
+
 export const workOrderMutationTypes = {
   ...recordMutations.types,
   'workOrders.delete': {
     ...recordMutations.types['workOrders.delete'],
-    apply: (draft, { recordId }) => {
-      draft.removeRecord('workOrders', recordId);
-      draft.removeRecord('calendarEvents', recordId);
-    },
+    apply: (draft, { recordId }) => applyWorkOrderDeletion(draft, recordId),
+  },
+  'workOrders.dispatch': {
+    titleKey: 'dispatch:mutation',
+    buildRequest: ({ payload }) => ({ method: 'PATCH', url: '/work-orders', data: payload }),
+    apply: (draft, { payload }) => applyWorkOrderEdits(draft, payload.items, isWorkOrderOpen),
   },
   'workOrders.complete': defineTransition('complete', () => 'done'),
   'workOrders.cancel': defineTransition('cancel', () => 'cancelled'),
@@ -71,6 +87,17 @@ export function transitionWorkOrder(workspace, workOrder, transition) {
     type: `workOrders.${transition}`,
     recordId: workOrder.id,
     label: workOrder.title,
+  });
+}
+
+/** Saves the `fields` of all `workOrders` as one mutation. */
+export function dispatchWorkOrders(workspace, workOrders, fields) {
+  const pickFields = (workOrder) => Object.fromEntries(['id', ...fields].map((field) => [field, workOrder[field]]));
+  return workspace.enqueueMutation({
+    type: 'workOrders.dispatch',
+    recordId: workspace.services.createId(),
+    payload: { items: workOrders.map(pickFields) },
+    label: [...new Set(workOrders.map((workOrder) => workOrder.title))].join(', '),
   });
 }
 

@@ -1,3 +1,4 @@
+import { getDateInZone } from '@truckside/domain/dates';
 import { parseDecimalInput } from '@truckside/domain/decimalInput';
 import { MAX_QUANTITY_PLACES } from '@truckside/domain/financialDocs';
 import { MAX_MONEY_DIGITS, MAX_NAME_LENGTH } from '@truckside/domain/limits';
@@ -27,6 +28,12 @@ export function createChoiceSchema() {
 /** For the field `end`, beside a field `start`. */
 export function createEndInstantSchema() {
   return string().test('order', deferTranslation('validation.endAfterStart'), (end, { parent }) => end > parent.start);
+}
+
+/** For the field `repeatUntil`, beside a field `start`. */
+export function createRepeatUntilSchema(timeZone) {
+  const isAfterStart = (date, { parent }) => !date || date >= getDateInZone(parent.start, timeZone);
+  return string().nullable().test('order', deferTranslation('calendar:dateRange.order'), isAfterStart);
 }
 
 function createNullableTextSchema() {

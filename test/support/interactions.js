@@ -64,8 +64,8 @@ export async function toggleOptions(fieldLabel, optionNames) {
 }
 
 /** Picks the wall-clock `dateTime` (YYYY-MM-DDTHH:mm) in the system picker of a date field or a time field. */
-export async function pickDateTime(fieldLabel, dateTime) {
-  await tapButton(fieldLabel);
+export async function pickDateTime(fieldLabel, dateTime, role = 'button') {
+  await tapControl(role, fieldLabel);
   if (Platform.OS === 'android') {
     await act(async () => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, new Date(dateTime)));
     return;

@@ -1,3 +1,4 @@
+import { seedSeries } from './series.js';
 import { addDaysToDate, getDateInZone, getInstantInZone } from '@truckside/domain/dates';
 import { createApp } from '../../src/app.js';
 import { signInAs } from '../apiSession.js';
@@ -47,4 +48,5 @@ export async function seedDemoCompany(dependencies) {
   await seedMessages(demo);
   await seedAiDrafts(demo);
   await seedPayroll(demo);
+  await seedSeries(demo);
 }

@@ -1,3 +1,4 @@
+import { invoiceBatchRoutes } from './invoiceBatches/routes.js';
 import { workOrderSeriesRoutes } from './workOrderSeries/routes.js';
 import { aiDraftRoutes } from './aiDrafts/routes.js';
 import { activityRoutes } from './activity/routes.js';
@@ -54,6 +55,7 @@ export const apiRoutes = [
   ...financialDocRoutes,
   ...healthRoutes,
   ...importRoutes,
+  ...invoiceBatchRoutes,
   ...invoiceSettingsRoutes,
   ...jobReportRoutes,
   ...materialRoutes,

@@ -10,10 +10,11 @@ import SelectField from './SelectField';
 const DEFAULT_SERIES_DAYS = 84;
 
 /** Edits the Formik fields `repeat` and `repeatUntil` of a series that begins at the field `start`. */
-export default function RepeatFields() {
+export default function RepeatFields({ isRequired }) {
   const { t } = useTranslation('calendar');
   const { timeZone } = useCompany();
   const { values, errors, setValues, setFieldValue } = useFormikContext();
+  const rules = REPEAT_RULES.filter((rule) => !isRequired || rule !== 'none');
   const setRepeatUntil = (date) => setFieldValue('repeatUntil', date);
 
   function setHasEnd(hasEnd) {
@@ -25,7 +26,7 @@ export default function RepeatFields() {
       <SelectField
         name="repeat"
         label={t('repeat')}
-        options={REPEAT_RULES.map((value) => ({ value, label: t(`repeats.${value}`) }))}
+        options={rules.map((value) => ({ value, label: t(`repeats.${value}`) }))}
         onChange={(repeat) =>
           setValues({ ...values, repeat, repeatUntil: repeat === 'none' ? null : values.repeatUntil })
         }

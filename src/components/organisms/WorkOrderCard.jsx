@@ -12,7 +12,7 @@ import { useRecord } from '@hooks/useRecords';
 import { joinDetails } from '@utils/text';
 import CrewAvatars from './CrewAvatars';
 
-function WorkOrderCard({ workOrder, showsDate, footer }) {
+function WorkOrderCard({ workOrder, showsDate, footer, children }) {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
   const { formatSchedule, formatTimeRange } = useFormatter();
@@ -35,6 +35,7 @@ function WorkOrderCard({ workOrder, showsDate, footer }) {
         </Fill>
         <CrewAvatars memberIds={getCrewIds(workOrder)} />
       </Row>
+      {children}
     </StripedCard>
   );
 }

@@ -10,6 +10,7 @@ import CalendarScreen from '@screens/App/Calendar/CalendarScreen';
 import ClientListScreen from '@screens/App/Clients/ClientListScreen';
 import DailyScheduleScreen from '@screens/App/Clock/DailyScheduleScreen';
 import DashboardScreen from '@screens/App/Dashboard/DashboardScreen';
+import DispatchScreen from '@screens/App/Dispatch/DispatchScreen';
 import DocumentListScreen from '@screens/App/Documents/DocumentListScreen';
 import FinancialDocListScreen from '@screens/App/FinancialDocs/FinancialDocListScreen';
 import ThreadListScreen from '@screens/App/Messages/ThreadListScreen';
@@ -53,6 +54,13 @@ export const drawerRoutes = [
     component: WorkOrderListScreen,
     labelKey: 'workOrders:title',
     icon: 'clipboard-text-outline',
+  },
+  {
+    name: 'Dispatch',
+    component: DispatchScreen,
+    labelKey: 'dispatch:title',
+    icon: 'truck-outline',
+    roles: ADMIN_ROLES,
   },
   {
     name: 'Calendar',

@@ -3,6 +3,7 @@ import ClientFinancialDocsScreen from '@screens/App/FinancialDocs/ClientFinancia
 import FinancialDocFormScreen from '@screens/App/FinancialDocs/editor/FinancialDocFormScreen';
 import FinancialDocScreen from '@screens/App/FinancialDocs/FinancialDocScreen';
 import PaymentFormScreen from '@screens/App/FinancialDocs/PaymentFormScreen';
+import InvoiceBatchScreen from '@screens/App/InvoiceBatch/InvoiceBatchScreen';
 import InvoiceSettingsScreen from '@screens/App/InvoiceSettings/InvoiceSettingsScreen';
 import PriceListItemFormScreen from '@screens/App/PriceList/PriceListItemFormScreen';
 import PriceListScreen from '@screens/App/PriceList/PriceListScreen';
@@ -11,6 +12,7 @@ export const financialDocRoutes = [
   { name: 'ClientFinancialDocs', component: ClientFinancialDocsScreen, roles: ADMIN_ROLES },
   { name: 'FinancialDoc', component: FinancialDocScreen, roles: ADMIN_ROLES },
   { name: 'FinancialDocForm', component: FinancialDocFormScreen, roles: ADMIN_ROLES },
+  { name: 'InvoiceBatch', component: InvoiceBatchScreen, roles: ADMIN_ROLES },
   { name: 'InvoiceSettings', component: InvoiceSettingsScreen, roles: ADMIN_ROLES },
   { name: 'PaymentForm', component: PaymentFormScreen, roles: ADMIN_ROLES },
   { name: 'PriceList', component: PriceListScreen, roles: ADMIN_ROLES },

@@ -1,6 +1,6 @@
 import { getRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { recordActivity } from '../activity/service.js';
+import { recordActivities } from '../activity/service.js';
 import { financialDocEntity } from './entity.js';
 
 export function createStatusError({ id, status }, expectedStatuses) {
@@ -21,13 +21,18 @@ export async function getFinancialDocOfType(context, financialDocId, expectedTyp
   return financialDoc;
 }
 
-export async function recordFinancialDocActivity(context, eventName, { id, type, number, title }) {
-  await recordActivity(context, { type: `${type}.${eventName}`, targetId: id, summary: `#${number} ${title}`.trim() });
+export function recordFinancialDocActivities(context, eventName, records) {
+  const events = records.map(({ id, type, number, title }) => ({
+    type: `${type}.${eventName}`,
+    targetId: id,
+    summary: `#${number} ${title}`.trim(),
+  }));
+  return recordActivities(context, events);
 }
 
 /** Writes `changes` and the activity event `eventName`. */
 export async function saveFinancialDocChanges(context, financialDocId, changes, eventName) {
   const financialDoc = await updateRecord(context, financialDocEntity, financialDocId, changes);
-  await recordFinancialDocActivity(context, eventName, financialDoc);
+  await recordFinancialDocActivities(context, eventName, [financialDoc]);
   return financialDoc;
 }

@@ -1,3 +1,4 @@
+import { insertRows } from '../../db/bulkWrites.js';
 import { isDeepStrictEqual } from 'node:util';
 import {
   canChangeClient,
@@ -10,17 +11,17 @@ import {
 import { calculateTotals } from '@truckside/domain/money';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
-import { getRecord, insertRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
+import { getRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
 import { matchesRowOrClient } from '../clients/conditions.js';
 import { clientEntity } from '../clients/entity.js';
-import { allocateDocumentNumber, getInvoiceSettings } from '../invoiceSettings/service.js';
+import { allocateDocumentNumbers, getInvoiceSettings } from '../invoiceSettings/service.js';
 import { requestEntity } from '../requests/entity.js';
 import { refreshRequestStatus } from '../requests/status.js';
 import { financialDocEntity } from './entity.js';
 import { closeInvoicedEstimate } from './estimates.js';
 import { linkWorkOrders, releaseLinkedRecords } from './links.js';
-import { assertHasLines, createStatusError, recordFinancialDocActivity, saveFinancialDocChanges } from './records.js';
+import { assertHasLines, createStatusError, recordFinancialDocActivities, saveFinancialDocChanges } from './records.js';
 import { resolveDueDate } from './sending.js';
 import { financialDocs, workOrderLinks } from './tables.js';
 
@@ -57,6 +58,19 @@ function calculateValidTotals(content) {
   return totals;
 }
 
+/** Inserts a numbered draft of `type` for each of `fieldsList`. It links no work orders. */
+export async function insertFinancialDocs(context, type, fieldsList) {
+  const settings = await getInvoiceSettings(context);
+  const firstNumber = await allocateDocumentNumbers(context, settings, type, fieldsList.length);
+  const valuesList = fieldsList.map((fields, index) => {
+    const content = { taxRate: settings.taxRate, termsDays: settings.termsDays, ...fields };
+    return { ...content, ...calculateValidTotals(content), type, number: firstNumber + index };
+  });
+  const rows = await insertRows(context, financialDocs, valuesList, financialDocEntity.columns);
+  await recordFinancialDocActivities(context, 'created', rows);
+  return rows.map(financialDocEntity.toRecord);
+}
+
 export async function createFinancialDoc(context, { workOrderIds = [], expectedEstimateTotal, ...fields }) {
   await getRecord(context, clientEntity, fields.clientId);
   if (fields.requestId) await getRecord(context, requestEntity, fields.requestId);
@@ -66,15 +80,8 @@ export async function createFinancialDoc(context, { workOrderIds = [], expectedE
     throw createValidationError({ estimateId: `Expected only on an invoice for clientId ${estimate.clientId}` });
   }
 
-  const settings = await getInvoiceSettings(context);
-  const content = { taxRate: settings.taxRate, termsDays: settings.termsDays, ...fields };
-  const financialDoc = await insertRecord(context, financialDocEntity, {
-    ...content,
-    ...calculateValidTotals(content),
-    number: await allocateDocumentNumber(context, settings, fields.type),
-  });
+  const [financialDoc] = await insertFinancialDocs(context, fields.type, [fields]);
   await linkWorkOrders(context, financialDoc, [...workOrderIds, ...(estimate?.workOrderIds ?? [])]);
-  await recordFinancialDocActivity(context, 'created', financialDoc);
   await refreshRequestStatus(context, financialDoc.requestId, { addsWork: true });
   return getRecord(context, financialDocEntity, financialDoc.id);
 }
@@ -129,7 +136,7 @@ export async function deleteFinancialDoc(context, financialDocId) {
     );
   }
   await releaseLinkedRecords(context, financialDoc);
-  await recordFinancialDocActivity(context, 'deleted', financialDoc);
+  await recordFinancialDocActivities(context, 'deleted', [financialDoc]);
   const deletedRecord = await softDeleteRecord(context, financialDocEntity, financialDocId);
   await refreshRequestStatus(context, financialDoc.requestId);
   return deletedRecord;

@@ -29,9 +29,9 @@ export async function updateInvoiceSettings(context, changes) {
   return upsertRecord(context, invoiceSettingsEntity, { ...(await getInvoiceSettings(context)), ...changes });
 }
 
-/** `settings` must have been read in the same mutation. */
-export async function allocateDocumentNumber(context, settings, type) {
+/** Returns the first of `count` consecutive numbers. `settings` must have been read in the same mutation. */
+export async function allocateDocumentNumbers(context, settings, type, count) {
   const field = NEXT_NUMBER_FIELDS[type];
-  await upsertRecord(context, invoiceSettingsEntity, { ...settings, [field]: settings[field] + 1 });
+  await upsertRecord(context, invoiceSettingsEntity, { ...settings, [field]: settings[field] + count });
   return settings[field];
 }

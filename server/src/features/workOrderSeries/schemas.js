@@ -1,8 +1,7 @@
 import { MAX_CHECKLIST_ITEM_COUNT } from '@truckside/domain/proofOfWork';
-import { checklistItemSchema } from '../checklists/schemas.js';
 import { z } from '@hono/zod-openapi';
 import { REPEAT_RULES } from '@truckside/domain/recurrence';
-import { dateSchema, idSchema } from '../../http/schemas.js';
+import { dateSchema, idSchema, nameSchema } from '../../http/schemas.js';
 import { editableFieldsSchema } from '../workOrders/schemas.js';
 
 const repeatFields = {
@@ -14,7 +13,7 @@ export const workOrderSeriesSchema = editableFieldsSchema
   .extend({
     ...repeatFields,
     id: idSchema,
-    checklistTexts: z.array(checklistItemSchema.shape.text).max(MAX_CHECKLIST_ITEM_COUNT),
+    checklistTexts: z.array(nameSchema).max(MAX_CHECKLIST_ITEM_COUNT),
     pausedFrom: dateSchema.nullable().describe('No visits are created from this date until resumesOn'),
     resumesOn: dateSchema.nullable(),
   })

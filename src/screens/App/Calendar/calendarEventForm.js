@@ -1,26 +1,19 @@
 import { CALENDAR_EVENT_DEFAULTS, copyOccurrences } from '@truckside/domain/calendarEvents';
-import { getDateInZone } from '@truckside/domain/dates';
 import { MAX_TEXT_LENGTH } from '@truckside/domain/limits';
-import { object, string } from 'yup';
+import { object } from 'yup';
 import { getDefaultInterval } from '@utils/defaultInterval';
 import {
   createEndInstantSchema,
   createRequiredTextSchema,
   createTextSchema,
-  deferTranslation,
+  createRepeatUntilSchema,
 } from '@utils/fieldSchemas';
 
 export function createCalendarEventSchema(timeZone) {
   return object({
     title: createRequiredTextSchema(),
     end: createEndInstantSchema(),
-    repeatUntil: string()
-      .nullable()
-      .test(
-        'order',
-        deferTranslation('calendar:dateRange.order'),
-        (date, { parent }) => !date || date >= getDateInZone(parent.start, timeZone),
-      ),
+    repeatUntil: createRepeatUntilSchema(timeZone),
     notes: createTextSchema(MAX_TEXT_LENGTH),
   });
 }

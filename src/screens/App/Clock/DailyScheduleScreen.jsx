@@ -12,6 +12,10 @@ import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { selectDailySchedule } from '@repositories/workOrders';
+import ArrivalTextButton from '@screens/App/Dispatch/ArrivalTextButton';
+import ScheduleChangeLabel from '@screens/App/Dispatch/ScheduleChangeLabel';
+import ScheduleChangesCard from '@screens/App/Dispatch/ScheduleChangesCard';
+import { useScheduleChanges } from '@screens/App/Dispatch/useScheduleChanges';
 import ClockInButton from './ClockInButton';
 import DailySummary from './DailySummary';
 
@@ -37,17 +41,27 @@ export default function DailyScheduleScreen() {
   const day = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
   const schedule = useMemo(() => selectDailySchedule(workOrders, memberId, day), [workOrders, memberId, day]);
   const nextWorkOrder = openTimeEntry ? undefined : schedule.today.find(isWorkOrderOpen);
+  const { changes, acknowledgeChanges } = useScheduleChanges(day.start);
 
   function renderRow({ item: { section, workOrder } }) {
     if (!workOrder) return <ListHeading>{t(`myDay.${section}`)}</ListHeading>;
     const canClockIn =
       section !== 'upcoming' && isWorkOrderOpen(workOrder) && openTimeEntry?.workOrderId !== workOrder.id;
+    const change = changes.find(({ entry }) => entry.id === workOrder.id);
+    const footer = canClockIn && (
+      <>
+        <ArrivalTextButton workOrder={workOrder} />
+        <ClockInButton workOrder={workOrder} isSecondary={workOrder !== nextWorkOrder} />
+      </>
+    );
     return (
       <WorkOrderCard
         workOrder={workOrder}
         showsDate={section !== 'today' || workOrder.start < day.start}
-        footer={canClockIn && <ClockInButton workOrder={workOrder} isSecondary={workOrder !== nextWorkOrder} />}
-      />
+        footer={footer}
+      >
+        {change && <ScheduleChangeLabel change={change} />}
+      </WorkOrderCard>
     );
   }
 
@@ -55,7 +69,12 @@ export default function DailyScheduleScreen() {
     <WorkspaceScreen hidesClockStrip title={t('myDay.title')}>
       <RecordList
         data={buildRows(schedule)}
-        ListHeaderComponent={<DailySummary today={today} day={day} workOrders={schedule.today} />}
+        ListHeaderComponent={
+          <>
+            <DailySummary today={today} day={day} workOrders={schedule.today} />
+            {changes.length > 0 && <ScheduleChangesCard changes={changes} onAcknowledge={acknowledgeChanges} />}
+          </>
+        }
         renderItem={renderRow}
         emptyState={{ icon: 'weather-sunny', title: t('myDay.emptyTitle'), message: t('myDay.emptyMessage') }}
       />

@@ -33,6 +33,11 @@ export default function FinancialDocListScreen({ navigation, route }) {
     navigation.setParams({ screen: TABS.find((tab) => tab.type === selectedType).name });
 
   const menuItems = [
+    {
+      icon: 'file-multiple-outline',
+      label: t('invoiceBatch:title'),
+      onPress: () => navigation.navigate('InvoiceBatch'),
+    },
     { icon: 'tag-outline', label: t('priceListItems:title'), onPress: () => navigation.navigate('PriceList') },
     { icon: 'file-cog-outline', label: t('settings.title'), onPress: () => navigation.navigate('InvoiceSettings') },
   ];

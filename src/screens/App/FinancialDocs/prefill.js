@@ -1,6 +1,7 @@
 import { getInvoiceFieldsFromEstimate } from '@truckside/domain/financialDocs';
 import { convertToHours, sumWorkedMilliseconds } from '@truckside/domain/hours';
 import { isPositiveAmount } from '@truckside/domain/money';
+import { buildWorkOrderLines } from '@truckside/domain/workOrderLines';
 import { i18n } from '@i18n/translations';
 import { findWorkOrderDoc } from '@repositories/financialDocs';
 import { getInvoiceSettings } from '@repositories/invoiceSettings';
@@ -29,11 +30,22 @@ export function getConvertedInvoiceFields(view, estimate) {
   };
 }
 
-function getWorkOrderFields(view, { id, clientId, title, address }) {
+/** A job with no agreed price is billed by its hours. */
+function buildInvoiceLines(view, workOrder) {
+  const materials = [...view.getRecords('materials').values()].filter(
+    ({ workOrderId }) => workOrderId === workOrder.id,
+  );
+  const priceListItemsById = view.getRecords('priceListItems');
+  const [jobLine, ...materialLines] = buildWorkOrderLines(workOrder, { materials, priceListItemsById });
+  const hoursLine = workOrder.price ? undefined : buildHoursLine(view, workOrder.id);
+  return [hoursLine ?? jobLine, ...materialLines];
+}
+
+function getWorkOrderFields(view, workOrder) {
+  const { id, clientId, title, address } = workOrder;
   const estimate = findWorkOrderDoc(view, id, 'estimate');
   if (estimate && estimate.status !== 'declined') return getConvertedInvoiceFields(view, estimate);
-  const line = buildHoursLine(view, id) ?? { ...EMPTY_LINE, desc: title };
-  return { clientId, title, address, lines: [line], workOrderIds: [id] };
+  return { clientId, title, address, lines: buildInvoiceLines(view, workOrder), workOrderIds: [id] };
 }
 
 function getRequestFields(request) {

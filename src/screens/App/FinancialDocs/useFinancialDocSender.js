@@ -4,6 +4,7 @@ import { useFormatter } from '@context/FormatterContext';
 import { useServices } from '@context/ServicesContext';
 import { useWorkspace } from '@context/SessionContext';
 import { useCompany } from '@hooks/useMembership';
+import { useTextComposer } from '@hooks/useTextComposer';
 import { downloadFinancialDocPdf, postFinancialDocAction } from '@repositories/financialDocRequests';
 import { AppError } from '@utils/errors';
 
@@ -14,7 +15,8 @@ export function useFinancialDocSender() {
   const company = useCompany();
   const requestConfirmation = useConfirmation();
   const { formatMoney } = useFormatter();
-  const { localFiles, shareText, sms } = useServices();
+  const { localFiles, shareText } = useServices();
+  const composeText = useTextComposer();
 
   async function prepareMessage(financialDocId) {
     if (!company.portalEnabled)
@@ -47,8 +49,7 @@ export function useFinancialDocSender() {
   return {
     sendBySms: requireReview(async (financialDocId) => {
       const { phone, text } = await prepareMessage(financialDocId);
-      if (await sms.isAvailable()) await sms.openComposer(phone ? [phone] : [], text);
-      else await shareText(text);
+      await composeText(phone, text);
     }),
     shareLink: requireReview(async (financialDocId) => {
       await shareText((await prepareMessage(financialDocId)).text);

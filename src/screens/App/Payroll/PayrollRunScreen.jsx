@@ -13,14 +13,14 @@ import { useFormatter } from '@context/FormatterContext';
 import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useCompany } from '@hooks/useMembership';
+import { usePeriodPreview } from '@hooks/usePeriodPreview';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { translateError } from '@i18n/translations';
-import { createPayrollRun, getDefaultPayPeriod } from '@repositories/payroll';
+import { createPayrollRun, getDefaultPayPeriod, fetchPayrollPreview } from '@repositories/payroll';
 import PayrollDisclaimer from './PayrollDisclaimer';
 import PayrollRunNotices from './PayrollRunNotices';
 import PayrollRunPreview from './PayrollRunPreview';
-import { usePayrollPreview } from './usePayrollPreview';
 
 function IssueButton({ period, preview }) {
   const { t } = useTranslation('payroll');
@@ -56,7 +56,7 @@ export default function PayrollRunScreen() {
   const today = useToday();
   const paychecks = useRecords('paychecks');
   const [period, setPeriod] = useState(() => getDefaultPayPeriod(paychecks, today, weekStartsOn));
-  const { preview, error, retry } = usePayrollPreview(period);
+  const { preview, error, retry } = usePeriodPreview(fetchPayrollPreview, period);
   const changePeriod = (changes) => setPeriod({ ...period, ...changes });
   const payDateError = error?.code === 'pay_date_too_early' ? translateError(error) : undefined;
   const hasFieldError = Boolean(payDateError) || period.periodEnd < period.periodStart;

@@ -5,11 +5,13 @@ import DetailRow from '@components/molecules/DetailRow';
 import PendingLabel from '@components/molecules/PendingLabel';
 import SectionCard from '@components/molecules/SectionCard';
 import AddressRow from '@components/organisms/AddressRow';
+import AgreedPriceRow from '@components/organisms/AgreedPriceRow';
 import { WORK_ORDER_STATUS_STYLES } from '@constants/workOrderStatuses';
 import { useFormatter } from '@context/FormatterContext';
 import { useExternalLinks } from '@hooks/useExternalLinks';
 import { useIsAdmin } from '@hooks/useMembership';
 import { useRecord } from '@hooks/useRecords';
+import SeriesRow from '@screens/App/Series/SeriesRow';
 
 export default function JobCard({ workOrder }) {
   const { t } = useTranslation('workOrders');
@@ -18,6 +20,7 @@ export default function JobCard({ workOrder }) {
   const { formatSchedule } = useFormatter();
   const { callPhone } = useExternalLinks();
   const client = useRecord('clients', workOrder.clientId);
+  const series = useRecord('workOrderSeries', workOrder.seriesId);
 
   const badge = (
     <StatusBadge label={t(`statuses.${workOrder.status}`)} tone={WORK_ORDER_STATUS_STYLES[workOrder.status].tone} />
@@ -35,6 +38,8 @@ export default function JobCard({ workOrder }) {
       />
       <AddressRow address={workOrder.address} />
       <DetailRow icon="calendar-outline" label={t('when')} value={formatSchedule(workOrder.start, workOrder.end)} />
+      {series && <SeriesRow series={series} onPress={() => navigation.navigate('Series', { seriesId: series.id })} />}
+      <AgreedPriceRow price={workOrder.price} />
       <DetailRow icon="note-text-outline" label={t('clientNotes')} value={client?.notes} />
       {workOrder.isPending && <PendingLabel />}
     </SectionCard>

@@ -1,23 +1,12 @@
-import { getCrewIds, normalizeHelperIds } from '@truckside/domain/workOrders';
-import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import InstantRangeFields from '@components/molecules/InstantRangeFields';
 import SectionCard from '@components/molecules/SectionCard';
 import TextField from '@components/molecules/TextField';
 import ClientAndAddressFields from '@components/organisms/ClientAndAddressFields';
-import SelectField from '@components/organisms/SelectField';
-import { useRecords } from '@hooks/useRecords';
-import { getMemberOptions } from '@repositories/members';
+import CrewFields from '@components/organisms/CrewFields';
 
-export default function WorkOrderFields() {
+export default function WorkOrderFields({ repeatFields }) {
   const { t } = useTranslation('workOrders');
-  const { values, initialValues, setValues } = useFormikContext();
-  const memberOptions = getMemberOptions(useRecords('members'), getCrewIds(initialValues));
-
-  function selectLead(leadId) {
-    setValues({ ...values, leadId, helperIds: normalizeHelperIds({ leadId, helperIds: values.helperIds }) });
-  }
-
   return (
     <>
       <SectionCard title={t('job')}>
@@ -26,17 +15,13 @@ export default function WorkOrderFields() {
       </SectionCard>
       <SectionCard title={t('when')}>
         <InstantRangeFields />
+        {repeatFields}
       </SectionCard>
       <SectionCard title={t('crew')}>
-        <SelectField name="leadId" label={t('lead')} options={memberOptions} onChange={selectLead} />
-        <SelectField
-          isMultiple
-          name="helperIds"
-          label={t('helpers')}
-          options={memberOptions.filter((option) => option.value !== values.leadId)}
-        />
+        <CrewFields />
       </SectionCard>
       <SectionCard>
+        <TextField name="price" kind="decimal" label={t('price')} hint={t('priceHint')} />
         <TextField multiline name="notes" label={t('notesForCrew')} />
       </SectionCard>
     </>

@@ -1,15 +1,27 @@
+import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '@components/organisms/FormScreen';
+import RepeatFields from '@components/organisms/RepeatFields';
 import { useWorkspace } from '@context/SessionContext';
+import { useConflictConfirmation } from '@hooks/useConflictConfirmation';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { useCompany } from '@hooks/useMembership';
 import { addEstimateWorkOrder } from '@repositories/financialDocMutations';
 import { getWorkOrderValuesFromEstimate } from '@repositories/financialDocs';
 import { getWorkOrderValuesFromRequest } from '@repositories/requests';
 import { createWorkOrder, updateWorkOrder } from '@repositories/workOrders';
+import { createSeries } from '@repositories/workOrderSeries';
 import { showSuccessToast } from '@utils/toasts';
 import WorkOrderFields from './WorkOrderFields';
-import { getEditableValues, getNewWorkOrderValues, workOrderSchema } from './workOrderForm';
+import {
+  getEditableValues,
+  getNewWorkOrderValues,
+  createWorkOrderSchema,
+  hasScheduleFields,
+  listProposedWorkOrders,
+} from './workOrderForm';
+
+const omitRepeatFields = ({ repeat, repeatUntil, ...workOrderFields }) => workOrderFields;
 
 export default function WorkOrderFormScreen({ navigation, route }) {
   const { t } = useTranslation('workOrders');
@@ -19,22 +31,26 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   const client = useInitialRecord('clients', route.params?.clientId);
   const estimate = useInitialRecord('financialDocs', route.params?.estimateId);
   const request = useInitialRecord('requests', route.params?.requestId ?? estimate?.requestId);
-  const date = route.params?.date;
+  const confirmConflicts = useConflictConfirmation();
   const newValues = {
-    ...getNewWorkOrderValues({ client, date, timeZone }),
+    ...getNewWorkOrderValues({ client, date: route.params?.date, repeat: route.params?.repeat, timeZone }),
     ...(request && getWorkOrderValuesFromRequest(request)),
     ...(estimate && getWorkOrderValuesFromEstimate(estimate, request)),
   };
 
-  async function saveWorkOrder(fields, changedFields) {
-    if (workOrder) {
-      await updateWorkOrder(workspace, workOrder, changedFields);
-      navigation.goBack();
-    } else {
-      const workOrderId = await createWorkOrder(workspace, fields);
-      if (estimate) await addEstimateWorkOrder(workspace, estimate, workOrderId);
-      navigation.replace('WorkOrder', { workOrderId });
-    }
+  async function saveWorkOrder(values, changedValues) {
+    const needsConflictCheck = !workOrder || (isWorkOrderOpen(workOrder) && hasScheduleFields(changedValues));
+    if (needsConflictCheck && !(await confirmConflicts(listProposedWorkOrders(values, timeZone, workOrder?.id))))
+      return;
+
+    const { title, repeat, repeatUntil } = values;
+    const workOrderId = workOrder?.id ?? (await createWorkOrder(workspace, omitRepeatFields(values)));
+    if (workOrder) await updateWorkOrder(workspace, workOrder, omitRepeatFields(changedValues));
+    if (estimate) await addEstimateWorkOrder(workspace, estimate, workOrderId);
+    if (repeat !== 'none') await createSeries(workspace, { id: workOrderId, title }, { repeat, repeatUntil, timeZone });
+
+    if (workOrder) navigation.goBack();
+    else navigation.replace('WorkOrder', { workOrderId });
     showSuccessToast(t('saved'));
   }
 
@@ -42,10 +58,10 @@ export default function WorkOrderFormScreen({ navigation, route }) {
     <FormScreen
       title={workOrder ? t('edit') : t('new')}
       initialValues={workOrder ? getEditableValues(workOrder) : newValues}
-      schema={workOrderSchema}
+      schema={createWorkOrderSchema(timeZone)}
       onSubmit={saveWorkOrder}
     >
-      <WorkOrderFields />
+      <WorkOrderFields repeatFields={!workOrder?.seriesId && <RepeatFields />} />
     </FormScreen>
   );
 }

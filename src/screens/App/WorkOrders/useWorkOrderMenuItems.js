@@ -5,6 +5,7 @@ import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useWorkOrderRecords } from '@hooks/useWorkOrderRecords';
 import { deleteWorkOrder, transitionWorkOrder } from '@repositories/workOrders';
+import { useSeriesMenuItems } from '@screens/App/Series/useSeriesMenuItems';
 
 /** Returns an admin's overflow menu for `workOrder`. */
 export function useWorkOrderMenuItems(workOrder) {
@@ -13,18 +14,20 @@ export function useWorkOrderMenuItems(workOrder) {
   const workspace = useWorkspace();
   const [runAction] = useConfirmedAction();
   const hasTimeEntries = useWorkOrderRecords('timeEntries', workOrder.id).length > 0;
+  const seriesMenuItems = useSeriesMenuItems(workOrder);
+  const cancelKey = workOrder.seriesId ? 'series:skip' : 'cancel';
 
   const confirmCancellation = () =>
     runAction({
       confirmation: {
-        title: t('cancel.title'),
-        message: t('cancel.message'),
-        confirmLabel: t('cancel.label'),
-        cancelLabel: t('cancel.keep'),
+        title: t(`${cancelKey}.title`),
+        message: t(`${cancelKey}.message`),
+        confirmLabel: t(`${cancelKey}.label`),
+        cancelLabel: t(`${cancelKey}.keep`),
         isDestructive: true,
       },
       action: () => transitionWorkOrder(workspace, workOrder, 'cancel'),
-      successMessage: t('cancel.done'),
+      successMessage: t(`${cancelKey}.done`),
     });
 
   const confirmDeletion = () =>
@@ -40,7 +43,8 @@ export function useWorkOrderMenuItems(workOrder) {
     });
 
   return [
-    isWorkOrderOpen(workOrder) && { icon: 'cancel', label: t('cancel.label'), onPress: confirmCancellation },
+    isWorkOrderOpen(workOrder) && { icon: 'cancel', label: t(`${cancelKey}.label`), onPress: confirmCancellation },
+    ...seriesMenuItems,
     !hasTimeEntries && {
       icon: 'delete-outline',
       label: t('delete.label'),

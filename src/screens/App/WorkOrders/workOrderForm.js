@@ -1,30 +1,56 @@
+import { getDateInZone } from '@truckside/domain/dates';
+import { moveIntervalToDate } from '@truckside/domain/intervals';
 import { MAX_ADDRESS_LENGTH, MAX_TEXT_LENGTH } from '@truckside/domain/limits';
+import { getHorizonDate, getTemplateFields, listVisitDates } from '@truckside/domain/workOrderSeries';
 import { object } from 'yup';
 import { getDefaultInterval } from '@utils/defaultInterval';
 import {
   createChoiceSchema,
   createEndInstantSchema,
+  createMoneySchema,
+  createRepeatUntilSchema,
   createRequiredTextSchema,
   createTextSchema,
 } from '@utils/fieldSchemas';
 
 const DEFAULT_DURATION_HOURS = 2;
+const SCHEDULE_FIELDS = ['start', 'end', 'leadId', 'helperIds', 'repeat', 'repeatUntil'];
 
-export const workOrderSchema = object({
-  title: createRequiredTextSchema(),
-  clientId: createChoiceSchema(),
-  address: createTextSchema(MAX_ADDRESS_LENGTH),
-  end: createEndInstantSchema(),
-  leadId: createChoiceSchema(),
-  notes: createTextSchema(MAX_TEXT_LENGTH),
-});
+export function createWorkOrderSchema(timeZone) {
+  return object({
+    title: createRequiredTextSchema(),
+    clientId: createChoiceSchema(),
+    address: createTextSchema(MAX_ADDRESS_LENGTH),
+    end: createEndInstantSchema(),
+    repeatUntil: createRepeatUntilSchema(timeZone),
+    leadId: createChoiceSchema(),
+    price: createMoneySchema(),
+    notes: createTextSchema(MAX_TEXT_LENGTH),
+  });
+}
 
-export function getEditableValues({ title, clientId, address, start, end, leadId, helperIds, notes }) {
-  return { title, clientId, address, start, end, leadId, helperIds, notes };
+/** `record` is a work order or a series. */
+export function getEditableValues({ repeat = 'none', repeatUntil = null, ...record }) {
+  return { ...getTemplateFields(record), price: record.price ?? '', repeat, repeatUntil };
+}
+
+export function hasScheduleFields(changedFields) {
+  return SCHEDULE_FIELDS.some((field) => field in changedFields);
+}
+
+/** Returns the work orders that the form's `fields` would schedule in 8 weeks. The first has `firstId`, if given. */
+export function listProposedWorkOrders(fields, timeZone, firstId) {
+  const startDate = getDateInZone(fields.start, timeZone);
+  return listVisitDates(fields, startDate, getHorizonDate(startDate), timeZone).map((date) => ({
+    ...fields,
+    ...moveIntervalToDate(fields, date, timeZone),
+    id: firstId && date === startDate ? firstId : date,
+    status: 'scheduled',
+  }));
 }
 
 /** `client` and `date` are optional. */
-export function getNewWorkOrderValues({ client, date, timeZone }) {
+export function getNewWorkOrderValues({ client, date, repeat = 'none', timeZone }) {
   return {
     title: '',
     clientId: client?.id ?? '',
@@ -33,5 +59,8 @@ export function getNewWorkOrderValues({ client, date, timeZone }) {
     leadId: '',
     helperIds: [],
     notes: '',
+    price: '',
+    repeat,
+    repeatUntil: null,
   };
 }

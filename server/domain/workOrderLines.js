@@ -1,0 +1,20 @@
+const joinTexts = (...texts) => texts.filter(Boolean).join(' · ');
+
+/**
+ * Returns a work order's invoice lines: the job at its agreed price, then its materials at price-list prices. A line
+ * whose price is unknown has an empty `unitPrice`.
+ *
+ * @param {object} options
+ * @param {object[]} options.materials
+ * @param {Map<string, object>} options.priceListItemsById
+ * @param {string} [options.dateText] With `addressText`, tells the visits on one invoice apart.
+ * @param {string} [options.addressText]
+ */
+export function buildWorkOrderLines({ title, price }, { materials, priceListItemsById, dateText, addressText }) {
+  const jobLine = { desc: joinTexts(title, dateText, addressText), qty: '1', unitPrice: price ?? '', taxable: true };
+  const materialLines = materials.map(({ name, qty, priceListItemId }) => {
+    const { unitPrice = '', taxable = true } = priceListItemsById.get(priceListItemId) ?? {};
+    return { desc: joinTexts(name, dateText), qty, unitPrice, taxable };
+  });
+  return [jobLine, ...materialLines];
+}

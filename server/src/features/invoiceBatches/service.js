@@ -1,0 +1,69 @@
+import { randomUUID } from 'node:crypto';
+import { getDateInZone, getDateRangeInterval } from '@truckside/domain/dates';
+import { sumAmounts } from '@truckside/domain/money';
+import { and, eq, gte, inArray, isNotNull, lt, ne, not, sql } from 'drizzle-orm';
+import { scopeToCompany } from '../../db/records.js';
+import { ApiError } from '../../errors.js';
+import { getCompany } from '../companies/service.js';
+import { insertWorkOrderLinks } from '../financialDocs/links.js';
+import { insertFinancialDocs } from '../financialDocs/service.js';
+import { financialDocs, workOrderLinks } from '../financialDocs/tables.js';
+import { hasChildRowWhere } from '../workOrders/conditions.js';
+import { workOrders } from '../workOrders/tables.js';
+import { buildInvoices } from './invoices.js';
+
+const isLinkedEstimate = and(
+  eq(financialDocs.companyId, workOrderLinks.companyId),
+  eq(financialDocs.id, workOrderLinks.financialDocId),
+  eq(financialDocs.type, 'estimate'),
+  ne(financialDocs.status, 'declined'),
+);
+// An estimate has its own discount and tax rate, so its work is billed by converting it.
+const hasEstimate = hasChildRowWhere(
+  workOrderLinks,
+  sql`exists (select from ${financialDocs} where ${isLinkedEstimate})`,
+);
+const hasInvoice = hasChildRowWhere(workOrderLinks, eq(workOrderLinks.financialDocType, 'invoice'));
+const isBillable = and(isNotNull(workOrders.price), not(hasEstimate));
+
+function selectUnbilledWorkOrders(context, ...conditions) {
+  const { id, clientId, title, address, start, price } = workOrders;
+  return context.db
+    .select({ id, clientId, title, address, start, price, hasEstimate })
+    .from(workOrders)
+    .where(scopeToCompany(context, workOrders, eq(workOrders.status, 'done'), not(hasInvoice), ...conditions))
+    .orderBy(start, id);
+}
+
+export async function previewInvoiceBatch(context, { firstDate, lastDate }) {
+  const { timeZone } = await getCompany(context);
+  const period = getDateRangeInterval(firstDate, lastDate, timeZone);
+  const isInPeriod = and(gte(workOrders.start, period.start), lt(workOrders.start, period.end));
+  const invoices = await buildInvoices(context, await selectUnbilledWorkOrders(context, isInPeriod, isBillable));
+  const excludedRows = await selectUnbilledWorkOrders(context, isInPeriod, not(isBillable));
+  const [earlierRow] = await selectUnbilledWorkOrders(context, lt(workOrders.start, period.start), isBillable).limit(1);
+
+  return {
+    invoices: invoices.map(({ clientId, workOrderIds, total }) => ({ clientId, workOrderIds, total })),
+    excludedWorkOrders: excludedRows.map((row) => {
+      const { id, clientId, title, start } = row;
+      return { id, clientId, title, start, reason: row.hasEstimate ? 'has_estimate' : 'no_price' };
+    }),
+    earlierUnbilledDate: earlierRow ? getDateInZone(earlierRow.start, timeZone) : null,
+  };
+}
+
+export async function createInvoiceBatch(context, { workOrderIds, expectedTotal, language }) {
+  const rows = await selectUnbilledWorkOrders(context, inArray(workOrders.id, workOrderIds), isBillable);
+  const invoices = await buildInvoices(context, rows, language);
+  const total = sumAmounts(invoices.map((invoice) => invoice.total));
+  if (rows.length !== workOrderIds.length || total !== expectedTotal) {
+    const message = `${rows.length} of ${workOrderIds.length} workOrderIds are billable, for ${total}; expectedTotal is ${expectedTotal}`;
+    throw new ApiError(409, 'invoice_batch_changed', message);
+  }
+
+  const newInvoices = invoices.map((invoice) => ({ ...invoice, id: randomUUID(), type: 'invoice' }));
+  await insertFinancialDocs(context, 'invoice', newInvoices);
+  await insertWorkOrderLinks(context, newInvoices);
+  return { invoiceIds: newInvoices.map((invoice) => invoice.id) };
+}

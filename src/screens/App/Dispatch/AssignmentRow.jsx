@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import { isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppText from '@components/atoms/AppText';
+import Row from '@components/atoms/Row';
+import StatusBadge from '@components/atoms/StatusBadge';
+import Touchable from '@components/atoms/Touchable';
+import IconLabel from '@components/molecules/IconLabel';
+import PendingLabel from '@components/molecules/PendingLabel';
+import { WORK_ORDER_STATUS_STYLES } from '@constants/workOrderStatuses';
+import { useFormatter } from '@context/FormatterContext';
+import { useRecord } from '@hooks/useRecords';
+import { useStyles } from '@hooks/useStyles';
+import { spacing } from '@themes/metrics';
+import { joinDetails } from '@utils/text';
+import SelectionCheckbox from './SelectionCheckbox';
+
+export default function AssignmentRow({ workOrder, conflictType, selection }) {
+  const { t } = useTranslation('dispatch');
+  const navigation = useNavigation();
+  const styles = useStyles(buildStyles);
+  const { formatTimeRange } = useFormatter();
+  const client = useRecord('clients', workOrder.clientId);
+  const { id, title, address, start, end, status, isPending } = workOrder;
+
+  return (
+    <Row gap="xs" style={styles.row}>
+      <Touchable style={styles.content} onPress={() => navigation.navigate('WorkOrder', { workOrderId: id })}>
+        <Row wraps>
+          <AppText variant="label" color="secondaryText">
+            {formatTimeRange(start, end)}
+          </AppText>
+          {status !== 'scheduled' && (
+            <StatusBadge label={t(`workOrders:statuses.${status}`)} tone={WORK_ORDER_STATUS_STYLES[status].tone} />
+          )}
+        </Row>
+        <AppText isBold numberOfLines={2}>
+          {title}
+        </AppText>
+        <AppText variant="label" color="secondaryText" numberOfLines={1}>
+          {joinDetails(client?.name, address)}
+        </AppText>
+        {conflictType && (
+          <IconLabel icon="alert-outline" color="warning" label={t(`conflicts.${conflictType}.label`)} />
+        )}
+        {isPending && <PendingLabel />}
+      </Touchable>
+      {isWorkOrderOpen(workOrder) && (
+        <SelectionCheckbox label={joinDetails(title, client?.name)} ids={[id]} selection={selection} />
+      )}
+    </Row>
+  );
+}
+
+const buildStyles = (colors) =>
+  StyleSheet.create({
+    row: { paddingTop: spacing.sm, borderTopWidth: 1, borderTopColor: colors.border },
+    content: { flex: 1 },
+  });

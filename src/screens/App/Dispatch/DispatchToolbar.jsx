@@ -1,0 +1,32 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import AppButton from '@components/atoms/AppButton';
+import Fill from '@components/atoms/Fill';
+import Row from '@components/atoms/Row';
+import DateOrTimePicker from '@components/molecules/DateOrTimePicker';
+import { useToday } from '@hooks/useToday';
+import { spacing } from '@themes/metrics';
+
+export default function DispatchToolbar({ date, openWorkOrders, selection, onSelectDate }) {
+  const { t } = useTranslation('dispatch');
+  const dateLabel = date === useToday() ? t('common:today') : t('calendar:periods.day.label');
+  const openIds = openWorkOrders.map((workOrder) => workOrder.id);
+
+  return (
+    <Row style={styles.toolbar}>
+      <Fill>
+        <DateOrTimePicker mode="date" label={dateLabel} value={date} onChange={onSelectDate} />
+      </Fill>
+      <AppButton
+        variant="text"
+        label={selection.hasAllIds(openIds) ? t('selectNone') : t('selectAll')}
+        disabled={openIds.length === 0}
+        onPress={() => selection.toggleIds(openIds)}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { alignItems: 'flex-end', paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+});

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet } from 'react-native';
+import AppButton from '@components/atoms/AppButton';
+import ActionBar from '@components/molecules/ActionBar';
+import EmptyState from '@components/molecules/EmptyState';
+import LoadState from '@components/molecules/LoadState';
+import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { useWorkspace } from '@context/SessionContext';
+import { useAsyncAction } from '@hooks/useAsyncAction';
+import { usePeriodPreview } from '@hooks/usePeriodPreview';
+import { useRecordsById } from '@hooks/useRecords';
+import { useSelection } from '@hooks/useSelection';
+import { useToday } from '@hooks/useToday';
+import { createInvoiceBatch, fetchInvoiceBatchPreview } from '@repositories/invoiceBatches';
+import { spacing } from '@themes/metrics';
+import { sortByKey } from '@utils/collections';
+import { showSuccessToast } from '@utils/toasts';
+import ExcludedWorkOrderRow from './ExcludedWorkOrderRow';
+import InvoiceBatchHeader from './InvoiceBatchHeader';
+import InvoicePreviewRow from './InvoicePreviewRow';
+
+export default function InvoiceBatchScreen({ navigation }) {
+  const { t } = useTranslation('invoiceBatch');
+  const workspace = useWorkspace();
+  const today = useToday();
+  const clientsById = useRecordsById('clients');
+  const [period, setPeriod] = useState({ firstDate: `${today.slice(0, 7)}-01`, lastDate: today });
+  const { preview, error, retry } = usePeriodPreview(fetchInvoiceBatchPreview, period);
+  const { selectedIds: omittedClientIds, toggleIds: toggleClientIds } = useSelection();
+
+  const invoices = sortByKey(preview?.invoices ?? [], ({ clientId }) => clientsById.get(clientId)?.name.toLowerCase());
+  const selectedInvoices = invoices.filter(({ clientId }) => !omittedClientIds.has(clientId));
+
+  const [createInvoices, isCreating] = useAsyncAction(async () => {
+    const { invoiceIds } = await createInvoiceBatch(workspace, selectedInvoices);
+    navigation.popTo('Main', { screen: 'FinancialDocList', params: { screen: 'draftInvoices' } });
+    showSuccessToast(t('created', { count: invoiceIds.length }));
+  });
+
+  function renderRow({ item }) {
+    if (item.reason)
+      return <ExcludedWorkOrderRow workOrder={item} hasHeading={item === preview.excludedWorkOrders[0]} />;
+    return (
+      <InvoicePreviewRow
+        invoice={item}
+        isSelected={!omittedClientIds.has(item.clientId)}
+        onPress={() => toggleClientIds([item.clientId])}
+      />
+    );
+  }
+
+  const emptyState = <EmptyState icon="file-check-outline" title={t('empty.title')} message={t('empty.message')} />;
+  return (
+    <WorkspaceScreen title={t('title')}>
+      <FlatList
+        data={[...invoices, ...(preview?.excludedWorkOrders ?? [])]}
+        keyExtractor={(item) => item.id ?? item.workOrderIds[0]}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <InvoiceBatchHeader
+            period={period}
+            preview={preview}
+            invoices={selectedInvoices}
+            onChangePeriod={setPeriod}
+          />
+        }
+        ListEmptyComponent={preview ? emptyState : <LoadState error={error} onRetry={retry} />}
+        renderItem={renderRow}
+      />
+      <ActionBar>
+        <AppButton
+          icon="file-multiple-outline"
+          label={t('create', { count: selectedInvoices.length })}
+          disabled={selectedInvoices.length === 0}
+          isLoading={isCreating}
+          onPress={createInvoices}
+        />
+      </ActionBar>
+    </WorkspaceScreen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { flexGrow: 1, gap: spacing.sm, padding: spacing.lg } });

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import OptionRow from '@components/molecules/OptionRow';
+import SectionCard from '@components/molecules/SectionCard';
+import { useFormatter } from '@context/FormatterContext';
+import { useRecord } from '@hooks/useRecords';
+import { joinDetails } from '@utils/text';
+
+export default function InvoicePreviewRow({ invoice, isSelected, onPress }) {
+  const { t } = useTranslation('invoiceBatch');
+  const { formatMoney } = useFormatter();
+  const client = useRecord('clients', invoice.clientId);
+  const description = joinDetails(t('visitCount', { count: invoice.workOrderIds.length }), formatMoney(invoice.total));
+
+  return (
+    <SectionCard style={styles.card}>
+      <OptionRow isMultiple label={client?.name} description={description} isSelected={isSelected} onPress={onPress} />
+    </SectionCard>
+  );
+}
+
+const styles = StyleSheet.create({ card: { padding: 0 } });

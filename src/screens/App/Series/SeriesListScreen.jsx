@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import FloatingAddButton from '@components/atoms/FloatingAddButton';
+import IconLabel from '@components/molecules/IconLabel';
+import SearchField from '@components/molecules/SearchField';
+import StripedCard from '@components/molecules/StripedCard';
+import RecordList from '@components/organisms/RecordList';
+import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { useFormatter } from '@context/FormatterContext';
+import { useRecords, useRecordsById } from '@hooks/useRecords';
+import { searchWorkOrders } from '@repositories/workOrders';
+import { sortByKey } from '@utils/collections';
+import { joinDetails } from '@utils/text';
+import { useSeriesDisplay } from './useSeriesDisplay';
+
+function SeriesCard({ series, client }) {
+  const { t } = useTranslation('series');
+  const navigation = useNavigation();
+  const { formatMoney } = useFormatter();
+  const { badge, ruleText } = useSeriesDisplay(series);
+  return (
+    <StripedCard
+      title={client?.name}
+      subtitle={joinDetails(series.title, series.address)}
+      tone={badge.tone}
+      badgeLabel={badge.label}
+      isPending={series.isPending}
+      onPress={() => navigation.navigate('Series', { seriesId: series.id })}
+    >
+      <IconLabel icon="repeat" label={ruleText} />
+      {series.price && (
+        <IconLabel icon="tag-outline" label={t('pricePerVisit', { price: formatMoney(series.price) })} />
+      )}
+    </StripedCard>
+  );
+}
+
+export default function SeriesListScreen({ navigation }) {
+  const { t } = useTranslation('series');
+  const [query, setQuery] = useState('');
+  const clientsById = useRecordsById('clients');
+  const seriesList = useRecords('workOrderSeries');
+  const sortedSeries = useMemo(
+    () => sortByKey(seriesList, (series) => `${clientsById.get(series.clientId)?.name.toLowerCase()} ${series.id}`),
+    [seriesList, clientsById],
+  );
+  const addAction = { label: t('new'), onPress: () => navigation.navigate('WorkOrderForm', { repeat: 'weekly' }) };
+
+  return (
+    <WorkspaceScreen title={t('title')}>
+      <SearchField placeholder={t('workOrders:search')} value={query} onChangeText={setQuery} />
+      <RecordList
+        data={searchWorkOrders(sortedSeries, query.trim(), clientsById)}
+        query={query.trim()}
+        renderItem={({ item }) => <SeriesCard series={item} client={clientsById.get(item.clientId)} />}
+        emptyState={{ icon: 'repeat', title: t('empty.title'), message: t('empty.message'), action: addAction }}
+      />
+      {seriesList.length > 0 && <FloatingAddButton {...addAction} />}
+    </WorkspaceScreen>
+  );
+}

@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { findNextOccurrenceDate } from '@truckside/domain/workOrderSeries';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import AppButton from '@components/atoms/AppButton';
+import StatusBadge from '@components/atoms/StatusBadge';
+import ActionBar from '@components/molecules/ActionBar';
+import DetailRow from '@components/molecules/DetailRow';
+import ListHeading from '@components/molecules/ListHeading';
+import NoticeBanner from '@components/molecules/NoticeBanner';
+import SectionCard from '@components/molecules/SectionCard';
+import AgreedPriceRow from '@components/organisms/AgreedPriceRow';
+import RecordList from '@components/organisms/RecordList';
+import RecordScreen from '@components/organisms/RecordScreen';
+import WorkOrderCard from '@components/organisms/WorkOrderCard';
+import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { useCompany } from '@hooks/useMembership';
+import { useRecord, useRecords } from '@hooks/useRecords';
+import { useToday } from '@hooks/useToday';
+import { sortWorkOrders } from '@repositories/workOrders';
+import { spacing } from '@themes/metrics';
+import SeriesRow from './SeriesRow';
+import { useSeriesDisplay } from './useSeriesDisplay';
+
+const OPERATIONS_BY_STATUS = { active: ['end', 'pause'], paused: ['end', 'resume'] };
+const BUTTON_PROPS = {
+  end: { variant: 'dangerText', icon: 'stop-circle-outline' },
+  pause: { variant: 'outlined', icon: 'pause-circle-outline' },
+  resume: { icon: 'play-circle-outline' },
+};
+
+function SeriesDetails({ series }) {
+  const { t } = useTranslation('series');
+  const navigation = useNavigation();
+  const { timeZone } = useCompany();
+  const today = useToday();
+  const { status, badge } = useSeriesDisplay(series);
+  const seriesId = series.id;
+  const client = useRecord('clients', series.clientId);
+  const visits = sortWorkOrders(
+    useRecords('workOrders').filter((workOrder) => workOrder.seriesId === seriesId && isWorkOrderOpen(workOrder)),
+  );
+
+  function openForm() {
+    navigation.navigate('SeriesForm', { seriesId, fromDate: findNextOccurrenceDate(series, today, timeZone) });
+  }
+
+  const header = (
+    <View style={styles.header}>
+      <SectionCard title={series.title} accessory={<StatusBadge {...badge} />}>
+        <DetailRow
+          icon="account-outline"
+          label={t('clients:client')}
+          value={client?.name}
+          description={series.address}
+        />
+        <SeriesRow series={series} />
+        <AgreedPriceRow price={series.price} />
+      </SectionCard>
+      {series.isPending && <NoticeBanner isInset icon="cloud-upload-outline" message={t('pending')} />}
+      {visits.length > 0 && <ListHeading>{t('openVisits')}</ListHeading>}
+    </View>
+  );
+
+  return (
+    <WorkspaceScreen title={t('series')} actions={[{ icon: 'pencil-outline', label: t('edit'), onPress: openForm }]}>
+      <RecordList
+        data={visits}
+        ListHeaderComponent={header}
+        renderItem={({ item }) => <WorkOrderCard showsDate workOrder={item} />}
+        emptyState={{ icon: 'calendar-blank-outline', title: t('noVisits.title'), message: t(`noVisits.${status}`) }}
+      />
+      {status !== 'ended' && (
+        <ActionBar>
+          {OPERATIONS_BY_STATUS[status].map((operation) => (
+            <AppButton
+              key={operation}
+              {...BUTTON_PROPS[operation]}
+              label={t(`${operation}.label`)}
+              onPress={() => navigation.navigate('SeriesTransition', { seriesId, operation, fromDate: today })}
+            />
+          ))}
+        </ActionBar>
+      )}
+    </WorkspaceScreen>
+  );
+}
+
+export default function SeriesScreen({ route }) {
+  const { t } = useTranslation('series');
+  return (
+    <RecordScreen entityName="workOrderSeries" path="/work-order-series" id={route.params.seriesId} title={t('series')}>
+      {(series) => <SeriesDetails series={series} />}
+    </RecordScreen>
+  );
+}
+
+const styles = StyleSheet.create({ header: { gap: spacing.md } });

@@ -1,0 +1,121 @@
+import { fireEvent, waitFor } from '@testing-library/react-native';
+import { createTimeOffRequest } from '../../server/test/calendarFixtures';
+import { createCrew, createWorkOrder, runConcurrently } from '../../server/test/fixtures';
+import { buildMorningInterval } from '../../server/test/seriesFixtures';
+import {
+  expectNoText,
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  pickDateTime,
+  selectOption,
+  tapButton,
+  tapControl,
+  tapDialogButton,
+} from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+async function launchCrewPhone(viewerKey, { prepareCrew, timeZone = 'UTC' } = {}) {
+  const server = await startTestServer();
+  const crew = await createCrew(server, { timeZone });
+  await prepareCrew?.(crew);
+  return { phone: await launchSignedIn(server, crew[viewerKey]), ...crew };
+}
+
+describe('dispatch', () => {
+  test('moving 24 visits to tomorrow takes 3 taps', async () => {
+    const { owner } = await launchCrewPhone('owner', {
+      prepareCrew: (crew) =>
+        runConcurrently(23, () => createWorkOrder(crew.owner, { clientId: crew.workOrder.clientId })),
+    });
+    await openDrawerScreen('Dispatch');
+    const pressSpy = jest.spyOn(fireEvent, 'press');
+
+    await tapButton('Select all');
+    await tapButton('Move 24');
+    await tapControl('menuitem', /Tomorrow/);
+
+    await expectServerItems(owner, '/work-orders', Array(24).fill(buildMorningInterval('2027-03-02')));
+    expect(pressSpy).toHaveBeenCalledTimes(3);
+    pressSpy.mockRestore();
+  });
+
+  test('a move made offline shows at once, and keeps its wall-clock time across daylight saving', async () => {
+    const { owner, phone } = await launchCrewPhone('owner', { timeZone: 'America/New_York' });
+    await openDrawerScreen('Dispatch');
+    await phone.network.setMode('offline');
+
+    await tapControl('checkbox', 'All jobs of Luis Reyes');
+    await tapButton('Move 1');
+    await pickDateTime('Another day', '2027-03-15T00:00', 'menuitem');
+    await expectNoText('1 job');
+    await phone.network.setMode('online');
+
+    await expectServerItems(owner, '/work-orders', [{ start: '2027-03-15T07:00:00.000Z' }]);
+  });
+
+  test('replacing a helper with someone on time off warns before it saves', async () => {
+    const { owner, lead } = await launchCrewPhone('owner', {
+      async prepareCrew(crew) {
+        const request = await createTimeOffRequest(crew.owner, { start: '2027-03-01', end: '2027-03-01' });
+        await crew.owner.post(`/time-off-requests/${request.id}/approve`);
+      },
+    });
+    await openDrawerScreen('Dispatch');
+    await tapControl('checkbox', 'All jobs of Dana Cole');
+    await tapButton('Reassign');
+    await selectOption('Replace', 'Dana Cole');
+    await selectOption('With', 'Maya Ortiz');
+
+    await tapButton('Save');
+    await expectText('Maya Ortiz has approved time off: Mon, Mar 1.');
+    await tapDialogButton('Save anyway');
+
+    await expectServerItems(owner, '/work-orders', [{ leadId: lead.member.id, helperIds: [owner.member.id] }]);
+  });
+
+  test('the work order form warns of a double booking', async () => {
+    await launchCrewPhone('owner', { prepareCrew: ({ owner }) => createWorkOrder(owner, { title: 'Mowing' }) });
+    await openDrawerScreen('Dispatch');
+    await tapButton(/Mowing/);
+    await tapButton('Edit work order');
+    await selectOption('Lead', 'Luis Reyes');
+
+    await tapButton('Save');
+
+    await expectText(/Luis Reyes is already on Irrigation repair/);
+  });
+});
+
+describe('My day', () => {
+  test('a move is marked across a restart, until it is acknowledged', async () => {
+    const { owner, workOrder, phone } = await launchCrewPhone('helper');
+    await expectText('Irrigation repair');
+
+    await owner.patch(`/work-orders/${workOrder.id}`, buildMorningInterval('2027-03-02'));
+    await expectText(/Moved to Tue, Mar 2/);
+    phone.launchApp();
+    await tapButton('Got it');
+
+    await expectNoText(/Moved to/);
+  });
+
+  test('a job that went to someone else is listed', async () => {
+    const { owner, workOrder } = await launchCrewPhone('helper');
+    await expectText('Irrigation repair');
+
+    await owner.patch(`/work-orders/${workOrder.id}`, { helperIds: [] });
+
+    await expectText(/No longer yours: Mon, Mar 1/);
+  });
+
+  test('On my way opens a prefilled text to the client', async () => {
+    const { phone } = await launchCrewPhone('lead');
+
+    await tapButton('On my way');
+
+    const expectedText = "Hi, this is Luis Reyes from Cedar Lawn & Garden. I'm on my way and will be there soon.";
+    await waitFor(() => expect(phone.services.sms.openComposer).toHaveBeenCalledWith(['+15035550123'], expectedText));
+  });
+});

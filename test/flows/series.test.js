@@ -1,0 +1,125 @@
+import { waitFor } from '@testing-library/react-native';
+import { createClient, createOwner } from '../../server/test/fixtures';
+import { createDoneWorkOrder, createSeries, listVisitDays } from '../../server/test/seriesFixtures';
+import {
+  expectNoText,
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  pickDateTime,
+  selectOption,
+  tapButton,
+  tapControl,
+  tapDialogButton,
+  tapMenuItem,
+  typeText,
+} from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+async function launchOwnerPhone(prepareCompany) {
+  const server = await startTestServer();
+  const owner = await createOwner(server);
+  await prepareCompany(owner, server);
+  return { owner, phone: await launchSignedIn(server, owner) };
+}
+
+async function openSeriesList() {
+  await openDrawerScreen('Work orders');
+  await tapButton('Recurring jobs');
+}
+
+/** Opens a series with visits on March 1, 8, 15 and 22. */
+async function openMarchSeries() {
+  const context = await launchOwnerPhone((owner) => createSeries(owner, { repeatUntil: '2027-03-25' }));
+  await openSeriesList();
+  await tapButton(/Every week/);
+  return context;
+}
+
+function expectVisitDays(owner, expectedDays) {
+  return waitFor(async () => expect(await listVisitDays(owner)).toEqual(expectedDays));
+}
+
+test('a Monday series created on a Friday starts on Monday, at its agreed price', async () => {
+  const { owner } = await launchOwnerPhone(async (session, server) => {
+    await createClient(session);
+    await server.setCurrentTime('2027-03-05T09:10:00Z');
+  });
+  await openSeriesList();
+
+  await tapButton('New recurring job');
+  await typeText('Title', 'Mowing');
+  await selectOption('Client', /Harbor Dental/);
+  await pickDateTime('Start date', '2027-03-08T00:00');
+  await selectOption('Repeat', 'Every 2 weeks');
+  await selectOption('Lead', 'Maya Ortiz');
+  await typeText('Agreed price', '$45');
+  await tapButton('Save');
+
+  await expectVisitDays(owner, ['03-08', '03-22', '04-05', '04-19']);
+  await expectServerItems(owner, '/work-orders', Array(4).fill({ price: '45.00' }));
+});
+
+test('a move of later visits and an end show offline, and the server agrees', async () => {
+  const { owner, phone } = await openMarchSeries();
+  await phone.network.setMode('offline');
+
+  await tapButton(/Mon, Mar 8/);
+  await tapButton('Edit work order');
+  await tapControl('menuitem', 'Edit this and later visits');
+  await pickDateTime('Start date', '2027-03-09T00:00');
+  await tapButton('Save');
+  await expectText(/Every week · Tuesday/);
+  await tapButton('Back');
+  await tapButton(/Tue, Mar 16/);
+  await tapMenuItem('End from this visit');
+  await expectText(/2 scheduled visits will be removed/);
+  await tapButton('End visits');
+  await expectText(/Tue, Mar 9/);
+  await expectNoText(/Mar 23/);
+  await phone.network.setMode('online');
+
+  await expectVisitDays(owner, ['03-01', '03-09']);
+});
+
+test('a paused series resumes from the chosen date', async () => {
+  const { owner } = await openMarchSeries();
+  await tapButton('Pause');
+  await tapButton('Pause visits');
+  await expectText('No visits scheduled');
+
+  await tapButton('Resume');
+  await pickDateTime('Resume from', '2027-03-10T00:00');
+  await tapButton('Resume visits');
+
+  await expectVisitDays(owner, ['03-15', '03-22']);
+});
+
+test('skipping a visit cancels only that one', async () => {
+  const { owner } = await openMarchSeries();
+  await tapButton(/Mon, Mar 8/);
+
+  await tapMenuItem('Skip this visit');
+  await tapDialogButton('Skip this visit');
+
+  await expectServerItems(owner, '/work-orders?status=cancelled', [{ occurrenceDate: '2027-03-08' }]);
+});
+
+test('one action after the preview bills the selected clients, and opens the drafts', async () => {
+  const { owner } = await launchOwnerPhone(async (session) => {
+    const { clientId } = await createDoneWorkOrder(session);
+    await createDoneWorkOrder(session, { clientId, price: '30' });
+    await createDoneWorkOrder(session, { clientId, price: null });
+    await createDoneWorkOrder(session, { clientId: (await createClient(session, { name: 'Pine Ridge' })).id });
+  });
+  await openDrawerScreen('Estimates & invoices');
+  await tapMenuItem('Invoice finished jobs');
+  await expectText('It has no agreed price');
+  await tapControl('checkbox', /Pine Ridge/);
+
+  await tapButton('Create 1 draft invoice');
+
+  await expectText('Draft');
+  await expectServerItems(owner, '/financial-docs', [{ status: 'draft', total: '75.00' }]);
+});
