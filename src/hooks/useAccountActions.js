@@ -1,5 +1,7 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '@context/SessionContext';
+import { isSoleOwner } from '@repositories/companyData';
 import { selectVisibleMutations } from '@repositories/failedMutations';
 import { isSkippedMutation } from '@sync/mutationQueue';
 import { AppError } from '@utils/errors';
@@ -8,6 +10,7 @@ import { useConfirmedAction } from './useConfirmedAction';
 /** Returns `confirmSignOut` and `confirmAccountDeletion`. Both work with or without a company. */
 export function useAccountActions() {
   const { t } = useTranslation('account');
+  const navigation = useNavigation();
   const { workspace, signOut, deleteAccount } = useSession();
   const [runAction] = useConfirmedAction();
 
@@ -38,6 +41,7 @@ export function useAccountActions() {
   }
 
   function confirmAccountDeletion() {
+    if (workspace && isSoleOwner(workspace)) return navigation.navigate('DeleteCompany', { deletesAccount: true });
     return runAction({
       confirmation: {
         title: t('delete.title'),

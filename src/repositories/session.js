@@ -3,9 +3,12 @@ import { createSessionStorage } from '@services/storage/sessionStorage';
 import { openWorkspace } from '@sync/workspace';
 import { createObservable } from '@utils/observable';
 import { discardAcceptedClockActions } from './clockActions';
+import { eraseMemberData } from './companyData';
 import { recoverPendingPhotos } from './media';
 import { mutationTypes } from './mutationTypes';
 import { deleteScheduleSnapshot } from './scheduleChanges';
+
+const COMPANY_DELETED_CODE = 'company_deleted';
 
 function clearCompanyData(workspace) {
   return Promise.all([workspace.cache.clearCache(), deleteScheduleSnapshot(workspace)]);
@@ -26,9 +29,14 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
   const createSessionApiClient = () => createApiClient({ apiUrl: services.apiUrl, token: getValue().session?.token });
   const sendRequest = (request) => createSessionApiClient().sendRequest(request);
 
-  /** Removes the session and its cache from the phone. The queue stays, for that member's next sign-in. */
+  /** Removes the session and its cache from the phone. The queue stays for the next sign-in, if the company does. */
   async function endSession(signOutCode = null) {
     const { workspace } = getValue();
+    if (workspace && signOutCode === COMPANY_DELETED_CODE) {
+      // This precedes deleteSession, so that the next start repeats it after a crash.
+      await workspace.closeWorkspace();
+      await eraseMemberData(workspace);
+    }
     await storage.deleteSession();
     await workspace?.closeWorkspace();
     setValue({ session: null, workspace: null, signOutCode });
@@ -103,6 +111,15 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
       await endSession();
       // Signing out must work offline. A token that could not be revoked is gone from the phone, and expires unused.
       Promise.allSettled([api.sendRequest({ method: 'POST', url: '/auth/sign-out' }), services.googleSignIn.signOut()]);
+    },
+
+    async deleteCompany({ companyName, deletesAccount }) {
+      await sendAuthenticatedRequest(
+        deletesAccount
+          ? { method: 'DELETE', url: '/me', params: { companyName } }
+          : { method: 'POST', url: '/company/delete', data: { companyName } },
+      );
+      await endSession(COMPANY_DELETED_CODE);
     },
 
     async deleteAccount() {

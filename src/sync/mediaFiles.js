@@ -56,6 +56,7 @@ export function createMediaFiles({ localFiles, api, cache, memberId }) {
     findLocalUri,
     storeUpload: (media, sourceUri) => moveFile(media.id, sourceUri, getUploadPath(media)),
     deleteUpload: ({ id }) => deleteFiles([id].filter(isAwaitingUpload)),
+    deleteAllFiles: () => deleteFiles([...localPaths.getValue().keys()]),
 
     async convertUploadToCopy(media) {
       const uri = isAwaitingUpload(media.id) && findLocalUri(media);

@@ -29,6 +29,7 @@ export default function FormScreen({
   summary,
   submitLabel,
   submitIcon,
+  submitVariant,
   onSubmit,
   secondarySubmit,
   onError,
@@ -81,6 +82,7 @@ export default function FormScreen({
         />
       )}
       <AppButton
+        variant={submitVariant}
         icon={submitIcon}
         label={submitLabel ?? t('save')}
         isLoading={isSubmitting}

@@ -48,6 +48,14 @@ async function relocateFile(operationName, sourceUri, path) {
   }
 }
 
+async function createNamedCopy(uri, name) {
+  const safeName = [...name.replace(/[\x00-\x1f/\\:*?"<>|#%[\]^{}`]/g, '_')].slice(-MAX_FILE_NAME_LENGTH).join('');
+  // The receiving app may read the file later, so a second file of the same name must not replace it.
+  const path = `${TEMPORARY_DIRECTORY}/${randomUUID()}/${safeName}`;
+  await relocateFile('copy', uri, path);
+  return getFile(path).uri;
+}
+
 /**
  * A `path` starts with `document/` or with `cache/`, which the system may purge. Absolute URIs are never stored, because
  * iOS changes them when the app updates.
@@ -84,13 +92,9 @@ export const localFiles = {
     await relocateFile('move', temporaryFile.uri, path);
   },
 
-  /** Opens the share sheet with a copy of the file, so that the recipient sees `name`. */
+  /** Opens the share sheet. With `name` it shares a copy, so that the recipient sees that name. */
   async shareFile({ uri, mime, name }) {
-    const safeName = [...name.replace(/[\x00-\x1f/\\:*?"<>|#%[\]^{}`]/g, '_')].slice(-MAX_FILE_NAME_LENGTH).join('');
-    // The receiving app may read the file later, so a second file of the same name must not replace it.
-    const path = `${TEMPORARY_DIRECTORY}/${randomUUID()}/${safeName}`;
-    await relocateFile('copy', uri, path);
-    await shareAsync(getFile(path).uri, { mimeType: mime });
+    await shareAsync(name ? await createNamedCopy(uri, name) : uri, { mimeType: mime });
   },
 
   /** Builds a multipart body. React Native reads each `{ uri }` part from disk when the request is sent. */

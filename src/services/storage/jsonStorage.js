@@ -8,6 +8,14 @@ async function runStorageOperation(operationName, operation) {
   }
 }
 
+/** Removes the keys of every namespace that have `memberId` as a segment. */
+export function removeMemberKeys(keyValueStorage, memberId) {
+  return runStorageOperation(`Removing the keys of memberId ${memberId}`, async () => {
+    const memberKeys = (await keyValueStorage.getAllKeys()).filter((key) => key.split('/').includes(memberId));
+    if (memberKeys.length > 0) await keyValueStorage.multiRemove(memberKeys);
+  });
+}
+
 /**
  * Stores JSON values under `truckside/<namespace>/<key>`. Every failure is thrown as the AppError `storage_failed`.
  *

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import ListRow from '@components/molecules/ListRow';
 import SectionCard from '@components/molecules/SectionCard';
-import { useCompany } from '@hooks/useMembership';
+import { useCompany, useCurrentMember } from '@hooks/useMembership';
 
 const SETTINGS_LINKS = [
   {
@@ -33,12 +33,23 @@ const SETTINGS_LINKS = [
   { routeName: 'Plan', icon: 'gauge', titleKey: 'plan:title', hintKey: 'plan:hint' },
 ];
 
+const OWNER_SETTINGS_LINKS = [
+  ...SETTINGS_LINKS,
+  {
+    routeName: 'CompanyData',
+    icon: 'database-outline',
+    titleKey: 'account:companyData.title',
+    hintKey: 'account:companyData.hint',
+  },
+];
+
 export default function CompanySettingsCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const links = useCurrentMember().role === 'owner' ? OWNER_SETTINGS_LINKS : SETTINGS_LINKS;
   return (
     <SectionCard title={useCompany().name}>
-      {SETTINGS_LINKS.map(({ routeName, icon, titleKey, hintKey }) => (
+      {links.map(({ routeName, icon, titleKey, hintKey }) => (
         <ListRow
           key={routeName}
           icon={icon}
