@@ -4,6 +4,7 @@ import { isAdmin } from './members.js';
 
 export const AI_DOC_TYPES = [...FINANCIAL_DOC_TYPES, 'report', 'client_letter', 'office_note'];
 export const AI_TIMEOUT_MILLISECONDS = 90_000;
+export const MAX_PROMPT_LENGTH = 4_000;
 export const MAX_REPORT_DAY_COUNT = 366;
 
 const DEFAULT_REPORT_DAY_COUNT = 7;
