@@ -39,15 +39,6 @@ export function fetchStoreProducts({ services }) {
 }
 
 /**
- * A purchase that the store completes after the timeout is still sent to the server.
- *
- * @returns {Promise<PurchaseOutcome>}
- */
-export function buyProduct(workspace, productId) {
-  return waitForStore(completePurchase(workspace, productId));
-}
-
-/**
  * Sends all the store's receipts. The outcome tells whether the limits are now above those of `previousCompany`.
  *
  * @returns {Promise<PurchaseOutcome>}
@@ -65,8 +56,13 @@ export async function restorePurchases(workspace, previousCompany) {
   return hasRaisedLimits(previousCompany, company) ? 'restored' : 'unchanged';
 }
 
-/** Restores first, because the store may have charged for the attempt that began with `previousCompany`. */
-export async function retryPurchase(workspace, productId, previousCompany) {
+/**
+ * Restores first, because the store may have charged for an earlier attempt, even one before a restart. A purchase that
+ * the store completes after the timeout is still sent to the server.
+ *
+ * @returns {Promise<PurchaseOutcome>}
+ */
+export async function buyProduct(workspace, productId, previousCompany) {
   const outcome = await restorePurchases(workspace, previousCompany);
-  return outcome === 'restored' ? outcome : buyProduct(workspace, productId);
+  return outcome === 'restored' ? outcome : waitForStore(completePurchase(workspace, productId));
 }

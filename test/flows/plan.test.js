@@ -88,7 +88,7 @@ test.each([
   expect((await owner.get('/company')).aiTopupBalance).toBe(100);
 });
 
-test('Restore purchases recovers one that never reached the server', async () => {
+test.each(['Restore purchases', 'Buy a top-up'])('after a restart, "%s" recovers an unsent purchase', async (buttonName) => {
   const { owner, phone } = await openTeamSettings({ outcomeNames: ['Succeed'] });
   await phone.network.setMode('offline');
   await buyTopup();
@@ -98,7 +98,7 @@ test('Restore purchases recovers one that never reached the server', async () =>
   await openDrawerScreen('Team & settings');
   await tapButton(/Plan & usage/);
 
-  await tapButton('Restore purchases');
+  await tapButton(buttonName);
 
   await expectText(/Your purchase was found/);
   expect((await owner.get('/company')).aiTopupBalance).toBe(100);

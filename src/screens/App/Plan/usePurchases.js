@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useWorkspace } from '@context/SessionContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useCompany } from '@hooks/useMembership';
-import { buyProduct, restorePurchases, retryPurchase } from '@repositories/purchases';
+import { buyProduct, restorePurchases } from '@repositories/purchases';
 import { showSuccessToast } from '@utils/toasts';
 
 /** `attempt` is the purchase that is running or has failed, as `{ productId, error }`, or null. */
@@ -19,12 +19,11 @@ export function usePurchases() {
   }
 
   async function runPurchase(productId) {
+    // The failed attempt may have reached the server, in which case `company` already includes it.
     const isRetry = attempt?.productId === productId;
     const previousCompany = isRetry ? attempt.previousCompany : company;
     setAttempt({ productId, previousCompany });
-    reportOutcome(
-      await (isRetry ? retryPurchase(workspace, productId, previousCompany) : buyProduct(workspace, productId)),
-    );
+    reportOutcome(await buyProduct(workspace, productId, previousCompany));
   }
 
   const [startPurchase, isBuying] = useAsyncAction(runPurchase, (error) =>
