@@ -43,7 +43,7 @@ export function sortAiDrafts(aiDrafts) {
 
 export const getAiDraftSearchText = defineSearchText((aiDraft) => [aiDraft.title, aiDraft.prompt, aiDraft.output]);
 
-/** Holds the member's unsent `prompt` and their `hasAcceptedDisclosure`. */
+/** Holds the member's unsent prompts and their `hasAcceptedDisclosure`. */
 export function getAssistantStorage({ services, memberId }) {
   return createJsonStorage(services.keyValueStorage, `assistant/v1/${memberId}`);
 }

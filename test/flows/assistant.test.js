@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { buildLine, createEstimate } from '../../server/test/financialDocFixtures';
 import { createClockActionSender, createCrew, createOwner } from '../../server/test/fixtures';
 import { fillStorage, setAiUsage } from '../../server/test/planFixtures';
 import {
@@ -158,6 +159,47 @@ describe('estimates and invoices', () => {
     await tapButton(/Replace a valve/);
 
     await expectText('Estimate #1');
+  });
+
+  test('every draft that was added in the editor leads to the saved document', async () => {
+    await typePrompt('Estimate', 'Two hours of labor');
+    await requestFirstDraft();
+    await selectOption('Client', /Harbor Dental/);
+    await tapButton('Draft with AI');
+    await typeText(PROMPT_LABEL, 'Add a valve');
+    await tapButton('Write draft');
+    await expectText('198 left');
+
+    await tapButton('Save draft');
+
+    await expectServerItems(owner, '/ai/drafts', Array(2).fill({ financialDocId: expect.any(String) }));
+  });
+
+  test("the editor's prompt is kept after its card is closed", async () => {
+    await typePrompt('Estimate', 'Two hours of labor');
+    await requestFirstDraft();
+    await tapButton('Draft with AI');
+    await typeText(PROMPT_LABEL, 'Add a valve');
+    await tapButton('Close');
+
+    await tapButton('Draft with AI');
+
+    await expectInputValue('Add a valve');
+  });
+
+  test("an invoice from the assistant does not repeat the lines of its work order's estimate", async () => {
+    const { id: workOrderId, clientId } = crew.workOrder;
+    const lines = [buildLine('85.00', { desc: 'Irrigation labor' })];
+    await createEstimate(owner, { clientId, lines, workOrderIds: [workOrderId] });
+    await owner.post(`/work-orders/${workOrderId}/complete`);
+    await typePrompt('Invoice', 'Bill the job');
+    await selectOption('Work order (optional)', /Irrigation repair/);
+    await requestFirstDraft();
+
+    await tapButton('Save draft');
+
+    const expectedLines = [{ desc: 'Irrigation labor' }, { desc: 'Materials and supplies' }];
+    await expectServerItems(owner, '/financial-docs?type=invoice', [{ lines: expectedLines }]);
   });
 
   test("a done work order's invoice has the crew's hours and materials, and asks about an unchecked line", async () => {

@@ -88,21 +88,24 @@ test.each([
   expect((await owner.get('/company')).aiTopupBalance).toBe(100);
 });
 
-test.each(['Restore purchases', 'Buy a top-up'])('after a restart, "%s" recovers an unsent purchase', async (buttonName) => {
-  const { owner, phone } = await openTeamSettings({ outcomeNames: ['Succeed'] });
-  await phone.network.setMode('offline');
-  await buyTopup();
-  await expectText(/You paid, but we couldn't reach Truckside/);
-  await phone.network.setMode('online');
-  phone.launchApp();
-  await openDrawerScreen('Team & settings');
-  await tapButton(/Plan & usage/);
+test.each(['Restore purchases', 'Buy a top-up'])(
+  'after a restart, "%s" recovers an unsent purchase',
+  async (buttonName) => {
+    const { owner, phone } = await openTeamSettings({ outcomeNames: ['Succeed'] });
+    await phone.network.setMode('offline');
+    await buyTopup();
+    await expectText(/You paid, but we couldn't reach Truckside/);
+    await phone.network.setMode('online');
+    phone.launchApp();
+    await openDrawerScreen('Team & settings');
+    await tapButton(/Plan & usage/);
 
-  await tapButton(buttonName);
+    await tapButton(buttonName);
 
-  await expectText(/Your purchase was found/);
-  expect((await owner.get('/company')).aiTopupBalance).toBe(100);
-});
+    await expectText(/Your purchase was found/);
+    expect((await owner.get('/company')).aiTopupBalance).toBe(100);
+  },
+);
 
 test('a build with no store says so, and offers no purchase', async () => {
   await openTeamSettings();

@@ -93,7 +93,10 @@ function getJobText(prompt, { clientRequest, workOrder }) {
 
 function getLineFacts(items, existingLines) {
   const truncateDescription = (text) => truncateText(text, MAX_FACT_LENGTHS.description);
-  const itemFacts = items.map(({ taxable, ...item }) => ({ ...item, description: truncateDescription(item.description) }));
+  const itemFacts = items.map(({ taxable, ...item }) => ({
+    ...item,
+    description: truncateDescription(item.description),
+  }));
   const lineFacts = existingLines.map((line) => ({ desc: truncateDescription(line.desc), qty: line.qty }));
   return {
     priceList: truncateList(itemFacts, MAX_FACT_LENGTHS.priceList),
@@ -112,7 +115,10 @@ export async function loadFacts(context, company, fields) {
     company: { name, trades: truncateList(trades, MAX_FACT_LENGTHS.trades), city, currency },
     authorName: (await getRecord(context, memberEntity, context.member.id)).name,
     clientName: client?.name,
-    clientRequest: request && { details: truncateText(request.details, MAX_FACT_LENGTHS.requestDetails), address: request.address },
+    clientRequest: request && {
+      details: truncateText(request.details, MAX_FACT_LENGTHS.requestDetails),
+      address: request.address,
+    },
     workOrder: workOrder && (await getWorkOrderFacts(context, workOrder, { docType, timeZone })),
   };
 

@@ -14,7 +14,8 @@ Use only "prompt" and "facts". Do not invent names, dates, work or promises.`;
 
 const TASKS = {
   estimate: 'Draft an estimate for the work that is asked for.',
-  invoice: 'Draft an invoice for the work done. Take labor from "workedHours" and materials from "materials" and "crewNotes".',
+  invoice:
+    'Draft an invoice for the work done. Take labor from "workedHours" and materials from "materials" and "crewNotes".',
   report: 'Draft a short report on "period". Quote its figures exactly, and calculate no others.',
   client_letter: 'Draft a brief, courteous letter to the client, signed by "authorName" for the company.',
   office_note: 'Draft a brief internal note: what happened, and what has to be done next.',

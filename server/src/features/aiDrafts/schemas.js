@@ -1,8 +1,21 @@
 import { z } from '@hono/zod-openapi';
-import { AI_DOC_TYPES, isPromptRequired, isValidReportPeriod, MAX_PROMPT_LENGTH, MAX_REPORT_DAY_COUNT } from '@truckside/domain/aiDrafts';
+import {
+  AI_DOC_TYPES,
+  isPromptRequired,
+  isValidReportPeriod,
+  MAX_PROMPT_LENGTH,
+  MAX_REPORT_DAY_COUNT,
+} from '@truckside/domain/aiDrafts';
 import { MAX_LINE_COUNT } from '@truckside/domain/financialDocs';
 import { pdfQuerySchema } from '../../http/pdfResponse.js';
-import { createTextSchema, dateSchema, idSchema, instantSchema, longTextSchema, nameSchema } from '../../http/schemas.js';
+import {
+  createTextSchema,
+  dateSchema,
+  idSchema,
+  instantSchema,
+  longTextSchema,
+  nameSchema,
+} from '../../http/schemas.js';
 import { lineSchema } from '../financialDocs/schemas.js';
 
 const docTypeSchema = z.enum(AI_DOC_TYPES);

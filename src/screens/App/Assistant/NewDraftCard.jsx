@@ -3,8 +3,10 @@ import { getAllowedDocTypes, getDefaultReportPeriod, isValidReportPeriod } from 
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SectionCard from '@components/molecules/SectionCard';
+import { useWorkspace } from '@context/SessionContext';
 import { useCurrentMember } from '@hooks/useMembership';
 import { useToday } from '@hooks/useToday';
+import { getNewDocFields } from '@screens/App/FinancialDocs/prefill';
 import { showSuccessToast } from '@utils/toasts';
 import BalanceBadge from './BalanceBadge';
 import DocTypePicker from './DocTypePicker';
@@ -13,15 +15,22 @@ import SourceFields from './SourceFields';
 import { useAiDraftOpener } from './useAiDraftOpener';
 import { useStoredPrompt } from './useStoredPrompt';
 
+/** Returns the priced lines that the editor will prefill, such as an estimate's, so that a draft does not repeat them. */
+function getPrefilledLines(view, docType, { workOrderId }) {
+  if (docType !== 'invoice') return [];
+  return getNewDocFields(view, { type: docType, workOrderId }).lines.filter((line) => line.unitPrice !== '');
+}
+
 export default function NewDraftCard() {
   const { t } = useTranslation('assistant');
   const navigation = useNavigation();
+  const { view } = useWorkspace();
   const openAiDraft = useAiDraftOpener();
   const docTypes = getAllowedDocTypes(useCurrentMember());
   const defaultSources = { report: { period: getDefaultReportPeriod(useToday()) } };
   const [docType, setDocType] = useState(docTypes[0]);
   const [sourcesByDocType, setSourcesByDocType] = useState({});
-  const [prompt, setPrompt] = useStoredPrompt();
+  const { prompt, setPrompt } = useStoredPrompt('assistant');
   const sources = sourcesByDocType[docType] ?? defaultSources[docType] ?? {};
 
   function handleDraft(aiDraft) {
@@ -40,7 +49,7 @@ export default function NewDraftCard() {
         onChange={(nextSources) => setSourcesByDocType({ ...sourcesByDocType, [docType]: nextSources })}
       />
       <PromptForm
-        fields={{ docType, ...sources }}
+        fields={{ docType, ...sources, existingLines: getPrefilledLines(view, docType, sources) }}
         prompt={prompt}
         disabled={docType === 'report' && !isValidReportPeriod(sources.period)}
         onPromptChange={setPrompt}

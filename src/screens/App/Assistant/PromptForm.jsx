@@ -1,5 +1,4 @@
-import { isPromptRequired } from '@truckside/domain/aiDrafts';
-import { MAX_TEXT_LENGTH } from '@truckside/domain/limits';
+import { isPromptRequired, MAX_PROMPT_LENGTH } from '@truckside/domain/aiDrafts';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppButton from '@components/atoms/AppButton';
@@ -11,7 +10,7 @@ import { translateError } from '@i18n/translations';
 import { useAiDrafting } from './useAiDrafting';
 
 /** A prompt, and the button that requests a draft from it and from `fields`. */
-export default function PromptForm({ fields, prompt, disabled, submitsOnMount, onPromptChange, onDrafted }) {
+export default function PromptForm({ fields, prompt, disabled, submitsOnMount, onPromptChange, onDrafted, onClose }) {
   const { t } = useTranslation('assistant');
   const { aiEnabled } = useCompany();
   const { isOffline } = useSyncStatus();
@@ -43,7 +42,7 @@ export default function PromptForm({ fields, prompt, disabled, submitsOnMount, o
         label={t(isPromptRequired(fields) ? 'fields.prompt' : 'fields.optionalPrompt')}
         hint={t(`examples.${fields.docType}`)}
         error={showsValidation && isPromptMissing ? t('common:validation.required') : undefined}
-        maxLength={MAX_TEXT_LENGTH}
+        maxLength={MAX_PROMPT_LENGTH}
         readOnly={isDrafting}
         value={prompt}
         onChangeText={onPromptChange}
@@ -56,6 +55,7 @@ export default function PromptForm({ fields, prompt, disabled, submitsOnMount, o
         disabled={disabled || !aiEnabled}
         onPress={submitPrompt}
       />
+      {onClose && <AppButton variant="text" label={t('common:close')} disabled={isDrafting} onPress={onClose} />}
     </>
   );
 }

@@ -3,21 +3,23 @@ import { useWorkspace } from '@context/SessionContext';
 import { getAssistantStorage } from '@repositories/aiDrafts';
 import { showErrorToast } from '@utils/toasts';
 
-/** Returns `[prompt, setPrompt]` for a prompt that survives a restart. */
-export function useStoredPrompt() {
+/** Returns `{ prompt, setPrompt, isLoaded }` for the prompt under `promptKey`, which survives a restart. */
+export function useStoredPrompt(promptKey) {
   const workspace = useWorkspace();
   const [prompt, setPrompt] = useState(null);
+  const storageKey = `prompts/${promptKey}`;
 
   useEffect(() => {
     getAssistantStorage(workspace)
-      .readValue('prompt')
-      .then((storedPrompt) => setPrompt((typedPrompt) => typedPrompt ?? storedPrompt), showErrorToast);
-  }, [workspace]);
+      .readValue(storageKey)
+      .then((storedPrompt) => setPrompt((typedPrompt) => typedPrompt ?? storedPrompt ?? ''), showErrorToast);
+  }, [workspace, storageKey]);
 
   function storePrompt(text) {
     setPrompt(text);
-    getAssistantStorage(workspace).writeValue('prompt', text).catch(showErrorToast);
+    const storage = getAssistantStorage(workspace);
+    (text === '' ? storage.removeKeys([storageKey]) : storage.writeValue(storageKey, text)).catch(showErrorToast);
   }
 
-  return [prompt ?? '', storePrompt];
+  return { prompt: prompt ?? '', setPrompt: storePrompt, isLoaded: prompt !== null };
 }

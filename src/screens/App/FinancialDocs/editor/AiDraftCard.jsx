@@ -1,10 +1,9 @@
 import { useFormikContext } from 'formik';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import AppButton from '@components/atoms/AppButton';
 import SectionCard from '@components/molecules/SectionCard';
 import BalanceBadge from '@screens/App/Assistant/BalanceBadge';
 import PromptForm from '@screens/App/Assistant/PromptForm';
+import { useStoredPrompt } from '@screens/App/Assistant/useStoredPrompt';
 import { mergeAiDraft } from './aiDraftFields';
 import { isLineComplete, parseLineAmounts } from './financialDocForm';
 
@@ -12,8 +11,8 @@ import { isLineComplete, parseLineAmounts } from './financialDocForm';
 export default function AiDraftCard({ initialFields, submitsOnMount, onDrafted, onClose }) {
   const { t } = useTranslation('assistant');
   const { values, setValues } = useFormikContext();
-  const [prompt, setPrompt] = useState('');
-  const { type, requestId, workOrderIds } = initialFields;
+  const { id, type, requestId, workOrderIds } = initialFields;
+  const { prompt, setPrompt, isLoaded } = useStoredPrompt(`${type}/${id ?? workOrderIds[0] ?? requestId ?? 'new'}`);
   const fields = {
     docType: type,
     requestId,
@@ -24,9 +23,13 @@ export default function AiDraftCard({ initialFields, submitsOnMount, onDrafted, 
 
   function applyDraft(aiDraft) {
     setValues((currentValues) => mergeAiDraft(currentValues, aiDraft, initialFields.lines));
+    setPrompt('');
     onDrafted(aiDraft);
     onClose();
   }
+
+  // `submitsOnMount` must send the stored prompt.
+  if (!isLoaded) return null;
 
   return (
     <SectionCard title={t('draftWithAi')} accessory={<BalanceBadge />}>
@@ -36,8 +39,8 @@ export default function AiDraftCard({ initialFields, submitsOnMount, onDrafted, 
         submitsOnMount={submitsOnMount}
         onPromptChange={setPrompt}
         onDrafted={applyDraft}
+        onClose={onClose}
       />
-      <AppButton variant="text" label={t('common:close')} onPress={onClose} />
     </SectionCard>
   );
 }

@@ -33,14 +33,15 @@ export default function FinancialDocFormScreen({ navigation, route }) {
   const workspace = useWorkspace();
   const { sendBySms } = useFinancialDocSender();
   const savedDoc = useInitialRecord('financialDocs', route.params.financialDocId);
-  const [aiDraft, setAiDraft] = useState(useInitialRecord('aiDrafts', route.params.aiDraftId));
+  const initialAiDraft = useInitialRecord('aiDrafts', route.params.aiDraftId);
+  const [aiDrafts, setAiDrafts] = useState(initialAiDraft ? [initialAiDraft] : []);
   const [aiCardProps, setAiCardProps] = useState(route.params.startsAiDraft ? { submitsOnMount: true } : null);
   const [initialFields] = useState(() => {
     const fields = savedDoc ?? getNewDocFields(workspace.view, route.params);
-    return aiDraft ? mergeAiDraft(fields, aiDraft) : fields;
+    return initialAiDraft ? mergeAiDraft(fields, initialAiDraft) : fields;
   });
   const { type, status = 'draft', answeredAt, workOrderIds } = initialFields;
-  const isAiDrafted = Boolean(aiDraft || initialFields.aiDrafted);
+  const isAiDrafted = aiDrafts.length > 0 || Boolean(initialFields.aiDrafted);
   const isDraft = status === 'draft';
 
   /** Saves and leaves the form. Returns the document's id. */
@@ -52,11 +53,11 @@ export default function FinancialDocFormScreen({ navigation, route }) {
         : findAmountViolation(calculateTotals(fields));
     if (violationCode) throw new AppError(violationCode, `The ${type} violates the rule ${violationCode}`);
 
-    const aiFields = aiDraft && { aiDrafted: true };
+    const aiFields = aiDrafts.length > 0 && { aiDrafted: true };
     if (savedDoc) await updateFinancialDoc(workspace, savedDoc, { ...convertToApiFields(changedValues), ...aiFields });
     const financialDocId =
       savedDoc?.id ?? (await createFinancialDoc(workspace, { ...initialFields, ...fields, ...aiFields }));
-    if (aiDraft) await updateAiDraft(workspace, aiDraft, { financialDocId });
+    for (const aiDraft of aiDrafts) await updateAiDraft(workspace, aiDraft, { financialDocId });
 
     if (savedDoc) navigation.goBack();
     else navigation.replace('FinancialDoc', { financialDocId });
@@ -77,7 +78,7 @@ export default function FinancialDocFormScreen({ navigation, route }) {
     <AiDraftCard
       {...aiCardProps}
       initialFields={initialFields}
-      onDrafted={setAiDraft}
+      onDrafted={(aiDraft) => setAiDrafts((currentDrafts) => [...currentDrafts, aiDraft])}
       onClose={() => setAiCardProps(null)}
     />
   );
@@ -105,7 +106,7 @@ export default function FinancialDocFormScreen({ navigation, route }) {
       <HeaderFields financialDoc={{ ...initialFields, status }} />
       {aiCardProps?.submitsOnMount && aiCard}
       <LinesEditor
-        key={aiDraft?.id}
+        key={aiDrafts.length}
         workOrderIds={type === 'invoice' && !isAiDrafted ? workOrderIds : []}
         onDraftWithAi={isDraft && !aiCardProps ? () => setAiCardProps({ submitsOnMount: false }) : undefined}
       />
