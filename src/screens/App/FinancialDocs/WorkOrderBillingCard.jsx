@@ -6,6 +6,7 @@ import SectionCard from '@components/molecules/SectionCard';
 import OlderRecordsFooter from '@components/organisms/OlderRecordsFooter';
 import { useOlderRecords } from '@hooks/useOlderRecords';
 import { useRecordSelector } from '@hooks/useRecords';
+import { useWorkOrderChildren } from '@hooks/useWorkOrderChildren';
 import { useWorkOrderTimeEntries } from '@hooks/useWorkOrderTimeEntries';
 import { findWorkOrderDoc } from '@repositories/financialDocs';
 import { isOutsideWorkingSet } from '@repositories/workOrders';
@@ -20,7 +21,7 @@ export default function WorkOrderBillingCard({ workOrder }) {
   const estimate = useRecordSelector((view) => findWorkOrderDoc(view, workOrderId, 'estimate'));
   const invoice = useRecordSelector((view) => findWorkOrderDoc(view, workOrderId, 'invoice'));
 
-  // An old work order's documents and hours must arrive before it can be billed correctly.
+  // An old work order's documents, hours and materials must arrive before it can be billed correctly.
   const isOld = isOutsideWorkingSet(workOrder);
   const olderDocs = useOlderRecords({
     entityName: 'financialDocs',
@@ -29,7 +30,8 @@ export default function WorkOrderBillingCard({ workOrder }) {
     loadsAutomatically: isOld,
   });
   const olderTimeEntries = useWorkOrderTimeEntries(workOrder).olderRecords;
-  const incompleteFetch = isOld && [olderDocs, olderTimeEntries].find(({ hasMore }) => hasMore);
+  const olderMaterials = useWorkOrderChildren('materials', workOrder).olderRecords;
+  const incompleteFetch = isOld && [olderDocs, olderTimeEntries, olderMaterials].find(({ hasMore }) => hasMore);
 
   const isUnbilled = workOrder.status === 'done' && !invoice;
   if (!estimate && !invoice && !isUnbilled) return null;
