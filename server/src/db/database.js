@@ -5,9 +5,10 @@ import { createEventPublisher } from './eventPublisher.js';
 const POOL_SIZE = 10;
 const LOCK_TIMEOUT_MILLISECONDS = 3_000;
 const CONNECTION_TIMEOUT_MILLISECONDS = 5_000;
+const IDLE_TRANSACTION_TIMEOUT_MILLISECONDS = 10_000;
 
-// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), 55P03 (lock_timeout), and socket errors.
-const UNAVAILABLE_CODE_PATTERN = /^(08|53|57|55P03|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
+// SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown), 55P03 and 25P03 (timeouts), and socket errors.
+const UNAVAILABLE_CODE_PATTERN = /^(08|53|57|55P03|25P03|ECONN|EPIPE|ETIMEDOUT|ENOTFOUND|EHOSTUNREACH|EAI_AGAIN)/;
 // The connection errors that pg creates itself have no code.
 const UNAVAILABLE_MESSAGE_PATTERN = /^(Connection terminated|timeout exceeded when trying|Client has encountered)/;
 
@@ -26,6 +27,8 @@ export function openDatabase(databaseUrl, logger) {
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MILLISECONDS,
     lock_timeout: LOCK_TIMEOUT_MILLISECONDS,
+    // A machine that freezes or loses power closes no connection, and would hold a company's lock for hours.
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MILLISECONDS,
     // Correlated subqueries have high cost estimates, and compiling them takes longer than running them.
     options: '-c jit=off',
   });
