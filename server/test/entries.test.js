@@ -1,8 +1,9 @@
 import { describe, expect, test, vi } from 'vitest';
 import { createApiSession } from '../dev/apiSession.js';
+import { lockCompany } from './companyLock.js';
 import { createOwner } from './fixtures.js';
-import { spawnNodeProcess, startProductionServer } from './serverProcess.js';
-import { createTestApp, expectApiError, queryRows, testDatabase } from './testApp.js';
+import { connectSession, spawnNodeProcess, startProductionServer } from './serverProcess.js';
+import { createTestApp, expectApiError, testDatabase } from './testApp.js';
 
 describe('production entry', () => {
   test('answers /health', async () => {
@@ -36,17 +37,13 @@ describe('production entry', () => {
   test('answers the request in progress before exiting on SIGTERM', async () => {
     const owner = await createOwner(createTestApp({ getCurrentTime: () => new Date() }));
     const server = await startProductionServer();
-    const lockClient = await testDatabase.pool.connect();
-    await lockClient.query('begin');
-    await lockClient.query('select from companies where id = $1 for update', [owner.company.id]);
-    const responsePromise = createApiSession(server.fetchPath, owner.token).send('POST', '/clients', { name: 'Elm' });
-    const blockedQuery = 'select from pg_stat_activity where $1 = any(pg_blocking_pids(pid))';
-    await vi.waitUntil(async () => (await queryRows(blockedQuery, [lockClient.processID])).length > 0, 5_000);
+    const lock = await lockCompany(owner);
+    const responsePromise = connectSession(owner, server).send('POST', '/clients', { name: 'Elm' });
+    await lock.waitForBlockedQuery();
 
     server.child.kill('SIGTERM');
     await vi.waitUntil(() => server.getOutput().includes('shutting down'), 5_000);
-    await lockClient.query('commit');
-    lockClient.release();
+    await lock.release();
 
     expect((await responsePromise).status).toBe(201);
     expect(await server.waitForExit()).toBe(0);

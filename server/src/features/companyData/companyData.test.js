@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { readdir } from 'node:fs/promises';
+import { get } from 'node:http';
 import { tmpdir } from 'node:os';
 import { Readable } from 'node:stream';
 import { ACCESS_ENDED_CLOSE_CODE } from '@truckside/domain/socketProtocol';
@@ -25,7 +27,9 @@ const sendDeletion = (session, companyName = COMPANY_FIELDS.name) =>
 
 async function startDownload(app, { token }) {
   const { port } = await startLoopbackServer(app);
-  return fetch(`http://127.0.0.1:${port}/company/archive`, { headers: { Authorization: `Bearer ${token}` } });
+  const request = get(`http://127.0.0.1:${port}/company/archive`, { headers: { Authorization: `Bearer ${token}` } });
+  const [response] = await once(request, 'response');
+  return response;
 }
 
 function readRecords(archive, tableName) {
@@ -95,7 +99,7 @@ describe('archive', () => {
 
     const response = await startDownload(app, owner);
 
-    await expect(response.arrayBuffer()).rejects.toThrow();
+    await expect(response.toArray()).rejects.toThrow();
   });
 
   test('a cancelled download leaves no rows on disk', async () => {
@@ -103,11 +107,11 @@ describe('archive', () => {
     const endlessFile = new Readable({ read: () => endlessFile.push(Buffer.alloc(65_536)) });
     vi.spyOn(app.dependencies.mediaStorage, 'openFile').mockResolvedValue({ stream: endlessFile });
     const countDumps = async () => (await readdir(tmpdir())).filter((name) => name.includes(owner.company.id)).length;
-    const reader = (await startDownload(app, owner)).body.getReader();
-    await reader.read();
+    const response = await startDownload(app, owner);
+    await once(response, 'readable');
     expect(await countDumps()).toBe(1);
 
-    await reader.cancel();
+    response.destroy();
 
     await expect.poll(countDumps, { timeout: 10_000 }).toBe(0);
   });

@@ -1,8 +1,8 @@
 import { expect, test, vi } from 'vitest';
 import { createOwner, createWorkOrder } from '../../../test/fixtures.js';
 import { sendUpload } from '../../../test/mediaFixtures.js';
-import { listStoredKeys } from '../../../test/storedFiles.js';
-import { createTestApp, expectApiError, queryRows, testDatabase } from '../../../test/testApp.js';
+import { listStoredKeys, makeFileCleanupsDue } from '../../../test/storedFiles.js';
+import { createTestApp, expectApiError, testDatabase } from '../../../test/testApp.js';
 import { runDueFileCleanups } from './cleanup.js';
 
 const CONNECTION_ERROR = new Error('Connection terminated unexpectedly');
@@ -13,7 +13,7 @@ async function setUpCompany() {
   const fields = { id: crypto.randomUUID(), ownerType: 'workOrder', ownerId: (await createWorkOrder(owner)).id };
 
   async function runCleanupsAfterDelay() {
-    await queryRows("update file_cleanups set due_at = 'epoch' where starts_with(key, $1)", [owner.company.id]);
+    await makeFileCleanupsDue(owner);
     await runDueFileCleanups(app.dependencies);
   }
   return { dependencies: app.dependencies, owner, fields, runCleanupsAfterDelay };
