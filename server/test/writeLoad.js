@@ -47,7 +47,10 @@ export async function startWriteLoad(session) {
     /** Resolves when more uploads have succeeded than could have been in progress at the call. */
     async waitForProgress() {
       const expectedCount = acknowledgedIds.media.length + WRITER_COUNT;
-      await Promise.race([writersPromise, vi.waitUntil(() => acknowledgedIds.media.length > expectedCount, WAIT_OPTIONS)]);
+      await Promise.race([
+        writersPromise,
+        vi.waitUntil(() => acknowledgedIds.media.length > expectedCount, WAIT_OPTIONS),
+      ]);
     },
     async stopWriters() {
       isStopping = true;

@@ -72,7 +72,10 @@ test('an open socket receives messages again after PostgreSQL restarts', async (
 test('after a restore, a phone that was ahead of the backup has the restored records and files', async () => {
   const deployment = await startDeployment();
   const { owner } = deployment;
-  const { body: photo } = await sendUpload(owner, { ownerType: 'workOrder', ownerId: (await createWorkOrder(owner)).id });
+  const { body: photo } = await sendUpload(owner, {
+    ownerType: 'workOrder',
+    ownerId: (await createWorkOrder(owner)).id,
+  });
   const restoreBackup = await createBackup(deployment);
   const replica = createSyncReplica(owner);
   await owner.delete(`/media/${photo.id}`);

@@ -24,12 +24,14 @@ export async function startTemporaryCluster() {
 
   function runCommand(...commandLine) {
     // PostgreSQL refuses to run as root.
-    const [program, ...args] = process.getuid() === 0 ? ['runuser', '-u', 'postgres', '--', ...commandLine] : commandLine;
+    const [program, ...args] =
+      process.getuid() === 0 ? ['runuser', '-u', 'postgres', '--', ...commandLine] : commandLine;
     return promisify(execFile)(program, args, { cwd: tmpdir(), env });
   }
 
   const serverOptions = `-k ${dataDirectory} -c listen_addresses=127.0.0.1`;
-  const startCluster = () => runCommand('pg_ctl', 'start', '--log', join(dataDirectory, 'log'), '--options', serverOptions);
+  const startCluster = () =>
+    runCommand('pg_ctl', 'start', '--log', join(dataDirectory, 'log'), '--options', serverOptions);
   // The immediate mode skips the shutdown checkpoint, so the next start runs crash recovery.
   const crashCluster = () => runCommand('pg_ctl', 'stop', '--mode', 'immediate');
 

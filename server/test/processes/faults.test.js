@@ -30,25 +30,29 @@ async function startDatabaseProxy() {
   return { url: url.href, cutConnections: () => sockets.splice(0).forEach((socket) => socket.destroy()) };
 }
 
-test('killing the server loses no acknowledged write and leaves no file behind', { timeout: TIMEOUT_MILLISECONDS }, async () => {
-  const owner = await createCurrentOwner();
-  let server = await startProductionServer();
-  const load = await startWriteLoad(connectSession(owner, { fetchPath: (...args) => server.fetchPath(...args) }));
+test(
+  'killing the server loses no acknowledged write and leaves no file behind',
+  { timeout: TIMEOUT_MILLISECONDS },
+  async () => {
+    const owner = await createCurrentOwner();
+    let server = await startProductionServer();
+    const load = await startWriteLoad(connectSession(owner, { fetchPath: (...args) => server.fetchPath(...args) }));
 
-  for (let killCount = 0; killCount < KILL_COUNT; killCount += 1) {
-    await load.waitForProgress();
-    server.child.kill('SIGKILL');
-    await server.waitForExit();
-    server = await startProductionServer();
-  }
+    for (let killCount = 0; killCount < KILL_COUNT; killCount += 1) {
+      await load.waitForProgress();
+      server.child.kill('SIGKILL');
+      await server.waitForExit();
+      server = await startProductionServer();
+    }
 
-  await expectWritesStoredOnce(owner, await load.stopWriters());
-  await makeFileCleanupsDue(owner);
-  await startProductionServer();
-  const rows = await queryRows('select key from media where company_id = $1', [owner.company.id]);
-  const expectedKeys = rows.flatMap(({ key }) => [key, `${key}-thumbnail`]).sort();
-  await expect.poll(() => listStoredKeys(owner), { timeout: 10_000 }).toEqual(expectedKeys);
-});
+    await expectWritesStoredOnce(owner, await load.stopWriters());
+    await makeFileCleanupsDue(owner);
+    await startProductionServer();
+    const rows = await queryRows('select key from media where company_id = $1', [owner.company.id]);
+    const expectedKeys = rows.flatMap(({ key }) => [key, `${key}-thumbnail`]).sort();
+    await expect.poll(() => listStoredKeys(owner), { timeout: 10_000 }).toEqual(expectedKeys);
+  },
+);
 
 test('the server recovers from cut database connections', { timeout: TIMEOUT_MILLISECONDS }, async () => {
   const owner = await createCurrentOwner();
@@ -63,18 +67,22 @@ test('the server recovers from cut database connections', { timeout: TIMEOUT_MIL
   await expectWritesStoredOnce(owner, await load.stopWriters());
 });
 
-test("a server that freezes during a write releases the company's lock", { timeout: TIMEOUT_MILLISECONDS }, async () => {
-  const owner = await createCurrentOwner();
-  const server = await startProductionServer();
-  const lock = await lockCompany(owner);
-  connectSession(owner, server)
-    .send('POST', '/clients', { name: 'Never committed' })
-    .catch(() => {});
-  await lock.waitForBlockedQuery();
+test(
+  "a server that freezes during a write releases the company's lock",
+  { timeout: TIMEOUT_MILLISECONDS },
+  async () => {
+    const owner = await createCurrentOwner();
+    const server = await startProductionServer();
+    const lock = await lockCompany(owner);
+    connectSession(owner, server)
+      .send('POST', '/clients', { name: 'Never committed' })
+      .catch(() => {});
+    await lock.waitForBlockedQuery();
 
-  server.child.kill('SIGSTOP');
-  await lock.release();
+    server.child.kill('SIGSTOP');
+    await lock.release();
 
-  const sendWrite = async () => (await owner.send('POST', '/clients', { name: 'Elm' })).status;
-  await expect.poll(sendWrite, { timeout: 30_000 }).toBe(201);
-});
+    const sendWrite = async () => (await owner.send('POST', '/clients', { name: 'Elm' })).status;
+    await expect.poll(sendWrite, { timeout: 30_000 }).toBe(201);
+  },
+);

@@ -64,7 +64,10 @@ test('parallel uploads to both servers fill the quota exactly', async () => {
   const owner = await createOwner(app);
   const sessions = connectToBoth(owner);
   const { fields, photo } = await uploadPhoto(owner);
-  await queryRows('update companies set storage_quota_bytes = $2 where id = $1', [owner.company.id, photo.sizeBytes * 4]);
+  await queryRows('update companies set storage_quota_bytes = $2 where id = $1', [
+    owner.company.id,
+    photo.sizeBytes * 4,
+  ]);
 
   const responses = await runConcurrently(8, (index) => sendUpload(sessions[index % 2], fields));
 

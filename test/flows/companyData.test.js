@@ -1,0 +1,91 @@
+import { waitFor } from '@testing-library/react-native';
+import { COMPANY_FIELDS, createAdmin, createCrew, createOwner } from '../../server/test/fixtures';
+import { expectNoText, expectText, openDrawerScreen, tapButton, typeText } from '../support/interactions';
+import { launchSignedIn } from '../support/testPhone';
+import { startTestServer } from '../support/testServer';
+
+const DELETED_MESSAGE = 'The company was deleted, so its information was removed from this phone.';
+
+async function openCompanyData(companyFields) {
+  const server = await startTestServer();
+  const { owner } = await createCrew(server, companyFields);
+  const phone = await launchSignedIn(server, owner);
+  await openDrawerScreen('Team & settings');
+  await tapButton(/Your data/);
+  return { owner, phone };
+}
+
+async function confirmDeletion(typedName) {
+  await typeText('Company name', typedName);
+  await tapButton('Delete forever');
+}
+
+test('the owner shares an archive of the company', async () => {
+  const { localFiles } = (await openCompanyData({ name: 'Archive Lawns' })).phone.services;
+
+  await tapButton('Export everything');
+
+  await waitFor(() => expect(localFiles.shareFile).toHaveBeenCalled());
+  const [{ uri }] = localFiles.shareFile.mock.lastCall;
+  expect(uri).toMatch(/\/archive-lawns-2027-03-01\.zip$/);
+  expect(localFiles.readBytes(uri).includes('spreadsheets/clients.csv')).toBe(true);
+});
+
+test('a wrong name deletes nothing', async () => {
+  const { owner } = await openCompanyData();
+  await tapButton('Delete company');
+
+  await confirmDeletion('Cedar');
+
+  await expectText("That isn't the company's name.");
+  expect((await owner.send('GET', '/company')).status).toBe(200);
+});
+
+test('the owner deletes the company by typing its name', async () => {
+  const { owner } = await openCompanyData();
+  await tapButton('Delete company');
+
+  await confirmDeletion(COMPANY_FIELDS.name);
+
+  await expectText(DELETED_MESSAGE);
+  expect((await owner.send('GET', '/company')).body.error.code).toBe('company_deleted');
+});
+
+test("a member's phone erases a deleted company, and can join another", async () => {
+  const server = await startTestServer();
+  const { owner, helper } = await createCrew(server);
+  const phone = await launchSignedIn(server, helper);
+  await phone.network.setMode('offline');
+  await tapButton('Clock in');
+  await owner.post('/company/delete', { companyName: COMPANY_FIELDS.name });
+
+  await phone.network.setMode('online');
+
+  await expectText(DELETED_MESSAGE);
+  expect([...phone.services.keyValueStorage.values.keys()]).toEqual([]);
+  await phone.tapSignIn(helper.email);
+  await expectText('Join a company');
+});
+
+test('a sole owner deletes the company with their account', async () => {
+  const server = await startTestServer();
+  const owner = await createOwner(server);
+  await launchSignedIn(server, owner);
+  await openDrawerScreen('Account');
+  await tapButton('Delete account');
+
+  await confirmDeletion(COMPANY_FIELDS.name);
+
+  await expectText('Your account was deleted');
+  expect(await server.queryRows('select from companies where id = $1', [owner.company.id])).toEqual([]);
+});
+
+test("an admin is not offered the company's data", async () => {
+  const server = await startTestServer();
+  await launchSignedIn(server, await createAdmin(await createOwner(server)));
+
+  await openDrawerScreen('Team & settings');
+
+  await expectText('Invite someone');
+  await expectNoText('Your data');
+});
