@@ -103,10 +103,12 @@ function planSeriesUpdate(series, visits, { fromDate, ...changes }, timeZone) {
     if (isMoved) plan.occurrenceEdits.push({ id: visit.id, occurrenceDate });
     if (visit.isLocked) continue;
 
-    if (!occurrenceDate || (repeatUntil && occurrenceDate > repeatUntil)) {
+    const date = isMoved ? occurrenceDate : getDateInZone(visit.start, timeZone);
+    // A visit that was moved alone may be after the last date; only a change of either date removes it.
+    const lastDate = isMoved ? repeatUntil : changes.repeatUntil;
+    if (!occurrenceDate || (lastDate && date > lastDate)) {
       plan.removedIds.push(visit.id);
     } else if (isMoved || start || end) {
-      const date = isMoved ? occurrenceDate : getDateInZone(visit.start, timeZone);
       plan.visitEdits.push({ id: visit.id, ...fields, ...moveIntervalToDate(interval, date, timeZone) });
     } else if (Object.keys(fields).length > 0) {
       plan.visitEdits.push({ id: visit.id, ...fields });

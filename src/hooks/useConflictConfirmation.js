@@ -1,3 +1,4 @@
+import { groupByKey } from '@truckside/domain/collections';
 import { findNewCrewConflicts } from '@truckside/domain/dispatch';
 import { useTranslation } from 'react-i18next';
 import { useConfirmation } from '@context/ConfirmationContext';
@@ -30,12 +31,14 @@ export function useConflictConfirmation() {
     const conflicts = findNewCrewConflicts(proposedWorkOrders, schedule, timeZone);
     if (conflicts.length === 0) return true;
 
-    const listedConflicts = sortByKey(conflicts, (conflict) => conflict.workOrder.start).slice(0, MAX_LISTED_COUNT);
-    const paragraphs = listedConflicts.map(describeConflict);
-    const unlistedCount = conflicts.length - listedConflicts.length;
+    // One long job or one vacation can conflict with many work orders, and is listed once.
+    const sortedConflicts = sortByKey(conflicts, (conflict) => conflict.workOrder.start);
+    const groups = [...groupByKey(sortedConflicts, ({ memberId, cause }) => memberId + cause.id).values()];
+    const paragraphs = groups.slice(0, MAX_LISTED_COUNT).map(([conflict]) => describeConflict(conflict));
+    const unlistedCount = groups.length - paragraphs.length;
     if (unlistedCount > 0) paragraphs.push(t('conflicts.more', { count: unlistedCount }));
     return requestConfirmation({
-      title: t('conflicts.title', { count: conflicts.length }),
+      title: t('conflicts.title', { count: groups.length }),
       message: paragraphs.join('\n\n'),
       confirmLabel: t('conflicts.confirm'),
       cancelLabel: t('conflicts.cancel'),

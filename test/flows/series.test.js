@@ -24,15 +24,10 @@ async function launchOwnerPhone(prepareCompany) {
   return { owner, phone: await launchSignedIn(server, owner) };
 }
 
-async function openSeriesList() {
-  await openDrawerScreen('Work orders');
-  await tapButton('Recurring jobs');
-}
-
 /** Opens a series with visits on March 1, 8, 15 and 22. */
 async function openMarchSeries() {
   const context = await launchOwnerPhone((owner) => createSeries(owner, { repeatUntil: '2027-03-25' }));
-  await openSeriesList();
+  await openDrawerScreen('Recurring jobs');
   await tapButton(/Every week/);
   return context;
 }
@@ -46,7 +41,7 @@ test('a Monday series created on a Friday starts on Monday, at its agreed price'
     await createClient(session);
     await server.setCurrentTime('2027-03-05T09:10:00Z');
   });
-  await openSeriesList();
+  await openDrawerScreen('Recurring jobs');
 
   await tapButton('New recurring job');
   await typeText('Title', 'Mowing');
@@ -122,4 +117,18 @@ test('one action after the preview bills the selected clients, and opens the dra
 
   await expectText('Draft');
   await expectServerItems(owner, '/financial-docs', [{ status: 'draft', total: '75.00' }]);
+});
+
+test("one work order's invoice starts from its agreed price and its materials", async () => {
+  await launchOwnerPhone(async (owner) => {
+    const { id: workOrderId } = await createDoneWorkOrder(owner);
+    const item = await owner.post('/price-list-items', { name: 'Mulch', unitPrice: '6.25' });
+    await owner.post('/materials', { workOrderId, priceListItemId: item.id, qty: '2' });
+  });
+  await openDrawerScreen('Dispatch');
+  await tapButton(/Mowing/);
+
+  await tapButton('Create invoice');
+
+  await expectText('$57.50');
 });

@@ -18,6 +18,7 @@ import OwnPayrollScreen from '@screens/App/Payroll/OwnPayrollScreen';
 import TeamPayrollScreen from '@screens/App/Payroll/TeamPayrollScreen';
 import ActivityAndReportsScreen from '@screens/App/Reports/ActivityAndReportsScreen';
 import RequestListScreen from '@screens/App/Requests/RequestListScreen';
+import SeriesListScreen from '@screens/App/Series/SeriesListScreen';
 import TeamSettingsScreen from '@screens/App/Team/TeamSettingsScreen';
 import TimeOffListScreen from '@screens/App/TimeOff/TimeOffListScreen';
 import WorkOrderListScreen from '@screens/App/WorkOrders/WorkOrderListScreen';
@@ -60,6 +61,13 @@ export const drawerRoutes = [
     component: DispatchScreen,
     labelKey: 'dispatch:title',
     icon: 'truck-outline',
+    roles: ADMIN_ROLES,
+  },
+  {
+    name: 'SeriesList',
+    component: SeriesListScreen,
+    labelKey: 'series:title',
+    icon: 'repeat',
     roles: ADMIN_ROLES,
   },
   {

@@ -1,7 +1,6 @@
 import { ADMIN_ROLES } from '@truckside/domain/members';
 import ReassignmentFormScreen from '@screens/App/Dispatch/ReassignmentFormScreen';
 import SeriesFormScreen from '@screens/App/Series/SeriesFormScreen';
-import SeriesListScreen from '@screens/App/Series/SeriesListScreen';
 import SeriesScreen from '@screens/App/Series/SeriesScreen';
 import SeriesTransitionScreen from '@screens/App/Series/SeriesTransitionScreen';
 import WorkOrderFormScreen from '@screens/App/WorkOrders/WorkOrderFormScreen';
@@ -12,7 +11,6 @@ export const workOrderRoutes = [
   { name: 'ReassignmentForm', component: ReassignmentFormScreen, roles: ADMIN_ROLES },
   { name: 'Series', component: SeriesScreen, roles: ADMIN_ROLES },
   { name: 'SeriesForm', component: SeriesFormScreen, roles: ADMIN_ROLES },
-  { name: 'SeriesList', component: SeriesListScreen, roles: ADMIN_ROLES },
   { name: 'SeriesTransition', component: SeriesTransitionScreen, roles: ADMIN_ROLES },
   { name: 'WorkOrder', component: WorkOrderScreen },
   { name: 'WorkOrderForm', component: WorkOrderFormScreen, roles: ADMIN_ROLES },

@@ -107,6 +107,24 @@ describe('changing a visit and the later ones', () => {
     expect(await listVisitDays(owner)).toEqual(['04-06', '04-13', '04-27']);
   });
 
+  test('a new price does not remove a visit that was moved past the last date', async () => {
+    const { owner, path, visits } = await createAprilSeries();
+    await owner.patch(`/work-orders/${visits[3].id}`, buildMorningInterval('2026-05-01'));
+
+    await owner.patch(path, { fromDate: '2026-04-13', price: '50' });
+
+    expect(await listVisitDays(owner)).toEqual(['04-06', '04-13', '04-20', '05-01']);
+  });
+
+  test('an earlier last date removes the visits after it, and keeps one that was moved before it', async () => {
+    const { owner, path, visits } = await createAprilSeries();
+    await owner.patch(`/work-orders/${visits[2].id}`, buildMorningInterval('2026-04-18'));
+
+    await owner.patch(path, { fromDate: '2026-04-06', repeatUntil: '2026-04-19' });
+
+    expect(await listVisitDays(owner)).toEqual(['04-06', '04-13', '04-18']);
+  });
+
   test('removing the last date creates the visits after it', async () => {
     const { owner, path } = await createAprilSeries();
 

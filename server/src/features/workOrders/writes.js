@@ -1,4 +1,4 @@
-// Every write to work orders, with its effects on other records. The query count does not depend on the list's length.
+// Writes to lists of work orders, with their effects on other records. None runs a query per work order.
 import { checklistItems } from '../checklists/tables.js';
 import { materials } from '../materials/tables.js';
 import { signatures } from '../signatures/tables.js';

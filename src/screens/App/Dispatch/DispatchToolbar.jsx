@@ -4,11 +4,13 @@ import AppButton from '@components/atoms/AppButton';
 import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
 import DateOrTimePicker from '@components/molecules/DateOrTimePicker';
+import { useStyles } from '@hooks/useStyles';
 import { useToday } from '@hooks/useToday';
 import { spacing } from '@themes/metrics';
 
 export default function DispatchToolbar({ date, openWorkOrders, selection, onSelectDate }) {
   const { t } = useTranslation('dispatch');
+  const styles = useStyles(buildStyles);
   const dateLabel = date === useToday() ? t('common:today') : t('calendar:periods.day.label');
   const openIds = openWorkOrders.map((workOrder) => workOrder.id);
 
@@ -27,6 +29,14 @@ export default function DispatchToolbar({ date, openWorkOrders, selection, onSel
   );
 }
 
-const styles = StyleSheet.create({
-  toolbar: { alignItems: 'flex-end', paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
-});
+const buildStyles = (colors) =>
+  StyleSheet.create({
+    toolbar: {
+      alignItems: 'flex-end',
+      padding: spacing.sm,
+      paddingLeft: spacing.lg,
+      borderBottomWidth: 1,
+      borderBottomColor: colors.border,
+      backgroundColor: colors.surface,
+    },
+  });

@@ -1,8 +1,10 @@
 import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import AppText from '@components/atoms/AppText';
+import Fill from '@components/atoms/Fill';
 import InitialsAvatar from '@components/atoms/InitialsAvatar';
-import ListRow from '@components/molecules/ListRow';
+import Row from '@components/atoms/Row';
 import SectionCard from '@components/molecules/SectionCard';
 import { spacing } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
@@ -21,16 +23,20 @@ export default function MemberScheduleCard({ member, workOrders, conflicts, isOf
 
   return (
     <SectionCard style={styles.card}>
-      <ListRow
-        leading={<InitialsAvatar name={name} isHighlighted={workOrders.length > 0} />}
-        title={name}
-        subtitle={subtitle}
-        trailing={
-          openIds.length > 0 && (
-            <SelectionCheckbox label={t('selectMember', { name })} ids={openIds} selection={selection} />
-          )
-        }
-      />
+      <Row gap="md">
+        <InitialsAvatar name={name} isHighlighted={workOrders.length > 0} />
+        <Fill>
+          <AppText role="heading" variant="heading" color="primary">
+            {name}
+          </AppText>
+          <AppText variant="label" color="secondaryText">
+            {subtitle}
+          </AppText>
+        </Fill>
+        {openIds.length > 0 && (
+          <SelectionCheckbox label={t('selectMember', { name })} ids={openIds} selection={selection} />
+        )}
+      </Row>
       {workOrders.map((workOrder) => (
         <AssignmentRow
           key={workOrder.id}

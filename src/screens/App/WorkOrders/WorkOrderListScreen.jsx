@@ -9,7 +9,7 @@ import { useMemberFilter } from '@hooks/useMemberFilter';
 import { useIsAdmin } from '@hooks/useMembership';
 import WorkOrderList from './WorkOrderList';
 
-export default function WorkOrderListScreen({ navigation }) {
+export default function WorkOrderListScreen() {
   const { t } = useTranslation('workOrders');
   const isAdmin = useIsAdmin();
   const [query, setQuery] = useState('');
@@ -19,10 +19,9 @@ export default function WorkOrderListScreen({ navigation }) {
     label: t(`statuses.${status}`),
     icon: WORK_ORDER_STATUS_STYLES[status].icon,
   }));
-  const seriesAction = { icon: 'repeat', label: t('series:title'), onPress: () => navigation.navigate('SeriesList') };
 
   return (
-    <WorkspaceScreen title={t('title')} actions={isAdmin ? [seriesAction, filterAction] : []}>
+    <WorkspaceScreen title={t('title')} actions={[isAdmin && filterAction]}>
       {filterElement}
       <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />
       <StatusTabs tabs={tabs}>
