@@ -154,3 +154,20 @@ test('the job report opens as a PDF', async () => {
   );
   expect(localFiles.readBytes(uri).toString()).toMatch(/^%PDF/);
 });
+
+test("the crew's materials are on the job's invoice at price-list prices", async () => {
+  const server = await startTestServer();
+  const { owner, lead, workOrder } = await createCrew(server);
+  await owner.patch(`/work-orders/${workOrder.id}`, { price: '100.00' });
+  await addMaterial(lead, workOrder, await createValveItem(owner));
+  await launchSignedIn(server, owner);
+  await openDrawerScreen('Work orders');
+  await tapButton('Irrigation repair');
+  await tapButton('Mark complete');
+  await tapDialogButton('Mark complete');
+
+  await tapButton('Create invoice');
+  await tapButton('Save draft');
+
+  await expectServerItems(owner, '/financial-docs', [{ total: '185.98' }]);
+});
