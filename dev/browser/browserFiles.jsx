@@ -19,7 +19,10 @@ export const browserLocalFiles = {
     [...urisByPath.keys()].filter((path) => path.startsWith(`${directory}/`)).map((path) => path.split('/').at(-1)),
   downloadFile: async ({ uri, headers }, path) =>
     urisByPath.set(path, URL.createObjectURL(await fetchBlob(uri, headers))),
-  writeTemporaryFile: (base64) => `data:application/octet-stream;base64,${base64}`,
+  writeTemporaryFile: (content, { encoding } = {}) =>
+    encoding === 'base64'
+      ? `data:application/octet-stream;base64,${content}`
+      : URL.createObjectURL(new Blob([content])),
   shareFile: async ({ uri, name }) => Object.assign(document.createElement('a'), { href: uri, download: name }).click(),
   clearCaches: async () => {},
 

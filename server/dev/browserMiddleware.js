@@ -7,4 +7,4 @@ function copyAuthorizationFromQuery({ req }, next) {
 }
 
 /** The browser preview is served from Expo's origin, and cannot set a header on a WebSocket handshake. */
-export const browserMiddleware = [cors(), copyAuthorizationFromQuery];
+export const browserMiddleware = [cors({ exposeHeaders: ['*'] }), copyAuthorizationFromQuery];

@@ -5,6 +5,8 @@ import { divideToAmount, subtractAmounts } from './money.js';
 export const MAX_REPORT_DAYS = 366;
 export const MAX_QUICKBOOKS_INVOICES_PER_FILE = 100;
 export const EXPORT_TYPES = ['invoices', 'payments', 'timesheets', 'paychecks', 'gusto', 'quickbooks', 'xero'];
+export const CSV_MIME_TYPE = 'text/csv';
+export const FILE_COUNT_HEADER = 'X-File-Count';
 
 /** An unpaid invoice is in the first bucket whose `maxDaysOverdue` it does not exceed. */
 export const AGING_BUCKETS = [
@@ -17,6 +19,11 @@ export const AGING_BUCKETS = [
 
 export function isValidReportPeriod({ firstDate, lastDate }) {
   return firstDate <= lastDate && countDaysBetween(firstDate, lastDate) < MAX_REPORT_DAYS;
+}
+
+export function getExportFileName(exportType, { firstDate, lastDate, fileNumber, fileCount }) {
+  const suffix = fileCount > 1 ? `_${fileNumber}_of_${fileCount}` : '';
+  return `${exportType}_${firstDate}_${lastDate}${suffix}.csv`;
 }
 
 /** Splits `amount` in proportion to `weights`. Running totals are rounded, so the shares add up to `amount`. */

@@ -1,16 +1,19 @@
+import { CSV_MIME_TYPE, FILE_COUNT_HEADER, getExportFileName } from '@truckside/domain/reports';
 import { i18n } from '@i18n/translations';
 import { createJsonStorage } from '@services/storage/jsonStorage';
 
 const DEFAULT_XERO_OPTIONS = { accountCode: '', taxType: '', exemptTaxType: 'Tax Exempt' };
 
-/** @returns {Promise<import('@services/api/apiClient').ApiSchemas['Export']['files']>} */
-export async function fetchExportFiles({ api }, exportType, options) {
-  const params = { ...options, language: i18n.language };
-  return (await api.sendRequest({ url: `/exports/${exportType}`, params })).files;
+/** Returns `{ name, bytes, fileCount }`. `options` has the period and, for a later file, its `fileNumber`. */
+export async function fetchExportFile({ api }, exportType, options) {
+  const params = { fileNumber: 1, ...options, language: i18n.language };
+  const { bytes, headers } = await api.fetchFile({ url: `/exports/${exportType}`, params, mime: CSV_MIME_TYPE });
+  const fileCount = Number(headers.get(FILE_COUNT_HEADER));
+  return { name: getExportFileName(exportType, { ...params, fileCount }), bytes, fileCount };
 }
 
-export function shareExportFile({ services: { localFiles } }, { name, base64 }) {
-  return localFiles.shareFile({ uri: localFiles.writeTemporaryFile(base64), mime: 'text/csv', name });
+export function shareExportFile({ services: { localFiles } }, { name, bytes }) {
+  return localFiles.shareFile({ uri: localFiles.writeTemporaryFile(bytes), mime: CSV_MIME_TYPE, name });
 }
 
 function getOptionStorage({ services, memberId }) {

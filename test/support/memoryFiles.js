@@ -17,9 +17,9 @@ export function createMemoryFiles() {
     clearCaches: jest.fn(async () => {}),
     readBytes: (uri) => bytesByUri.get(uri),
 
-    writeTemporaryFile(base64) {
+    writeTemporaryFile(content, { encoding } = {}) {
       const uri = getUri(`cache/${randomUUID()}`);
-      bytesByUri.set(uri, Buffer.from(base64, 'base64'));
+      bytesByUri.set(uri, Buffer.from(content, encoding));
       return uri;
     },
 

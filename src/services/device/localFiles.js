@@ -67,11 +67,11 @@ export const localFiles = {
   deleteFile: (path) => deleteIfExists(getFile(path)),
   deletePickedFile: (uri) => deleteIfExists(new File(uri)),
 
-  /** Returns the URI of a new file in the cache. */
-  writeTemporaryFile(base64) {
+  /** Returns the URI of a new file in the cache. `content` is a Uint8Array, or a string in `options.encoding`. */
+  writeTemporaryFile(content, options = {}) {
     const file = getTemporaryFile();
     file.create();
-    file.write(base64, { encoding: 'base64' });
+    file.write(content, options);
     return file.uri;
   },
 

@@ -31,13 +31,18 @@ function requestExport(exportType, options, session = owner) {
   return session.send('GET', `/exports/${exportType}?${query}`);
 }
 
-function decodeLines({ base64 }) {
-  return Buffer.from(base64, 'base64').toString().split('\r\n').slice(0, -1);
+async function exportLines(exportType, options) {
+  return (await requestExport(exportType, options)).body.toString().split('\r\n').slice(0, -1);
 }
 
-async function exportLines(exportType, options) {
-  return decodeLines((await requestExport(exportType, options)).body.files[0]);
-}
+test('an export is a named CSV attachment', async () => {
+  await createSentInvoice(owner);
+
+  const { headers } = await requestExport('invoices');
+
+  expect(headers.get('Content-Type')).toBe('text/csv; charset=utf-8');
+  expect(headers.get('Content-Disposition')).toMatch(/^attachment; .*invoices_2027-02-01_2027-03-31\.csv/);
+});
 
 describe('spreadsheets', () => {
   test('invoices have their amounts and balance', async () => {
@@ -92,6 +97,15 @@ describe.each(['invoices', 'payments', 'quickbooks', 'xero'])('text in the %s ex
   });
 });
 
+test.each(['timesheets', 'paychecks', 'gusto'])("a member's name stays text in the %s export", async (exportType) => {
+  const { member } = await createEmployee(owner);
+  await owner.patch(`/members/${member.id}`, { name: '=1+1' });
+  await addShopTime(owner, member.id, '2027-02-16', 8);
+  await runPayroll(owner, FIRST_PERIOD);
+
+  expect((await exportLines(exportType))[1]).toContain("'=1+1,");
+});
+
 describe('QuickBooks', () => {
   test('lines add up to the total, and none is negative', async () => {
     await createSentInvoice(owner, DISCOUNTED_FIELDS);
@@ -109,10 +123,18 @@ describe('QuickBooks', () => {
     const { id: clientId } = await createClient(owner);
     for (let index = 0; index < 101; index += 1) await createSentInvoice(owner, { clientId });
 
-    expect((await requestExport('quickbooks')).body.files).toMatchObject([
-      { name: 'quickbooks_2027-02-01_2027-03-31_1.csv', rowCount: 100 },
-      { name: 'quickbooks_2027-02-01_2027-03-31_2.csv', rowCount: 1 },
-    ]);
+    const { headers } = await requestExport('quickbooks');
+
+    expect(headers.get('X-File-Count')).toBe('2');
+    expect(headers.get('Content-Disposition')).toContain('_1_of_2.csv');
+    expect((await exportLines('quickbooks')).slice(1)).toHaveLength(100);
+    expect((await exportLines('quickbooks', { fileNumber: 2 })).slice(1)).toEqual([expect.stringMatching(/^101,/)]);
+  });
+
+  test('a fileNumber past the last file is refused', async () => {
+    await createSentInvoice(owner);
+
+    expectApiError(await requestExport('quickbooks', { fileNumber: 2 }), 422, 'invalid_input');
   });
 });
 

@@ -1,5 +1,6 @@
+import { getExportFileName } from '@truckside/domain/reports';
 import { stringify } from 'csv-stringify/sync';
-import { ApiError } from '../../errors.js';
+import { ApiError, createValidationError } from '../../errors.js';
 import { getCompany } from '../companies/service.js';
 import { buildQuickBooksTables, buildXeroTables } from './accountingLayouts.js';
 import { buildGustoTables } from './gustoLayout.js';
@@ -25,7 +26,7 @@ export const CSV_OPTIONS = {
   quoted_match: /[\r\n\t;]/,
 };
 
-export async function buildExport(context, exportType, { language, ...query }) {
+export async function buildExportFile(context, exportType, { language, fileNumber, ...query }) {
   const { buildTables, hasByteOrderMark = false } = LAYOUTS[exportType];
   const { firstDate, lastDate } = query;
   const company = await getCompany(context);
@@ -33,12 +34,13 @@ export async function buildExport(context, exportType, { language, ...query }) {
   if (tables.every(({ rows }) => rows.length === 0)) {
     throw new ApiError(409, 'export_empty', `exportType "${exportType}" has no rows from ${firstDate} to ${lastDate}`);
   }
+  const fileCount = tables.length;
+  if (fileNumber > fileCount) throw createValidationError({ fileNumber: `Expected at most ${fileCount}` });
 
-  const files = tables.map(({ header, rows }, index) => {
-    const csv = stringify([header, ...rows], { ...CSV_OPTIONS, bom: hasByteOrderMark });
-    const suffix = tables.length > 1 ? `_${index + 1}` : '';
-    const name = `${exportType}_${firstDate}_${lastDate}${suffix}.csv`;
-    return { name, rowCount: rows.length, base64: Buffer.from(csv).toString('base64') };
-  });
-  return { files };
+  const { header, rows } = tables[fileNumber - 1];
+  return {
+    name: getExportFileName(exportType, { firstDate, lastDate, fileNumber, fileCount }),
+    csv: stringify([header, ...rows], { ...CSV_OPTIONS, bom: hasByteOrderMark }),
+    fileCount,
+  };
 }

@@ -22,7 +22,7 @@ export default function QrCodeCard({ company }) {
   const [shareLink] = useAsyncAction(() => shareText(getCompanyUrl(company)));
   const [shareCode] = useAsyncAction(async () => {
     const base64 = await new Promise((resolve) => svgRef.current.toDataURL(resolve));
-    const uri = localFiles.writeTemporaryFile(base64);
+    const uri = localFiles.writeTemporaryFile(base64, { encoding: 'base64' });
     await localFiles.shareFile({ uri, mime: 'image/png', name: `${company.name} QR.png` });
   });
 

@@ -11,7 +11,7 @@ import SectionCard from '@components/molecules/SectionCard';
 import ScrollContent from '@components/organisms/ScrollContent';
 import { useWorkspace } from '@context/SessionContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
-import { fetchExportFiles, readXeroOptions, shareExportFile } from '@repositories/exports';
+import { fetchExportFile, readXeroOptions, shareExportFile } from '@repositories/exports';
 import PeriodFilter from './PeriodFilter';
 
 const EXPORT_ICONS_BY_SECTION = {
@@ -24,11 +24,13 @@ const EXPORT_ICONS_BY_SECTION = {
   software: { quickbooks: 'file-export-outline', xero: 'file-export-outline', gusto: 'file-clock-outline' },
 };
 
-function QuickBooksFiles({ files }) {
+function QuickBooksFiles({ period, fileCount }) {
   const { t } = useTranslation('reports');
   const workspace = useWorkspace();
-  const [shareFile] = useAsyncAction((file) => shareExportFile(workspace, file));
-  const fileCount = files.length;
+  const [shareFile] = useAsyncAction(async (fileNumber) =>
+    shareExportFile(workspace, await fetchExportFile(workspace, 'quickbooks', { ...period, fileNumber })),
+  );
+  const fileNumbers = Array.from({ length: fileCount }, (_, index) => index + 1);
   return (
     <>
       <NoticeBanner
@@ -36,13 +38,13 @@ function QuickBooksFiles({ files }) {
         icon="file-multiple-outline"
         message={t('exports.split', { limit: MAX_QUICKBOOKS_INVOICES_PER_FILE, fileCount })}
       />
-      {files.map((file, index) => (
+      {fileNumbers.map((fileNumber) => (
         <AppButton
-          key={file.name}
+          key={fileNumber}
           variant="outlined"
           icon="share-variant-outline"
-          label={t('exports.shareFile', { number: index + 1, fileCount })}
-          onPress={() => shareFile(file)}
+          label={t('exports.shareFile', { number: fileNumber, fileCount })}
+          onPress={() => shareFile(fileNumber)}
         />
       ))}
     </>
@@ -53,16 +55,16 @@ function ExportRow({ exportType, icon, period }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
   const workspace = useWorkspace();
-  const [files, setFiles] = useState([]);
+  const [fileCount, setFileCount] = useState(0);
 
   const [startExport, isExporting] = useAsyncAction(async () => {
     if (exportType === 'xero') {
       navigation.navigate('XeroExport', { period, initialValues: await readXeroOptions(workspace) });
       return;
     }
-    const exportedFiles = await fetchExportFiles(workspace, exportType, period);
-    setFiles(exportedFiles);
-    if (exportedFiles.length === 1) await shareExportFile(workspace, exportedFiles[0]);
+    const file = await fetchExportFile(workspace, exportType, period);
+    setFileCount(file.fileCount);
+    if (file.fileCount === 1) await shareExportFile(workspace, file);
   });
 
   return (
@@ -77,7 +79,7 @@ function ExportRow({ exportType, icon, period }) {
           {t(`exports.${exportType}.description`)}
         </AppText>
       </ListRow>
-      {files.length > 1 && <QuickBooksFiles files={files} />}
+      {fileCount > 1 && <QuickBooksFiles period={period} fileCount={fileCount} />}
     </>
   );
 }

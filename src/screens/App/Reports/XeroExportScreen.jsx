@@ -6,7 +6,7 @@ import TextField from '@components/molecules/TextField';
 import FormScreen from '@components/organisms/FormScreen';
 import { useFormatter } from '@context/FormatterContext';
 import { useWorkspace } from '@context/SessionContext';
-import { fetchExportFiles, saveXeroOptions, shareExportFile } from '@repositories/exports';
+import { fetchExportFile, saveXeroOptions, shareExportFile } from '@repositories/exports';
 import { createRequiredTextSchema } from '@utils/fieldSchemas';
 
 const schema = object({
@@ -23,7 +23,7 @@ export default function XeroExportScreen({ navigation, route }) {
 
   async function exportInvoices(options) {
     await saveXeroOptions(workspace, options);
-    const [file] = await fetchExportFiles(workspace, 'xero', { ...period, ...options });
+    const file = await fetchExportFile(workspace, 'xero', { ...period, ...options });
     await shareExportFile(workspace, file);
     navigation.goBack();
   }
