@@ -83,6 +83,17 @@ test('reports need a connection, and load on retry', async () => {
   }
 });
 
+test("job costs chart an invoiced job's revenue against its labor", async () => {
+  const { id, clientId } = await createWorkOrder(owner);
+  await owner.post(`/work-orders/${id}/complete`);
+  await createSentInvoice(owner, { clientId, workOrderIds: [id] });
+
+  await launchOnTab('Job costs');
+
+  await expectText(/without the overtime premium/);
+  expect(screen.getByTestId('report-chart', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
 test('an export opens the share sheet, and an empty period says so', async () => {
   await createSentInvoice(owner);
   const phone = await launchOnTab('Export');

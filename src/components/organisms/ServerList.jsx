@@ -14,7 +14,7 @@ function mergePages(firstPage, loadedPages) {
   return { ...loadedPages, items: [...firstPage.items, ...loadedPages.items.slice(overlapIndex + 1)] };
 }
 
-function PagedList({ url, ...listProps }) {
+function PagedList({ url, renderHeader, ...listProps }) {
   const { api } = useWorkspace();
   const { data: firstPage, error, reload } = useApiResource(api, url);
   const refreshControl = useRefreshControl(reload);
@@ -31,6 +31,7 @@ function PagedList({ url, ...listProps }) {
     <RecordList
       {...listProps}
       data={pages.items}
+      ListHeaderComponent={renderHeader?.(pages.items)}
       refreshControl={refreshControl}
       olderRecords={{ hasMore: pages.nextCursor !== null, isLoading, loadMore }}
       renderItem={({ item, index }) => listProps.renderItem(item, pages.items[index - 1])}
@@ -38,7 +39,10 @@ function PagedList({ url, ...listProps }) {
   );
 }
 
-/** A RecordList of the pages at `url`, which the phone does not cache. It calls `renderItem(item, previousItem)`. */
+/**
+ * A RecordList of the pages at `url`, which the phone does not cache. It calls `renderItem(item, previousItem)`, and
+ * `renderHeader(items)` if given.
+ */
 export default function ServerList(props) {
   return <PagedList key={props.url} {...props} />;
 }

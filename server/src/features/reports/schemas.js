@@ -55,7 +55,7 @@ export const jobCostSchema = z
     start: instantSchema,
     revenue: decimalSchema.nullable().describe('Before tax; null until an invoice is issued'),
     laborHours: decimalSchema,
-    laborCost: decimalSchema,
+    laborCost: decimalSchema.describe('Excludes the overtime premium, which belongs to a workweek and not to a job'),
     margin: decimalSchema.nullable(),
     hasUnratedHours: z.boolean().describe('Whether laborCost omits a member who has no rate'),
   })

@@ -3,6 +3,7 @@ import { MILLISECONDS_PER_HOUR } from '@truckside/domain/hours';
 import { isGreaterAmount } from '@truckside/domain/money';
 import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
+import SectionCard from '@components/molecules/SectionCard';
 import StripedCard from '@components/molecules/StripedCard';
 import ValueRow from '@components/molecules/ValueRow';
 import ServerList from '@components/organisms/ServerList';
@@ -11,6 +12,9 @@ import { useRecord } from '@hooks/useRecords';
 import { getWorkOrderHeading } from '@repositories/workOrders';
 import { joinDetails } from '@utils/text';
 import PeriodFilter from './PeriodFilter';
+import ReportChart from './ReportChart';
+
+const MAX_CHARTED_JOB_COUNT = 5;
 
 function getBadge({ margin, hasUnratedHours }) {
   if (margin === null) return { tone: 'warning', labelKey: 'financialDocs:billing.notInvoiced' };
@@ -34,9 +38,27 @@ function JobCostCard({ jobCost }) {
       onPress={() => navigation.navigate('WorkOrder', { workOrderId: id })}
     >
       {revenue && <ValueRow label={t('jobCosts.revenue')} value={formatMoney(revenue)} />}
-      <ValueRow label={joinDetails(t('jobCosts.labor'), duration)} value={formatMoney(laborCost)} />
+      <ValueRow label={joinDetails(t('jobCosts.baseLabor'), duration)} value={formatMoney(laborCost)} />
       {margin && <ValueRow isBold color="text" label={t('jobCosts.margin')} value={formatMoney(margin)} />}
     </StripedCard>
+  );
+}
+
+function JobCostChartCard({ jobCosts }) {
+  const { t } = useTranslation('reports');
+  if (jobCosts.length === 0) return null;
+  const rows = jobCosts.filter(({ revenue }) => revenue !== null).slice(0, MAX_CHARTED_JOB_COUNT);
+  const series = [
+    { yKey: 'revenue', label: t('jobCosts.revenue'), tone: 'primary' },
+    { yKey: 'laborCost', label: t('jobCosts.labor'), tone: 'warning' },
+  ];
+  return (
+    <SectionCard title={rows.length > 0 && t('jobCosts.chartTitle')}>
+      <ReportChart rows={rows} getLabel={({ number }) => `#${number}`} series={series} />
+      <AppText variant="caption" color="secondaryText">
+        {t('jobCosts.note')}
+      </AppText>
+    </SectionCard>
   );
 }
 
@@ -48,11 +70,7 @@ export default function JobCostsTab() {
         <ServerList
           url={`/reports/job-costs?${new URLSearchParams(period)}`}
           emptyState={{ icon: 'scale-balance', title: t('jobCosts.emptyTitle'), message: t('jobCosts.emptyMessage') }}
-          ListHeaderComponent={
-            <AppText variant="caption" color="secondaryText">
-              {t('jobCosts.note')}
-            </AppText>
-          }
+          renderHeader={(jobCosts) => <JobCostChartCard jobCosts={jobCosts} />}
           renderItem={(jobCost) => <JobCostCard jobCost={jobCost} />}
         />
       )}
