@@ -19,7 +19,7 @@ const EVENT_TYPES_BY_CATEGORY = {
   payments: listTypes('invoice', ['partly_paid', 'paid', 'payment_reversed']),
   time: [
     ...listTypes('time_entry', ['created', 'corrected', 'deleted']),
-    ...listTypes('time_entry_review', ['accepted', 'dismissed']),
+    ...listTypes('time_entry_review', ['accepted', 'dismissed', 'reopened']),
   ],
   payroll: [
     ...listTypes('paycheck', ['created', 'updated', 'voided']),

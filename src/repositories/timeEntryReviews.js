@@ -1,14 +1,14 @@
 import { sortByKey } from '@utils/collections';
 
-export function selectOpenReviews(reviews) {
+export function selectReviewsByStatus(reviews, status) {
   return sortByKey(
-    reviews.filter((review) => review.status === 'open'),
+    reviews.filter((review) => review.status === status),
     (review) => review.startedAt,
   );
 }
 
 export function countOpenReviews(view) {
-  return selectOpenReviews([...view.getRecords('timeEntryReviews').values()]).length;
+  return selectReviewsByStatus([...view.getRecords('timeEntryReviews').values()], 'open').length;
 }
 
 /** Returns the error code of the action that opened or reopened `review`. */
@@ -24,4 +24,8 @@ export function resolveReview(workspace, review, resolution, changes = {}) {
     params: { expectedActionCount: review.actions.length },
     data: changes,
   });
+}
+
+export function reopenReview(workspace, reviewId) {
+  return workspace.sendOnlineRequest({ method: 'POST', url: `/time-entry-reviews/${reviewId}/reopen` });
 }

@@ -85,6 +85,23 @@ describe('the office', () => {
     await expectServerItems(owner, '/time-entries', [{ entryType: 'shop', workedHours: '3.00' }]);
   });
 
+  test('reopens and accepts hours that were dismissed by mistake', async () => {
+    const { server, owner, helper } = await startCompany();
+    const sendAction = createClockActionSender(helper, (await createWorkOrder(owner)).id);
+    await sendAction('clock_in', '02:00');
+    await sendAction('clock_out', '05:00');
+    const {
+      items: [review],
+    } = await owner.get('/time-entry-reviews');
+    await owner.post(`/time-entry-reviews/${review.id}/dismiss`);
+    await openTimesheets(server, owner);
+    await tapTab('To review');
+
+    for (const name of ['Dana Cole', 'Review again', 'Accept hours']) await tapButton(name);
+
+    await expectServerItems(owner, '/time-entries', [{ workedHours: '3.00' }]);
+  });
+
   test('finds and removes a future-dated entry', async () => {
     const { server, owner, helper, workOrder } = await startCompany();
     await createClockActionSender(helper, workOrder.id)('clock_in', '2028-03-01T08:00:00Z');

@@ -8,7 +8,12 @@ import {
   timeEntryReviewQuerySchema,
   timeEntryReviewSchema,
 } from './schemas.js';
-import { acceptTimeEntryReview, dismissTimeEntryReview, listTimeEntryReviews } from './service.js';
+import {
+  acceptTimeEntryReview,
+  dismissTimeEntryReview,
+  listTimeEntryReviews,
+  reopenTimeEntryReview,
+} from './service.js';
 
 export const timeEntryReviewRoutes = [
   {
@@ -53,5 +58,15 @@ export const timeEntryReviewRoutes = [
     query: resolveReviewQuerySchema,
     response: timeEntryReviewSchema,
     mutate: (context, { params, query }) => dismissTimeEntryReview(context, params.id, query),
+  },
+  {
+    method: 'post',
+    path: '/time-entry-reviews/{id}/reopen',
+    operationId: 'reopenTimeEntryReview',
+    summary: 'Opens a dismissed review again',
+    access: 'admin',
+    params: idParamsSchema,
+    response: timeEntryReviewSchema,
+    mutate: (context, { params }) => reopenTimeEntryReview(context, params.id),
   },
 ];

@@ -43,19 +43,23 @@ export async function addRejectedAction(memberContext, action, rejectionCode) {
   });
 }
 
-/** Gives an open review its final `status`. Returns the review before and after. */
+function assertStatus({ id, status }, expectedStatus) {
+  if (status === expectedStatus) return;
+  throw new ApiError(409, 'review_resolved', `reviewId ${id} has status "${status}"; expected "${expectedStatus}"`);
+}
+
+/** Sets the `status` of an open review. Returns the review before and after. */
 async function resolveReview(context, reviewId, { status, expectedActionCount }) {
   const review = await getRecord(context, timeEntryReviewEntity, reviewId);
   const actionCount = review.actions.length;
-  if (review.status !== 'open') {
-    throw new ApiError(409, 'review_resolved', `reviewId ${reviewId} has status "${review.status}"; expected "open"`);
-  }
+  assertStatus(review, 'open');
   if (expectedActionCount !== undefined && expectedActionCount !== actionCount) {
     const message = `reviewId ${reviewId} has ${actionCount} actions; expected ${expectedActionCount}`;
     throw new ApiError(409, 'review_changed', message);
   }
   await recordActivityForMember(context, `time_entry_review.${status}`, review);
   const changes = { status, resolvedActionCount: actionCount, resolvedAt: context.now.toISOString() };
+  if (status === 'accepted') changes.acceptedActionCount = actionCount;
   return { review, resolvedReview: await updateRecord(context, timeEntryReviewEntity, reviewId, changes) };
 }
 
@@ -80,4 +84,14 @@ export async function acceptTimeEntryReview(context, reviewId, { expectedActionC
 export async function dismissTimeEntryReview(context, reviewId, { expectedActionCount }) {
   const { resolvedReview } = await resolveReview(context, reviewId, { status: 'dismissed', expectedActionCount });
   return resolvedReview;
+}
+
+/** Undoes every dismissal since the review was last accepted. */
+export async function reopenTimeEntryReview(context, reviewId) {
+  const review = await getRecord(context, timeEntryReviewEntity, reviewId);
+  if (review.status === 'open') return review;
+  assertStatus(review, 'dismissed');
+  await recordActivityForMember(context, 'time_entry_review.reopened', review);
+  const changes = { status: 'open', resolvedActionCount: timeEntryReviews.acceptedActionCount, resolvedAt: null };
+  return updateRecord(context, timeEntryReviewEntity, reviewId, changes);
 }

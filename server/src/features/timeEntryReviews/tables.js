@@ -14,6 +14,8 @@ export const timeEntryReviews = defineTenantTable(
     startedAt: instantColumn().notNull(),
     actions: jsonb().notNull(),
     resolvedActionCount: integer().notNull().default(0),
+    // The resolvedActionCount of the last acceptance, which reopening restores.
+    acceptedActionCount: integer().notNull().default(0),
     resolvedAt: instantColumn(),
   },
   (table) => [defineTenantReference('time_entry_reviews_member_fk', table, 'memberId', members)],

@@ -64,6 +64,13 @@ describe('a rejected clock-in', () => {
     });
   });
 
+  test('that was accepted cannot be reopened', async () => {
+    const { owner, reviewPath } = await createRejectedClockIn();
+    await owner.post(`${reviewPath}/accept`);
+
+    expectApiError(await owner.send('POST', `${reviewPath}/reopen`), 409, 'review_resolved');
+  });
+
   test.each(['accept', 'dismiss'])('refuses %s after an action that the admin has not seen', async (operation) => {
     const { owner, reviewPath, sendAction } = await createRejectedClockIn();
     await sendAction('clock_out', '12:00');
@@ -124,6 +131,19 @@ describe('a rejected clock-out', () => {
     }
 
     expect(await listWorkedHours()).toEqual(['7.00']);
+  });
+
+  test('dismissed and reopened amends the entry, without the actions accepted earlier', async () => {
+    const { owner, reviewPath, sendAction, listWorkedHours } = await createEntryClosedDuringBreak();
+    await sendAction('end_break', '10:30');
+    await owner.post(`${reviewPath}/accept`);
+    await sendAction('clock_out', '16:00');
+    await owner.post(`${reviewPath}/dismiss`);
+
+    expect(await owner.post(`${reviewPath}/reopen`)).toMatchObject({ status: 'open', resolvedActionCount: 1 });
+    await owner.post(`${reviewPath}/accept`);
+
+    expect(await listWorkedHours()).toEqual(['7.50']);
   });
 
   test('of a paid entry stays open for review', async () => {

@@ -14,6 +14,7 @@ import { useRefreshControl } from '@hooks/useRefreshControl';
 import { getRejectionCode } from '@repositories/timeEntryReviews';
 import ClockEventsCard from '@screens/App/Clock/ClockEventsCard';
 import TimeEntrySummaryCard from '@screens/App/Clock/TimeEntrySummaryCard';
+import ReopenReviewAction from './ReopenReviewAction';
 import TimeEntryReviewActions from './TimeEntryReviewActions';
 
 function ReviewNotices({ review, storedEntry, timeEntry }) {
@@ -49,13 +50,14 @@ function ReviewDetails({ review }) {
     label: t('form.correctTitle'),
     onPress: () => navigation.navigate('TimeEntryForm', { reviewId: review.id }),
   };
+  const footersByStatus = {
+    open: <TimeEntryReviewActions review={review} timeEntry={timeEntry} />,
+    dismissed: <ReopenReviewAction reviewId={review.id} />,
+  };
 
   return (
     <WorkspaceScreen title={t('review.title')} actions={[isOpen && !timeEntry.paycheckId && correctAction]}>
-      <ScrollContent
-        refreshControl={useRefreshControl()}
-        footer={isOpen && <TimeEntryReviewActions review={review} timeEntry={timeEntry} />}
-      >
+      <ScrollContent refreshControl={useRefreshControl()} footer={footersByStatus[review.status]}>
         <ReviewNotices review={review} storedEntry={storedEntry} timeEntry={timeEntry} />
         {timeEntry.clockIn && <TimeEntrySummaryCard timeEntry={timeEntry} />}
         <ClockEventsCard
