@@ -524,6 +524,20 @@ CREATE TABLE "time_entries" (
 	CONSTRAINT "time_entries_order_check" CHECK (clock_out >= clock_in)
 );
 --> statement-breakpoint
+CREATE TABLE "time_entry_removals" (
+	"company_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"member_id" uuid NOT NULL,
+	"clock_in" timestamp (3) with time zone NOT NULL,
+	"clock_out" timestamp (3) with time zone,
+	"removed_by" uuid NOT NULL,
+	"reason" text NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"deleted_at" timestamp (3) with time zone,
+	"sync_version" bigint NOT NULL,
+	CONSTRAINT "time_entry_removals_company_id_id_pk" PRIMARY KEY("company_id","id")
+);
+--> statement-breakpoint
 CREATE TABLE "time_entry_reviews" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
@@ -534,6 +548,7 @@ CREATE TABLE "time_entry_reviews" (
 	"started_at" timestamp (3) with time zone NOT NULL,
 	"actions" jsonb NOT NULL,
 	"resolved_action_count" integer DEFAULT 0 NOT NULL,
+	"accepted_action_count" integer DEFAULT 0 NOT NULL,
 	"resolved_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
@@ -678,6 +693,9 @@ ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_company_id_companies_id_
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_work_order_fk" FOREIGN KEY ("company_id","work_order_id") REFERENCES "public"."work_orders"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entries" ADD CONSTRAINT "time_entries_paycheck_fk" FOREIGN KEY ("company_id","paycheck_id") REFERENCES "public"."paychecks"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entry_removals" ADD CONSTRAINT "time_entry_removals_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entry_removals" ADD CONSTRAINT "time_entry_removals_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "time_entry_removals" ADD CONSTRAINT "time_entry_removals_removed_by_fk" FOREIGN KEY ("company_id","removed_by") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entry_reviews" ADD CONSTRAINT "time_entry_reviews_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_entry_reviews" ADD CONSTRAINT "time_entry_reviews_member_fk" FOREIGN KEY ("company_id","member_id") REFERENCES "public"."members"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "time_off_requests" ADD CONSTRAINT "time_off_requests_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -767,6 +785,7 @@ CREATE INDEX "time_entries_clock_in_index" ON "time_entries" USING btree ("compa
 CREATE INDEX "time_entries_member_index" ON "time_entries" USING btree ("company_id","member_id","clock_out");--> statement-breakpoint
 CREATE INDEX "time_entries_paycheck_index" ON "time_entries" USING btree ("company_id","paycheck_id");--> statement-breakpoint
 CREATE INDEX "time_entries_work_order_index" ON "time_entries" USING btree ("company_id","work_order_id");--> statement-breakpoint
+CREATE INDEX "time_entry_removals_sync_index" ON "time_entry_removals" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "time_entry_reviews_sync_index" ON "time_entry_reviews" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "time_off_requests_sync_index" ON "time_off_requests" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "time_off_requests_start_index" ON "time_off_requests" USING btree ("company_id","start","id");--> statement-breakpoint

@@ -102,6 +102,17 @@ describe('the office', () => {
     await expectServerItems(owner, '/time-entries', [{ workedHours: '3.00' }]);
   });
 
+  test("sees who removed a person's only entry of the week, and why", async () => {
+    const { server, owner, helper } = await startCompany();
+    const { id } = await addShopTime(owner, helper.member.id, '2027-02-22', 4);
+    await owner.post(`/time-entries/${id}/remove`, { reason: 'Wrong person' });
+    await openTimesheets(server, owner);
+
+    for (const name of ['Previous week', 'Dana Cole']) await tapButton(name);
+
+    await expectText(/^Maya Ortiz removed .*Feb 22.*Reason: Wrong person$/);
+  });
+
   test('finds and removes a future-dated entry', async () => {
     const { server, owner, helper, workOrder } = await startCompany();
     await createClockActionSender(helper, workOrder.id)('clock_in', '2028-03-01T08:00:00Z');

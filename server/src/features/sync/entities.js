@@ -19,6 +19,7 @@ import { requestEntity } from '../requests/entity.js';
 import { reviewEntity } from '../reviews/entity.js';
 import { signatureEntity } from '../signatures/entity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
+import { timeEntryRemovalEntity } from '../timeEntryRemovals/entity.js';
 import { timeEntryReviewEntity } from '../timeEntryReviews/entity.js';
 import { timeOffRequestEntity } from '../timeOff/entity.js';
 import { workOrderEntity, workOrderNoteEntity } from '../workOrders/entity.js';
@@ -48,6 +49,7 @@ export const syncedEntities = [
   reviewEntity,
   signatureEntity,
   timeEntryEntity,
+  timeEntryRemovalEntity,
   timeEntryReviewEntity,
   timeOffRequestEntity,
   workOrderEntity,

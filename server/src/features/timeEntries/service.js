@@ -3,11 +3,12 @@ import { addFlags, closeOpenBreak } from '@truckside/domain/clock';
 import { findTimeEntryError, listClockEvents } from '@truckside/domain/timeEntries';
 import { and, eq, gt, gte, isNull, lt, ne, or } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
-import { getRecord, hasRows, softDeleteRecord, updateRecord, upsertRecord } from '../../db/records.js';
+import { getRecord, hasRows, insertRecord, softDeleteRecord, upsertRecord } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
 import { deleteOwnerMedia } from '../media/attachments.js';
 import { recordActivityForMember } from '../members/activity.js';
 import { memberEntity } from '../members/entity.js';
+import { timeEntryRemovalEntity } from '../timeEntryRemovals/entity.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { startWorkOrder } from '../workOrders/status.js';
 import { timeEntryEntity } from './entity.js';
@@ -112,9 +113,9 @@ export async function correctTimeEntry(context, timeEntryId, { reason, ...change
 export async function removeTimeEntry(context, timeEntryId, { reason }) {
   const timeEntry = await getRecord(context, timeEntryEntity, timeEntryId);
   assertUnpaid(timeEntry);
-  await updateRecord(context, timeEntryEntity, timeEntryId, {
-    corrections: appendCorrection(context, timeEntry, reason),
-  });
+  const { memberId, clockIn, clockOut } = timeEntry;
+  const removal = { memberId, clockIn, clockOut, removedBy: context.member.id, reason };
+  await insertRecord(context, timeEntryRemovalEntity, removal);
   await deleteOwnerMedia(context, { ownerType: 'timeEntry', ownerId: timeEntryId });
   await recordActivityForMember(context, 'time_entry.deleted', timeEntry);
   return softDeleteRecord(context, timeEntryEntity, timeEntryId);

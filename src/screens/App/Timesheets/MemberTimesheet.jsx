@@ -12,6 +12,7 @@ import { useCompany, useIsAdmin } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
 import { useTimeEntryTitle } from '@hooks/useTimeEntryTitle';
 import TimeEntryRow from '@screens/App/Clock/TimeEntryRow';
+import RemovalNotices from './RemovalNotices';
 import TimesheetList from './TimesheetList';
 import { useTimesheetWeek } from './useTimesheetWeek';
 
@@ -63,7 +64,12 @@ export default function MemberTimesheet({ memberId, initialDate }) {
     <TimesheetList
       week={week}
       memberId={memberId}
-      notices={<ReviewNotices memberId={memberId} week={week} />}
+      notices={
+        <>
+          <ReviewNotices memberId={memberId} week={week} />
+          <RemovalNotices removals={week.removals} />
+        </>
+      }
       data={buildRows(week.timeEntries, timeZone)}
       emptyMessage={t('emptyWeekMessage')}
       renderItem={({ item }) => <DayCard date={item.id} timeEntries={item.dayEntries} />}

@@ -57,7 +57,8 @@ export default function TeamTimesheet() {
   const navigation = useNavigation();
   const week = useTimesheetWeek();
   const timeEntriesByMember = groupByKey(week.timeEntries, (timeEntry) => timeEntry.memberId);
-  const members = sortMembers(useRecords('members').filter((member) => timeEntriesByMember.has(member.id)));
+  const memberIds = new Set([...week.timeEntries, ...week.removals].map((record) => record.memberId));
+  const members = sortMembers(useRecords('members').filter((member) => memberIds.has(member.id)));
 
   return (
     <TimesheetList
@@ -68,7 +69,7 @@ export default function TeamTimesheet() {
       renderItem={({ item: member }) => (
         <MemberHoursRow
           member={member}
-          timeEntries={timeEntriesByMember.get(member.id)}
+          timeEntries={timeEntriesByMember.get(member.id) ?? []}
           onPress={() => navigation.navigate('MemberTimesheet', { memberId: member.id, date: week.firstDate })}
         />
       )}

@@ -9,7 +9,7 @@ import { sortTimeEntries } from '@repositories/timeEntries';
 
 /**
  * Holds the week that a timesheet shows, which starts as the week of `initialDate` or today. Returns its `timeEntries`
- * in order, for `memberId` or for everyone. For an old week, `olderRecords` is the state of their fetch.
+ * and `removals` in order, for `memberId` or for everyone. For an old week, `olderRecords` is the state of their fetch.
  */
 export function useTimesheetWeek({ memberId, initialDate } = {}) {
   const { timeZone, weekStartsOn } = useCompany();
@@ -40,6 +40,7 @@ export function useTimesheetWeek({ memberId, initialDate } = {}) {
     containsInstant,
     newEntryDate: lastDate < today ? firstDate : today,
     timeEntries: sortTimeEntries(useRecords('timeEntries').filter(isListed)),
+    removals: sortTimeEntries(useRecords('timeEntryRemovals').filter(isListed)),
     olderRecords: isOld ? olderRecords : undefined,
   };
 }
