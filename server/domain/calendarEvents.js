@@ -1,5 +1,5 @@
 import { addDaysToDate, countDaysBetween, getDateInZone } from './dates.js';
-import { createIntervalMover } from './intervals.js';
+import { createIntervalMover, getWallClockTimes } from './intervals.js';
 import { getDayOfMonth, getOccurrenceDate, getOccurrenceIndex, listOccurrenceDates } from './recurrence.js';
 
 /**
@@ -10,11 +10,11 @@ import { getDayOfMonth, getOccurrenceDate, getOccurrenceIndex, listOccurrenceDat
 
 export const OCCURRENCE_SCOPES = ['single', 'following'];
 
+const EMPTY_REPEAT_FIELDS = { repeatUntil: null, dayOfMonth: null, startTime: null, endTime: null, excludedDates: [] };
+
 export const CALENDAR_EVENT_DEFAULTS = {
+  ...EMPTY_REPEAT_FIELDS,
   repeat: 'none',
-  repeatUntil: null,
-  dayOfMonth: null,
-  excludedDates: [],
   memberIds: [],
   notes: '',
   workOrderId: null,
@@ -65,14 +65,14 @@ function moveExcludedDates(excludedDates, previousRecurrence, nextRecurrence) {
 /** Returns `changes` to a whole event, with the repeat fields that they imply. */
 export function completeEventChanges(event, changes, timeZone) {
   const nextEvent = { ...event, ...changes };
-  if (nextEvent.repeat === 'none') return { ...changes, repeatUntil: null, dayOfMonth: null, excludedDates: [] };
+  if (nextEvent.repeat === 'none') return { ...changes, ...EMPTY_REPEAT_FIELDS };
 
   const previousRecurrence = getRecurrence(event, timeZone);
   const isSameStartDate = getDateInZone(nextEvent.start, timeZone) === previousRecurrence.startDate;
   const dayOfMonth = isSameStartDate ? event.dayOfMonth : null;
   const nextRecurrence = getRecurrence({ ...nextEvent, dayOfMonth }, timeZone);
   const excludedDates = moveExcludedDates(event.excludedDates, previousRecurrence, nextRecurrence);
-  return { ...changes, dayOfMonth, excludedDates };
+  return { ...changes, ...getWallClockTimes(event, timeZone, changes), dayOfMonth, excludedDates };
 }
 
 /**
@@ -106,6 +106,7 @@ export function copyOccurrences(series, { date, scope }, timeZone) {
   if (scope === 'single') return singleEvent;
   return {
     ...singleEvent,
+    ...getWallClockTimes(series, timeZone),
     repeat,
     repeatUntil,
     dayOfMonth: repeat === 'monthly' ? getDayOfMonth(getRecurrence(series, timeZone)) : null,

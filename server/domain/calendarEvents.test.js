@@ -113,3 +113,20 @@ describe('for any series and time zone', () => {
     fc.assert(property, { seed: 1 });
   });
 });
+
+describe('a change to later occurrences from the day that skips 02:30', () => {
+  const series = buildSeries({ start: '2027-03-07T07:30:00.000Z', end: '2027-03-07T07:45:00.000Z' });
+  const copy = copyOccurrences(series, { date: '2027-03-14', scope: 'following' }, NEW_YORK);
+
+  test.each([
+    [{ title: 'Night watering' }, ['02:30', '02:45']],
+    [{ end: '2027-03-14T09:00:00.000Z' }, ['02:30', '05:00']],
+    [{ start: '2027-03-14T06:00:00.000Z' }, ['01:00', '02:45']],
+  ])('%j gives them the times %j', (changes, expectedTimes) => {
+    const event = { ...copy, ...completeEventChanges(copy, changes, NEW_YORK) };
+
+    const { start, end } = findOccurrence(event, '2027-03-21', NEW_YORK);
+
+    expect([start, end].map((instant) => getTimeInZone(instant, NEW_YORK))).toEqual(expectedTimes);
+  });
+});

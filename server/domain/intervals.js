@@ -2,11 +2,30 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { addDaysToDate, countDaysBetween, getDateInZone, getInstantInZone, getTimeInZone } from './dates.js';
 import { getIntervalMilliseconds } from './hours.js';
 
+/**
+ * `startTime` and `endTime` (HH:mm) override the wall-clock times of the instants. A series needs them when its first
+ * occurrence is in an hour that daylight saving skips.
+ *
+ * @typedef {{ start: string, end: string, startTime?: string | null, endTime?: string | null }} Interval
+ */
+
+/**
+ * Returns the `{ startTime, endTime }` of `interval`, after its instants are replaced by those in `changes`.
+ *
+ * @param {Interval} interval
+ */
+export function getWallClockTimes(interval, timeZone, changes = {}) {
+  const { start = interval.start, end = interval.end } = changes;
+  return {
+    startTime: (start === interval.start && interval.startTime) || getTimeInZone(start, timeZone),
+    endTime: (end === interval.end && interval.endTime) || getTimeInZone(end, timeZone),
+  };
+}
+
 /** Returns `moveToDate(date)`, as in `moveIntervalToDate`. It converts `interval` once, for any number of dates. */
 export function createIntervalMover(interval, timeZone) {
-  const instants = [interval.start, interval.end];
-  const [startDate, endDate] = instants.map((instant) => getDateInZone(instant, timeZone));
-  const [startTime, endTime] = instants.map((instant) => getTimeInZone(instant, timeZone));
+  const [startDate, endDate] = [interval.start, interval.end].map((instant) => getDateInZone(instant, timeZone));
+  const { startTime, endTime } = getWallClockTimes(interval, timeZone);
   const daySpan = countDaysBetween(startDate, endDate);
 
   return function moveToDate(date) {

@@ -1,5 +1,5 @@
 import { addDaysToDate, getDateInZone } from './dates.js';
-import { moveIntervalToDate } from './intervals.js';
+import { getWallClockTimes, moveIntervalToDate } from './intervals.js';
 import { getOccurrenceDate, getOccurrenceIndex, listOccurrenceDates } from './recurrence.js';
 import { normalizeHelperIds } from './workOrders.js';
 
@@ -30,19 +30,24 @@ function getRecurrence({ start, repeat, repeatUntil }, timeZone) {
   return { startDate: getDateInZone(start, timeZone), repeat, repeatUntil };
 }
 
-function isPausedOn({ pausedFrom, resumesOn }, date) {
-  return Boolean(pausedFrom) && date >= pausedFrom && (!resumesOn || date < resumesOn);
+function isDuringPause({ pausedFrom, resumesOn }, date) {
+  return date >= pausedFrom && (!resumesOn || date < resumesOn);
+}
+
+/** Returns the pauses that are in effect on `date` or begin after it. */
+export function listUnfinishedPauses({ pauses }, date) {
+  return pauses.filter(({ resumesOn }) => !resumesOn || resumesOn > date);
 }
 
 /** @returns {'active' | 'paused' | 'ended'} A pause that has not begun counts as paused, so that it can be undone. */
-export function getSeriesStatus({ repeatUntil, pausedFrom, resumesOn }, today) {
-  if (repeatUntil && repeatUntil < today) return 'ended';
-  return pausedFrom && (!resumesOn || (resumesOn > today && resumesOn > pausedFrom)) ? 'paused' : 'active';
+export function getSeriesStatus(series, today) {
+  if (series.repeatUntil && series.repeatUntil < today) return 'ended';
+  return listUnfinishedPauses(series, today).length > 0 ? 'paused' : 'active';
 }
 
 export function listVisitDates(series, firstDate, lastDate, timeZone) {
   const dates = listOccurrenceDates(getRecurrence(series, timeZone), firstDate, lastDate);
-  return dates.filter((date) => !isPausedOn(series, date));
+  return dates.filter((date) => !series.pauses?.some((pause) => isDuringPause(pause, date)));
 }
 
 /** Returns the first date of the repeat rule on or after `date`, ignoring pauses and `repeatUntil`. */
@@ -82,14 +87,19 @@ function mapOccurrenceDates(visits, { fromDate, previousRepeat, nextRule }) {
  */
 function planSeriesUpdate(series, visits, { fromDate, ...changes }, timeZone) {
   const { start, end, repeat = series.repeat, repeatUntil = series.repeatUntil, ...fields } = changes;
-  const previousInterval = moveIntervalToDate(series, fromDate, timeZone);
-  const interval = { start: start ?? previousInterval.start, end: end ?? previousInterval.end };
+  const previousInterval = {
+    ...moveIntervalToDate(series, fromDate, timeZone),
+    ...getWallClockTimes(series, timeZone),
+  };
+  const times = getWallClockTimes(previousInterval, timeZone, changes);
+  const interval = { start: start ?? previousInterval.start, end: end ?? previousInterval.end, ...times };
   const nextRule = { startDate: getDateInZone(interval.start, timeZone), repeat };
   const isRuleChanged = nextRule.startDate !== fromDate || repeat !== series.repeat;
   const datesById = mapOccurrenceDates(visits, { fromDate, previousRepeat: series.repeat, nextRule });
 
   const seriesChanges = {
     ...fields,
+    ...times,
     ...(isRuleChanged ? interval : moveIntervalToDate(interval, getDateInZone(series.start, timeZone), timeZone)),
     helperIds: normalizeHelperIds({ ...series, ...fields }),
     repeat,
@@ -117,24 +127,35 @@ function planSeriesUpdate(series, visits, { fromDate, ...changes }, timeZone) {
   return plan;
 }
 
-function planRemoval(seriesChanges, visits, fromDate, timeZone) {
-  const removedVisits = visits.filter(({ isLocked, start }) => !isLocked && getDateInZone(start, timeZone) >= fromDate);
+/** Removes the unlocked visits whose start date satisfies `isRemovedDate`. */
+function planRemoval(seriesChanges, visits, isRemovedDate, timeZone) {
+  const removedVisits = visits.filter(
+    ({ isLocked, start }) => !isLocked && isRemovedDate(getDateInZone(start, timeZone)),
+  );
   return { seriesChanges, visitEdits: [], occurrenceEdits: [], removedIds: removedVisits.map((visit) => visit.id) };
 }
 
 function planSeriesPause(series, visits, { fromDate }, timeZone) {
-  const pausedFrom = isPausedOn(series, fromDate) ? series.pausedFrom : fromDate;
-  return planRemoval({ pausedFrom, resumesOn: null }, visits, fromDate, timeZone);
+  const finishedPauses = series.pauses.filter(({ resumesOn }) => resumesOn && resumesOn <= fromDate);
+  const pausedFrom = series.pauses.find((pause) => isDuringPause(pause, fromDate))?.pausedFrom ?? fromDate;
+  const pauses = [...finishedPauses, { pausedFrom, resumesOn: null }];
+  return planRemoval({ pauses }, visits, (date) => date >= fromDate, timeZone);
 }
 
-function planSeriesResume(series, visits, { fromDate }) {
-  return { seriesChanges: { resumesOn: fromDate }, visitEdits: [], occurrenceEdits: [], removedIds: [] };
+/** Sets the end of the latest pause. Postponing that end removes the visits that are no longer due. */
+function planSeriesResume(series, visits, { fromDate }, timeZone) {
+  const latestPause = series.pauses.at(-1);
+  const pauses = series.pauses
+    .map((pause) => (pause === latestPause ? { ...pause, resumesOn: fromDate } : pause))
+    .filter(({ pausedFrom, resumesOn }) => resumesOn > pausedFrom);
+  const previousDate = latestPause?.resumesOn ?? fromDate;
+  return planRemoval({ pauses }, visits, (date) => date >= previousDate && date < fromDate, timeZone);
 }
 
 function planSeriesEnd({ repeatUntil }, visits, { fromDate }, timeZone) {
   const endsEarlier = repeatUntil !== null && repeatUntil < fromDate;
   const seriesChanges = { repeatUntil: endsEarlier ? repeatUntil : addDaysToDate(fromDate, -1) };
-  return planRemoval(seriesChanges, visits, fromDate, timeZone);
+  return planRemoval(seriesChanges, visits, (date) => date >= fromDate, timeZone);
 }
 
 /** Each is `(series, visits, { fromDate, ...changes }, timeZone) => SeriesPlan`. */

@@ -11,6 +11,7 @@ const PATH = '/work-order-series';
 function listPlannedVisits(listRecords, seriesId) {
   const workRecords = [
     ...['timeEntries', 'materials', 'signatures'].flatMap(listRecords),
+    ...listRecords('timeEntryReviews').filter((review) => review.status === 'open'),
     ...listRecords('checklistItems').filter((item) => item.checkedAt),
   ];
   const lockedIds = new Set([
@@ -57,7 +58,7 @@ export const workOrderSeriesMutationTypes = {
       const workOrder = draft.getRecord('workOrders', workOrderId);
       if (!workOrder || workOrder.seriesId) return;
       const occurrenceDate = getDateInZone(workOrder.start, timeZone);
-      const series = { ...getTemplateFields(workOrder), ...rule, id: recordId, pausedFrom: null, resumesOn: null };
+      const series = { ...getTemplateFields(workOrder), ...rule, id: recordId, checklistTexts: [], pauses: [] };
       draft.insertRecord(ENTITY_NAME, series);
       draft.patchRecord('workOrders', workOrderId, { seriesId: recordId, occurrenceDate });
     },

@@ -25,8 +25,17 @@ const editableFieldsSchema = z.object({
   notes: longTextSchema,
 });
 
+export const wallClockTimeFields = {
+  startTime: z
+    .string()
+    .nullable()
+    .describe('HH:mm of later occurrences; that of `start` unless daylight saving skips it'),
+  endTime: z.string().nullable(),
+};
+
 export const calendarEventSchema = editableFieldsSchema
   .extend({
+    ...wallClockTimeFields,
     id: idSchema,
     companyId: idSchema,
     dayOfMonth: z.int().nullable().describe('The day number of a monthly series; that of `start` when null'),

@@ -12,6 +12,8 @@ export const calendarEvents = defineTenantTable(
     repeat: text().notNull(),
     repeatUntil: date(),
     dayOfMonth: smallint(),
+    startTime: text(),
+    endTime: text(),
     excludedDates: jsonb().notNull(),
     memberIds: jsonb().notNull(),
     notes: text().notNull(),

@@ -10,6 +10,7 @@ import { assertNoOverlap } from '../timeEntries/service.js';
 import { addRejectedAction } from '../timeEntryReviews/service.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { startWorkOrder } from '../workOrders/status.js';
+import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { clockActions } from './tables.js';
 
 async function getAssignedWorkOrder(context, { workOrderId, memberId }) {
@@ -82,6 +83,7 @@ async function storeClockAction(context, fields) {
   if (duplicate?.rejection) return { rejection: duplicate.rejection };
   if (duplicate) return { timeEntry: await getRecord(context, timeEntryEntity, action.timeEntryId) };
 
+  if (action.type === 'clock_in' && action.workOrderId) await restoreRemovedVisit(context, action.workOrderId);
   const isClockSkewed = action.deviceTime !== undefined && hasClockSkew(action, context.now);
   const outcome = await getOutcome(context, { ...action, isClockSkewed });
   await context.db.insert(clockActions).values(buildNewRow(context, { ...action, rejection: outcome.rejection }));

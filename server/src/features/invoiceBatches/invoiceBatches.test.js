@@ -147,3 +147,14 @@ test('deleting a draft makes its visits billable again', async () => {
 
   expect((await previewMarch(owner)).invoices).toMatchObject([{ workOrderIds: [id] }]);
 });
+
+test('voiding a sent invoice lets a new batch bill its visits', async () => {
+  const owner = await createOwner(createTestApp());
+  const { id } = await createDoneWorkOrder(owner);
+  const [invoice] = await billMarch(owner);
+  await owner.post(`/financial-docs/${invoice.id}/send`);
+
+  await owner.post(`/financial-docs/${invoice.id}/void`);
+
+  expect(await billMarch(owner)).toContainEqual(expect.objectContaining({ status: 'draft', workOrderIds: [id] }));
+});

@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { findRecord, getRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
+import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { attachFile, deleteOwnerMedia } from './attachments.js';
 import { getThumbnailKey } from './cleanup.js';
 import { mediaEntity } from './entity.js';
@@ -25,6 +26,7 @@ async function attachUpload(context, storedFile, fields) {
   const previousAttempt = id && (await findRecord(context, mediaEntity, id));
   if (previousAttempt?.ownerId === ownerId) return previousAttempt;
 
+  if (ownerType === 'workOrder') await restoreRemovedVisit(context, ownerId);
   if (!canAdd(context.member, await getOwner(context, ownerId))) {
     throw new ApiError(403, 'forbidden', `memberId ${context.member.id} may not add files to ${ownerType} ${ownerId}`);
   }

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createInvoice } from '../../../test/financialDocFixtures.js';
 import { createClockActionSender, createEmployee, createOwner } from '../../../test/fixtures.js';
 import { createJpeg, sendUpload } from '../../../test/mediaFixtures.js';
+import { buildSignature } from '../../../test/proofOfWorkFixtures.js';
 import { buildMorningInterval, createSeries, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
 import { createTestApp } from '../../../test/testApp.js';
@@ -133,6 +134,18 @@ describe('changing a visit and the later ones', () => {
     expect((await listVisitDays(owner)).at(-1)).toBe('05-25');
   });
 
+  test('a new time from a short month keeps a monthly series on the 31st', async () => {
+    const { owner, path } = await createAprilSeries({
+      repeat: 'monthly',
+      repeatUntil: null,
+      ...buildMorningInterval('2026-03-31'),
+    });
+
+    const series = await owner.patch(path, { fromDate: '2026-04-30', start: '2026-04-30T10:00:00Z' });
+
+    expect(series.start).toBe('2026-03-31T10:00:00.000Z');
+  });
+
   test('a new lead gets the visits and their client', async () => {
     const { owner, path, visits } = await createAprilSeries();
     const lead = await createEmployee(owner);
@@ -146,9 +159,21 @@ describe('changing a visit and the later ones', () => {
   });
 });
 
+async function addMaterial(owner, visit) {
+  const item = await owner.post('/price-list-items', { name: 'Mulch', unitPrice: '6.25' });
+  await owner.post('/materials', { workOrderId: visit.id, priceListItemId: item.id, qty: '2' });
+}
+
 describe.each([
   ['hours', (owner, visit) => createClockActionSender(owner, visit.id)('clock_in', '2026-04-03T14:00:00Z')],
   ['a photo', async (owner, { id }) => sendUpload(owner, { ownerType: 'workOrder', ownerId: id }, await createJpeg())],
+  ['a signature', (owner, visit) => owner.post('/signatures', buildSignature(visit))],
+  ['a material', addMaterial],
+  [
+    'hours to review',
+    async (owner, { id }) =>
+      createClockActionSender(await createEmployee(owner), id)('clock_in', '2026-04-03T14:00:00Z'),
+  ],
   ['an invoice', (owner, { id, clientId }) => createInvoice(owner, { clientId, workOrderIds: [id] })],
 ])('a visit with %s', (description, addRecord) => {
   test('is not rewritten, repeated or removed', async () => {
@@ -165,6 +190,37 @@ describe.each([
 });
 
 describe('pausing', () => {
+  test('a later resume date removes the visits before it', async () => {
+    const { owner, path } = await createAprilSeries();
+    await owner.post(`${path}/pause`, { fromDate: '2026-04-10' });
+    await owner.post(`${path}/resume`, { fromDate: '2026-04-15' });
+
+    await owner.post(`${path}/resume`, { fromDate: '2026-04-25' });
+
+    expect(await listVisitDays(owner)).toEqual(['04-06', '04-27']);
+  });
+
+  test('a second pause keeps the first one', async () => {
+    const { owner, path } = await createAprilSeries();
+    await owner.post(`${path}/pause`, { fromDate: '2026-04-10' });
+    await owner.post(`${path}/resume`, { fromDate: '2026-04-15' });
+    await owner.post(`${path}/pause`, { fromDate: '2026-04-27' });
+
+    await owner.patch(path, { fromDate: '2026-04-06', price: '50' });
+
+    expect(await listVisitDays(owner)).toEqual(['04-06', '04-20']);
+  });
+
+  test('resuming before a pause begins undoes it', async () => {
+    const { owner, path } = await createAprilSeries();
+    await owner.post(`${path}/pause`, { fromDate: '2026-04-10' });
+
+    const { pauses } = await owner.post(`${path}/resume`, { fromDate: '2026-04-03' });
+
+    expect(pauses).toEqual([]);
+    expect(await listVisitDays(owner)).toEqual(['04-06', '04-13', '04-20', '04-27']);
+  });
+
   test('no visits are created during a pause', async () => {
     const { app, owner, path } = await createAprilSeries({ repeatUntil: null });
 

@@ -1,15 +1,13 @@
-import { insertVisitChecklists } from './checklists.js';
 import { addDaysToDate, getDateInZone } from '@truckside/domain/dates';
 import { moveIntervalToDate } from '@truckside/domain/intervals';
-import { getCrewIds } from '@truckside/domain/workOrders';
 import { getHorizonDate, getTemplateFields, listVisitDates } from '@truckside/domain/workOrderSeries';
 import { and, eq, gte, inArray, isNull, or } from 'drizzle-orm';
 import { selectRecords } from '../../db/records.js';
 import { updateCompanyRow } from '../companies/service.js';
-import { memberEntity } from '../members/entity.js';
-import { members } from '../members/tables.js';
 import { workOrders } from '../workOrders/tables.js';
 import { insertWorkOrders } from '../workOrders/writes.js';
+import { insertVisitChecklists } from './checklists.js';
+import { getActiveCrew, selectActiveMembers } from './crews.js';
 import { workOrderSeriesEntity } from './entity.js';
 import { workOrderSeries } from './tables.js';
 
@@ -26,21 +24,13 @@ async function selectOccurrenceKeys({ db, companyId }, seriesList, firstDate) {
   return new Set(rows.map((row) => getOccurrenceKey(row.seriesId, row.occurrenceDate)));
 }
 
-/** Leaves out deactivated members. The owner gets the visit when nobody remains, so that the client is still served. */
-function getActiveCrew(series, activeMembers) {
-  const ownerId = activeMembers.find((member) => member.role === 'owner').id;
-  const isActive = (memberId) => activeMembers.some((member) => member.id === memberId);
-  const [leadId = ownerId, ...helperIds] = getCrewIds(series).filter(isActive);
-  return { leadId, helperIds };
-}
-
 /** Creates the missing visits of `seriesList` from `fromDate` to the horizon, but none in the past. */
 export async function generateVisits(context, seriesList, fromDate) {
   const { now, timeZone } = context;
   const today = getDateInZone(now, timeZone);
   const firstDate = fromDate > today ? fromDate : today;
   const existingKeys = await selectOccurrenceKeys(context, seriesList, firstDate);
-  const activeMembers = await selectRecords(context, memberEntity, eq(members.active, true));
+  const activeMembers = await selectActiveMembers(context);
 
   const visits = seriesList.flatMap((series) =>
     listVisitDates(series, firstDate, getHorizonDate(today), timeZone)

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createEmployee, createOwner, createWorkOrder, runConcurrently } from '../../../test/fixtures.js';
 import { buildMorningInterval, createSeries, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
@@ -32,6 +32,28 @@ test('visits keep their wall-clock time across daylight saving', async () => {
   await createSeries(owner, { start: '2027-03-08T09:00:00-08:00', end: '2027-03-08T10:00:00-08:00' });
 
   expect((await listVisits(owner))[1].start).toBe('2027-03-15T16:00:00.000Z');
+});
+
+test.each([
+  ['price', { price: '50' }],
+  ['repeat rule', { repeat: 'biweekly' }],
+])('a new %s from the day that skips 02:30 keeps later visits at 02:30', async (description, changes) => {
+  const { app, owner } = await createCompany({ timeZone: 'America/New_York' });
+  const { id } = await createSeries(owner, { start: '2027-03-07T02:30:00-05:00', end: '2027-03-07T05:00:00-05:00' });
+
+  await owner.patch(`/work-order-series/${id}`, { fromDate: '2027-03-14', ...changes });
+  app.setCurrentTime('2027-03-15T12:00:00Z');
+  await owner.get('/sync');
+
+  expect((await listVisits(owner)).at(-1).start).toBe('2027-05-09T06:30:00.000Z');
+});
+
+test('generated visits are not in the activity log', async () => {
+  const { owner } = await createCompany();
+
+  await createSeries(owner);
+
+  expect((await owner.get('/activity-events?type=work_order.created')).items).toHaveLength(1);
 });
 
 test('a series that starts from an old work order creates no visits in the past', async () => {
@@ -87,16 +109,30 @@ test("a visit that an employee's pull generates has the price, which the employe
   expect((await listVisits(owner)).at(-1).price).toBe('98765.43');
 });
 
-test('new visits leave out a deactivated lead', async () => {
-  const { app, owner } = await createCompany();
-  const [lead, helper] = [await createEmployee(owner), await createEmployee(owner)];
-  await createSeries(owner, { leadId: lead.member.id, helperIds: [helper.member.id] });
-  await owner.patch(`/members/${lead.member.id}`, { active: false });
-  app.setCurrentTime('2027-03-08T06:00:00Z');
+describe('with a deactivated lead', () => {
+  async function createSeriesWithInactiveLead() {
+    const { app, owner } = await createCompany();
+    const [lead, helper] = [await createEmployee(owner), await createEmployee(owner)];
+    const series = await createSeries(owner, { leadId: lead.member.id, helperIds: [helper.member.id] });
+    await owner.patch(`/members/${lead.member.id}`, { active: false });
+    app.setCurrentTime('2027-03-08T06:00:00Z');
+    await owner.get('/sync');
+    return { owner, helperId: helper.member.id, series };
+  }
 
-  await owner.get('/sync');
+  test('new visits go to the helper', async () => {
+    const { owner, helperId } = await createSeriesWithInactiveLead();
 
-  expect((await listVisits(owner)).at(-1)).toMatchObject({ leadId: helper.member.id, helperIds: [] });
+    expect((await listVisits(owner)).at(-1)).toMatchObject({ leadId: helperId, helperIds: [] });
+  });
+
+  test('a new lead keeps the helper on those visits', async () => {
+    const { owner, helperId, series } = await createSeriesWithInactiveLead();
+
+    await owner.patch(`/work-order-series/${series.id}`, { fromDate: '2027-03-08', leadId: owner.member.id });
+
+    expect((await listVisits(owner)).at(-1)).toMatchObject({ leadId: owner.member.id, helperIds: [helperId] });
+  });
 });
 
 test('a series is deleted with its client', async () => {

@@ -1,6 +1,6 @@
-import { replaceSeriesChecklist } from './checklists.js';
 import { getRecord } from '../../db/records.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { replaceSeriesChecklist } from './checklists.js';
 import { workOrderSeriesEntity } from './entity.js';
 import {
   createSeriesSchema,

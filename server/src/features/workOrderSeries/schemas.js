@@ -1,7 +1,8 @@
-import { MAX_CHECKLIST_ITEM_COUNT } from '@truckside/domain/proofOfWork';
 import { z } from '@hono/zod-openapi';
+import { MAX_CHECKLIST_ITEM_COUNT } from '@truckside/domain/proofOfWork';
 import { REPEAT_RULES } from '@truckside/domain/recurrence';
 import { dateSchema, idSchema, nameSchema } from '../../http/schemas.js';
+import { wallClockTimeFields } from '../calendarEvents/schemas.js';
 import { editableFieldsSchema } from '../workOrders/schemas.js';
 
 const repeatFields = {
@@ -12,10 +13,12 @@ const repeatFields = {
 export const workOrderSeriesSchema = editableFieldsSchema
   .extend({
     ...repeatFields,
+    ...wallClockTimeFields,
     id: idSchema,
     checklistTexts: z.array(nameSchema).max(MAX_CHECKLIST_ITEM_COUNT),
-    pausedFrom: dateSchema.nullable().describe('No visits are created from this date until resumesOn'),
-    resumesOn: dateSchema.nullable(),
+    pauses: z
+      .array(z.object({ pausedFrom: dateSchema, resumesOn: dateSchema.nullable() }))
+      .describe('In order. No visits are created from pausedFrom until the day before resumesOn'),
   })
   .openapi('WorkOrderSeries');
 

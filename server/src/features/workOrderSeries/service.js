@@ -1,4 +1,3 @@
-import { selectChecklistItems } from '../checklists/service.js';
 import { getDateInZone } from '@truckside/domain/dates';
 import { moveIntervalToDate } from '@truckside/domain/intervals';
 import { getCrewIds } from '@truckside/domain/workOrders';
@@ -7,13 +6,15 @@ import { sql } from 'drizzle-orm';
 import { updateRowsById } from '../../db/bulkWrites.js';
 import { getRecord, insertRecord, updateRecord } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
+import { selectChecklistItems } from '../checklists/service.js';
+import { clientEntity } from '../clients/entity.js';
 import { updateCompanyRow } from '../companies/service.js';
 import { companies } from '../companies/tables.js';
-import { clientEntity } from '../clients/entity.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { workOrders } from '../workOrders/tables.js';
 import { assertActiveMembers, assertEndAfterStart } from '../workOrders/validation.js';
 import { deleteWorkOrders, updateWorkOrders } from '../workOrders/writes.js';
+import { completeCrewChanges } from './crews.js';
 import { workOrderSeriesEntity } from './entity.js';
 import { generateVisits } from './generation.js';
 import { selectPlannedVisits } from './visits.js';
@@ -39,6 +40,7 @@ export async function createSeries(context, { workOrderId, ...fields }) {
     ...getTemplateFields(workOrder),
     ...fields,
     checklistTexts,
+    pauses: [],
   });
   const occurrenceDate = getDateInZone(workOrder.start, timeZone);
   await updateRecord(context, workOrderEntity, workOrderId, { seriesId: series.id, occurrenceDate });
@@ -67,7 +69,8 @@ export async function changeSeries(context, seriesId, operation, input) {
   const addedIds = getCrewIds({ ...previous, ...input }).filter((memberId) => !getCrewIds(previous).includes(memberId));
   await assertActiveMembers(context, addedIds);
 
-  const plan = SERIES_PLANNERS[operation](previous, await selectPlannedVisits(context, seriesId), input, timeZone);
+  const changes = await completeCrewChanges(context, previous, input);
+  const plan = SERIES_PLANNERS[operation](previous, await selectPlannedVisits(context, seriesId), changes, timeZone);
   const series = await updateRecord(context, workOrderSeriesEntity, seriesId, plan.seriesChanges);
   await saveOccurrenceDates(context, plan);
   await deleteWorkOrders(context, plan.removedIds);

@@ -11,8 +11,9 @@ export const workOrderSeries = defineTenantTable(
     checklistTexts: jsonb().notNull(),
     repeat: text().notNull(),
     repeatUntil: date(),
-    pausedFrom: date(),
-    resumesOn: date(),
+    startTime: text(),
+    endTime: text(),
+    pauses: jsonb().notNull(),
   },
   (table) => [
     defineTenantReference('work_order_series_client_fk', table, 'clientId', clients),

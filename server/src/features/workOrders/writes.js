@@ -1,26 +1,28 @@
 // Writes to lists of work orders, with their effects on other records. None runs a query per work order.
-import { checklistItems } from '../checklists/tables.js';
-import { materials } from '../materials/tables.js';
-import { signatures } from '../signatures/tables.js';
 import { getCrewIds, isOnCrew, normalizeHelperIds } from '@truckside/domain/workOrders';
-import { and, inArray, not } from 'drizzle-orm';
+import { and, eq, inArray, not } from 'drizzle-orm';
 import { insertRows, updateRowsById } from '../../db/bulkWrites.js';
 import { hasRows, selectRecords, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { recordActivities } from '../activity/service.js';
 import { upsertWorkOrderEvents } from '../calendarEvents/workOrderEvents.js';
+import { checklistItems } from '../checklists/tables.js';
 import { clients } from '../clients/tables.js';
 import { allocateNumbers } from '../companies/service.js';
 import { unlinkWorkOrders } from '../financialDocs/links.js';
+import { materials } from '../materials/tables.js';
 import { deleteMediaOfOwners } from '../media/attachments.js';
 import { invalidateCaches, invalidateEmployeeCaches } from '../members/visibility.js';
 import { deleteThreads } from '../messages/threads.js';
 import { refreshRequestStatus } from '../requests/status.js';
+import { signatures } from '../signatures/tables.js';
 import { getWorkingSetCutoff } from '../sync/workingSet.js';
 import { isWorkOrderInWorkingSet } from './conditions.js';
 import { workOrderEntity } from './entity.js';
 import { workOrderNotes, workOrders } from './tables.js';
 import { assertActiveMembers, assertEndAfterStart } from './validation.js';
+
+const CHILD_TABLES = [workOrderNotes, checklistItems, materials, signatures];
 
 const listIds = (records) => records.map((record) => record.id);
 const listDistinct = (items, getValues) => [...new Set(items.flatMap(getValues))];
@@ -52,7 +54,9 @@ export async function insertWorkOrders(context, valuesList) {
   const numberedValues = valuesList.map((values, index) => ({ ...values, number: firstNumber + index }));
   const rows = await insertRows(context, workOrders, numberedValues, workOrderEntity.columns);
   await upsertWorkOrderEvents(context, isAmong(rows));
-  await recordWorkOrderActivities(context, 'created', rows);
+  // Generated visits would outnumber all other events in the activity log.
+  const manualRows = rows.filter((row) => !row.seriesId);
+  await recordWorkOrderActivities(context, 'created', manualRows);
   await refreshRequestStatuses(context, rows, { addsWork: true });
   return rows.map((row) => workOrderEntity.toRecord(row, context.member));
 }
@@ -118,7 +122,7 @@ export async function deleteWorkOrders(context, workOrderIds) {
   if (workOrderIds.length === 0) return;
   const isDeleted = inArray(workOrders.id, workOrderIds);
   const tombstone = { deletedAt: context.now.toISOString() };
-  for (const table of [workOrderNotes, checklistItems, materials, signatures]) {
+  for (const table of CHILD_TABLES) {
     await updateRows(context, table, inArray(table.workOrderId, workOrderIds), tombstone);
   }
   await deleteMediaOfOwners(context, 'workOrder', workOrderIds);
@@ -130,4 +134,22 @@ export async function deleteWorkOrders(context, workOrderIds) {
   await upsertWorkOrderEvents(context, isDeleted);
   await recordWorkOrderActivities(context, 'deleted', rows);
   await refreshRequestStatuses(context, rows);
+}
+
+/** Restores a deleted work order, detached from its series, with the rows of CHILD_TABLES that were deleted with it. */
+export async function restoreWorkOrder(context, { id, deletedAt }) {
+  const { db, companyId, syncVersion } = context;
+  for (const table of CHILD_TABLES) {
+    await db
+      .update(table)
+      .set({ deletedAt: null, syncVersion })
+      .where(and(eq(table.companyId, companyId), eq(table.workOrderId, id), eq(table.deletedAt, deletedAt)));
+  }
+  await updateRowsById(context, workOrders, [{ id, deletedAt: null, seriesId: null }], ['deletedAt', 'seriesId']);
+
+  const records = await selectRecords(context, workOrderEntity, eq(workOrders.id, id));
+  await restampClients(context, records);
+  await upsertWorkOrderEvents(context, isAmong(records));
+  await recordWorkOrderActivities(context, 'reopened', records);
+  await refreshRequestStatuses(context, records, { addsWork: true });
 }

@@ -1,5 +1,5 @@
 import { getDateInZone } from '@truckside/domain/dates';
-import { getSeriesStatus } from '@truckside/domain/workOrderSeries';
+import { getSeriesStatus, listUnfinishedPauses } from '@truckside/domain/workOrderSeries';
 import { useTranslation } from 'react-i18next';
 import { useFormatter } from '@context/FormatterContext';
 import { useCompany } from '@hooks/useMembership';
@@ -8,13 +8,14 @@ import { joinDetails } from '@utils/text';
 
 const STATUS_TONES = { active: 'success', paused: 'warning', ended: 'neutral' };
 
-/** Returns the texts that describe `series`. `limitsText` names its pause and its last date. */
+/** Returns the texts that describe `series`. `limitsText` names its pauses and its last date. */
 export function useSeriesDisplay(series) {
   const { t } = useTranslation('series');
   const { timeZone } = useCompany();
   const { formatDate, formatDateAs, formatTime } = useFormatter();
-  const status = getSeriesStatus(series, useToday());
-  const { start, repeat, repeatUntil, pausedFrom, resumesOn } = series;
+  const today = useToday();
+  const status = getSeriesStatus(series, today);
+  const { start, repeat, repeatUntil } = series;
   const startDate = getDateInZone(start, timeZone);
   const dayText =
     repeat === 'monthly' ? t('dayOfMonth', { day: formatDateAs(startDate, 'd') }) : formatDateAs(startDate, 'EEEE');
@@ -24,8 +25,10 @@ export function useSeriesDisplay(series) {
     badge: { label: t(`statuses.${status}`), tone: STATUS_TONES[status] },
     ruleText: joinDetails(t(`calendar:repeats.${repeat}`), dayText, formatTime(start)),
     limitsText: joinDetails(
-      status === 'paused' && t('pausedFrom', { date: formatDate(pausedFrom) }),
-      status === 'paused' && resumesOn && t('resumesOn', { date: formatDate(resumesOn) }),
+      ...listUnfinishedPauses(series, today).flatMap(({ pausedFrom, resumesOn }) => [
+        t('pausedFrom', { date: formatDate(pausedFrom) }),
+        resumesOn && t('resumesOn', { date: formatDate(resumesOn) }),
+      ]),
       repeatUntil && t('calendar:until', { date: formatDate(repeatUntil) }),
     ),
   };

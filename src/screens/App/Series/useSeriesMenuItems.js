@@ -31,7 +31,7 @@ export function useSeriesMenuItems(workOrder) {
       action: () => copyChecklistToLaterVisits(workspace, series, workOrder, checklistItems),
       successMessage: t('mutations.checklist'),
     });
-  const hasChecklist = checklistItems.length > 0 || series.checklistTexts?.length > 0;
+  const hasChecklist = checklistItems.length > 0 || series.checklistTexts.length > 0;
 
   const params = { seriesId: series.id, workOrderId: workOrder.id, fromDate: getDateInZone(workOrder.start, timeZone) };
   const transitionItems = Object.entries(ICONS_BY_OPERATION).map(([operation, icon]) => ({
