@@ -175,7 +175,7 @@ describe('estimates and invoices', () => {
     await expectServerItems(owner, '/ai/drafts', Array(2).fill({ financialDocId: expect.any(String) }));
   });
 
-  test("the editor's prompt is kept after its card is closed", async () => {
+  test("the editor's card reopens focused on the typed prompt", async () => {
     await typePrompt('Estimate', 'Two hours of labor');
     await requestFirstDraft();
     await tapButton('Draft with AI');
@@ -185,6 +185,7 @@ describe('estimates and invoices', () => {
     await tapButton('Draft with AI');
 
     await expectInputValue('Add a valve');
+    expect(screen.getByDisplayValue('Add a valve')).toHaveProp('autoFocus', true);
   });
 
   test("an invoice from the assistant does not repeat the lines of its work order's estimate", async () => {

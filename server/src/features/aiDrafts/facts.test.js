@@ -55,6 +55,18 @@ describe('lines', () => {
     },
   );
 
+  test.each([
+    ['2.00', 0],
+    ['1', 1],
+  ])('a line with qty 2 beside the same existing line with qty %s adds %i lines', async (qty, expectedCount) => {
+    const { owner } = await createCrewWithModel({ itemNumber: 1 });
+    const existingLines = [buildLine('42.99', { desc: 'Zone valve', qty })];
+
+    const { lines } = await owner.post('/ai/draft', { ...ESTIMATE_FIELDS, existingLines });
+
+    expect(lines).toHaveLength(expectedCount);
+  });
+
   test('sending a document removes its review marks', async () => {
     const { owner } = await createCrewWithModel();
 

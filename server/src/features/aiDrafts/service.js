@@ -21,10 +21,18 @@ function assertCanDraft({ member, dependencies }, docType) {
   if (!dependencies.aiClient) throw new ApiError(503, 'ai_not_configured', 'AI_BASE_URL is not set');
 }
 
+/** A small model may repeat `existingLines` despite its instructions, which would bill them twice. */
+function omitRepeatedLines(lines, existingLines) {
+  return lines.filter(
+    ({ desc, qty }) => !existingLines.some((line) => line.desc === desc && Number(line.qty) === Number(qty)),
+  );
+}
+
 async function generateContent(context, company, fields) {
   const { facts, items, clientId } = await loadFacts(context, company, fields);
   const { title, text, lines = [] } = await context.dependencies.aiClient.requestReply(buildAiRequest(fields, facts));
-  return { clientId, title, output: text, lines: lines.map((line) => convertReplyLine(line, items)) };
+  const draftedLines = lines.map((line) => convertReplyLine(line, items));
+  return { clientId, title, output: text, lines: omitRepeatedLines(draftedLines, fields.existingLines) };
 }
 
 /** Calls the model without the company's lock, then debits one message in the transaction that saves the draft. */

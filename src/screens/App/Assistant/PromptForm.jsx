@@ -10,7 +10,16 @@ import { translateError } from '@i18n/translations';
 import { useAiDrafting } from './useAiDrafting';
 
 /** A prompt, and the button that requests a draft from it and from `fields`. */
-export default function PromptForm({ fields, prompt, disabled, submitsOnMount, onPromptChange, onDrafted, onClose }) {
+export default function PromptForm({
+  fields,
+  prompt,
+  disabled,
+  autoFocus,
+  submitsOnMount,
+  onPromptChange,
+  onDrafted,
+  onClose,
+}) {
   const { t } = useTranslation('assistant');
   const { aiEnabled } = useCompany();
   const { isOffline } = useSyncStatus();
@@ -43,6 +52,7 @@ export default function PromptForm({ fields, prompt, disabled, submitsOnMount, o
         hint={t(`examples.${fields.docType}`)}
         error={showsValidation && isPromptMissing ? t('common:validation.required') : undefined}
         maxLength={MAX_PROMPT_LENGTH}
+        autoFocus={autoFocus}
         readOnly={isDrafting}
         value={prompt}
         onChangeText={onPromptChange}

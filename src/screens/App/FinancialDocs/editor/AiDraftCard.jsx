@@ -36,6 +36,8 @@ export default function AiDraftCard({ initialFields, submitsOnMount, onDrafted, 
       <PromptForm
         fields={fields}
         prompt={prompt}
+        // Focus scrolls the card into view.
+        autoFocus={!submitsOnMount}
         submitsOnMount={submitsOnMount}
         onPromptChange={setPrompt}
         onDrafted={applyDraft}

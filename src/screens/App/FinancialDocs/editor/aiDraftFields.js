@@ -2,8 +2,8 @@ import { EMPTY_LINE } from '@screens/App/FinancialDocs/prefill';
 import { isSameJson } from '@utils/collections';
 
 /**
- * Adds `aiDraft` to a document's fields or form values. Whatever the user typed stays. The draft replaces only empty
- * lines, and those of `initialLines` that are unedited and have no price.
+ * Adds `aiDraft` to a document's fields or form values. Whatever the user typed stays. A draft with lines replaces
+ * only empty lines, and those of `initialLines` that are unedited and have no price.
  */
 export function mergeAiDraft(fields, aiDraft, initialLines = fields.lines) {
   const replaceableLines = [EMPTY_LINE, ...initialLines.filter((line) => line.unitPrice === '')];
@@ -12,6 +12,6 @@ export function mergeAiDraft(fields, aiDraft, initialLines = fields.lines) {
     ...fields,
     title: fields.title || aiDraft.title,
     notes: fields.notes || aiDraft.output,
-    lines: [...keptLines, ...aiDraft.lines],
+    lines: aiDraft.lines.length === 0 ? fields.lines : [...keptLines, ...aiDraft.lines],
   };
 }

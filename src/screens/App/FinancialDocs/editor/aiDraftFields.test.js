@@ -18,3 +18,9 @@ test('a draft keeps what the user typed, even in an unfinished line', () => {
 
   expect(fields).toEqual({ ...typedFields, lines: [...typedFields.lines, DRAFTED_LINE] });
 });
+
+test('a draft with no lines keeps the prefilled hours', () => {
+  const fields = mergeAiDraft({ title: '', notes: '', lines: [HOURS_LINE] }, { ...AI_DRAFT, lines: [] });
+
+  expect(fields.lines).toEqual([HOURS_LINE]);
+});
