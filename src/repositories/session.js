@@ -29,10 +29,10 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
   const createSessionApiClient = () => createApiClient({ apiUrl: services.apiUrl, token: getValue().session?.token });
   const sendRequest = (request) => createSessionApiClient().sendRequest(request);
 
-  /** Removes the session and its cache from the phone. The queue stays for the next sign-in, if the company does. */
-  async function endSession(signOutCode = null) {
+  /** Removes the session and its cache from the phone. Unsent work stays for the next sign-in, unless erased. */
+  async function endSession(signOutCode = null, { erasesMemberData = signOutCode === COMPANY_DELETED_CODE } = {}) {
     const { workspace } = getValue();
-    if (workspace && signOutCode === COMPANY_DELETED_CODE) {
+    if (workspace && erasesMemberData) {
       // This precedes deleteSession, so that the next start repeats it after a crash.
       await workspace.closeWorkspace();
       await eraseMemberData(workspace);
@@ -124,7 +124,7 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
 
     async deleteAccount() {
       await sendAuthenticatedRequest({ method: 'DELETE', url: '/me' });
-      await endSession();
+      await endSession(null, { erasesMemberData: true });
     },
   };
 }

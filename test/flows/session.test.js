@@ -202,6 +202,27 @@ describe('account', () => {
     expect((await helper.send('GET', '/me')).status).toBe(401);
   });
 
+  test('deleting the account erases its unsent drafts and files', async () => {
+    const { helper, phone } = await launchAsHelper();
+    const { keyValueStorage, localFiles } = phone.services;
+    const listUnsentFiles = () => localFiles.listFileNames(`document/uploads/${helper.member.id}`);
+    await openDrawerScreen(/^Messages/);
+    await tapButton(/Whole company/);
+    await typeText('Message', 'The gate code is');
+    await tapButton('Add photos');
+    await tapControl('menuitem', 'Choose from library');
+    await waitFor(() => expect(listUnsentFiles()).toHaveLength(2));
+    await tapButton('Back');
+    await openDrawerScreen('Account');
+
+    await tapButton('Delete account');
+    await tapDialogButton('Delete');
+
+    await expectText('Continue with Google');
+    expect([...keyValueStorage.values.keys()]).toEqual([]);
+    expect(listUnsentFiles()).toEqual([]);
+  });
+
   test('the language choice survives a restart', async () => {
     const { phone } = await launchAsHelper();
     await openDrawerScreen('Account');
