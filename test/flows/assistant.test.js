@@ -175,6 +175,17 @@ describe('estimates and invoices', () => {
     await expectServerItems(owner, '/ai/drafts', Array(2).fill({ financialDocId: expect.any(String) }));
   });
 
+  test('a draft that adds no lines says so', async () => {
+    await typePrompt('Estimate', 'Two hours of labor');
+    await requestFirstDraft();
+    await tapButton('Draft with AI');
+    await typeText(PROMPT_LABEL, 'Anything missing?');
+
+    await tapButton('Write draft');
+
+    await expectText('The AI found no lines to add.');
+  });
+
   test("the editor's card reopens focused on the typed prompt", async () => {
     await typePrompt('Estimate', 'Two hours of labor');
     await requestFirstDraft();

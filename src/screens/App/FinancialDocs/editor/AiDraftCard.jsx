@@ -4,6 +4,7 @@ import SectionCard from '@components/molecules/SectionCard';
 import BalanceBadge from '@screens/App/Assistant/BalanceBadge';
 import PromptForm from '@screens/App/Assistant/PromptForm';
 import { useStoredPrompt } from '@screens/App/Assistant/useStoredPrompt';
+import { showWarningToast } from '@utils/toasts';
 import { mergeAiDraft } from './aiDraftFields';
 import { isLineComplete, parseLineAmounts } from './financialDocForm';
 
@@ -23,6 +24,7 @@ export default function AiDraftCard({ initialFields, submitsOnMount, onDrafted, 
 
   function applyDraft(aiDraft) {
     setValues((currentValues) => mergeAiDraft(currentValues, aiDraft, initialFields.lines));
+    if (aiDraft.lines.length === 0) showWarningToast(t('noNewLines'));
     setPrompt('');
     onDrafted(aiDraft);
     onClose();
