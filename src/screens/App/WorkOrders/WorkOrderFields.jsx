@@ -4,14 +4,15 @@ import SectionCard from '@components/molecules/SectionCard';
 import TextField from '@components/molecules/TextField';
 import ClientAndAddressFields from '@components/organisms/ClientAndAddressFields';
 import CrewFields from '@components/organisms/CrewFields';
+import FixedClientFields from '@components/organisms/FixedClientFields';
 
-export default function WorkOrderFields({ repeatFields }) {
+export default function WorkOrderFields({ isClientFixed = false, repeatFields }) {
   const { t } = useTranslation('workOrders');
   return (
     <>
       <SectionCard title={t('job')}>
         <TextField name="title" label={t('common:fields.title')} />
-        <ClientAndAddressFields />
+        {isClientFixed ? <FixedClientFields /> : <ClientAndAddressFields />}
       </SectionCard>
       <SectionCard title={t('when')}>
         <InstantRangeFields />

@@ -61,7 +61,7 @@ export default function WorkOrderFormScreen({ navigation, route }) {
       schema={createWorkOrderSchema(timeZone)}
       onSubmit={saveWorkOrder}
     >
-      <WorkOrderFields repeatFields={!workOrder?.seriesId && <RepeatFields />} />
+      <WorkOrderFields isClientFixed={Boolean(estimate)} repeatFields={!workOrder?.seriesId && <RepeatFields />} />
     </FormScreen>
   );
 }

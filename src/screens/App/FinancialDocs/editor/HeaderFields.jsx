@@ -4,13 +4,13 @@ import DetailRow from '@components/molecules/DetailRow';
 import SectionCard from '@components/molecules/SectionCard';
 import TextField from '@components/molecules/TextField';
 import ClientAndAddressFields from '@components/organisms/ClientAndAddressFields';
+import FixedClientFields from '@components/organisms/FixedClientFields';
 import { useRecord } from '@hooks/useRecords';
 import DueDateFields from './DueDateFields';
 
 /** `financialDoc` is the document as it was when the form opened. */
 export default function HeaderFields({ financialDoc }) {
   const { t } = useTranslation('financialDocs');
-  const client = useRecord('clients', financialDoc.clientId);
   const request = useRecord('requests', financialDoc.requestId);
 
   return (
@@ -18,11 +18,9 @@ export default function HeaderFields({ financialDoc }) {
       {canChangeClient(financialDoc) ? (
         <ClientAndAddressFields />
       ) : (
-        <>
-          <DetailRow icon="account-outline" label={t('clients:client')} value={client?.name} />
+        <FixedClientFields>
           <DetailRow icon="inbox-arrow-down-outline" label={t('clientRequest')} value={request?.details} />
-          <TextField name="address" kind="address" label={t('common:fields.address')} />
-        </>
+        </FixedClientFields>
       )}
       <TextField name="title" label={t('fields.title')} />
       {financialDoc.type === 'invoice' && <DueDateFields isDraft={financialDoc.status === 'draft'} />}
