@@ -1,4 +1,5 @@
-import { memoizeByReference } from '@utils/collections';
+import { getSearchTerms } from '@truckside/domain/search';
+import { isSameJson, memoizeByReference } from '@utils/collections';
 import { defineSearchText } from '@utils/search';
 import { defineRecordMutations } from './recordMutations';
 
@@ -67,6 +68,18 @@ const countNewRecords = memoizeByReference(
 
 export function countNewRequests(view) {
   return countNewRecords(view.getRecords('requests'));
+}
+
+/**
+ * A portal request joins a client by an unverified phone number. Returns that client when its documents would show a
+ * name or an address that the requester did not type.
+ */
+export function findMismatchedClient(view, request) {
+  const client = view.getRecord('clients', request.clientId);
+  if (!client || request.source === 'admin') return undefined;
+  const isMismatched = (field) =>
+    client[field] !== '' && !isSameJson(getSearchTerms(client[field]), getSearchTerms(request[field]));
+  return ['name', 'address'].some(isMismatched) ? client : undefined;
 }
 
 export const getRequestSearchText = defineSearchText(({ name, phone, address, details }) => [

@@ -10,11 +10,12 @@ import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useWorkspace } from '@context/SessionContext';
 import { useRecords } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
-import { transitionRequest } from '@repositories/requests';
+import { findMismatchedClient, transitionRequest } from '@repositories/requests';
 import DraftWithAiButton from '@screens/App/Assistant/DraftWithAiButton';
 import FinancialDocCard from '@screens/App/FinancialDocs/FinancialDocCard';
 import PlanButton from '@screens/App/Plan/PlanButton';
 import { showErrorToast } from '@utils/toasts';
+import { formatClientMismatch } from './clientMismatch';
 import DeclineButton from './DeclineButton';
 import RequestActionBar from './RequestActionBar';
 import RequestSummaryCard from './RequestSummaryCard';
@@ -28,6 +29,7 @@ function RequestDetails({ request }) {
   const financialDocs = useRecords('financialDocs').filter(isLinked);
   const acceptedEstimate = financialDocs.find((financialDoc) => financialDoc.status === 'accepted');
   const workOrders = useRecords('workOrders').filter(isLinked);
+  const mismatchedClient = findMismatchedClient(workspace.view, request);
 
   const markOpened = useEffectEvent(() => {
     if (request.status === 'new') transitionRequest(workspace, request, 'open').catch(showErrorToast);
@@ -41,6 +43,9 @@ function RequestDetails({ request }) {
         footer={<RequestActionBar request={request} estimateId={acceptedEstimate?.id} />}
       >
         <RequestSummaryCard request={request} />
+        {mismatchedClient && (
+          <NoticeBanner isInset icon="alert-outline" message={formatClientMismatch(request, mismatchedClient)} />
+        )}
         {unsavedPhotoCount > 0 && (
           <NoticeBanner isInset icon="image-off-outline" message={t('unsavedPhotos', { count: unsavedPhotoCount })} />
         )}
