@@ -222,6 +222,7 @@ CREATE TABLE "financial_docs" (
 	"due_date" date,
 	"status" text DEFAULT 'draft' NOT NULL,
 	"version" integer DEFAULT 1 NOT NULL,
+	"revision_id" uuid,
 	"portal_token" text,
 	"answered_by" text,
 	"answered_at" timestamp (3) with time zone,

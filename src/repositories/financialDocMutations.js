@@ -24,9 +24,12 @@ const { types, createRecord, updateRecord, deleteRecord } = defineRecordMutation
 
 export { createRecord as createFinancialDoc, deleteRecord as deleteFinancialDoc };
 
+/** Returns the edited document. The server refuses the edit if its status or revisionId is no longer `financialDoc`'s. */
 export async function updateFinancialDoc(workspace, financialDoc, changes) {
-  if (Object.keys(changes).length === 0) return;
-  await updateRecord(workspace, financialDoc, { ...changes, expectedStatus: financialDoc.status });
+  const revision = { ...changes, revisionId: workspace.services.createId() };
+  const preconditions = { expectedStatus: financialDoc.status, expectedRevisionId: financialDoc.revisionId };
+  await updateRecord(workspace, financialDoc, { ...revision, ...preconditions });
+  return { ...financialDoc, ...revision };
 }
 
 export function addEstimateWorkOrder(workspace, estimate, workOrderId) {
@@ -38,8 +41,13 @@ export function addEstimateWorkOrder(workspace, estimate, workOrderId) {
   });
 }
 
-function listContent({ address, lines = [], notes }) {
-  return [address, ...lines.map(({ desc, qty, unitPrice }) => joinDetails(desc, `${qty} × ${unitPrice}`)), notes];
+function listContent({ title, address, lines = [], notes }) {
+  return [
+    title,
+    address,
+    ...lines.map(({ desc, qty, unitPrice }) => joinDetails(desc, `${qty} × ${unitPrice}`)),
+    notes,
+  ];
 }
 
 function addTotals(financialDoc) {
@@ -52,16 +60,17 @@ export const financialDocMutationTypes = {
     ...types['financialDocs.create'],
     listContent,
     apply(draft, { recordId, payload, createdAt }) {
-      draft.insertRecord(ENTITY_NAME, addTotals({ ...NEW_DRAFT_FIELDS, ...payload, id: recordId, createdAt }));
+      const financialDoc = { ...NEW_DRAFT_FIELDS, ...payload, id: recordId, revisionId: recordId, createdAt };
+      draft.insertRecord(ENTITY_NAME, addTotals(financialDoc));
       draft.patchRecord(ENTITY_NAME, payload.estimateId, { status: 'accepted', invoiceId: recordId });
     },
   },
   'financialDocs.update': {
     ...types['financialDocs.update'],
     listContent,
-    apply(draft, { recordId, payload: { expectedStatus, ...changes } }) {
+    apply(draft, { recordId, payload: { expectedStatus, expectedRevisionId, ...changes } }) {
       const financialDoc = draft.getRecord(ENTITY_NAME, recordId);
-      if (financialDoc?.status !== expectedStatus) return;
+      if (financialDoc?.status !== expectedStatus || financialDoc.revisionId !== expectedRevisionId) return;
       draft.putRecord(ENTITY_NAME, addTotals({ ...financialDoc, ...changes, ...getFieldsAfterEdit(financialDoc) }));
     },
   },

@@ -36,6 +36,14 @@ export function findWorkOrderDoc(view, workOrderId, type) {
   );
 }
 
+/** Returns the requests that the document answers, directly or through its work orders. */
+export function listDocRequests(view, { requestId, clientId, workOrderIds }) {
+  const workOrderRequestIds = workOrderIds.map((workOrderId) => view.getRecord('workOrders', workOrderId)?.requestId);
+  return [requestId, ...workOrderRequestIds]
+    .map((id) => view.getRecord('requests', id))
+    .filter((request) => request?.clientId === clientId);
+}
+
 /**
  * The crew reads a work order, so it gets the estimate's descriptions and quantities, and not its prices or notes.
  * `request` is the one that the estimate answers, if any.

@@ -1,3 +1,4 @@
+import { screen } from '@testing-library/react-native';
 import { buildLine, createSentEstimate } from '../../server/test/financialDocFixtures';
 import { createClockActionSender, createWorkOrder } from '../../server/test/fixtures';
 import { setUpBilling } from '../support/financialDocs';
@@ -12,17 +13,18 @@ import {
   tapMenuItem,
   tapTab,
   typeText,
+  waitForScreen,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 
 async function openSentEstimate() {
-  const { owner, clientId, launchOnList } = await setUpBilling();
+  const { server, owner, clientId, launchOnList } = await setUpBilling();
   const lines = [buildLine('18.50', { desc: 'Rotor head', qty: '2' })];
   const estimate = await createSentEstimate(owner, { clientId, title: 'Sprinklers', address: '9 Elm St', lines });
   const phone = await launchOnList();
   await tapControl('radio', 'Estimates');
   await tapButton(/Estimate #1/);
-  return { owner, estimate, phone };
+  return { server, owner, estimate, phone };
 }
 
 test('a request becomes an estimate with a line from the price list', async () => {
@@ -65,6 +67,65 @@ test('an estimate that the office marks accepted converts to an invoice', async 
 
   await expectText('Invoice #1');
   await expectServerItems(owner, '/financial-docs?type=invoice', [{ estimateId: estimate.id, total: '37.00' }]);
+});
+
+describe("another admin's edit", () => {
+  const CONFLICT_MESSAGE = /Someone else changed it in the meantime/;
+
+  function editOnServer(owner, { id }) {
+    return owner.patch(`/financial-docs/${id}`, { lines: [buildLine('250.00')], discount: '5.00' });
+  }
+
+  test('survives an offline edit, which is refused with the reason', async () => {
+    const { owner, estimate, phone } = await openSentEstimate();
+    await phone.network.setMode('offline');
+    await tapButton('Edit');
+    await typeText('Job title', 'Rotors');
+    await tapButton('Save');
+    await editOnServer(owner, estimate);
+
+    await phone.network.setMode('online');
+
+    await expectText(CONFLICT_MESSAGE);
+    await expectServerItems(owner, '/financial-docs', [{ title: 'Sprinklers', total: '245.00' }]);
+  });
+
+  test('is replaced by an open editor only after a confirmation', async () => {
+    const { owner, estimate } = await openSentEstimate();
+    await tapButton('Edit');
+    await typeText('Job title', 'Rotors');
+    await editOnServer(owner, estimate);
+    await waitForScreen(() => screen.getAllByText('$245.00', { includeHiddenElements: true }));
+
+    await tapButton('Save');
+    await tapDialogButton('Replace');
+
+    await expectServerItems(owner, '/financial-docs', [{ title: 'Rotors', total: '37.00' }]);
+  });
+
+  test.each([
+    ['Mark accepted', tapButton],
+    ['Share link', tapMenuItem],
+  ])('refuses %s on a phone that has not pulled it', async (label, tapAction) => {
+    const { server, estimate } = await openSentEstimate();
+    // A direct update leaves sync_version unchanged, so the phone does not pull it.
+    await server.queryRows('update financial_docs set revision_id = gen_random_uuid() where id = $1', [estimate.id]);
+
+    await tapAction(label);
+
+    await expectText(CONFLICT_MESSAGE);
+  });
+});
+
+test("a work order made from an estimate has the estimate's client, and no client picker", async () => {
+  const { owner, estimate } = await openSentEstimate();
+  await tapMenuItem('Create work order');
+  await selectOption('Lead', 'Maya Ortiz');
+  expect(screen.queryByRole('button', { name: 'Client' })).toBeNull();
+
+  await tapButton('Save');
+
+  await expectServerItems(owner, '/work-orders', [{ clientId: estimate.clientId }]);
 });
 
 test("offline, an estimate becomes a work order with no prices, and that an invoice with the estimate's lines", async () => {

@@ -1,6 +1,6 @@
 import { screen, waitFor, within } from '@testing-library/react-native';
 import { Svg } from 'react-native-svg';
-import { buildLine, createSentEstimate } from '../../server/test/financialDocFixtures';
+import { buildLine, createEstimate, createSentEstimate } from '../../server/test/financialDocFixtures';
 import { createOwner } from '../../server/test/fixtures';
 import { createPortalRequest, createVisitor, sendReview } from '../../server/test/portalFixtures';
 import {
@@ -85,6 +85,37 @@ test('an estimate is prefilled from its request, which becomes estimated', async
 
   await expectServerItems(owner, '/financial-docs', [{ title: 'Sprinkler is leaking', clientId: request.clientId }]);
   await expectServerItems(owner, '/requests', [{ status: 'estimated' }]);
+});
+
+describe("a request under another name with a client's phone number", () => {
+  const MISMATCH_MESSAGE = /Request: Sam Baker.*\sClient: Jordan Whitfield.*92 Orchard Ln/;
+
+  async function openMismatchedRequest() {
+    const fields = { name: 'Sam Baker', address: '1 Oak Ave', phone: request.phone };
+    const mismatchedRequest = await createPortalRequest(owner, fields);
+    await openDrawerScreen('Requests');
+    await tapButton('Sam Baker');
+    return mismatchedRequest;
+  }
+
+  test('shows a notice with both names', async () => {
+    await openMismatchedRequest();
+
+    await expectText(MISMATCH_MESSAGE);
+  });
+
+  test('has its estimate sent only after a confirmation', async () => {
+    const { id: requestId, clientId } = await openMismatchedRequest();
+    await createEstimate(owner, { requestId, clientId });
+    await tapButton(/Estimate #1/);
+
+    await tapButton('Share link');
+    await expectText('Is this the same client?');
+    await expectServerItems(owner, '/financial-docs', [{ portalToken: null }]);
+    await tapDialogButton('Yes, send');
+
+    await expectServerItems(owner, '/financial-docs', [{ status: 'sent' }]);
+  });
 });
 
 test('declining offers to delete the photos', async () => {

@@ -45,5 +45,10 @@ export const financialDocEntity = defineEntity({
   computedColumns,
   getWorkingSetCondition: (cutoff) =>
     or(isNull(financialDocs.closedAt), gte(financialDocs.closedAt, cutoff), hasWorkOrderInWorkingSet(cutoff)),
-  toRecord: (row) => ({ ...row, number: String(row.number), balanceDue: calculateBalanceDue(row) }),
+  toRecord: (row) => ({
+    ...row,
+    number: String(row.number),
+    revisionId: row.revisionId ?? row.id,
+    balanceDue: calculateBalanceDue(row),
+  }),
 });

@@ -3,7 +3,13 @@ import { getRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { financialDocEntity } from './entity.js';
 import { linkWorkOrders } from './links.js';
-import { assertHasLines, createStatusError, getFinancialDocOfType, saveFinancialDocChanges } from './records.js';
+import {
+  assertHasLines,
+  assertRevision,
+  createStatusError,
+  getFinancialDocOfType,
+  saveFinancialDocChanges,
+} from './records.js';
 
 function getEstimate(context, estimateId) {
   return getFinancialDocOfType(context, estimateId, 'estimate');
@@ -41,8 +47,10 @@ export async function recordClientAnswer(context, estimateId, { status, name, ve
 }
 
 /** Records an answer that the client gave to the office. Unlike a client, the office can change an answer. */
-export async function recordOfficeAnswer(context, estimateId, status) {
-  return saveAnswer(context, await getEstimate(context, estimateId), status);
+export async function recordOfficeAnswer(context, estimateId, status, { expectedRevisionId }) {
+  const estimate = await getEstimate(context, estimateId);
+  assertRevision(estimate, expectedRevisionId);
+  return saveAnswer(context, estimate, status);
 }
 
 /** Scheduling or invoicing an estimate implies that the client agreed to it. */

@@ -8,6 +8,12 @@ export function createStatusError({ id, status }, expectedStatuses) {
   return new ApiError(409, 'document_status_changed', message);
 }
 
+export function assertRevision({ id, revisionId }, expectedRevisionId = revisionId) {
+  if (revisionId === expectedRevisionId) return;
+  const message = `financialDocId ${id} has revisionId ${revisionId}; expected ${expectedRevisionId}`;
+  throw new ApiError(409, 'document_revision_changed', message);
+}
+
 export function assertHasLines({ id, lines }) {
   if (lines.length === 0) throw new ApiError(422, 'document_has_no_lines', `financialDocId ${id} has no lines`);
 }

@@ -9,6 +9,7 @@ import { renderFinancialDocPdf } from './pdf.js';
 import {
   createFinancialDocSchema,
   createPaymentSchema,
+  expectedRevisionSchema,
   financialDocQuerySchema,
   financialDocSchema,
   markPaidQuerySchema,
@@ -82,18 +83,21 @@ export const financialDocRoutes = [
   defineDocumentRoute('post', '/send', {
     operationId: 'sendFinancialDoc',
     summary: "Fixes the dates and makes the client's link live; a repeat returns the same link",
+    query: expectedRevisionSchema,
     response: sentFinancialDocSchema,
-    mutate: (context, { params }) => sendFinancialDoc(context, params.id),
+    mutate: (context, { params, query }) => sendFinancialDoc(context, params.id, query),
   }),
   defineDocumentRoute('post', '/accept', {
     operationId: 'acceptEstimate',
     summary: 'Records that the client accepted an estimate',
-    mutate: (context, { params }) => recordOfficeAnswer(context, params.id, 'accepted'),
+    query: expectedRevisionSchema,
+    mutate: (context, { params, query }) => recordOfficeAnswer(context, params.id, 'accepted', query),
   }),
   defineDocumentRoute('post', '/decline', {
     operationId: 'declineEstimate',
     summary: 'Records that the client declined an estimate',
-    mutate: (context, { params }) => recordOfficeAnswer(context, params.id, 'declined'),
+    query: expectedRevisionSchema,
+    mutate: (context, { params, query }) => recordOfficeAnswer(context, params.id, 'declined', query),
   }),
   defineDocumentRoute('post', '/work-orders', {
     operationId: 'addEstimateWorkOrder',

@@ -72,6 +72,7 @@ export const financialDocSchema = editableFieldsSchema
     number: z.string(),
     status: statusSchema,
     version: z.int().describe('Incremented by each edit'),
+    revisionId: idSchema.describe('Equals id until the first edit. Unlike version, an offline edit can choose it'),
     subtotal: moneySchema,
     tax: moneySchema,
     total: moneySchema,
@@ -103,8 +104,16 @@ export const createFinancialDocSchema = editableFieldsSchema.partial().extend({
   workOrderIds: z.array(idSchema).max(MAX_LINE_COUNT).optional(),
 });
 
+export const expectedRevisionSchema = z.object({
+  expectedRevisionId: idSchema.optional().describe('Refused when the document has another revisionId'),
+});
+
 export const updateFinancialDocSchema = editableFieldsSchema
-  .extend({ expectedStatus: statusSchema.describe('The edit is refused when the document has another status') })
+  .extend({
+    ...expectedRevisionSchema.shape,
+    expectedStatus: statusSchema.describe('The edit is refused when the document has another status'),
+    revisionId: idSchema.describe('The revisionId after this edit; random by default'),
+  })
   .partial();
 
 export const financialDocQuerySchema = pageQuerySchema.extend({

@@ -3,7 +3,7 @@ import { addDaysToDate, getDateInZone } from '@truckside/domain/dates';
 import { getDocumentPath } from '@truckside/domain/portalLinks';
 import { getRecord } from '../../db/records.js';
 import { financialDocEntity } from './entity.js';
-import { assertHasLines, createStatusError, saveFinancialDocChanges } from './records.js';
+import { assertHasLines, assertRevision, createStatusError, saveFinancialDocChanges } from './records.js';
 
 const PORTAL_TOKEN_BYTES = 16;
 
@@ -29,9 +29,10 @@ export async function issueFinancialDoc(context, financialDoc) {
   return saveFinancialDocChanges(context, financialDoc.id, changes, 'sent');
 }
 
-export async function sendFinancialDoc(context, financialDocId) {
+export async function sendFinancialDoc(context, financialDocId, { expectedRevisionId }) {
   const financialDoc = await getRecord(context, financialDocEntity, financialDocId);
   if (financialDoc.status === 'void') throw createStatusError(financialDoc, ['draft', 'sent', 'paid']);
+  assertRevision(financialDoc, expectedRevisionId);
   const issuedDoc = await issueFinancialDoc(context, financialDoc);
   return { ...issuedDoc, portalUrl: context.dependencies.publicUrl + getDocumentPath(issuedDoc.portalToken) };
 }

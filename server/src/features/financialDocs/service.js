@@ -1,4 +1,4 @@
-import { insertRows } from '../../db/bulkWrites.js';
+import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import {
   canChangeClient,
@@ -10,6 +10,7 @@ import {
 } from '@truckside/domain/financialDocs';
 import { calculateTotals } from '@truckside/domain/money';
 import { and, eq, isNull, sql } from 'drizzle-orm';
+import { insertRows } from '../../db/bulkWrites.js';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
@@ -21,7 +22,13 @@ import { refreshRequestStatus } from '../requests/status.js';
 import { financialDocEntity } from './entity.js';
 import { closeInvoicedEstimate } from './estimates.js';
 import { linkWorkOrders, releaseLinkedRecords } from './links.js';
-import { assertHasLines, createStatusError, recordFinancialDocActivities, saveFinancialDocChanges } from './records.js';
+import {
+  assertHasLines,
+  assertRevision,
+  createStatusError,
+  recordFinancialDocActivities,
+  saveFinancialDocChanges,
+} from './records.js';
 import { resolveDueDate } from './sending.js';
 import { financialDocs, workOrderLinks } from './tables.js';
 
@@ -106,14 +113,17 @@ function assertEditable(financialDoc, { expectedStatus = financialDoc.status, cl
   }
 }
 
-export async function updateFinancialDoc(context, financialDocId, { expectedStatus, ...changes }) {
+export async function updateFinancialDoc(context, financialDocId, edit) {
+  const { expectedStatus, expectedRevisionId, revisionId = randomUUID(), ...changes } = edit;
   const previous = await getRecord(context, financialDocEntity, financialDocId);
   assertEditable(previous, { expectedStatus, clientId: changes.clientId });
+  assertRevision(previous, expectedRevisionId);
   if (changes.clientId) await getRecord(context, clientEntity, changes.clientId);
 
   const impliedChanges = changes.discount === undefined ? {} : { discountRate: null };
   const next = await updateRecord(context, financialDocEntity, financialDocId, { ...impliedChanges, ...changes });
-  if (isDeepStrictEqual(next, previous)) return next;
+  // The phone's next queued edit expects this revisionId, even when the content is unchanged.
+  if (isDeepStrictEqual(next, previous)) return updateRecord(context, financialDocEntity, next.id, { revisionId });
   const isIssued = next.portalToken !== null;
   if (isIssued) assertHasLines(next);
   const derivedFields = {
@@ -122,6 +132,7 @@ export async function updateFinancialDoc(context, financialDocId, { expectedStat
     closedAt: null,
     dueDate: isIssued ? resolveDueDate(next) : next.dueDate,
     version: previous.version + 1,
+    revisionId,
   };
   return saveFinancialDocChanges(context, financialDocId, derivedFields, 'updated');
 }

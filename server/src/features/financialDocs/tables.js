@@ -29,6 +29,7 @@ export const financialDocs = defineTenantTable(
     dueDate: date(),
     status: text().notNull().default('draft'),
     version: integer().notNull().default(1),
+    revisionId: uuid(),
     portalToken: text().unique(),
     answeredBy: text(),
     answeredAt: instantColumn(),

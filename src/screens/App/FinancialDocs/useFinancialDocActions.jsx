@@ -40,6 +40,7 @@ export function useFinancialDocActions(financialDoc) {
   const canAnswer = hasLines && type === 'estimate' && !invoiceId;
   const canSchedule = hasLines && type === 'estimate' && status !== 'declined';
   const postAction = (action, request) => postFinancialDocAction(workspace, id, action, request);
+  const postAnswer = (action) => postAction(action, { params: { expectedRevisionId: financialDoc.revisionId } });
 
   function defineAction(icon, labelKey, action, { confirmation, successMessage } = {}) {
     const label = t(labelKey);
@@ -61,12 +62,12 @@ export function useFinancialDocActions(financialDoc) {
 
   const actions = {
     edit: canEditFinancialDoc(financialDoc) && defineAction('pencil-outline', 'edit', openEditor),
-    sendBySms: canSend && defineAction('message-text-outline', 'send.sms', () => sendBySms(id)),
-    shareLink: canSend && defineAction('share-variant-outline', 'send.link', () => shareLink(id)),
-    sharePdf: canSend && defineAction('file-send-outline', 'send.pdf', () => sharePdf(id)),
+    sendBySms: canSend && defineAction('message-text-outline', 'send.sms', () => sendBySms(financialDoc)),
+    shareLink: canSend && defineAction('share-variant-outline', 'send.link', () => shareLink(financialDoc)),
+    sharePdf: canSend && defineAction('file-send-outline', 'send.pdf', () => sharePdf(financialDoc)),
     previewPdf: defineAction('file-eye-outline', 'send.preview', previewPdf),
-    accept: canAnswer && status !== 'accepted' && defineAction('check', 'answer.accept', () => postAction('accept')),
-    decline: canAnswer && status !== 'declined' && defineAction('close', 'answer.decline', () => postAction('decline')),
+    accept: canAnswer && status !== 'accepted' && defineAction('check', 'answer.accept', () => postAnswer('accept')),
+    decline: canAnswer && status !== 'declined' && defineAction('close', 'answer.decline', () => postAnswer('decline')),
     schedule: canSchedule && defineAction('clipboard-plus-outline', 'createWorkOrder', openWorkOrderForm),
     convert:
       canSchedule &&

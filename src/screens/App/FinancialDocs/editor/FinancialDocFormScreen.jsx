@@ -6,6 +6,7 @@ import NoticeBanner from '@components/molecules/NoticeBanner';
 import SectionCard from '@components/molecules/SectionCard';
 import TextField from '@components/molecules/TextField';
 import FormScreen from '@components/organisms/FormScreen';
+import { useConfirmation } from '@context/ConfirmationContext';
 import { useWorkspace } from '@context/SessionContext';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { updateAiDraft } from '@repositories/aiDrafts';
@@ -31,6 +32,7 @@ import TotalsEditor from './TotalsEditor';
 export default function FinancialDocFormScreen({ navigation, route }) {
   const { t } = useTranslation('financialDocs');
   const workspace = useWorkspace();
+  const requestConfirmation = useConfirmation();
   const { sendBySms } = useFinancialDocSender();
   const savedDoc = useInitialRecord('financialDocs', route.params.financialDocId);
   const initialAiDraft = useInitialRecord('aiDrafts', route.params.aiDraftId);
@@ -44,7 +46,24 @@ export default function FinancialDocFormScreen({ navigation, route }) {
   const isAiDrafted = aiDrafts.length > 0 || Boolean(initialFields.aiDrafted);
   const isDraft = status === 'draft';
 
-  /** Saves and leaves the form. Returns the document's id. */
+  const getCurrentDoc = (financialDocId) => workspace.view.getRecord('financialDocs', financialDocId);
+
+  /** Returns the edited document, or null when the user declines to replace an edit made since the form opened. */
+  async function saveEdit(fields, changes) {
+    if (Object.keys(changes).length === 0) return savedDoc;
+    const { revisionId } = getCurrentDoc(savedDoc.id) ?? savedDoc;
+    if (revisionId === savedDoc.revisionId) return updateFinancialDoc(workspace, savedDoc, changes);
+
+    const isConfirmed = await requestConfirmation({
+      title: t('conflict.title'),
+      message: t('conflict.message'),
+      confirmLabel: t('conflict.confirm'),
+      isDestructive: true,
+    });
+    return isConfirmed ? updateFinancialDoc(workspace, { ...savedDoc, revisionId }, fields) : null;
+  }
+
+  /** Saves and leaves the form. Returns the saved document, or null when nothing was saved. */
   async function saveDocument(values, changedValues, { requiresLines = !isDraft } = {}) {
     const fields = convertToApiFields(values);
     const violationCode =
@@ -54,23 +73,25 @@ export default function FinancialDocFormScreen({ navigation, route }) {
     if (violationCode) throw new AppError(violationCode, `The ${type} violates the rule ${violationCode}`);
 
     const aiFields = aiDrafts.length > 0 && { aiDrafted: true };
-    if (savedDoc) await updateFinancialDoc(workspace, savedDoc, { ...convertToApiFields(changedValues), ...aiFields });
-    const financialDocId =
-      savedDoc?.id ?? (await createFinancialDoc(workspace, { ...initialFields, ...fields, ...aiFields }));
+    const financialDoc = savedDoc
+      ? await saveEdit({ ...fields, ...aiFields }, { ...convertToApiFields(changedValues), ...aiFields })
+      : getCurrentDoc(await createFinancialDoc(workspace, { ...initialFields, ...fields, ...aiFields }));
+    if (!financialDoc) return null;
+    const financialDocId = financialDoc.id;
     for (const aiDraft of aiDrafts) await updateAiDraft(workspace, aiDraft, { financialDocId });
 
     if (savedDoc) navigation.goBack();
     else navigation.replace('FinancialDoc', { financialDocId });
-    return financialDocId;
+    return financialDoc;
   }
 
   async function saveWithToast(values, changedValues) {
-    await saveDocument(values, changedValues);
-    showSuccessToast(t('common:saved'));
+    if (await saveDocument(values, changedValues)) showSuccessToast(t('common:saved'));
   }
 
   async function saveAndSend(values, changedValues) {
-    await sendBySms(await saveDocument(values, changedValues, { requiresLines: true }));
+    const financialDoc = await saveDocument(values, changedValues, { requiresLines: true });
+    if (financialDoc) await sendBySms(financialDoc);
   }
 
   // The card stays in view: above the lines when it opens with the screen, and otherwise under its button.

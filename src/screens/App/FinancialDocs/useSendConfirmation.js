@@ -1,0 +1,35 @@
+import { useTranslation } from 'react-i18next';
+import { useConfirmation } from '@context/ConfirmationContext';
+import { useWorkspace } from '@context/SessionContext';
+import { listDocRequests } from '@repositories/financialDocs';
+import { findMismatchedClient } from '@repositories/requests';
+import { formatClientMismatch } from '@screens/App/Requests/clientMismatch';
+
+/** Returns `confirmSend(financialDoc)`, which resolves with false when the user declines one of its confirmations. */
+export function useSendConfirmation() {
+  const { t } = useTranslation('assistant');
+  const { view } = useWorkspace();
+  const requestConfirmation = useConfirmation();
+
+  function confirmUncheckedLines({ lines }) {
+    const count = lines.filter((line) => line.needsReview).length;
+    if (count === 0) return true;
+    return requestConfirmation({
+      title: t('unchecked.title'),
+      message: t('unchecked.message', { count }),
+      confirmLabel: t('unchecked.confirm'),
+    });
+  }
+
+  function confirmRequester(financialDoc) {
+    const request = listDocRequests(view, financialDoc).find((candidate) => findMismatchedClient(view, candidate));
+    if (!request) return true;
+    return requestConfirmation({
+      title: t('requests:mismatch.title'),
+      message: formatClientMismatch(request, findMismatchedClient(view, request)),
+      confirmLabel: t('requests:mismatch.confirm'),
+    });
+  }
+
+  return async (financialDoc) => (await confirmUncheckedLines(financialDoc)) && confirmRequester(financialDoc);
+}
