@@ -1,5 +1,6 @@
 import { MAX_IMPORT_ROW_COUNT } from '@truckside/domain/imports';
 import { unzipSync, zipSync } from 'fflate';
+import iconv from 'iconv-lite';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { createClient, createEmployee, createOwner, runConcurrently } from '../../../test/fixtures.js';
@@ -75,6 +76,12 @@ test.each([
     'namesakes with different phones',
     'Name,Phone\nJo Lee,\nJo Lee,5035550101\nJo Lee,5035550102',
     [{ name: 'Jo Lee' }, { name: 'Jo Lee' }],
+  ],
+  ['one accent in English UTF-8', 'Name,Notes\nJosé,the gate is on the side of the house', [{ name: 'José' }]],
+  [
+    'one accent in Windows-1252',
+    iconv.encode('Name,Phone\nMuñoz,\nNovak Kowalski,', 'windows-1252'),
+    [{ name: 'Muñoz' }, { name: 'Novak Kowalski' }],
   ],
   ['a surname column', 'Nombre;Apellido\nMariano;Ría', [{ name: 'Mariano Ría' }]],
   ['a phone extension', 'Name,Phone\nJo,503-555-0101 x12', [{ phone: '+15035550101', notes: '503-555-0101 x12' }]],

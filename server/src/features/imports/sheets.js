@@ -1,13 +1,16 @@
-import { detect as detectEncoding } from 'chardet';
+import { MAX_IMPORT_FILE_BYTES } from '@truckside/domain/imports';
 import { unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
+import { chardet } from 'jschardet';
 import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
 import { ApiError } from '../../errors.js';
 
 /** @typedef {{ rows: string[][], name?: string, brokenQuoteRowNumber?: number }} Sheet */
 
+// What programs write in English and Spanish locales. With every code page allowed, "Muñoz" is read as "Muńoz".
+const ENCODINGS = ['utf-8', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1252'];
 const SEPARATORS = [',', ';', '\t', '|'];
 // file-type reports a large workbook as a plain ZIP when its content types are in a late entry.
 const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
@@ -52,7 +55,8 @@ async function readWorkbook(bytes) {
 }
 
 function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
-  const text = iconv.decode(bytes, detectEncoding(bytes)).replace(/\r{1,2}\n|\r/g, '\n');
+  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_FILE_BYTES });
+  const text = iconv.decode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n');
   const parseText = (options) => Papa.parse(text, { newline: '\n', ...options });
   // Papa's own guess is misled by a title line, so the separator is the one that yields the most known column names.
   const scores = SEPARATORS.map((delimiter) => scoreRows(parseText({ delimiter, preview: searchedRowCount }).data));
