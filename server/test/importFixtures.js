@@ -1,8 +1,9 @@
 import { buildUploadForm } from '../dev/uploadForm.js';
 
 /** Sends `content`, which is text or bytes, to an import route, and returns the response. */
-export function sendImport(session, content, { importType = 'clients', isDryRun = false, ...fields } = {}) {
-  return session.send('POST', `/imports/${importType}?dryRun=${isDryRun}`, buildUploadForm(fields, content, 'list'));
+export function sendImport(session, content, { importType = 'clients', isDryRun = false, headers, ...fields } = {}) {
+  const form = buildUploadForm(fields, content, 'list');
+  return session.send('POST', `/imports/${importType}?dryRun=${isDryRun}`, form, headers);
 }
 
 /** Returns a header and `clientCount` rows of distinct clients. */

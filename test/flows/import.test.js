@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import { createClient, createOwner } from '../../server/test/fixtures';
 import { expectServerItems, expectText, openDrawerScreen, selectOption, tapButton } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
@@ -13,8 +14,8 @@ async function launchAtScreen(drawerName, ...buttonNames) {
   return { owner, phone };
 }
 
-async function chooseFile({ services }, text) {
-  const file = services.localFiles.createPickedFile(Buffer.from(text), { name: 'List.csv', mime: 'text/csv' });
+async function chooseFile({ services }, content) {
+  const file = services.localFiles.createPickedFile(Buffer.from(content), { name: 'List.csv', mime: 'text/csv' });
   services.pickDocuments.mockResolvedValueOnce([file]);
   await tapButton('Choose a file');
 }
@@ -42,6 +43,18 @@ test('an unknown price column is chosen by hand', async () => {
 
   await expectText('1 item imported');
   await expectServerItems(owner, '/price-list-items', [{ name: 'Mulch', unitPrice: '45.50' }]);
+});
+
+test("another of the workbook's sheets is chosen in the preview", async () => {
+  const { owner, phone } = await launchAtScreen('Clients', 'Import clients');
+  await chooseFile(phone, readFileSync('server/test/importFiles/clients-two-sheets.xlsx'));
+  await expectText('Elm Laundry');
+
+  await selectOption('Sheet', 'South');
+  await expectText('Rose City Vet');
+  await tapButton('Import 1 client');
+
+  await expectServerItems(owner, '/clients', [{ name: 'Harbor Dental' }, { name: 'Rose City Vet' }]);
 });
 
 test('a refused file gets a message with the row', async () => {

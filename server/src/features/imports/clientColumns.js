@@ -6,6 +6,8 @@ const ADDRESS_PREFIXES = [
   'service',
   'property',
   'site',
+  'jobsite',
+  'job',
   'shipping',
   'ship',
   'address\\d+(?=[a-z])',
@@ -31,13 +33,18 @@ export const CLIENT_COLUMN_RULES = defineColumnRules([
   ['lastName', '(last|family|sur)name|last|apellidos?'],
   ['company', '(company|business|organi[sz]ation1?)(name)?|empresa|compania|razonsocial'],
   ['phone', `(main|primary)(phone|number)${PHONE}`],
-  ['phone', `(mobile|cell)${PHONE}|(telefono)?(celular|movil)`],
+  ['phone', `(mobile|cell)${PHONE}|(tel|telefono)?(cel|celular|movil)`],
   ['phone', `(home|work|business|other|company|contact|customer|client)?(phone|telephone|tel)${PHONE}\\d*(value)?`],
-  ['phone', '(home|work)number|(numerode)?telefonos?\\d*'],
+  [
+    'phone',
+    '(home|work|contact)number|((numero|num|no)(de)?)?telefonos?(de)?(contacto|casa|trabajo|oficina|fijo)?\\d*',
+  ],
+  ['phone', 'whatsapp'],
   ['email', '(main|primary|contact|customer|client)?emails?\\d*(address|value)?|correo(electronico)?'],
-  ['addressLine2', `${PREFIX}(street|address|streetaddress)(line)?[23]|apt|suite|unit`],
-  ['address', `${PREFIX}((street|address|streetaddress)(line)?1?|formatted)|direccion|domicilio|calle`],
-  ['city', `${PREFIX}(city|town)|ciudad|localidad|municipio`],
+  ['addressLine2', `${PREFIX}(street|address|streetaddress)(line)?[23]|apt|suite|unit|colonia`],
+  ['address', `${PREFIX}((street|address|streetaddress)(line)?1?|formatted)`],
+  ['address', '(direccion|domicilio)(del?)?(servicio|trabajo|cliente|facturacion)?|calle(ynumero)?'],
+  ['city', `${PREFIX}(city|town|citystate(zip)?)|ciudad|localidad|municipio`],
   ['state', `${PREFIX}(state|province|stateprovince|region)|estado|provincia`],
   ['postalCode', `${PREFIX}(zip|postal|zippostal|post)(code)?|codigopostal|cp`],
   ['notes', 'notes?|comments?|notas?|comentarios|observaciones'],
@@ -46,9 +53,17 @@ export const CLIENT_COLUMN_RULES = defineColumnRules([
 ]);
 
 function getAddressPrefix({ header }) {
-  const key = getComparisonKey(header);
+  // Spanish puts the kind of address last.
+  const key = getComparisonKey(header).replace(/^.*facturacion$/, 'billing');
   const matches = ADDRESS_PREFIXES.map((source, rank) => ({ rank, text: key.match(`^${source}`)?.[0] }));
   return matches.find(({ text }) => text) ?? { rank: ADDRESS_PREFIXES.indexOf(''), text: '' };
+}
+
+/** In "Service address, City, Zip", the parts with no prefix belong to the street before them. */
+function getGroupPrefix(column, streetColumns) {
+  const hasPrefix = (addressColumn) => getAddressPrefix(addressColumn).text !== '';
+  if (hasPrefix(column) || !streetColumns.every(hasPrefix)) return getAddressPrefix(column);
+  return getAddressPrefix(streetColumns.findLast(({ index }) => index < column.index) ?? streetColumns[0] ?? column);
 }
 
 function splitIntoAddresses(columns) {
@@ -63,9 +78,10 @@ function splitIntoAddresses(columns) {
 
 /** Returns the columns of each address in a row, main address first. Headers with one prefix form one address. */
 export function groupAddressColumns(columns) {
+  const streetColumns = columns.filter(({ field }) => field === 'address');
   const addressColumns = columns
     .filter(({ field }) => ADDRESS_FIELDS.includes(field))
-    .map((column) => ({ ...column, prefix: getAddressPrefix(column) }))
+    .map((column) => ({ ...column, prefix: getGroupPrefix(column, streetColumns) }))
     .sort(
       ({ prefix: first }, { prefix: second }) =>
         first.rank - second.rank || first.text.localeCompare(second.text, 'en', { numeric: true }),

@@ -8,8 +8,10 @@ import { getComparisonKey } from './columns.js';
 import { assertWithinLimits, convertRows, createRowReader, parseName, RowError } from './rows.js';
 
 const VALUE_SEPARATOR = ':::';
-const PHONE_SEPARATOR = /:::|[;,|\n]| \/ | or |\b(?:phone|mobile|cell|home|work|other):|(?=\bfax:)/i;
-const EMAIL_SEPARATOR = /:::|[;,|\n]/;
+const PHONE_SEPARATOR =
+  /:::|[;,|\n]| \/ |(?<=\d{4})\/(?=\(?\d{3}\D{0,2}\d{3}\D?\d{4})| or |\b(?:phone|mobile|cell|home|work|other):|(?=\bfax:)/i;
+const EMAIL_SEPARATOR = /:::|[;,|/\n]|\bmailto:|(?<=@\S{1,255}) (?=\S{1,64}@)/i;
+const NAMED_EMAIL_PATTERN = /^[^<@]*<(.+)>$/;
 const ZIP_CODE_COUNTRIES = ['US', 'PR'];
 const PHONE_REMARK_PATTERN = /[a-z#]/i;
 
@@ -29,15 +31,22 @@ function removeDuplicates(texts) {
   return [...textsByKey.values()];
 }
 
-/** Undoes a spreadsheet's number format on a phone number or postal code: 97,229 and 97229.0 are 97229. */
+/** Undoes a spreadsheet's number format on a phone number or postal code: 97,229, 97229.0 and 9.7229E+04. */
 function removeNumberFormat(text) {
+  const [, fractionDigits, exponent] = text.match(/^\d[.,](\d+)E\+?(\d+)$/i) ?? [];
+  if (exponent) {
+    if (fractionDigits.length !== Number(exponent)) throw new RowError('rounded_number', text);
+    return text[0] + fractionDigits;
+  }
   return /^(\d+|\d{1,3}(,\d{3})+)(\.00?)?$/.test(text) ? text.replace(/,|\.0+$/g, '') : text;
 }
 
 function restorePostalCode(text, country) {
   const code = removeNumberFormat(text);
-  // A spreadsheet drops a ZIP code's leading zeros.
-  return ZIP_CODE_COUNTRIES.includes(country) && /^\d{3,4}$/.test(code) ? code.padStart(5, '0') : code;
+  if (!ZIP_CODE_COUNTRIES.includes(country)) return code;
+  // A spreadsheet drops a ZIP code's leading zeros, and stores a ZIP+4 code without its hyphen.
+  if (/^\d{7,9}$/.test(code)) return `${code.slice(0, -4).padStart(5, '0')}-${code.slice(-4)}`;
+  return /^\d{3,4}$/.test(code) ? code.padStart(5, '0') : code;
 }
 
 function readName({ getText }) {
@@ -60,7 +69,8 @@ function readPhones(row, country) {
 }
 
 function readEmails(row) {
-  const emails = splitTexts(row.listTexts('email'), EMAIL_SEPARATOR);
+  const texts = splitTexts(row.listTexts('email'), EMAIL_SEPARATOR);
+  const emails = texts.map((text) => text.replace(NAMED_EMAIL_PATTERN, '$1'));
   const invalidEmail = emails.find((email) => !emailSchema.safeParse(email).success);
   if (invalidEmail) throw new RowError('invalid_email', invalidEmail);
   return emails;
@@ -126,7 +136,7 @@ function getIdentity({ name, phone, email, address, additionalAddresses }) {
   return { name, details: [phone, email, address, ...additionalAddresses] };
 }
 
-/** @type {import('./parseFile.js').ImportFormat} */
+/** @type {import('./formats.js').ImportFormat} */
 export const clientFormat = {
   columnRules: CLIENT_COLUMN_RULES,
   requiredFieldGroups: [['name', 'firstName', 'lastName', 'company']],

@@ -1,12 +1,15 @@
+import { randomUUID } from 'node:crypto';
 import { MAX_IMPORT_ROW_COUNT } from '@truckside/domain/imports';
 import { unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
+import Papa from 'papaparse';
 import { describe, expect, test } from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import { createClient, createEmployee, createOwner, runConcurrently } from '../../../test/fixtures.js';
-import { sendImport } from '../../../test/importFixtures.js';
+import { buildClientRows, sendImport } from '../../../test/importFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
 import { createTestApp } from '../../../test/testApp.js';
+import { BATCH_SIZE } from './service.js';
 
 const CLIENTS_CSV = 'Name,Phone\nHARBOR DENTAL,(503) 555-0123\nElm Laundry,503-555-0188\nRose City Vet,';
 const SHEET_ROWS = [
@@ -39,6 +42,27 @@ test('importing twice adds nothing, even concurrently', async () => {
 
   expect(responses.map(({ body }) => body.added.count).sort()).toEqual([0, 3]);
   expect(await listClients(owner)).toHaveLength(3);
+});
+
+test('concurrent imports of several batches add each client once', async () => {
+  const owner = await createOwner(createTestApp());
+  const content = Papa.unparse(buildClientRows(2 * BATCH_SIZE + 1));
+
+  const [first, second] = await runConcurrently(2, () => sendImport(owner, content));
+
+  expect(first.body.added.count + second.body.added.count).toBe(2 * BATCH_SIZE + 1);
+  expect(Object.keys((await createSyncReplica(owner).pull()).clients)).toHaveLength(2 * BATCH_SIZE + 1);
+});
+
+test('a retry with the same idempotency key returns the first report', async () => {
+  const owner = await createOwner(createTestApp());
+  const options = { headers: { 'Idempotency-Key': randomUUID() } };
+  const { body: firstReport } = await sendImport(owner, CLIENTS_CSV, options);
+
+  const { body: secondReport } = await sendImport(owner, CLIENTS_CSV, options);
+
+  expect(firstReport.added.count).toBe(3);
+  expect(secondReport).toEqual(firstReport);
 });
 
 test('imported clients arrive in the next pull', async () => {
@@ -91,6 +115,30 @@ test.each([
     [{ phone: '+15035550101' }, { phone: '+15035550102' }],
   ],
   ['a ZIP code without its leading zero', 'Name,Zip\nJo,7601.0', [{ address: '07601' }]],
+  ['a ZIP+4 code stored as a number', 'Name,Zip\nJo,76011234', [{ address: '07601-1234' }]],
+  ['a whole phone in scientific notation', 'Name,Phone\nJo,5.035550101E+09', [{ phone: '+15035550101' }]],
+  [
+    'two phones joined by a slash',
+    'Name,Phone\nJo,503-555-0101/503-555-0102',
+    [{ phone: '+15035550101', notes: '+15035550102' }],
+  ],
+  ['an email with a name', 'Name,Email\nJo,Jo Lee <jo@example.com>', [{ email: 'jo@example.com' }]],
+  [
+    'two emails joined by a space',
+    'Name,Email\nJo,jo@example.com al@example.com',
+    [{ email: 'jo@example.com', notes: 'al@example.com' }],
+  ],
+  [
+    'Spanish billing and service addresses',
+    'Cliente;Dirección de facturación;Dirección de servicio;Ciudad;Cel.\nAna;PO Box 2;1 Elm St;Salem;5035550101',
+    [{ address: '1 Elm St, Salem', additionalAddresses: ['PO Box 2'], phone: '+15035550101' }],
+  ],
+  [
+    'a plain city after a service address',
+    'Name,Service Address,City,Zip,Billing Address\nJo,1 Elm St,Salem,97301,PO Box 2',
+    [{ address: '1 Elm St, Salem, 97301', additionalAddresses: ['PO Box 2'] }],
+  ],
+  ['a closing count', 'Name\nJo\nTotal: 1', [{ name: 'Jo' }]],
   ['a decorative row', 'Name,Phone\n=====,\nJo,', [{ name: 'Jo' }]],
   ['a fax number', 'Customer,Phone Numbers\nJo,Fax: (503) 555-0101', [{ phone: null }]],
   ['placeholders', 'Name,Phone,Email\nJo,N/A,-', [{ phone: null, email: null }]],
@@ -102,7 +150,8 @@ test.each([
 test.each([
   [',5035550101,', 'missing_name', ''],
   ['Jo,555-01,', 'invalid_phone', '555-01'],
-  ['Jo,5.03555E+09,', 'invalid_phone', '5.03555E+09'],
+  ['Jo,5.03555E+09,', 'rounded_number', '5.03555E+09'],
+  ['#REF!,,', 'formula_error', '#REF!'],
   ['Jo,,jo at home', 'invalid_email', 'jo at home'],
   ['Lee, Jo,5035550101,jo@example.com', 'extra_cells', 'jo@example.com'],
   [`${'J'.repeat(201)},,`, 'too_long', 'J'.repeat(80)],
@@ -113,10 +162,43 @@ test.each([
   expect(clients).toMatchObject([{ name: 'Elm Laundry' }]);
 });
 
+test("Excel's sep= line has no row number", async () => {
+  const { problems } = await importIntoNewCompany('sep=;\r\nName;Phone\r\nJo;555');
+
+  expect(problems.rows).toMatchObject([{ rowNumber: 2 }]);
+});
+
+describe('a workbook with several sheets', () => {
+  const writeWorkbook = () =>
+    writeExcelFile([
+      { sheet: 'Help', data: [['Fill in one row for each client']] },
+      { sheet: 'North', data: [['Name'], ['Rose City Vet']] },
+      { sheet: 'South', data: SHEET_ROWS },
+    ]).toBuffer();
+
+  test('is read from the sheet with the most known columns, and the report names the other lists', async () => {
+    expect(await importIntoNewCompany(await writeWorkbook())).toMatchObject({
+      sheetName: 'South',
+      sheetNames: ['South', 'North'],
+      clients: [{ name: 'Elm Laundry', phone: '+15035550188' }],
+    });
+  });
+
+  test('is read from the sheet that sheetName selects', async () => {
+    const { clients } = await importIntoNewCompany(await writeWorkbook(), { sheetName: 'North' });
+
+    expect(clients).toMatchObject([{ name: 'Rose City Vet' }]);
+  });
+
+  test('is refused when sheetName is unknown', async () => {
+    const { error } = await importIntoNewCompany(await writeWorkbook(), { sheetName: 'East' });
+
+    expect(error.fields).toHaveProperty('sheetName');
+  });
+});
+
 describe('a refused import changes nothing', () => {
   const writeWorkbook = () => writeExcelFile(SHEET_ROWS).toBuffer();
-  const writeTwoSheets = () =>
-    writeExcelFile(['North', 'South'].map((sheet) => ({ sheet, data: SHEET_ROWS }))).toBuffer();
 
   async function writeOversizedWorkbook() {
     return zipSync(
@@ -131,12 +213,18 @@ describe('a refused import changes nothing', () => {
   }
 
   test.each([
-    ['no content', () => '', { code: 'import_header_missing' }],
+    ['no content', () => '', { code: 'import_empty' }],
+    ['only a header', () => 'Name,Phone\n', { code: 'import_empty' }],
+    ['a PDF', () => '%PDF-1.4\n/Name\n/F1', { code: 'import_unsupported_type', fields: { fileType: 'PDF' } }],
+    [
+      'an .xls file',
+      () => Buffer.from('d0cf11e0a1b11ae1'.padEnd(1024, '0'), 'hex'),
+      { code: 'import_legacy_workbook' },
+    ],
     ['no header', () => 'Elm Laundry,5035550188', { code: 'import_header_missing' }],
     ['no name column', () => 'Who,Phone\nJo,5035550188', { code: 'invalid_input' }],
     ['an unclosed quote', () => 'Name\nJo\n"Elm\nSam', { code: 'import_broken_quote', fields: { rowNumber: '3' } }],
     ['too many rows', () => `Name${'\nJo'.repeat(MAX_IMPORT_ROW_COUNT + 1)}`, { code: 'import_too_large' }],
-    ['two sheets', writeTwoSheets, { code: 'import_multiple_sheets', fields: { sheetNames: 'North, South' } }],
     ['an unpacked size over the limit', writeOversizedWorkbook, { code: 'import_too_large' }],
     ['a missing workbook part', writeDamagedWorkbook, { code: 'import_unreadable' }],
   ])('%s', async (description, writeFile, expectedError) => {
@@ -153,6 +241,9 @@ describe('a price list', () => {
     ['$1,850', '1850.00'],
     ['1.850,50 €', '1850.50'],
     ['12,5', '12.50'],
+    ['EUR 1 250,00', '1250.00'],
+    ['12.50 USD', '12.50'],
+    ['MX$1,200.00', '1200.00'],
     ['85.0000', '85.00'],
   ])('reads %s as %s', async (text, unitPrice) => {
     expect((await importPrices(`Patio;${text};Yes`)).added.rows).toMatchObject([{ fields: { unitPrice } }]);
@@ -163,6 +254,7 @@ describe('a price list', () => {
     ['Mulch;12,50;\nPatio;1,850;', 'ambiguous_price'],
     ['Discount;-5;', 'invalid_price'],
     ['Markup;15%;', 'invalid_price'],
+    ['Mow;45 50;', 'invalid_price'],
     ['Patio;;', 'missing_price'],
     ['Patio;5;maybe', 'invalid_boolean'],
     ['Patio;5;\npatio;6;', 'repeated_name'],

@@ -9,13 +9,17 @@ import { assertWithinLimits, convertRows, createRowReader, parseName, RowError }
 const DECIMAL_COMMA_PATTERN = /,\d{1,2}\D*$/;
 // One separator before three digits may mark thousands or decimals.
 const SINGLE_SEPARATOR_PATTERN = /^\D*[1-9]\d{0,2}([.,])\d{3}\D*$/;
+// A percentage, or two numbers: a space separates thousands only before three digits.
+const NON_PRICE_PATTERN = /%|\d\s+(?!\d{3}\b)\d/;
+const CURRENCY_CODES = Intl.supportedValuesOf('currency').join('|');
+const CURRENCY_PATTERN = new RegExp(`^(${CURRENCY_CODES}|[A-Z]{1,2}\\$)|(${CURRENCY_CODES})$`, 'gi');
 
 function parsePrice(text, hasDecimalCommas) {
   if (text === '') throw new RowError('missing_price');
   const separator = text.match(SINGLE_SEPARATOR_PATTERN)?.[1];
   if (separator === '.' || (separator && hasDecimalCommas)) throw new RowError('ambiguous_price', text);
-  const amount = parseDecimalInput(text.replace(/([.,]\d\d)00+$/, '$1'), 2);
-  if (amount === null || text.includes('%')) throw new RowError('invalid_price', text);
+  const amount = parseDecimalInput(text.replace(CURRENCY_PATTERN, '').replace(/([.,]\d\d)00+$/, '$1'), 2);
+  if (amount === null || NON_PRICE_PATTERN.test(text)) throw new RowError('invalid_price', text);
   return normalizeAmount(amount);
 }
 
@@ -35,16 +39,20 @@ function readItem(row, hasDecimalCommas) {
 // Punctuation counts in an item's name: 1/2" pipe is not 12" pipe.
 const getNameKey = ({ name }) => normalizeSearchText(name);
 
-/** @type {import('./parseFile.js').ImportFormat} */
+/** @type {import('./formats.js').ImportFormat} */
 export const priceListFormat = {
   columnRules: defineColumnRules([
-    ['name', '(productservice|product|service|item)?(full)?name|nombre'],
+    ['name', '(productservice|product|service|item)?(full)?name|nombre((del?)?(producto|servicio|articulo))?'],
     ['name', 'productservice|product|service|item|producto|servicio|articulo|concepto'],
     ['description', 'salesdescription'],
-    ['description', 'description|descripcion|details|detalle'],
+    [
+      'description',
+      '(product|service|item)?description|descripcion((del?)?(producto|servicio|articulo))?|details|detalle',
+    ],
     ['unitPrice', '(unit|sales?|selling)price(rate)?|precio(unitario|deventa)'],
-    ['unitPrice', 'price|rate|precio|tarifa'],
+    ['unitPrice', '(price|rate|precio|tarifa)(each|perunit|porunidad|usd|cad|mxn|eur)?'],
     ['taxable', 'taxable|gravable|imponible'],
+    ['taxable', 'tax|taxed|iva|(lleva)?impuesto'],
     ['active', 'active|activo'],
   ]),
   requiredFieldGroups: [['name'], ['unitPrice']],

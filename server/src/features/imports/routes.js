@@ -16,9 +16,9 @@ function defineImportRoute({ importType, entity, fieldsSchema, ...route }) {
     multipart: { fileField: 'file', maxFileBytes: MAX_IMPORT_FILE_BYTES },
     body: createImportFormSchema(importType),
     response: createImportReportSchema(importType, fieldsSchema),
-    async handle(context, { query, body: { columnFields }, files: [file] }) {
+    async handle(context, { query, body, files: [file] }) {
       const bytes = await file.readBytes();
-      return importFile(context, { importType, entity, bytes, columnFields, isDryRun: query.dryRun === 'true' });
+      return importFile(context, { ...body, importType, entity, bytes, isDryRun: query.dryRun === 'true' });
     },
   };
 }

@@ -2,8 +2,23 @@ import { groupByKey } from '@truckside/domain/collections';
 import { normalizeSearchText } from '@truckside/domain/search';
 
 const PLACEHOLDER_PATTERN = /^(#?n\/a|null|none|[-–—?]+)$/i;
-const TRUE_TEXTS = ['true', 't', 'yes', 'y', '1', 'x', 'si', 'verdadero', 'taxable', 'active'];
-const FALSE_TEXTS = ['false', 'f', 'no', 'n', '0', 'falso', 'nontaxable', 'non-taxable', 'exempt', 'inactive'];
+const FORMULA_ERROR_PATTERN = /^#[¡¿]?(div\/0|error|name|nombre|null|num|ref|spill|valor|value)[!?]$/i;
+const TRUE_TEXTS = ['true', 't', 'yes', 'y', '1', 'x', 'si', 'verdadero', 'taxable', 'tax', 'active', 'activo'];
+const FALSE_TEXTS = [
+  'false',
+  'f',
+  'no',
+  'n',
+  '0',
+  'falso',
+  'nontaxable',
+  'non-taxable',
+  'non',
+  'exempt',
+  'exento',
+  'inactive',
+  'inactivo',
+];
 
 /** Excludes one row from the import. `value` is the text that caused it. */
 export class RowError extends Error {
@@ -42,6 +57,7 @@ export function createRowReader(columns) {
     function getColumnText({ index }) {
       const text = cells[index] ?? '';
       if (text.includes('\ufffd')) throw new RowError('unreadable_text', text);
+      if (FORMULA_ERROR_PATTERN.test(text)) throw new RowError('formula_error', text);
       return PLACEHOLDER_PATTERN.test(text) ? '' : text;
     }
     const listTexts = (field) => (columnsByField.get(field) ?? []).map(getColumnText).filter(Boolean);

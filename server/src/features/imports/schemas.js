@@ -10,6 +10,7 @@ const problemSchema = z
       'ambiguous_price',
       'archived',
       'extra_cells',
+      'formula_error',
       'invalid_boolean',
       'invalid_email',
       'invalid_phone',
@@ -17,6 +18,7 @@ const problemSchema = z
       'missing_name',
       'missing_price',
       'repeated_name',
+      'rounded_number',
       'too_long',
       'unreadable_text',
     ]),
@@ -32,6 +34,7 @@ export const importQuerySchema = z.strictObject({ dryRun: z.enum(['true', 'false
 
 export function createImportFormSchema(importType) {
   return z.object({
+    sheetName: z.string().describe('By default, the sheet with the most known column names').optional(),
     columnFields: z
       .string()
       .describe("Replaces matching by name: each column's field, separated by commas, and empty for an ignored column")
@@ -45,7 +48,8 @@ export function createImportReportSchema(importType, fieldsSchema) {
   const fieldSchema = z.enum(IMPORT_FIELDS[importType]);
   const recordListSchema = createRowListSchema(z.object({ rowNumber: z.int(), fields: fieldsSchema }));
   return z.object({
-    headerRowNumber: z.int(),
+    sheetNames: z.array(z.string()).describe("The workbook's sheets that have a known column name and data"),
+    sheetName: z.string().nullable().describe('The sheet that was read; null for CSV'),
     columns: z.array(z.object({ header: z.string(), example: z.string(), field: fieldSchema.nullable() })),
     columnErrors: z
       .array(z.object({ field: fieldSchema, cause: z.enum(['missing', 'repeated']) }))

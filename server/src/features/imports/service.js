@@ -1,42 +1,71 @@
-import { groupByKey } from '@truckside/domain/collections';
+import { eq, gt } from 'drizzle-orm';
 import { insertRows } from '../../db/bulkWrites.js';
-import { executeMutation } from '../../db/executeMutation.js';
+import { executeMutation, findStoredMutation } from '../../db/executeMutation.js';
 import { selectRecords } from '../../db/records.js';
 import { createValidationError } from '../../errors.js';
-import { getCompany } from '../companies/service.js';
-import { IMPORT_FORMATS } from './parseFile.js';
+import { companies } from '../companies/tables.js';
+import { partitionRecords } from './formats.js';
 import { MAX_LISTED_ROW_COUNT } from './schemas.js';
 import { parseFileInWorker } from './workerPool.js';
 
+export const BATCH_SIZE = 1_000;
+
 const summarizeRows = (rows) => ({ count: rows.length, rows: rows.slice(0, MAX_LISTED_ROW_COUNT) });
 
-/** Adds the records of a CSV or XLSX file that the company lacks, all or none, and returns the report. */
-export async function importFile(context, { importType, entity, bytes, columnFields, isDryRun }) {
-  const { country } = await getCompany(context);
-  const { records, problems, ...columnReport } = await parseFileInWorker({ importType, bytes, columnFields, country });
+function buildReport({ added, existing, problems, ...tableReport }) {
+  return {
+    ...tableReport,
+    added: summarizeRows(added),
+    existing: summarizeRows(existing),
+    problems: summarizeRows(problems),
+  };
+}
 
-  async function planImport(readContext) {
-    const isExisting = IMPORT_FORMATS[importType].createMatcher(await selectRecords(readContext, entity));
-    const groups = groupByKey(records, ({ fields }) => (isExisting(fields) ? 'existing' : 'added'));
-    const { added = [], existing = [] } = Object.fromEntries(groups);
-    return {
-      valuesList: added.map(({ fields }) => fields),
-      report: {
-        ...columnReport,
-        added: summarizeRows(added),
-        existing: summarizeRows(existing),
-        problems: summarizeRows(problems),
-      },
-    };
+/**
+ * Inserts `plan.added` in one transaction per batch, so that the company's other writes, such as clock-ins, wait for
+ * one batch at most. Returns the plan as executed: a record that another request wrote after `syncVersion` is existing.
+ */
+async function insertInBatches(context, { importType, entity, plan, syncVersion }) {
+  const executedPlan = { ...plan, added: [], existing: [...plan.existing] };
+  const concurrentRecords = [];
+  let lastReadVersion = syncVersion;
+
+  async function insertBatch(mutationContext, records) {
+    const changedCondition = gt(entity.table.syncVersion, lastReadVersion);
+    concurrentRecords.push(...(await selectRecords(mutationContext, entity, changedCondition)));
+    lastReadVersion = mutationContext.syncVersion;
+    const { added, existing } = partitionRecords(importType, records, concurrentRecords);
+    const valuesList = added.map(({ fields }) => fields);
+    await insertRows(mutationContext, entity.table, valuesList);
+    executedPlan.added.push(...added);
+    executedPlan.existing.push(...existing);
   }
 
-  if (isDryRun) return (await planImport(context)).report;
-  const [columnError] = columnReport.columnErrors;
-  if (columnError)
+  for (let offset = 0; offset < plan.added.length; offset += BATCH_SIZE) {
+    const records = plan.added.slice(offset, offset + BATCH_SIZE);
+    await executeMutation({ ...context, idempotency: undefined }, (batchContext) => insertBatch(batchContext, records));
+  }
+  return executedPlan;
+}
+
+/** Adds the records of a CSV or XLSX file that the company lacks, and returns the report. */
+export async function importFile(context, { importType, entity, isDryRun, ...source }) {
+  const storedMutation = isDryRun ? undefined : await findStoredMutation(context);
+  if (storedMutation) return storedMutation.result;
+
+  const [{ country, syncVersion }] = await context.db
+    .select()
+    .from(companies)
+    .where(eq(companies.id, context.companyId));
+  const existingRecords = await selectRecords(context, entity);
+  const plan = await parseFileInWorker({ ...source, importType, country, existingRecords });
+  if (isDryRun) return buildReport(plan);
+
+  const [columnError] = plan.columnErrors;
+  if (columnError) {
     throw createValidationError({ columnFields: `The field "${columnError.field}" is ${columnError.cause}` });
-  return executeMutation(context, async (mutationContext) => {
-    const { valuesList, report } = await planImport(mutationContext);
-    await insertRows(mutationContext, entity.table, valuesList);
-    return report;
-  });
+  }
+  const executedPlan = await insertInBatches(context, { importType, entity, plan, syncVersion });
+  // Only a finished import is stored under the idempotency key, so a retry completes an interrupted one.
+  return executeMutation(context, () => buildReport(executedPlan));
 }

@@ -7,13 +7,17 @@ import Papa from 'papaparse';
 import readExcelFile from 'read-excel-file/universal';
 import { ApiError } from '../../errors.js';
 
-/** @typedef {{ rows: string[][], name?: string, brokenQuoteRowNumber?: number }} Sheet */
+/** @typedef {{ rows: string[][], name: string | null }} Sheet Delimited text has no name. */
 
 // What programs write in English and Spanish locales. With every code page allowed, "Muñoz" is read as "Muńoz".
 const ENCODINGS = ['utf-8', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1252'];
 const SEPARATORS = [',', ';', '\t', '|'];
+// Excel hides this first line, so it has no row number.
+const SEPARATOR_HINT_PATTERN = /^sep=.\n/i;
 // file-type reports a large workbook as a plain ZIP when its content types are in a late entry.
 const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
+// The types that a list may arrive in. Other signatures are ignored, because some match the first bytes of text.
+const UNSUPPORTED_EXTENSIONS = ['cfb', 'docx', 'heic', 'jpg', 'numbers', 'ods', 'pdf', 'png', 'rtf', 'vcf'];
 const MAX_UNPACKED_BYTES = 100_000_000;
 const SPREADSHEET_PRECISION = 15;
 
@@ -24,13 +28,21 @@ function convertCellToText(value) {
   return String(value ?? '')
     .toWellFormed()
     .normalize()
-    .replace(/[\0\u200b\u202a-\u202e\ufeff]/g, '')
+    .replace(/(?!\s)\p{Cc}|[\u200b\u202a-\u202e\ufeff]/gu, '')
     .replace(/^\s*="(.*)"\s*$/s, '$1')
     .replace(/[^\S\n]+/g, ' ')
     .trim();
 }
 
 const convertRowsToText = (rows) => rows.map((row) => row.map(convertCellToText));
+
+function assertSupportedType(extension) {
+  if (!UNSUPPORTED_EXTENSIONS.includes(extension)) return;
+  // An .xls file and a password-protected XLSX file are both compound files.
+  const code = extension === 'cfb' ? 'import_legacy_workbook' : 'import_unsupported_type';
+  const fields = { fileType: extension.toUpperCase() };
+  throw new ApiError(422, code, `The file type is ${extension}; expected CSV or XLSX`, { fields });
+}
 
 /** The reader unpacks each entry into a buffer of its declared size, so the declared sizes bound its memory. */
 function assertUnpackedSize(bytes) {
@@ -56,12 +68,19 @@ async function readWorkbook(bytes) {
 
 function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
   const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_FILE_BYTES });
-  const text = iconv.decode(bytes, encoding).replace(/\r{1,2}\n|\r/g, '\n');
+  const text = iconv
+    .decode(bytes, encoding)
+    .replace(/\r{1,2}\n|\r/g, '\n')
+    .replace(SEPARATOR_HINT_PATTERN, '');
   const parseText = (options) => Papa.parse(text, { newline: '\n', ...options });
   // Papa's own guess is misled by a title line, so the separator is the one that yields the most known column names.
   const scores = SEPARATORS.map((delimiter) => scoreRows(parseText({ delimiter, preview: searchedRowCount }).data));
   const { data, errors } = parseText({ delimiter: SEPARATORS[scores.indexOf(Math.max(...scores))] });
-  return { rows: convertRowsToText(data), brokenQuoteRowNumber: errors[0] && errors[0].row + 1 };
+  if (errors.length > 0) {
+    const fields = { rowNumber: String(errors[0].row + 1) };
+    throw new ApiError(422, 'import_broken_quote', `Row ${fields.rowNumber} has an unbalanced quote`, { fields });
+  }
+  return { name: null, rows: convertRowsToText(data) };
 }
 
 /**
@@ -71,7 +90,9 @@ function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
  */
 export async function readSheets(bytes, headerSearch) {
   try {
-    const isWorkbook = WORKBOOK_EXTENSIONS.includes((await fileTypeFromBuffer(bytes))?.ext);
+    const extension = (await fileTypeFromBuffer(bytes))?.ext;
+    assertSupportedType(extension);
+    const isWorkbook = WORKBOOK_EXTENSIONS.includes(extension);
     return isWorkbook ? await readWorkbook(bytes) : [readDelimitedText(bytes, headerSearch)];
   } catch (error) {
     if (error instanceof ApiError) throw error;

@@ -1,10 +1,10 @@
 import { MAX_IMPORT_COLUMN_COUNT, MAX_IMPORT_ROW_COUNT } from '@truckside/domain/imports';
-import { ApiError } from '../../errors.js';
+import { ApiError, createValidationError } from '../../errors.js';
 import { findColumnRule } from './columns.js';
 import { readSheets } from './sheets.js';
 
 const SEARCHED_ROW_COUNT = 50;
-const TOTAL_PATTERN = /^(grand )?total(s|es)?:?$/i;
+const TOTAL_PATTERN = /^(grand )?total(s|es)?(:[ \d,.]*)?$/i;
 const TIMESTAMP_PATTERN = /\b\d{4}\b.{1,10}\d:\d\d/;
 
 /** The header is the first of the top rows with the most known column names; `score` is their count. */
@@ -16,53 +16,55 @@ function findHeader(rows, columnRules) {
   return { score, headerIndex: scores.indexOf(score) };
 }
 
-function selectSheet(sheets, columnRules) {
-  const candidates = sheets.map((sheet) => ({ ...sheet, ...findHeader(sheet.rows, columnRules) }));
-  // One known word in a sheet of notes does not compete with a sheet that has a real header.
-  const minScore = candidates.some(({ score }) => score > 1) ? 2 : 1;
-  const matches = candidates.filter(({ score }) => score >= minScore);
-  if (matches.length === 0) {
-    throw new ApiError(
-      422,
-      'import_header_missing',
-      `None of the first ${SEARCHED_ROW_COUNT} rows has a known column name`,
-    );
-  }
-  if (matches.length > 1) {
-    const sheetNames = matches.map(({ name }) => name).join(', ');
-    const message = `The sheets ${sheetNames} have known column names; expected one such sheet`;
-    throw new ApiError(422, 'import_multiple_sheets', message, { fields: { sheetNames } });
-  }
-  return matches[0];
-}
-
 /** Reports end with a total or with the time of the export. */
 function isFooterRow({ cells }) {
   const [firstText, ...otherTexts] = cells.filter(Boolean);
   return TOTAL_PATTERN.test(firstText) || (otherTexts.length === 0 && TIMESTAMP_PATTERN.test(firstText));
 }
 
-/** Returns the file's header and data rows, without titles, footers, empty rows and repeats of the header. */
-export async function readTable(bytes, columnRules) {
-  const scoreRows = (rows) => findHeader(rows, columnRules).score;
-  const sheet = selectSheet(await readSheets(bytes, { searchedRowCount: SEARCHED_ROW_COUNT, scoreRows }), columnRules);
-  if (sheet.brokenQuoteRowNumber) {
-    const rowNumber = String(sheet.brokenQuoteRowNumber);
-    throw new ApiError(422, 'import_broken_quote', `Row ${rowNumber} has an unbalanced quote`, {
-      fields: { rowNumber },
-    });
+/** Returns the rows below the header, without footers, empty rows and repeats of the header. */
+function getDataRows({ rows, headerIndex }) {
+  const hasData = ({ cells }) => cells.some((text, index) => text !== '' && text !== rows[headerIndex][index]);
+  const filledRows = rows
+    .map((cells, index) => ({ cells, rowNumber: index + 1 }))
+    .slice(headerIndex + 1)
+    .filter(hasData);
+  return filledRows.slice(0, filledRows.findLastIndex((row) => !isFooterRow(row)) + 1);
+}
+
+/** Returns the sheets that have a header and data, ordered by their count of known column names, highest first. */
+function findCandidateSheets(sheets, columnRules) {
+  if (!sheets.some(({ rows }) => rows.some((cells) => cells.some(Boolean)))) {
+    throw new ApiError(422, 'import_empty', 'The file has no cell with a value');
   }
+  const candidates = sheets
+    .map((sheet) => ({ ...sheet, ...findHeader(sheet.rows, columnRules) }))
+    .filter(({ score }) => score > 0);
+  if (candidates.length === 0) {
+    const message = `None of the first ${SEARCHED_ROW_COUNT} rows has a known column name`;
+    throw new ApiError(422, 'import_header_missing', message);
+  }
+  const filledSheets = candidates
+    .map((sheet) => ({ ...sheet, dataRows: getDataRows(sheet) }))
+    .filter(({ dataRows }) => dataRows.length > 0);
+  if (filledSheets.length === 0) throw new ApiError(422, 'import_empty', 'The file has no row below its header');
+  return filledSheets.sort((first, second) => second.score - first.score);
+}
+
+/** Returns the header and data rows of the sheet `sheetName`, by default the one with the most known column names. */
+export async function readTable(bytes, columnRules, sheetName) {
+  const scoreRows = (rows) => findHeader(rows, columnRules).score;
+  const sheets = await readSheets(bytes, { searchedRowCount: SEARCHED_ROW_COUNT, scoreRows });
+  const candidates = findCandidateSheets(sheets, columnRules);
+  const sheetNames = candidates.map(({ name }) => name).filter(Boolean);
+  const sheet = sheetName ? candidates.find(({ name }) => name === sheetName) : candidates[0];
+  if (!sheet) throw createValidationError({ sheetName: `Expected one of [${sheetNames}]; received "${sheetName}"` });
 
   const headers = sheet.rows[sheet.headerIndex];
-  const headerRowNumber = sheet.headerIndex + 1;
-  const hasData = (cells) => cells.some((text, index) => text !== '' && text !== headers[index]);
-  const filledRows = sheet.rows
-    .map((cells, index) => ({ cells, rowNumber: index + 1 }))
-    .filter(({ cells, rowNumber }) => rowNumber > headerRowNumber && hasData(cells));
-  const rows = filledRows.slice(0, filledRows.findLastIndex((row) => !isFooterRow(row)) + 1);
+  const rows = sheet.dataRows;
   if (rows.length > MAX_IMPORT_ROW_COUNT || headers.length > MAX_IMPORT_COLUMN_COUNT) {
     const message = `The file has ${rows.length} rows and ${headers.length} columns; expected at most ${MAX_IMPORT_ROW_COUNT} and ${MAX_IMPORT_COLUMN_COUNT}`;
     throw new ApiError(413, 'import_too_large', message);
   }
-  return { headers, headerRowNumber, rows };
+  return { sheetNames, sheetName: sheet.name, headers, rows };
 }

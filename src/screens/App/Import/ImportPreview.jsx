@@ -8,10 +8,11 @@ import SegmentedControl from '@components/molecules/SegmentedControl';
 import { spacing } from '@themes/metrics';
 import ImportColumnsCard from './ImportColumnsCard';
 import ImportRow from './ImportRow';
+import ImportSheetCard from './ImportSheetCard';
 
 const LIST_NAMES = ['added', 'existing', 'problems'];
 
-export default function ImportPreview({ source, report, isBusy, onChooseFile, onColumnFieldChange }) {
+export default function ImportPreview({ source, report, isBusy, onChooseFile, onSheetChange, onColumnFieldChange }) {
   const { t } = useTranslation('imports');
   const [listName, setListName] = useState(report.problems.count > 0 ? 'problems' : 'added');
   const { count, rows } = report[listName];
@@ -25,6 +26,7 @@ export default function ImportPreview({ source, report, isBusy, onChooseFile, on
         title={source.file.name}
         trailing={<AppButton variant="text" label={t('changeFile')} onPress={onChooseFile} />}
       />
+      {report.sheetNames.length > 1 && <ImportSheetCard report={report} onChange={onSheetChange} />}
       <ImportColumnsCard importType={source.importType} report={report} onFieldChange={onColumnFieldChange} />
       {report.columnErrors.length === 0 && (
         <>

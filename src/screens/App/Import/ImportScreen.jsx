@@ -17,7 +17,7 @@ export default function ImportScreen({ navigation, route }) {
   const { t } = useTranslation('imports');
   const workspace = useWorkspace();
   const { importType } = route.params;
-  const { preview, fileError, isLoading, chooseFile, setColumnField } = useImportPreview(importType);
+  const { preview, fileError, isLoading, chooseFile, selectSheet, setColumnField } = useImportPreview(importType);
   const addedCount = preview?.report.added.count;
 
   const [confirmImport, isImporting] = useAsyncAction(async () => {
@@ -31,9 +31,11 @@ export default function ImportScreen({ navigation, route }) {
       {fileError && <NoticeBanner tone="danger" icon="alert-circle-outline" message={translateError(fileError)} />}
       {preview ? (
         <ImportPreview
+          key={preview.report.sheetName}
           {...preview}
           isBusy={isLoading || isImporting}
           onChooseFile={chooseFile}
+          onSheetChange={selectSheet}
           onColumnFieldChange={setColumnField}
         />
       ) : (

@@ -19,10 +19,13 @@ export function useImportPreview(importType) {
     await loadPreview({ importType, file });
   }, setFileError);
 
-  const [setColumnField, isUpdating] = useAsyncAction((columnIndex, field) => {
-    const columnFields = preview.report.columns.map((column, index) => (index === columnIndex ? field : column.field));
-    return loadPreview({ ...preview.source, columnFields });
-  });
+  const [updateSource, isUpdating] = useAsyncAction((changes) => loadPreview({ ...preview.source, ...changes }));
+  const selectSheet = (sheetName) => updateSource({ sheetName, columnFields: undefined });
 
-  return { preview, fileError, isLoading: isReadingFile || isUpdating, chooseFile, setColumnField };
+  function setColumnField(columnIndex, field) {
+    const columnFields = preview.report.columns.map((column, index) => (index === columnIndex ? field : column.field));
+    return updateSource({ columnFields });
+  }
+
+  return { preview, fileError, isLoading: isReadingFile || isUpdating, chooseFile, selectSheet, setColumnField };
 }
