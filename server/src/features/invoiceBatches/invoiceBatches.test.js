@@ -1,6 +1,6 @@
 import { sumAmounts } from '@truckside/domain/money';
 import { expect, test } from 'vitest';
-import { createEstimate, createInvoice } from '../../../test/financialDocFixtures.js';
+import { createEstimate, createInvoice, createSentEstimate } from '../../../test/financialDocFixtures.js';
 import { createOwner, createWorkOrder, runConcurrently } from '../../../test/fixtures.js';
 import { buildMorningInterval, createDoneWorkOrder, createSeries } from '../../../test/seriesFixtures.js';
 import { createTestApp, expectApiError, queryRows } from '../../../test/testApp.js';
@@ -117,6 +117,16 @@ test('the preview says why a done work order cannot be billed', async () => {
     invoices: [],
     excludedWorkOrders: [{ reason: 'no_price' }, { reason: 'has_estimate' }],
   });
+});
+
+test('a work order whose estimate was declined is billed at its agreed price', async () => {
+  const owner = await createOwner(createTestApp());
+  const { id, clientId } = await createDoneWorkOrder(owner);
+  const estimate = await createSentEstimate(owner, { clientId, workOrderIds: [id] });
+
+  await owner.post(`/financial-docs/${estimate.id}/decline`);
+
+  expect((await previewMarch(owner)).invoices).toMatchObject([{ workOrderIds: [id], total: '45.00' }]);
 });
 
 test('of concurrent batches from one preview, only one bills the visits', async () => {

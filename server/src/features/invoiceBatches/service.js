@@ -12,16 +12,16 @@ import { hasChildRowWhere } from '../workOrders/conditions.js';
 import { workOrders } from '../workOrders/tables.js';
 import { buildInvoices } from './invoices.js';
 
-const isLinkedEstimate = and(
+const isLinkedDocument = and(
   eq(financialDocs.companyId, workOrderLinks.companyId),
   eq(financialDocs.id, workOrderLinks.financialDocId),
-  eq(financialDocs.type, 'estimate'),
-  ne(financialDocs.status, 'declined'),
 );
+// A scalar subquery, so that the planner cannot join every link and document after a large batch.
+const linkedStatus = sql`(select ${financialDocs.status} from ${financialDocs} where ${isLinkedDocument})`;
 // An estimate has its own discount and tax rate, so its work is billed by converting it.
 const hasEstimate = hasChildRowWhere(
   workOrderLinks,
-  sql`exists (select from ${financialDocs} where ${isLinkedEstimate})`,
+  and(eq(workOrderLinks.financialDocType, 'estimate'), ne(linkedStatus, 'declined')),
 );
 const hasInvoice = hasChildRowWhere(workOrderLinks, eq(workOrderLinks.financialDocType, 'invoice'));
 const isBillable = and(isNotNull(workOrders.price), not(hasEstimate));
