@@ -1,7 +1,8 @@
 import { groupByKey } from '@truckside/domain/collections';
-import { doIntervalsOverlap, getDayInterval } from '@truckside/domain/dates';
-import { findCrewConflicts } from '@truckside/domain/dispatch';
+import { addDaysToDate, doIntervalsOverlap, getDayInterval } from '@truckside/domain/dates';
+import { findCrewConflicts, replaceCrewMember } from '@truckside/domain/dispatch';
 import { isOnCrew } from '@truckside/domain/workOrders';
+import { sortByKey } from '@utils/collections';
 import { sortMembers } from './members';
 import { sortWorkOrders } from './workOrders';
 
@@ -34,4 +35,34 @@ export function selectMemberSchedules({ members, workOrders, timeOffRequests }, 
       (memberSchedule) => memberSchedule.workOrders.length === 0 && memberSchedule.member.active,
     ),
   ];
+}
+
+/**
+ * Returns those of `records` (work orders or series) that get a new crew. With a `replacedId`, `leadId` takes that
+ * member's role; without one, `leadId` and `helperIds` are the whole crew.
+ */
+export function reassignRecords(records, { replacedId, leadId, helperIds }) {
+  if (!replacedId) return records.map((record) => ({ ...record, leadId, helperIds }));
+  return records
+    .filter((record) => isOnCrew(record, replacedId))
+    .map((record) => ({ ...record, ...replaceCrewMember(record, replacedId, leadId) }));
+}
+
+/**
+ * Returns `{ series, changes, laterVisits }` for each series that `reassignment` changes after its last visit among
+ * `selectedWorkOrders`. `laterVisits` have the new crew.
+ */
+export function planSeriesReassignments(selectedWorkOrders, { seriesList, workOrders }, reassignment) {
+  const selectedVisitsBySeriesId = groupByKey(selectedWorkOrders, (workOrder) => workOrder.seriesId);
+  const selectedSeries = seriesList.filter((series) => selectedVisitsBySeriesId.has(series.id));
+
+  return reassignRecords(selectedSeries, reassignment).map((series) => {
+    const { id, leadId, helperIds } = series;
+    const lastVisit = sortByKey(selectedVisitsBySeriesId.get(id), (visit) => visit.occurrenceDate).at(-1);
+    const fromDate = addDaysToDate(lastVisit.occurrenceDate, 1);
+    const laterVisits = workOrders
+      .filter(({ seriesId, occurrenceDate }) => seriesId === id && occurrenceDate >= fromDate)
+      .map((visit) => ({ ...visit, leadId, helperIds }));
+    return { series, changes: { fromDate, leadId, helperIds }, laterVisits };
+  });
 }

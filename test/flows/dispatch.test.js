@@ -1,7 +1,7 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { createTimeOffRequest } from '../../server/test/calendarFixtures';
 import { createCrew, createWorkOrder, runConcurrently } from '../../server/test/fixtures';
-import { buildMorningInterval } from '../../server/test/seriesFixtures';
+import { buildMorningInterval, createSeries } from '../../server/test/seriesFixtures';
 import {
   expectNoText,
   expectServerItems,
@@ -24,10 +24,12 @@ async function launchCrewPhone(viewerKey, { prepareCrew, timeZone = 'UTC' } = {}
 }
 
 describe('dispatch', () => {
-  test('moving 24 visits to tomorrow takes 3 taps', async () => {
+  test('moving 24 visits to tomorrow takes 4 taps, with a conflict', async () => {
     const { owner } = await launchCrewPhone('owner', {
-      prepareCrew: (crew) =>
-        runConcurrently(23, () => createWorkOrder(crew.owner, { clientId: crew.workOrder.clientId })),
+      async prepareCrew({ owner: session, workOrder: { clientId } }) {
+        await runConcurrently(23, () => createWorkOrder(session, { clientId }));
+        await createWorkOrder(session, { clientId, ...buildMorningInterval('2027-03-02') });
+      },
     });
     await openDrawerScreen('Dispatch');
     const pressSpy = jest.spyOn(fireEvent, 'press');
@@ -35,9 +37,10 @@ describe('dispatch', () => {
     await tapButton('Select all');
     await tapButton('Move 24');
     await tapControl('menuitem', /Tomorrow/);
+    await tapDialogButton('Save anyway');
 
-    await expectServerItems(owner, '/work-orders', Array(24).fill(buildMorningInterval('2027-03-02')));
-    expect(pressSpy).toHaveBeenCalledTimes(3);
+    await expectServerItems(owner, '/work-orders', Array(25).fill(buildMorningInterval('2027-03-02')));
+    expect(pressSpy).toHaveBeenCalledTimes(4);
     pressSpy.mockRestore();
   });
 
@@ -73,6 +76,26 @@ describe('dispatch', () => {
     await tapDialogButton('Save anyway');
 
     await expectServerItems(owner, '/work-orders', [{ leadId: lead.member.id, helperIds: [owner.member.id] }]);
+  });
+
+  test('a reassignment can include the later visits of a series', async () => {
+    const { owner, helper } = await launchCrewPhone('owner', {
+      prepareCrew: (crew) =>
+        createSeries(crew.owner, {
+          start: '2027-03-01T14:00:00Z',
+          end: '2027-03-01T15:00:00Z',
+          repeatUntil: '2027-03-15',
+        }),
+    });
+    await openDrawerScreen('Dispatch');
+    await tapControl('checkbox', 'All jobs of Maya Ortiz');
+    await tapButton('Reassign');
+    await selectOption('Lead', 'Dana Cole');
+
+    await tapControl('switch', 'Also on later visits of recurring jobs');
+    await tapButton('Save');
+
+    await expectServerItems(owner, '/work-orders?query=Mowing', Array(3).fill({ leadId: helper.member.id }));
   });
 
   test('the work order form warns of a double booking', async () => {

@@ -1,36 +1,41 @@
-import { replaceCrewMember } from '@truckside/domain/dispatch';
-import { getCrewIds, isOnCrew } from '@truckside/domain/workOrders';
+import { getCrewIds } from '@truckside/domain/workOrders';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
 import SectionCard from '@components/molecules/SectionCard';
+import SwitchField from '@components/molecules/SwitchField';
 import CrewFields from '@components/organisms/CrewFields';
 import FormScreen from '@components/organisms/FormScreen';
 import SelectField from '@components/organisms/SelectField';
 import { useWorkspace } from '@context/SessionContext';
 import { useConflictConfirmation } from '@hooks/useConflictConfirmation';
+import { useCompany } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
+import { planSeriesReassignments, reassignRecords } from '@repositories/dispatch';
 import { getMemberOptions } from '@repositories/members';
 import { dispatchWorkOrders } from '@repositories/workOrders';
+import { changeSeries } from '@repositories/workOrderSeries';
 import { createChoiceSchema } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
 
 const WHOLE_CREW = 'wholeCrew';
-const INITIAL_VALUES = { replacedId: WHOLE_CREW, leadId: '', helperIds: [] };
 const schema = object({ leadId: createChoiceSchema() });
 
-/** When one member is replaced, `leadId` holds the replacement. */
-function reassignWorkOrders(workOrders, { replacedId, leadId, helperIds }) {
-  if (replacedId === WHOLE_CREW) return workOrders.map((workOrder) => ({ ...workOrder, leadId, helperIds }));
-  return workOrders
-    .filter((workOrder) => isOnCrew(workOrder, replacedId))
-    .map((workOrder) => ({ ...workOrder, ...replaceCrewMember(workOrder, replacedId, leadId) }));
+function getInitialValues(inactiveMemberId) {
+  return {
+    replacedId: inactiveMemberId ?? WHOLE_CREW,
+    leadId: '',
+    helperIds: [],
+    includesLaterVisits: Boolean(inactiveMemberId),
+  };
 }
 
-function ReassignmentFields({ crewIds }) {
+function ReassignmentFields({ workOrders }) {
   const { t } = useTranslation('dispatch');
   const { values } = useFormikContext();
   const members = useRecords('members');
+  const crewIds = workOrders.flatMap(getCrewIds);
+  const replacementOptions = getMemberOptions(members).filter((option) => option.value !== values.replacedId);
   const replacedOptions = [
     { value: WHOLE_CREW, label: t('reassign.wholeCrew') },
     ...getMemberOptions(members, crewIds).filter((option) => crewIds.includes(option.value)),
@@ -42,22 +47,38 @@ function ReassignmentFields({ crewIds }) {
       {values.replacedId === WHOLE_CREW ? (
         <CrewFields />
       ) : (
-        <SelectField name="leadId" label={t('reassign.with')} options={getMemberOptions(members)} />
+        <SelectField name="leadId" label={t('reassign.with')} options={replacementOptions} />
+      )}
+      {workOrders.some((workOrder) => workOrder.seriesId) && (
+        <SwitchField name="includesLaterVisits" label={t('reassign.laterVisits')} />
       )}
     </SectionCard>
   );
 }
 
+/** The route parameter `inactiveMemberId` preselects the member to replace, in later visits too. */
 export default function ReassignmentFormScreen({ navigation, route }) {
   const { t } = useTranslation('dispatch');
   const workspace = useWorkspace();
+  const { timeZone } = useCompany();
   const confirmConflicts = useConflictConfirmation();
-  const workOrders = useRecords('workOrders').filter(({ id }) => route.params.workOrderIds.includes(id));
+  const { workOrderIds, inactiveMemberId } = route.params;
+  const schedule = { workOrders: useRecords('workOrders'), seriesList: useRecords('workOrderSeries') };
+  const workOrders = schedule.workOrders.filter(({ id }) => workOrderIds.includes(id));
 
-  async function saveCrews(fields) {
-    const reassignedWorkOrders = reassignWorkOrders(workOrders, fields);
-    if (!(await confirmConflicts(reassignedWorkOrders))) return;
+  async function saveCrews({ replacedId, leadId, helperIds, includesLaterVisits }) {
+    const reassignment = { replacedId: replacedId === WHOLE_CREW ? null : replacedId, leadId, helperIds };
+    const reassignedWorkOrders = reassignRecords(workOrders, reassignment);
+    const seriesPlans = includesLaterVisits
+      ? planSeriesReassignments(reassignedWorkOrders, schedule, reassignment)
+      : [];
+    if (!(await confirmConflicts([...reassignedWorkOrders, ...seriesPlans.flatMap((plan) => plan.laterVisits)])))
+      return;
+
     await dispatchWorkOrders(workspace, reassignedWorkOrders, ['leadId', 'helperIds']);
+    for (const { series, changes } of seriesPlans) {
+      await changeSeries(workspace, series, 'update', { ...changes, timeZone });
+    }
     navigation.goBack();
     showSuccessToast(t('reassign.done', { count: reassignedWorkOrders.length }));
   }
@@ -65,11 +86,11 @@ export default function ReassignmentFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={t('reassign.title', { count: workOrders.length })}
-      initialValues={INITIAL_VALUES}
+      initialValues={getInitialValues(inactiveMemberId)}
       schema={schema}
       onSubmit={saveCrews}
     >
-      <ReassignmentFields crewIds={workOrders.flatMap(getCrewIds)} />
+      <ReassignmentFields workOrders={workOrders} />
     </FormScreen>
   );
 }

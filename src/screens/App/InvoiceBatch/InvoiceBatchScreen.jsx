@@ -38,9 +38,10 @@ export default function InvoiceBatchScreen({ navigation }) {
     showSuccessToast(t('created', { count: invoiceIds.length }));
   });
 
-  function renderRow({ item }) {
-    if (item.reason)
-      return <ExcludedWorkOrderRow workOrder={item} hasHeading={item === preview.excludedWorkOrders[0]} />;
+  function renderRow({ item, index }) {
+    if (index >= invoices.length) {
+      return <ExcludedWorkOrderRow workOrder={item} hasHeading={index === invoices.length} />;
+    }
     return (
       <InvoicePreviewRow
         invoice={item}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { getCrewIds, isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { findNextOccurrenceDate } from '@truckside/domain/workOrderSeries';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -16,7 +16,7 @@ import RecordScreen from '@components/organisms/RecordScreen';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useCompany } from '@hooks/useMembership';
-import { useRecord, useRecords } from '@hooks/useRecords';
+import { useRecord, useRecords, useRecordsById } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { sortWorkOrders } from '@repositories/workOrders';
 import { spacing } from '@themes/metrics';
@@ -38,6 +38,8 @@ function SeriesDetails({ series }) {
   const { status, badge } = useSeriesDisplay(series);
   const seriesId = series.id;
   const client = useRecord('clients', series.clientId);
+  const membersById = useRecordsById('members');
+  const crewNames = getCrewIds(series).map((memberId) => membersById.get(memberId)?.name);
   const visits = sortWorkOrders(
     useRecords('workOrders').filter((workOrder) => workOrder.seriesId === seriesId && isWorkOrderOpen(workOrder)),
   );
@@ -56,6 +58,7 @@ function SeriesDetails({ series }) {
           description={series.address}
         />
         <SeriesRow series={series} />
+        <DetailRow icon="account-group-outline" label={t('workOrders:crew')} value={crewNames.join(', ')} />
         <AgreedPriceRow price={series.price} />
       </SectionCard>
       {series.isPending && <NoticeBanner isInset icon="cloud-upload-outline" message={t('pending')} />}

@@ -8,8 +8,9 @@ import SectionCard from '@components/molecules/SectionCard';
 import FormScreen from '@components/organisms/FormScreen';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { useCompany } from '@hooks/useMembership';
-import { useRecordSelector } from '@hooks/useRecords';
+import { useRecord, useRecordSelector } from '@hooks/useRecords';
 import { countRemovedVisits } from '@repositories/workOrderSeries';
+import { joinDetails } from '@utils/text';
 import { useSeriesChange } from './useSeriesChange';
 
 const schema = object();
@@ -18,11 +19,12 @@ function TransitionFields({ series, operation }) {
   const { t } = useTranslation('series');
   const { timeZone } = useCompany();
   const [{ value: fromDate }, , { setValue }] = useField('fromDate');
+  const client = useRecord('clients', series.clientId);
   const count = useRecordSelector((view) => countRemovedVisits(view, series, operation, { fromDate, timeZone }));
 
   return (
     <>
-      <SectionCard title={series.title}>
+      <SectionCard title={joinDetails(series.title, client?.name)}>
         <AppText color="secondaryText">{t(`${operation}.message`)}</AppText>
         <DateOrTimePicker mode="date" label={t(`${operation}.date`)} value={fromDate} onChange={setValue} />
       </SectionCard>
@@ -44,6 +46,7 @@ export default function SeriesTransitionScreen({ route }) {
       initialValues={{ fromDate }}
       schema={schema}
       submitLabel={t(`${operation}.title`)}
+      submitVariant={operation === 'end' ? 'danger' : 'primary'}
       onSubmit={saveChange}
     >
       <TransitionFields series={series} operation={operation} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
 import DetailRow from '@components/molecules/DetailRow';
 import SectionCard from '@components/molecules/SectionCard';
@@ -7,6 +8,9 @@ import { useFormatter } from '@context/FormatterContext';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRecords } from '@hooks/useRecords';
 import { selectOpenWorkOrders } from '@repositories/workOrders';
+
+// A weekly route leaves hundreds of open visits.
+const MAX_LISTED_COUNT = 5;
 
 /** Lists what a deactivated member left open: their running time entry and their unfinished work orders. */
 export default function OffboardingCard({ member }) {
@@ -16,6 +20,11 @@ export default function OffboardingCard({ member }) {
   const openTimeEntry = useOpenTimeEntry(member.id);
   const workOrders = selectOpenWorkOrders(useRecords('workOrders'), member.id);
   if (!openTimeEntry && workOrders.length === 0) return null;
+
+  function openReassignment() {
+    const workOrderIds = workOrders.map((workOrder) => workOrder.id);
+    navigation.navigate('ReassignmentForm', { workOrderIds, inactiveMemberId: member.id });
+  }
 
   return (
     <SectionCard title={t('offboarding.title')}>
@@ -28,7 +37,7 @@ export default function OffboardingCard({ member }) {
           onPress={() => navigation.navigate('TimeEntryForm', { timeEntryId: openTimeEntry.id, closesEntry: true })}
         />
       )}
-      {workOrders.map((workOrder) => (
+      {workOrders.slice(0, MAX_LISTED_COUNT).map((workOrder) => (
         <DetailRow
           key={workOrder.id}
           icon="account-switch-outline"
@@ -37,6 +46,13 @@ export default function OffboardingCard({ member }) {
           onPress={() => navigation.navigate('WorkOrderForm', { workOrderId: workOrder.id })}
         />
       ))}
+      {workOrders.length > 0 && (
+        <AppButton
+          variant="outlined"
+          label={t('dispatch:reassign.title', { count: workOrders.length })}
+          onPress={openReassignment}
+        />
+      )}
     </SectionCard>
   );
 }
