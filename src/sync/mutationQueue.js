@@ -36,6 +36,8 @@ export function findSendableMutation(mutations) {
 export function createMutationQueue({ keyValueStorage, createId }, memberId, queueName = 'queue') {
   const storage = createJsonStorage(keyValueStorage, `${queueName}/v1/${memberId}`);
   const { getValue, setValue, subscribe } = createObservable([]);
+  // A write that reports a failure may still be stored, as when iOS saves its manifest on a later write.
+  let unconfirmedIds = [];
   let lastOperation = Promise.resolve();
 
   // One operation runs at a time, so that mutations reach storage and the server in the order of the calls.
@@ -56,7 +58,10 @@ export function createMutationQueue({ keyValueStorage, createId }, memberId, que
     return runExclusively(async () => {
       const sequence = (getValue().at(-1)?.sequence ?? 0) + 1;
       const mutation = { payload: {}, ...fields, id: createId(), sequence, createdAt, status: 'pending' };
+      await storage.removeKeys(unconfirmedIds);
+      unconfirmedIds = [mutation.id];
       await storage.writeValue(mutation.id, mutation);
+      unconfirmedIds = [];
       setValue([...getValue(), { ...mutation, isHeld }]);
       return mutation;
     });

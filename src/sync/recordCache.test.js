@@ -86,3 +86,29 @@ test('a late list response does not restore a deleted record', async () => {
 
   expect(cache.addOlderRecords('clients', clients)).toBe(0);
 });
+
+test('a record stored by a failed save stays deleted after a restart', async () => {
+  const { storage, cache } = await createFilledCache(3);
+  const [newClient] = createClients(1);
+  const { multiSet } = storage;
+  jest.spyOn(storage, 'multiSet').mockImplementationOnce(multiSet).mockRejectedValueOnce(new Error('disk full'));
+  await expect(cache.applyPull([createPage([newClient])])).rejects.toThrow();
+
+  await cache.applyPull([createPage([], { deletedIds: { clients: [newClient.id] } })]);
+
+  expect(getClients(await openCache(storage)).has(newClient.id)).toBe(false);
+});
+
+test('a crash while shards are merged leaves no outdated record', async () => {
+  const { storage, cache, clients } = await createFilledCache(65);
+  const renamedClient = { ...clients[0], name: 'Oak' };
+  const deletedClient = clients.find(({ id }) => id[0] !== renamedClient.id[0]);
+  const newClient = { id: `${deletedClient.id[0]}-new`, name: 'Ash' };
+  const deletedIds = { clients: [deletedClient.id] };
+  jest.spyOn(storage, 'multiRemove').mockRejectedValueOnce(new Error('crash'));
+  await expect(cache.applyPull([createPage([renamedClient], { deletedIds })])).rejects.toThrow();
+
+  await (await openCache(storage)).applyPull([createPage([renamedClient, newClient], { deletedIds })]);
+
+  expect(getClients(await openCache(storage)).get(renamedClient.id)).toEqual(renamedClient);
+});
