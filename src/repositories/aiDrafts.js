@@ -7,17 +7,21 @@ import { defineRecordMutations } from './recordMutations';
 // Longer than the server's wait for the model, so that the server's answer arrives first.
 const REQUEST_TIMEOUT_MILLISECONDS = AI_TIMEOUT_MILLISECONDS + 15_000;
 
-export const {
-  types: aiDraftMutationTypes,
-  updateRecord: updateAiDraft,
-  deleteRecord: deleteAiDraft,
-} = defineRecordMutations({
+const { types, updateRecord, deleteRecord } = defineRecordMutations({
   entityName: 'aiDrafts',
   path: '/ai/drafts',
   namespace: 'assistant',
   contentFields: ['output'],
   getLabel: (aiDraft) => aiDraft.title,
 });
+
+export { updateRecord as updateAiDraft, deleteRecord as deleteAiDraft };
+
+// A draft is created online, so there is no queued create.
+export const aiDraftMutationTypes = {
+  'aiDrafts.update': types['aiDrafts.update'],
+  'aiDrafts.delete': types['aiDrafts.delete'],
+};
 
 /** @returns {Promise<import('@services/api/apiClient').ApiSchemas['AiDraft']>} */
 export async function createAiDraft(workspace, data) {

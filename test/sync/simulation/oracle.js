@@ -43,7 +43,9 @@ export async function startAudit({ queryRows }, companyId) {
       for each row when (new.company_id = '${companyId}') execute function log_markers()`);
   }
   return async function listAppliedMarkers() {
-    const rows = await queryRows('select marker from applied_markers where company = $1 order by position', [companyId]);
+    const rows = await queryRows('select marker from applied_markers where company = $1 order by position', [
+      companyId,
+    ]);
     return rows.map((row) => row.marker);
   };
 }
@@ -75,7 +77,8 @@ function listOrderViolations({ actions, appliedMarkers }) {
   const violations = [];
   for (const { marker, memberId, isUnordered } of actions) {
     if (isUnordered || !positions.has(marker)) continue;
-    if (positions.get(marker) < lastPositionsByMemberId[memberId]) violations.push(`marker "${marker}" is out of order`);
+    if (positions.get(marker) < lastPositionsByMemberId[memberId])
+      violations.push(`marker "${marker}" is out of order`);
     lastPositionsByMemberId[memberId] = positions.get(marker);
   }
   return violations;

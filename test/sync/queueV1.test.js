@@ -1,0 +1,51 @@
+// queueV1.jsonl holds mutations as released phones store them. Add a line for a new type, and never change a line.
+import { readFileSync } from 'node:fs';
+import { getMutationContent } from '@repositories/failedMutations';
+import { mutationTypes } from '@repositories/mutationTypes';
+import { createOwner } from '../../server/test/fixtures';
+import { startTestServer } from '../support/testServer';
+import { openTestWorkspace } from '../support/testWorkspace';
+
+const FIXTURE_MEMBER_ID = '00000000-0000-4000-8000-000000000021';
+const fixtureLines = readFileSync(require.resolve('./queueV1.jsonl'), 'utf8').trim().split('\n');
+
+async function storeFixtureOffline() {
+  const server = await startTestServer();
+  const phone = await openTestWorkspace(server, await createOwner(server));
+  const { keyValueStorage, localFiles, photoPicker } = phone.services;
+  const { memberId } = phone.workspace;
+  await phone.network.setMode('offline');
+  for (const line of fixtureLines) {
+    const { id, type, recordId } = JSON.parse(line);
+    const key = `truckside/${type.startsWith('media.') ? 'uploadQueue' : 'queue'}/v1/${memberId}/${id}`;
+    keyValueStorage.values.set(key, line.replaceAll(FIXTURE_MEMBER_ID, memberId));
+    if (type === 'media.upload') {
+      await localFiles.moveFile(photoPicker.createPhoto().uri, `document/uploads/${memberId}/${recordId}.png`);
+    }
+  }
+  return phone;
+}
+
+test('the fixture has every mutation type', () => {
+  expect(new Set(fixtureLines.map((line) => JSON.parse(line).type))).toEqual(new Set(Object.keys(mutationTypes)));
+});
+
+test('a version 1 queue loads, and screens can show it', async () => {
+  const { allMutations, view } = await (await storeFixtureOffline()).reopenWorkspace();
+
+  expect(allMutations.getValue()).toHaveLength(fixtureLines.length);
+  expect(allMutations.getValue().map(getMutationContent)).toContain('Gate code is 4410');
+  expect([...view.getRecords('messages').values()]).toMatchObject([{ text: 'On my way' }]);
+});
+
+test('the server understands the request of each mutation in a version 1 queue', async () => {
+  const { network, reopenWorkspace } = await storeFixtureOffline();
+
+  await network.setMode('online');
+  const { allMutations, uploadEngine } = await reopenWorkspace();
+  await uploadEngine.runUploads();
+
+  // Some lines name a record that only the server creates, or one in another status.
+  const isRecordConflict = ({ failure }) => failure?.code === 'not_found' || failure?.status === 409;
+  expect(allMutations.getValue().filter((mutation) => !isRecordConflict(mutation))).toEqual([]);
+});
