@@ -10,3 +10,6 @@ export const MAX_JSON_BODY_BYTES = 1_000_000;
 
 /** Closed records stay in the record cache for this many days. */
 export const WORKING_SET_DAYS = 45;
+
+/** A phone keeps this many delivered clock actions, to send them again after a database restore. */
+export const MAX_DELIVERY_LOG_LENGTH = 200;

@@ -44,6 +44,7 @@ export const clockMutationTypes = {
     titleKey: 'clock:mutation',
     contentFields: ['note'],
     appliesWhenFailed: true,
+    isResentAfterRestore: true,
     apply: applyClockMutation,
     buildRequest: ({ recordId, payload }) => ({
       method: 'POST',

@@ -9,6 +9,7 @@
  * @property {string[]} [contentFields] The payload's user-typed fields, which "Not sent" shows.
  * @property {(payload: object) => string[]} [listContent] Replaces `contentFields` when they are not plain text.
  * @property {boolean} [appliesWhenFailed]
+ * @property {boolean} [isResentAfterRestore] Keeps the mutation in the delivery log after the server has answered.
  * @property {boolean} [isSilent] For a write that holds no user input. No screen shows it, so it has no `titleKey`, and
  *   it is dropped after a refusal or a 500.
  *

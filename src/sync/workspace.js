@@ -1,6 +1,7 @@
 import { createSocketConnection } from '@network/socketConnection';
 import { createApiClient } from '@services/api/apiClient';
 import { concatenateObservables } from '@utils/observable';
+import { createDeliveryLog } from './deliveryLog';
 import { createMediaFiles } from './mediaFiles';
 import { createMutationQueue } from './mutationQueue';
 import { createOnlineRequestSender } from './onlineRequests';
@@ -27,10 +28,11 @@ export async function openWorkspace({ services, token, memberId, mutationTypes, 
   const queue = createMutationQueue(services, memberId);
   const uploadQueue = createMutationQueue(services, memberId, 'uploadQueue');
   const allMutations = concatenateObservables(queue, uploadQueue);
-  await Promise.all([cache.loadCache(), queue.loadQueue(), uploadQueue.loadQueue()]);
+  const deliveryLog = createDeliveryLog(services, memberId, api);
+  await Promise.all([cache.loadCache(), queue.loadQueue(), uploadQueue.loadQueue(), deliveryLog.loadLog()]);
 
   const socket = createSocketConnection(services, token);
-  const engine = createSyncEngine({ api, socket, cache, queue, mutationTypes, listeners });
+  const engine = createSyncEngine({ api, socket, cache, queue, deliveryLog, mutationTypes, listeners });
   const { localFiles } = services;
   const mediaFiles = createMediaFiles({ localFiles, api, cache, memberId });
   const uploadEngine = createUploadEngine({

@@ -1,8 +1,10 @@
 import { z } from '@hono/zod-openapi';
+import { MAX_DELIVERY_LOG_LENGTH } from '@truckside/domain/limits';
 import { compress } from 'hono/compress';
 import { idSchema, pageQuerySchema } from '../../http/schemas.js';
 import { companySchema } from '../companies/schemas.js';
 import { syncedEntities } from './entities.js';
+import { listMissingKeys } from './missingKeys.js';
 import { getSyncPage } from './service.js';
 
 const recordListSchemas = Object.fromEntries(syncedEntities.map(({ name, schema }) => [name, z.array(schema)]));
@@ -17,6 +19,8 @@ const syncPageSchema = z
   })
   .openapi('SyncPage');
 
+const idempotencyKeysSchema = z.object({ idempotencyKeys: z.array(idSchema).max(MAX_DELIVERY_LOG_LENGTH) });
+
 export const syncRoutes = [
   {
     method: 'get',
@@ -28,5 +32,15 @@ export const syncRoutes = [
     query: pageQuerySchema.pick({ cursor: true }),
     response: syncPageSchema,
     handle: (context, { query }) => getSyncPage(context, query.cursor),
+  },
+  {
+    method: 'post',
+    path: '/sync/missing-keys',
+    operationId: 'listMissingKeys',
+    summary: 'Returns those of the idempotency keys that no stored write of the member has, as after a restore',
+    access: 'any_member',
+    body: idempotencyKeysSchema,
+    response: idempotencyKeysSchema,
+    handle: async (context, { body }) => ({ idempotencyKeys: await listMissingKeys(context, body.idempotencyKeys) }),
   },
 ];
