@@ -52,16 +52,26 @@ export function createMutationQueue({ keyValueStorage, createId }, memberId, que
     setValue(sortByKey(mutations, (mutation) => mutation.sequence));
   }
 
+  async function storeNewMutation(mutation) {
+    await storage.removeKeys(unconfirmedIds);
+    unconfirmedIds = [];
+    try {
+      await storage.writeValue(mutation.id, mutation);
+    } catch (error) {
+      unconfirmedIds = [mutation.id];
+      // If this removal fails too, the next call repeats it.
+      await storage.removeKeys(unconfirmedIds).catch(() => {});
+      throw error;
+    }
+  }
+
   /** With `isHeld`, sending pauses at this mutation until `updateMutation` or an app restart. */
   function addMutation({ isHeld = false, ...fields }) {
     const createdAt = new Date().toISOString();
     return runExclusively(async () => {
       const sequence = (getValue().at(-1)?.sequence ?? 0) + 1;
       const mutation = { payload: {}, ...fields, id: createId(), sequence, createdAt, status: 'pending' };
-      await storage.removeKeys(unconfirmedIds);
-      unconfirmedIds = [mutation.id];
-      await storage.writeValue(mutation.id, mutation);
-      unconfirmedIds = [];
+      await storeNewMutation(mutation);
       setValue([...getValue(), { ...mutation, isHeld }]);
       return mutation;
     });
