@@ -1,5 +1,5 @@
 import { waitFor } from '@testing-library/react-native';
-import { createClient, createOwner } from '../../server/test/fixtures';
+import { createClient, createEmployee, createOwner } from '../../server/test/fixtures';
 import { createDoneWorkOrder, createSeries, listVisitDays } from '../../server/test/seriesFixtures';
 import {
   expectNoText,
@@ -76,6 +76,22 @@ test('a move of later visits and an end show offline, and the server agrees', as
   await phone.network.setMode('online');
 
   await expectVisitDays(owner, ['03-01', '03-09']);
+});
+
+test('a visit that was started offline survives the end of its series', async () => {
+  const server = await startTestServer();
+  const owner = await createOwner(server);
+  const lead = await createEmployee(owner);
+  const series = await createSeries(owner, { leadId: lead.member.id });
+  const phone = await launchSignedIn(server, lead);
+  await expectText('Clock in');
+  await phone.network.setMode('offline');
+  await tapButton('Clock in');
+
+  await owner.post(`/work-order-series/${series.id}/end`, { fromDate: '2027-03-01' });
+  await phone.network.setMode('online');
+
+  await expectServerItems(owner, '/work-orders', [{ title: 'Mowing', status: 'in_progress' }]);
 });
 
 test('a paused series resumes from the chosen date', async () => {
