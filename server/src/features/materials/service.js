@@ -3,9 +3,11 @@ import { getRecord, insertRecord, softDeleteRecord, updateRecord } from '../../d
 import { ApiError } from '../../errors.js';
 import { priceListItems } from '../priceListItems/tables.js';
 import { workOrderEntity } from '../workOrders/entity.js';
+import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { materialEntity } from './entity.js';
 
 export async function createMaterial(context, fields) {
+  await restoreRemovedVisit(context, fields.workOrderId);
   await getRecord(context, workOrderEntity, fields.workOrderId);
   // A deleted item is accepted, because an offline phone still offers it.
   const [item] = await context.db

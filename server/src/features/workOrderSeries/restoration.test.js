@@ -42,6 +42,23 @@ test("a photo restores the visit to the crew's phones, with its client, notes an
   expect(ids).toEqual([visit.id, visit.clientId, note.id, visit.id]);
 });
 
+async function addMaterial({ owner, lead, visit }) {
+  const { id: priceListItemId } = await owner.post('/price-list-items', { name: 'Mulch', unitPrice: '6.25' });
+  await lead.post('/materials', { workOrderId: visit.id, priceListItemId, qty: '2' });
+}
+
+test.each([
+  ['a completion', ({ lead, visit }) => lead.post(`/work-orders/${visit.id}/complete`)],
+  ['a material', addMaterial],
+])('%s restores the visit without a clock-in', async (description, sendWork) => {
+  const crewSeries = await createCrewSeries();
+  await crewSeries.endSeries();
+
+  await sendWork(crewSeries);
+
+  expect(await listVisitDays(crewSeries.owner)).toEqual(['03-01']);
+});
+
 test('a visit that an admin deleted is not restored', async () => {
   const { owner, lead, visit } = await createCrewSeries();
   await owner.delete(`/work-orders/${visit.id}`);

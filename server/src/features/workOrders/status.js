@@ -1,6 +1,7 @@
 import { getClockInChanges, getReopenedStatus, isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { getRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
+import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { getWorkOrderAsLead } from './childRecords.js';
 import { workOrderEntity } from './entity.js';
 import { hasTimeEntries } from './service.js';
@@ -22,6 +23,7 @@ async function closeWorkOrder(context, workOrder, { status, eventName }) {
 }
 
 export async function completeWorkOrder(context, workOrderId) {
+  await restoreRemovedVisit(context, workOrderId);
   const workOrder = await getWorkOrderAsLead(context, workOrderId);
   return closeWorkOrder(context, workOrder, { status: 'done', eventName: 'completed' });
 }
