@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { lockCompany } from '../../test/companyLock.js';
 import { createAdmin, createOwner, runConcurrently } from '../../test/fixtures.js';
 import { createTestApp, expectApiError, testDatabase } from '../../test/testApp.js';
 import { createClient } from '../features/clients/service.js';
@@ -15,6 +16,18 @@ test('concurrent requests with one key make one record and get the same response
   const { items } = await owner.get('/clients');
   expect(items).toHaveLength(1);
   expect(responses).toEqual(Array(10).fill(items[0]));
+});
+
+test('a request that waits for the lock replays the write that commits its key meanwhile', async () => {
+  const owner = await createOwner(createTestApp());
+  const lock = await lockCompany(owner);
+  const responsesPromise = runConcurrently(2, () => owner.post('/clients', { name: 'Elm' }, KEY_HEADER));
+  await lock.waitForBlockedQuery();
+
+  await lock.release();
+
+  const [firstClient, secondClient] = await responsesPromise;
+  expect(secondClient).toEqual(firstClient);
 });
 
 test('keys of different members do not collide', async () => {
