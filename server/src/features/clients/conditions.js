@@ -6,15 +6,19 @@ import { clients } from './tables.js';
 export function matchesRowOrClient(table, query) {
   const isClientOfRow = and(eq(clients.companyId, table.companyId), eq(clients.id, table.clientId));
   const clientSearchText = sql`(select ${clients.searchText} from ${clients} where ${isClientOfRow})`;
-  // The client lookup runs once per row, so it is limited to the rows whose client can supply a term.
-  const isCandidate = and(
-    eq(clients.companyId, sql.placeholder('companyId')),
-    matchesAnySearchTerm(clients.searchText, query),
-  );
+
+  function hasClientWhere(condition) {
+    const isCompanyClient = eq(clients.companyId, sql.placeholder('companyId'));
+    return sql`${table.clientId} in (select ${clients.id} from ${clients} where ${and(isCompanyClient, condition)})`;
+  }
+
   return or(
     matchesSearchQuery(table.searchText, query),
+    hasClientWhere(matchesSearchQuery(clients.searchText, query)),
+    // The client lookup runs once per row, so it is limited to the rows where each side supplies a term.
     and(
-      sql`${table.clientId} in (select ${clients.id} from ${clients} where ${isCandidate})`,
+      hasClientWhere(matchesAnySearchTerm(clients.searchText, query)),
+      matchesAnySearchTerm(table.searchText, query),
       matchesSearchQuery(sql`${table.searchText} || ' ' || ${clientSearchText}`, query),
     ),
   );
