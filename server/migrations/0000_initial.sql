@@ -719,12 +719,15 @@ CREATE UNIQUE INDEX "mutations_idempotency_index" ON "mutations" USING btree ("m
 CREATE INDEX "activity_events_sync_index" ON "activity_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "activity_events_at_index" ON "activity_events" USING btree ("company_id","at","id");--> statement-breakpoint
 CREATE INDEX "activity_events_category_index" ON "activity_events" USING btree ("company_id","category","at","id");--> statement-breakpoint
+CREATE INDEX "activity_events_type_index" ON "activity_events" USING btree ("company_id","type","at","id");--> statement-breakpoint
 CREATE INDEX "ai_drafts_sync_index" ON "ai_drafts" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "ai_drafts_member_index" ON "ai_drafts" USING btree ("company_id","member_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_company_index" ON "purchases" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "calendar_events_sync_index" ON "calendar_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "calendar_events_start_index" ON "calendar_events" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "calendar_events_end_index" ON "calendar_events" USING btree ("company_id","end");--> statement-breakpoint
+CREATE INDEX "calendar_events_repeating_index" ON "calendar_events" USING btree ("company_id") WHERE repeat <> 'none';--> statement-breakpoint
 CREATE INDEX "checklist_items_sync_index" ON "checklist_items" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "checklist_items_work_order_index" ON "checklist_items" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "checklist_templates_sync_index" ON "checklist_templates" USING btree ("company_id","sync_version","id");--> statement-breakpoint
@@ -787,6 +790,7 @@ CREATE INDEX "time_entries_sync_index" ON "time_entries" USING btree ("company_i
 CREATE UNIQUE INDEX "time_entries_one_open_index" ON "time_entries" USING btree ("company_id","member_id") WHERE clock_out is null and deleted_at is null;--> statement-breakpoint
 CREATE INDEX "time_entries_clock_in_index" ON "time_entries" USING btree ("company_id","clock_in","id");--> statement-breakpoint
 CREATE INDEX "time_entries_member_index" ON "time_entries" USING btree ("company_id","member_id","clock_out");--> statement-breakpoint
+CREATE INDEX "time_entries_member_clock_in_index" ON "time_entries" USING btree ("company_id","member_id","clock_in","id");--> statement-breakpoint
 CREATE INDEX "time_entries_paycheck_index" ON "time_entries" USING btree ("company_id","paycheck_id");--> statement-breakpoint
 CREATE INDEX "time_entries_work_order_index" ON "time_entries" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "time_entry_removals_sync_index" ON "time_entry_removals" USING btree ("company_id","sync_version","id");--> statement-breakpoint
@@ -800,5 +804,9 @@ CREATE UNIQUE INDEX "work_orders_occurrence_index" ON "work_orders" USING btree 
 CREATE INDEX "work_orders_request_index" ON "work_orders" USING btree ("company_id","request_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "work_orders_number_index" ON "work_orders" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "work_orders_start_index" ON "work_orders" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "work_orders_end_index" ON "work_orders" USING btree ("company_id","end");--> statement-breakpoint
+CREATE INDEX "work_orders_closed_index" ON "work_orders" USING btree ("company_id","closed_at");--> statement-breakpoint
+CREATE INDEX "work_orders_lead_index" ON "work_orders" USING btree ("company_id","lead_id");--> statement-breakpoint
+CREATE INDEX "work_orders_helpers_index" ON "work_orders" USING gin ("helper_ids");--> statement-breakpoint
 CREATE INDEX "work_orders_client_index" ON "work_orders" USING btree ("company_id","client_id","start");--> statement-breakpoint
 CREATE INDEX "work_order_series_sync_index" ON "work_order_series" USING btree ("company_id","sync_version","id");

@@ -10,12 +10,13 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
  * @param {import('drizzle-orm/pg-core').PgTable} definition.table
  * @param {import('zod').ZodObject} definition.schema Only the columns that it names are selected.
  * @param {Record<string, import('drizzle-orm').SQL>} [definition.computedColumns]
- * @param {(memberId: unknown) => import('drizzle-orm').SQL} [definition.getEmployeeCondition] Matches the rows that
- *   an employee may see; none by default. `memberId` may be a placeholder.
+ * @param {(memberId: unknown, companyId: unknown) => import('drizzle-orm').SQL} [definition.getEmployeeCondition]
+ *   Matches the rows that an employee may see; none by default. The ids may be placeholders. A subquery must filter
+ *   by `companyId`: with only a join to the outer row, PostgreSQL may read and hash the rows of every company.
  * @param {(memberId: unknown) => import('drizzle-orm').SQL} [definition.getMemberCondition] Like
  *   `getEmployeeCondition`, but applies to admins too; all rows by default.
- * @param {(cutoff: unknown) => import('drizzle-orm').SQL} [definition.getWorkingSetCondition] Matches the rows that
- *   a reset sends; all by default. `cutoff` is an instant or its placeholder.
+ * @param {(cutoff: unknown, companyId: unknown) => import('drizzle-orm').SQL} [definition.getWorkingSetCondition]
+ *   Matches the rows that a reset sends; all by default. `cutoff` is an instant or its placeholder.
  * @param {(row: object, member: object | null) => object} [definition.toRecord] Derives and redacts fields.
  */
 export function defineEntity({
@@ -42,7 +43,7 @@ export function isRestrictedMember(member) {
 export function getVisibilityCondition(entity, { companyId, viewerId, isRestricted }) {
   return and(
     eq(entity.table.companyId, companyId),
-    isRestricted ? entity.getEmployeeCondition(viewerId) : undefined,
+    isRestricted ? entity.getEmployeeCondition(viewerId, companyId) : undefined,
     entity.getMemberCondition?.(viewerId),
   );
 }

@@ -17,5 +17,6 @@ export const activityEvents = defineTenantTable(
     defineTenantReference('activity_events_actor_fk', table, 'actorId', members),
     index('activity_events_at_index').on(table.companyId, table.at, table.id),
     index('activity_events_category_index').on(table.companyId, table.category, table.at, table.id),
+    index('activity_events_type_index').on(table.companyId, table.type, table.at, table.id),
   ],
 );

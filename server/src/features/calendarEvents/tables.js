@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { date, index, jsonb, smallint, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
@@ -22,5 +23,9 @@ export const calendarEvents = defineTenantTable(
   (table) => [
     defineTenantReference('calendar_events_work_order_fk', table, 'workOrderId', workOrders),
     index('calendar_events_start_index').on(table.companyId, table.start, table.id),
+    index('calendar_events_end_index').on(table.companyId, table.end),
+    index('calendar_events_repeating_index')
+      .on(table.companyId)
+      .where(sql`repeat <> 'none'`),
   ],
 );

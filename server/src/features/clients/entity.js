@@ -9,6 +9,6 @@ export const clientEntity = defineEntity({
   name: 'clients',
   table: clients,
   schema: clientSchema,
-  getEmployeeCondition: (memberId) =>
-    hasWorkOrderWhere(clients, eq(workOrders.clientId, clients.id), hasCrewMember(memberId)),
+  getEmployeeCondition: (memberId, companyId) =>
+    hasWorkOrderWhere(companyId, eq(workOrders.clientId, clients.id), hasCrewMember(memberId)),
 });

@@ -28,12 +28,12 @@ const computedColumns = {
 };
 
 // Without its prepaid invoice, a cached work order would appear not to be invoiced.
-function hasWorkOrderInWorkingSet(cutoff) {
+function hasWorkOrderInWorkingSet(cutoff, companyId) {
   const condition = and(
-    eq(workOrderLinks.companyId, financialDocs.companyId),
+    eq(workOrderLinks.companyId, companyId),
     eq(workOrderLinks.financialDocId, financialDocs.id),
     isNull(workOrderLinks.deletedAt),
-    hasParentWorkOrderWhere(workOrderLinks, isWorkOrderInWorkingSet(cutoff)),
+    hasParentWorkOrderWhere(workOrderLinks, isWorkOrderInWorkingSet(cutoff), companyId),
   );
   return sql`exists (select from ${workOrderLinks} where ${condition})`;
 }
@@ -43,8 +43,12 @@ export const financialDocEntity = defineEntity({
   table: financialDocs,
   schema: financialDocSchema,
   computedColumns,
-  getWorkingSetCondition: (cutoff) =>
-    or(isNull(financialDocs.closedAt), gte(financialDocs.closedAt, cutoff), hasWorkOrderInWorkingSet(cutoff)),
+  getWorkingSetCondition: (cutoff, companyId) =>
+    or(
+      isNull(financialDocs.closedAt),
+      gte(financialDocs.closedAt, cutoff),
+      hasWorkOrderInWorkingSet(cutoff, companyId),
+    ),
   toRecord: (row) => ({
     ...row,
     number: String(row.number),

@@ -13,6 +13,8 @@ export const mediaEntity = defineEntity({
   name: 'media',
   table: media,
   schema: mediaSchema,
-  getEmployeeCondition: (memberId) => matchByOwnerType((definition) => definition.getEmployeeCondition(memberId)),
-  getWorkingSetCondition: (cutoff) => matchByOwnerType((definition) => definition.getWorkingSetCondition(cutoff)),
+  getEmployeeCondition: (memberId, companyId) =>
+    matchByOwnerType((definition) => definition.getEmployeeCondition(memberId, companyId)),
+  getWorkingSetCondition: (cutoff, companyId) =>
+    matchByOwnerType((definition) => definition.getWorkingSetCondition(cutoff, companyId)),
 });

@@ -31,16 +31,22 @@ import { media } from './tables.js';
 /** Defaults for photos that are visible with their record of `entity`, to which anyone who sees it may add. */
 function defineEntityOwner(entity, overrides) {
   const { table } = entity;
-  const isOwnerRow = and(eq(table.companyId, media.companyId), eq(table.id, media.ownerId));
-  const hasOwnerWhere = (condition) => sql`exists (select from ${table} where ${and(isOwnerRow, condition)})`;
+
+  function hasOwnerWhere(companyId, condition) {
+    const isOwnerRow = and(eq(table.companyId, companyId), eq(table.id, media.ownerId));
+    return sql`exists (select from ${table} where ${and(isOwnerRow, condition)})`;
+  }
+
   return {
     fileKind: 'photo',
     getOwner: (context, ownerId) => getRecord(context, entity, ownerId),
     stampOwner: (context, ownerId) => updateRows(context, table, eq(table.id, ownerId), {}),
     canAdd: () => true,
     canDelete: isUploaderOrAdmin,
-    getEmployeeCondition: (memberId) => hasOwnerWhere(entity.getEmployeeCondition(memberId)),
-    getWorkingSetCondition: (cutoff) => hasOwnerWhere(entity.getWorkingSetCondition(cutoff)),
+    getEmployeeCondition: (memberId, companyId) =>
+      hasOwnerWhere(companyId, entity.getEmployeeCondition(memberId, companyId)),
+    getWorkingSetCondition: (cutoff, companyId) =>
+      hasOwnerWhere(companyId, entity.getWorkingSetCondition(cutoff, companyId)),
     ...overrides,
   };
 }
@@ -77,8 +83,8 @@ export const mediaOwnerTypes = {
   request: defineEntityOwner(requestEntity, {
     maxFileCount: MAX_REQUEST_PHOTO_COUNT,
     // A crew sees the photos of its work order's request, but not the request.
-    getEmployeeCondition: (memberId) =>
-      hasWorkOrderWhere(media, eq(workOrders.requestId, media.ownerId), hasCrewMember(memberId)),
+    getEmployeeCondition: (memberId, companyId) =>
+      hasWorkOrderWhere(companyId, eq(workOrders.requestId, media.ownerId), hasCrewMember(memberId)),
   }),
   timeEntry: defineEntityOwner(timeEntryEntity, { maxFileCount: 200 }),
   workOrder: defineEntityOwner(workOrderEntity, { maxFileCount: 1_000, defaultPhase: 'before' }),

@@ -8,10 +8,10 @@ import { messages, readMarkers } from './tables.js';
 
 function defineThreadConditions(table, activityInstant) {
   return {
-    getEmployeeCondition: (memberId) =>
-      or(isNull(table.workOrderId), hasParentWorkOrderWhere(table, hasCrewMember(memberId))),
-    getWorkingSetCondition: (cutoff) =>
-      or(gte(activityInstant, cutoff), hasParentWorkOrderWhere(table, isWorkOrderInWorkingSet(cutoff))),
+    getEmployeeCondition: (memberId, companyId) =>
+      or(isNull(table.workOrderId), hasParentWorkOrderWhere(table, hasCrewMember(memberId), companyId)),
+    getWorkingSetCondition: (cutoff, companyId) =>
+      or(gte(activityInstant, cutoff), hasParentWorkOrderWhere(table, isWorkOrderInWorkingSet(cutoff), companyId)),
   };
 }
 

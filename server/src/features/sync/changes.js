@@ -19,7 +19,9 @@ const selectChangedRows = definePreparedQueryVariants((db, { entityIndex, isRest
       and(
         getVisibilityCondition(entity, getPlaceholderViewer(isRestricted)),
         sql`(${table.syncVersion}, ${table.id}) > (${placeholder('lastVersion')}, ${placeholder('lastId')})`,
-        isReset ? and(isNull(table.deletedAt), entity.getWorkingSetCondition(placeholder('cutoff'))) : undefined,
+        isReset
+          ? and(isNull(table.deletedAt), entity.getWorkingSetCondition(placeholder('cutoff'), placeholder('companyId')))
+          : undefined,
       ),
     )
     .orderBy(table.syncVersion, table.id)

@@ -12,11 +12,11 @@ export const timeEntryEntity = defineEntity({
   schema: timeEntrySchema,
   computedColumns: { photoIds: photoIdsColumn('timeEntry', timeEntries) },
   getEmployeeCondition: (memberId) => eq(timeEntries.memberId, memberId),
-  getWorkingSetCondition: (cutoff) =>
+  getWorkingSetCondition: (cutoff, companyId) =>
     or(
       isNull(timeEntries.clockOut),
       gte(timeEntries.clockOut, cutoff),
-      hasParentWorkOrderWhere(timeEntries, isWorkOrderInWorkingSet(cutoff)),
+      hasParentWorkOrderWhere(timeEntries, isWorkOrderInWorkingSet(cutoff), companyId),
     ),
   toRecord: (row) => ({ ...row, workedHours: row.clockOut ? convertToHours(getWorkedMilliseconds(row)) : null }),
 });

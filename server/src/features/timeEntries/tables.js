@@ -33,6 +33,7 @@ export const timeEntries = defineTenantTable(
       .where(sql`clock_out is null and deleted_at is null`),
     index('time_entries_clock_in_index').on(table.companyId, table.clockIn, table.id),
     index('time_entries_member_index').on(table.companyId, table.memberId, table.clockOut),
+    index('time_entries_member_clock_in_index').on(table.companyId, table.memberId, table.clockIn, table.id),
     index('time_entries_paycheck_index').on(table.companyId, table.paycheckId),
     index('time_entries_work_order_index').on(table.companyId, table.workOrderId),
   ],

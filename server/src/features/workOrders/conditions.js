@@ -9,15 +9,15 @@ export function isWorkOrderInWorkingSet(cutoff) {
   return or(isNull(workOrders.closedAt), gte(workOrders.closedAt, cutoff), gte(workOrders.end, cutoff));
 }
 
-/** Matches the rows of `table` whose company has an undeleted work order that satisfies `conditions`. */
-export function hasWorkOrderWhere(table, ...conditions) {
-  const condition = and(eq(workOrders.companyId, table.companyId), isNull(workOrders.deletedAt), ...conditions);
+/** Is true when the company has an undeleted work order that satisfies `conditions`. */
+export function hasWorkOrderWhere(companyId, ...conditions) {
+  const condition = and(eq(workOrders.companyId, companyId), isNull(workOrders.deletedAt), ...conditions);
   return sql`exists (select from ${workOrders} where ${condition})`;
 }
 
 /** Matches the rows of `table` whose `workOrderId` references a work order that satisfies `condition`. */
-export function hasParentWorkOrderWhere(table, condition) {
-  return hasWorkOrderWhere(table, eq(workOrders.id, table.workOrderId), condition);
+export function hasParentWorkOrderWhere(table, condition, companyId) {
+  return hasWorkOrderWhere(companyId, eq(workOrders.id, table.workOrderId), condition);
 }
 
 /** Matches the work orders that have an undeleted row of `table` which satisfies `condition` (optional). */

@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { defineEntity, isRestrictedMember } from '../../db/entity.js';
 import { hasCrewMember, hasParentWorkOrderWhere, isWorkOrderInWorkingSet } from './conditions.js';
 import { workOrderNoteSchema, workOrderSchema } from './schemas.js';
@@ -19,8 +20,10 @@ export function defineWorkOrderChildEntity({ name, table, schema }) {
     name,
     table,
     schema,
-    getEmployeeCondition: (memberId) => hasParentWorkOrderWhere(table, hasCrewMember(memberId)),
-    getWorkingSetCondition: (cutoff) => hasParentWorkOrderWhere(table, isWorkOrderInWorkingSet(cutoff)),
+    getEmployeeCondition: (memberId, companyId) => hasParentWorkOrderWhere(table, hasCrewMember(memberId), companyId),
+    // With `is true`, PostgreSQL hashes the few matching work orders instead of joining each row of the history.
+    getWorkingSetCondition: (cutoff, companyId) =>
+      sql`${hasParentWorkOrderWhere(table, isWorkOrderInWorkingSet(cutoff), companyId)} is true`,
   });
 }
 
