@@ -6,7 +6,7 @@ import { CELL_PADDING, drawRow, drawTable, reserveHeight, SECTION_GAP } from '..
 import { COLORS, TEXT_STYLES } from '../../pdf/styles.js';
 
 const PHOTO_COLUMN_COUNT = 3;
-const PHOTO_HEIGHT = 130;
+const PHOTO_HEIGHT = 160;
 const LABEL_HEIGHT = 24;
 const MIN_TABLE_HEIGHT = 70;
 const SIGNATURE_SCALE = 0.22;
@@ -65,14 +65,19 @@ function drawPhotoGrid(pdf, label, photos) {
   drawLabel(pdf, label);
 
   const columnWidth = pdf.page.contentWidth / PHOTO_COLUMN_COUNT;
+  const frameSize = [columnWidth - 2 * CELL_PADDING, PHOTO_HEIGHT];
   for (let offset = 0; offset < photos.length; offset += PHOTO_COLUMN_COUNT) {
     reserveHeight(pdf, PHOTO_HEIGHT, () => drawLabel(pdf.addPage(), label));
     const top = pdf.y;
     for (const [columnIndex, bytes] of photos.slice(offset, offset + PHOTO_COLUMN_COUNT).entries()) {
       const left = pdf.page.margins.left + columnIndex * columnWidth + CELL_PADDING;
-      pdf.image(bytes, left, top, { fit: [columnWidth - 2 * CELL_PADDING, PHOTO_HEIGHT] });
+      pdf.image(bytes, left, top, { fit: frameSize, align: 'center', valign: 'center' });
+      pdf
+        .rect(left, top, ...frameSize)
+        .lineWidth(0.5)
+        .stroke(COLORS.border);
     }
-    pdf.y = top + PHOTO_HEIGHT + CELL_PADDING;
+    pdf.y = top + PHOTO_HEIGHT + 2 * CELL_PADDING;
   }
 }
 

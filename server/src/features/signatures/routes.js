@@ -1,12 +1,7 @@
-import { insertRecord } from '../../db/records.js';
-import { defineChildListRoute, getWorkOrderAsLead } from '../workOrders/childRecords.js';
+import { defineChildListRoute } from '../workOrders/childRecords.js';
 import { signatureEntity } from './entity.js';
 import { createSignatureSchema, signatureSchema } from './schemas.js';
-
-async function createSignature(context, fields) {
-  await getWorkOrderAsLead(context, fields.workOrderId);
-  return insertRecord(context, signatureEntity, { ...fields, collectedBy: context.member.id });
-}
+import { createSignature } from './service.js';
 
 export const signatureRoutes = [
   defineChildListRoute({

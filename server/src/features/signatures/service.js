@@ -1,0 +1,8 @@
+import { insertRecord } from '../../db/records.js';
+import { getWorkOrderAsLead } from '../workOrders/childRecords.js';
+import { signatureEntity } from './entity.js';
+
+export async function createSignature(context, fields) {
+  await getWorkOrderAsLead(context, fields.workOrderId);
+  return insertRecord(context, signatureEntity, { ...fields, collectedBy: context.member.id });
+}
