@@ -1,3 +1,4 @@
+import { normalizeSearchText } from '@truckside/domain/search';
 import { defineRecordMutations } from './recordMutations';
 
 export const {
@@ -11,3 +12,8 @@ export const {
   contentFields: ['qty'],
   getLabel: (material) => material.name,
 });
+
+/** An invoice line holds no material id, so it is matched by its description. */
+export function isMaterialOnInvoice(materialName, invoice) {
+  return invoice.lines.some(({ desc }) => normalizeSearchText(desc).includes(normalizeSearchText(materialName)));
+}

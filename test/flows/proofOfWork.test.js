@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { createInvoice } from '../../server/test/financialDocFixtures';
 import { createCrew } from '../../server/test/fixtures';
 import { addChecklistItems, addMaterial, CHECKED_AT, createValveItem } from '../../server/test/proofOfWorkFixtures';
 import {
@@ -130,6 +131,31 @@ test("the lead completes a job offline with the client's signature", async () =>
   await expectServerItems(owner, '/work-orders', [{ status: 'done' }]);
 });
 
+test('a job closed offline survives a restart and reaches the server whole', async () => {
+  const { phone, owner, lead, expectServerRecords } = await launchAtChecklist('lead', (crew) =>
+    createValveItem(crew.owner),
+  );
+  await phone.network.setMode('offline');
+  await tapControl('checkbox', 'Mow');
+  await tapButton('Add material');
+  await selectOption('Material', 'Zone valve');
+  await tapButton('Save');
+  await tapButton('Get signature');
+  await expectText('Sign here with your finger');
+  await drawStroke();
+  await tapButton('Complete job');
+  await expectText('Job marked complete');
+
+  phone.launchApp();
+  await expectText('No signal. 4 changes saved on this phone.');
+  await phone.network.setMode('online');
+
+  await expectServerItems(owner, '/work-orders', [{ status: 'done' }]);
+  await expectServerRecords('/checklist-items', [{ checkedBy: lead.member.id }, { checkedBy: null }]);
+  await expectServerRecords('/materials', [{ name: 'Zone valve', qty: '1' }]);
+  await expectServerRecords('/signatures', [{ signerName: 'Harbor Dental' }]);
+});
+
 test('a cleared signature is not saved', async () => {
   await launchAtChecklist('lead');
   await tapButton('Get signature');
@@ -153,6 +179,31 @@ test('the job report opens as a PDF', async () => {
       : pdfViewer.openExternally.mock.lastCall[0],
   );
   expect(localFiles.readBytes(uri).toString()).toMatch(/^%PDF/);
+});
+
+test('the job report says that it needs a connection', async () => {
+  const { phone } = await launchAtChecklist('lead');
+  await phone.network.setMode('offline');
+
+  await tapButton('Job report');
+
+  await expectText('This needs a connection. Check your signal and try again.');
+});
+
+test('the office is told of a material that was recorded after the invoice', async () => {
+  const server = await startTestServer();
+  const { owner, lead, workOrder } = await createCrew(server);
+  await lead.post(`/work-orders/${workOrder.id}/complete`);
+  await createInvoice(owner, { clientId: workOrder.clientId, workOrderIds: [workOrder.id] });
+  await addMaterial(lead, workOrder, await createValveItem(owner));
+  await launchSignedIn(server, owner);
+
+  await openDrawerScreen('Work orders');
+  await tapTab('Done');
+  await tapButton('Irrigation repair');
+  await tapTab('Checklist');
+
+  await expectText('Not on the invoice');
 });
 
 test("the crew's materials are on the job's invoice at price-list prices", async () => {

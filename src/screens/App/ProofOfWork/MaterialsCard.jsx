@@ -2,13 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
+import Row from '@components/atoms/Row';
+import StatusBadge from '@components/atoms/StatusBadge';
 import ListRow from '@components/molecules/ListRow';
 import PendingLabel from '@components/molecules/PendingLabel';
 import SectionCard from '@components/molecules/SectionCard';
 import OlderRecordsFooter from '@components/organisms/OlderRecordsFooter';
 import { useFormatter } from '@context/FormatterContext';
-import { useRecords } from '@hooks/useRecords';
+import { useRecords, useRecordSelector } from '@hooks/useRecords';
 import { useWorkOrderChildren } from '@hooks/useWorkOrderChildren';
+import { findWorkOrderDoc } from '@repositories/financialDocs';
+import { isMaterialOnInvoice } from '@repositories/materials';
 import { sortPriceListItems } from '@repositories/priceListItems';
 
 export default function MaterialsCard({ workOrder }) {
@@ -17,6 +21,7 @@ export default function MaterialsCard({ workOrder }) {
   const { formatDecimal } = useFormatter();
   const { records: materials, olderRecords } = useWorkOrderChildren('materials', workOrder);
   const hasOptions = useRecords('materialOptions').length > 0;
+  const invoice = useRecordSelector((view) => findWorkOrderDoc(view, workOrder.id, 'invoice'));
   const openForm = (materialId) => navigation.navigate('MaterialForm', { workOrderId: workOrder.id, materialId });
 
   return (
@@ -28,6 +33,11 @@ export default function MaterialsCard({ workOrder }) {
           trailing={<AppText isBold>× {formatDecimal(qty)}</AppText>}
           onPress={() => openForm(id)}
         >
+          {invoice && !isMaterialOnInvoice(name, invoice) && (
+            <Row>
+              <StatusBadge tone="warning" label={t('notInvoiced')} />
+            </Row>
+          )}
           {isPending && <PendingLabel />}
         </ListRow>
       ))}

@@ -1,4 +1,4 @@
-import { MAX_SIGNATURE_PATH_LENGTH, SIGNATURE_BOX } from '@truckside/domain/proofOfWork';
+import { hasSignatureStroke, MAX_SIGNATURE_PATH_LENGTH, SIGNATURE_BOX } from '@truckside/domain/proofOfWork';
 import { useField, useFormikContext } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -60,7 +60,7 @@ export default function SignatureField({ name }) {
           <SignatureImage path={path} />
         </View>
       </GestureDetector>
-      <FieldMessage error={touched && path === '' ? error : undefined} />
+      <FieldMessage error={touched && !hasSignatureStroke(path) ? error : undefined} />
       <AppButton variant="text" icon="eraser" label={t('clear')} disabled={path === ''} onPress={() => setValue('')} />
     </View>
   );

@@ -1,3 +1,4 @@
+import { hasSignatureStroke } from '@truckside/domain/proofOfWork';
 import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
 import { object, string } from 'yup';
@@ -8,18 +9,15 @@ import TextField from '@components/molecules/TextField';
 import FormScreen from '@components/organisms/FormScreen';
 import { useWorkspace } from '@context/SessionContext';
 import { useInitialRecord } from '@hooks/useInitialRecord';
-import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
-import { useWorkOrderRecords } from '@hooks/useWorkOrderRecords';
-import { getChecklistProgress } from '@repositories/checklists';
+import { useWorkOrderCompletion } from '@hooks/useWorkOrderCompletion';
 import { addSignature } from '@repositories/signatures';
-import { transitionWorkOrder } from '@repositories/workOrders';
 import { createRequiredTextSchema, deferTranslation } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
 import SignatureField from './SignatureField';
 
 const schema = object({
   signerName: createRequiredTextSchema(),
-  path: string().required(deferTranslation('signatures:required')),
+  path: string().test('hasStroke', deferTranslation('signatures:required'), hasSignatureStroke),
 });
 
 export default function SignatureFormScreen({ navigation, route }) {
@@ -27,8 +25,7 @@ export default function SignatureFormScreen({ navigation, route }) {
   const workspace = useWorkspace();
   const workOrder = useInitialRecord('workOrders', route.params.workOrderId);
   const client = useInitialRecord('clients', workOrder.clientId);
-  const isClockedIn = useOpenTimeEntry()?.workOrderId === workOrder.id;
-  const { uncheckedCount } = getChecklistProgress(useWorkOrderRecords('checklistItems', workOrder.id));
+  const { completeWorkOrder, checklistWarning } = useWorkOrderCompletion(workOrder);
 
   async function saveSignature(fields) {
     await addSignature(workspace, workOrder, fields);
@@ -38,8 +35,7 @@ export default function SignatureFormScreen({ navigation, route }) {
 
   async function saveAndComplete(fields) {
     await addSignature(workspace, workOrder, fields);
-    await transitionWorkOrder(workspace, workOrder, 'complete');
-    showSuccessToast(t(isClockedIn ? 'workOrders:complete.doneStillClockedIn' : 'workOrders:complete.done'));
+    await completeWorkOrder();
     navigation.goBack();
   }
 
@@ -58,13 +54,7 @@ export default function SignatureFormScreen({ navigation, route }) {
       schema={schema}
       {...submitProps}
     >
-      {uncheckedCount > 0 && (
-        <NoticeBanner
-          isInset
-          icon="format-list-checks"
-          message={t('checklists:unchecked', { count: uncheckedCount })}
-        />
-      )}
+      {checklistWarning && <NoticeBanner isInset icon="format-list-checks" message={checklistWarning} />}
       <SectionCard title={workOrder.title}>
         <AppText color="secondaryText">{t('statement')}</AppText>
         <SignatureField name="path" />

@@ -5,9 +5,7 @@ import AppButton from '@components/atoms/AppButton';
 import ActionBar from '@components/molecules/ActionBar';
 import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
-import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
-import { useWorkOrderRecords } from '@hooks/useWorkOrderRecords';
-import { getChecklistProgress } from '@repositories/checklists';
+import { useWorkOrderCompletion } from '@hooks/useWorkOrderCompletion';
 import { transitionWorkOrder } from '@repositories/workOrders';
 
 export default function StatusActionBar({ workOrder }) {
@@ -15,21 +13,18 @@ export default function StatusActionBar({ workOrder }) {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const [runAction] = useConfirmedAction();
-  const isClockedIn = useOpenTimeEntry()?.workOrderId === workOrder.id;
-  const { uncheckedCount } = getChecklistProgress(useWorkOrderRecords('checklistItems', workOrder.id));
-  const checklistWarning = uncheckedCount > 0 ? t('checklists:unchecked', { count: uncheckedCount }) : '';
-  const message = `${checklistWarning} ${t('complete.message')}`.trim();
+  const { completeWorkOrder, checklistWarning, isClockedIn } = useWorkOrderCompletion(workOrder);
+  const message = [t('complete.message'), checklistWarning].filter(Boolean).join('\n\n');
 
-  async function completeWorkOrder() {
-    await transitionWorkOrder(workspace, workOrder, 'complete');
+  async function completeAndOpenClock() {
+    await completeWorkOrder();
     if (isClockedIn) navigation.navigate('Clock');
   }
 
   const confirmCompletion = () =>
     runAction({
       confirmation: { title: t('complete.title'), message, confirmLabel: t('complete.label') },
-      action: completeWorkOrder,
-      successMessage: isClockedIn ? t('complete.doneStillClockedIn') : t('complete.done'),
+      action: completeAndOpenClock,
     });
 
   const reopenWorkOrder = () =>
