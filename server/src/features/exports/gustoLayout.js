@@ -2,7 +2,7 @@ import { groupByKey } from '@truckside/domain/collections';
 import { getDayInterval, getWeekStart } from '@truckside/domain/dates';
 import { buildPaycheckEntry, calculateEarnings } from '@truckside/domain/earnings';
 import { ApiError } from '../../errors.js';
-import { getPayrollSettings } from '../payrollSettings/service.js';
+import { getPayrollRules } from '../payrollSettings/service.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { selectTimeEntries } from './queries.js';
 
@@ -25,14 +25,13 @@ function buildMemberRows(memberEntries, firstDate, rules) {
 }
 
 export async function buildGustoTables(context, { firstDate, lastDate, company }) {
-  const { timeZone, weekStartsOn } = company;
-  const rules = { ...(await getPayrollSettings(context)), timeZone, weekStartsOn };
+  const rules = await getPayrollRules(context);
   // Earlier days of the first workweek count toward its overtime.
-  const weekStart = getWeekStart(firstDate, weekStartsOn);
+  const weekStart = getWeekStart(firstDate, rules.weekStartsOn);
   const { memberId, breaks } = timeEntries;
   const entries = await selectTimeEntries(context, { firstDate: weekStart, lastDate, company }, { memberId, breaks });
 
-  const periodStart = getDayInterval(firstDate, timeZone).start;
+  const periodStart = getDayInterval(firstDate, rules.timeZone).start;
   const openEntry = entries.find(({ clockIn, clockOut }) => !clockOut && clockIn >= periodStart);
   if (openEntry) {
     const message = `memberId ${openEntry.memberId} has an open time entry with clockIn ${openEntry.clockIn}`;

@@ -5,9 +5,8 @@ import { calculatePaycheck } from '@truckside/domain/paychecks';
 import { EMPTY_PAY_PROFILE } from '@truckside/domain/payProfiles';
 import { selectRecords } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { getCompany } from '../companies/service.js';
 import { payProfileEntity } from '../payProfiles/entity.js';
-import { getPayrollSettings } from '../payrollSettings/service.js';
+import { getPayrollRules } from '../payrollSettings/service.js';
 import {
   selectIssuedPaychecks,
   selectLatestPaychecks,
@@ -80,11 +79,10 @@ async function calculatePaychecks(context, payableEntries, { period, rules, payP
 
 /** Calculates the paychecks of `period`, which is `{ periodStart, periodEnd, payDate }`, and writes nothing. */
 export async function previewPayrollRun(context, period) {
-  const { timeZone, weekStartsOn } = await getCompany(context);
-  const rules = { ...(await getPayrollSettings(context)), timeZone, weekStartsOn };
+  const rules = await getPayrollRules(context);
   const payProfiles = await selectRecords(context, payProfileEntity);
   const runInput = { period, rules, payProfilesById: new Map(payProfiles.map((profile) => [profile.id, profile])) };
-  const endInstant = getDayInterval(period.periodEnd, timeZone).end;
+  const endInstant = getDayInterval(period.periodEnd, rules.timeZone).end;
 
   const unpaidEntries = await selectUnpaidTimeEntries(context, endInstant);
   const { open, payable, unrated, excluded } = await classifyTimeEntries(context, unpaidEntries, runInput);

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
 import { buildNewRow, selectRecords } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
@@ -8,7 +9,6 @@ import { paychecks } from '../paychecks/tables.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { previewPayrollRun } from './preview.js';
 import { payrollRuns } from './tables.js';
-import { randomUUID } from 'node:crypto';
 
 function assertRunnable({ openTimeEntries, checksum }, expectedChecksum) {
   if (openTimeEntries.length > 0) {

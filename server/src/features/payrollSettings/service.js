@@ -10,6 +10,12 @@ export async function getPayrollSettings(context) {
   return { ...getDefaultPayrollSettings(country), id };
 }
 
+/** Returns the `rules` argument of the earnings functions. */
+export async function getPayrollRules(context) {
+  const { timeZone, weekStartsOn } = await getCompany(context);
+  return { ...(await getPayrollSettings(context)), timeZone, weekStartsOn };
+}
+
 export async function updatePayrollSettings(context, changes) {
   return upsertRecord(context, payrollSettingsEntity, { ...(await getPayrollSettings(context)), ...changes });
 }

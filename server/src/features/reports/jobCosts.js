@@ -6,11 +6,10 @@ import { allocateAmount } from '@truckside/domain/reports';
 import { eq, gte, inArray, isNotNull, lt } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { scopeToCompany, selectRecords } from '../../db/records.js';
-import { getCompany } from '../companies/service.js';
 import { financialDocEntity } from '../financialDocs/entity.js';
 import { financialDocs, workOrderLinks } from '../financialDocs/tables.js';
 import { payProfileEntity } from '../payProfiles/entity.js';
-import { getPayrollSettings } from '../payrollSettings/service.js';
+import { getPayrollRules } from '../payrollSettings/service.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { workOrders } from '../workOrders/tables.js';
@@ -73,9 +72,8 @@ function calculateLabor(ratedEntries, rules) {
 }
 
 export async function listJobCosts(context, { firstDate, lastDate, ...pageQuery }) {
-  const { timeZone, weekStartsOn } = await getCompany(context);
-  const rules = { ...(await getPayrollSettings(context)), timeZone, weekStartsOn };
-  const interval = getDateRangeInterval(firstDate, lastDate, timeZone);
+  const rules = await getPayrollRules(context);
+  const interval = getDateRangeInterval(firstDate, lastDate, rules.timeZone);
   const filterValues = { status: 'done', startFrom: interval.start, startBefore: interval.end };
   const page = await listWorkOrdersByStart(context, { ...pageQuery, ...filterValues });
   const pageIds = page.items.map((workOrder) => workOrder.id);
