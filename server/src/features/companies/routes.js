@@ -1,4 +1,5 @@
 import { membershipSchema } from '../auth/schemas.js';
+import { assertWeekStartKeepsOvertime } from '../payrollRuns/weekStartChange.js';
 import { createCompany } from './registration.js';
 import { companySchema, createCompanySchema, updateCompanySchema } from './schemas.js';
 import { getCompany, updateCompanyProfile } from './service.js';
@@ -32,6 +33,9 @@ export const companyRoutes = [
     access: 'admin',
     body: updateCompanySchema,
     response: companySchema,
-    mutate: (context, { body }) => updateCompanyProfile(context, body),
+    mutate: async (context, { body }) => {
+      await assertWeekStartKeepsOvertime(context, body.weekStartsOn);
+      return updateCompanyProfile(context, body);
+    },
   },
 ];

@@ -77,9 +77,12 @@ async function calculatePaychecks(context, payableEntries, { period, rules, payP
   });
 }
 
-/** Calculates the paychecks of `period`, which is `{ periodStart, periodEnd, payDate }`, and writes nothing. */
-export async function previewPayrollRun(context, period) {
-  const rules = await getPayrollRules(context);
+/**
+ * Calculates the paychecks of `period`, which is `{ periodStart, periodEnd, payDate }`, and writes nothing.
+ * `ruleOverrides` (optional) replaces fields of the company's payroll rules.
+ */
+export async function previewPayrollRun(context, period, ruleOverrides) {
+  const rules = { ...(await getPayrollRules(context)), ...ruleOverrides };
   const payProfiles = await selectRecords(context, payProfileEntity);
   const runInput = { period, rules, payProfilesById: new Map(payProfiles.map((profile) => [profile.id, profile])) };
   const endInstant = getDayInterval(period.periodEnd, rules.timeZone).end;

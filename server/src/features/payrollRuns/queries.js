@@ -52,9 +52,9 @@ export function selectIssuedPaychecks(context, earliestPeriodEnd) {
 
 /** Selects each member's latest issued paycheck. */
 export function selectLatestPaychecks(context) {
-  const { memberId, sequenceNumber, payDate, ytdGross, ytdNet } = paychecks;
+  const { memberId, sequenceNumber, periodStart, payDate, ytdGross, ytdNet } = paychecks;
   return context.db
-    .selectDistinctOn([memberId], { memberId, sequenceNumber, payDate, ytdGross, ytdNet })
+    .selectDistinctOn([memberId], { memberId, sequenceNumber, periodStart, payDate, ytdGross, ytdNet })
     .from(paychecks)
     .where(scopeToCompany(context, paychecks, isIssuedPaycheck))
     .orderBy(desc(memberId), desc(sequenceNumber));
