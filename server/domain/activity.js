@@ -44,6 +44,9 @@ export const ACTIVITY_CATEGORIES = Object.keys(EVENT_TYPES_BY_CATEGORY);
 /** The server writes no other type, and the app has a text for each. */
 export const ACTIVITY_EVENT_TYPES = Object.values(EVENT_TYPES_BY_CATEGORY).flat();
 
+/** The types that a client can cause. Any other event with no `actorId` is the server's own, like a generated visit. */
+export const PORTAL_EVENT_TYPES = ['request.created', 'estimate.accepted', 'estimate.declined', 'review.created'];
+
 export function getActivityCategory(type) {
   const category = ACTIVITY_CATEGORIES.find((candidate) => EVENT_TYPES_BY_CATEGORY[candidate].includes(type));
   if (!category) throw new Error(`type "${type}" is not in ACTIVITY_EVENT_TYPES`);

@@ -3,6 +3,7 @@ import { FlatList } from 'react-native';
 import { createSentInvoice } from '../../server/test/financialDocFixtures';
 import { createClient, createOwner, createWorkOrder } from '../../server/test/fixtures';
 import { addShopTime } from '../../server/test/payrollFixtures';
+import { createSeries } from '../../server/test/seriesFixtures';
 import {
   expectNoText,
   expectText,
@@ -50,6 +51,16 @@ test('activity is filtered by type and date, and a row opens its record', async 
   await tapButton('#1002 Hedges');
 
   await expectText('Gate code 4411');
+});
+
+test('a generated visit is not attributed to the client portal', async () => {
+  await createSeries(owner);
+  await server.setCurrentTime('2027-03-08T06:00:00Z');
+
+  await launchOnTab('Activity');
+
+  await expectText(/Automatic$/);
+  await expectNoText(/· Client portal$/);
 });
 
 test('older activity is added below the first page', async () => {

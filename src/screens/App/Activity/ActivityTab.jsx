@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { ACTIVITY_CATEGORIES } from '@truckside/domain/activity';
+import { ACTIVITY_CATEGORIES, PORTAL_EVENT_TYPES } from '@truckside/domain/activity';
 import { getDateInZone, getDateRangeInterval } from '@truckside/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -29,6 +29,7 @@ function EventRow({ event, previousEvent }) {
   const { formatTime } = useFormatter();
   const { timeZone } = useCompany();
   const actor = useRecord('members', event.actorId);
+  const sourceLabel = t(PORTAL_EVENT_TYPES.includes(event.type) ? 'portalActor' : 'automaticActor');
   const { icon, routeName, params } = getEventTarget(event);
   const date = getDateInZone(event.at, timeZone);
   const isFirstOfDay = !previousEvent || getDateInZone(previousEvent.at, timeZone) !== date;
@@ -44,7 +45,7 @@ function EventRow({ event, previousEvent }) {
         onPress={routeName && (() => navigation.navigate(routeName, params))}
       >
         <AppText variant="caption" color="secondaryText">
-          {joinDetails(formatTime(event.at), event.actorId ? actor?.name : t('portalActor'))}
+          {joinDetails(formatTime(event.at), event.actorId ? actor?.name : sourceLabel)}
         </AppText>
       </ListRow>
     </View>
