@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { BarChart } from 'react-native-chart-kit/v2';
+import { useTheme } from 'react-native-paper';
 import { useAppearance } from '@context/AppearanceContext';
 import { useFormatter } from '@context/FormatterContext';
 import { fontSizes } from '@themes/metrics';
@@ -15,6 +16,7 @@ const AXIS_HEIGHT = 56;
  */
 export default function ReportChart({ rows, getLabel, series, isHorizontal }) {
   const { colors } = useAppearance();
+  const { fontFamily } = useTheme().fonts.default;
   const { formatDecimal } = useFormatter();
   const [width, setWidth] = useState(0);
   const getValues = (row) => Object.fromEntries(series.map(({ yKey }) => [yKey, Number(row[yKey])]));
@@ -30,7 +32,7 @@ export default function ReportChart({ rows, getLabel, series, isHorizontal }) {
     axis: colors.border,
     text: colors.text,
     mutedText: colors.secondaryText,
-    typography: { axisLabelSize: fontSizes.caption, legendLabelSize: fontSizes.caption },
+    typography: { fontFamily, axisLabelSize: fontSizes.caption, legendLabelSize: fontSizes.caption },
   };
 
   return (
