@@ -13,6 +13,7 @@ import {
   createWorkOrder,
 } from '../../server/test/fixtures';
 import { addShopTime } from '../../server/test/payrollFixtures';
+import { createDoneWorkOrder } from '../../server/test/seriesFixtures';
 import { expectNoText, expectText, openDrawerScreen, tapButton, typeText } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
@@ -111,6 +112,20 @@ test('each alert opens the records behind it', async () => {
     await expectText(expectedText);
     await openDrawerScreen('Dashboard');
   }
+});
+
+test('an uninvoiced job outside the working set has its own alert, and can be billed from it', async () => {
+  const owner = await createOwner(server);
+  await createDoneWorkOrder(owner, { title: 'Hedges' });
+  await server.setCurrentTime('2027-05-15T08:00:00Z');
+  await createDoneWorkOrder(owner, { title: 'Mulch' });
+  await launchSignedIn(server, owner);
+  await expectText('1 older job');
+
+  await tapButton('Not invoiced after 6 weeks');
+  await tapButton('Hedges');
+
+  await expectText('Not invoiced yet');
 });
 
 test('a new company sees its first steps in place of the tiles', async () => {

@@ -1,5 +1,7 @@
-import { and, between, eq, gte, lt, ne } from 'drizzle-orm';
-import { financialDocs } from '../financialDocs/tables.js';
+import { and, between, eq, gte, lt, ne, not } from 'drizzle-orm';
+import { financialDocs, workOrderLinks } from '../financialDocs/tables.js';
+import { hasChildRowWhere } from '../workOrders/conditions.js';
+import { workOrders } from '../workOrders/tables.js';
 
 export function isInInterval(column, { start, end }) {
   return and(gte(column, start), lt(column, end));
@@ -19,3 +21,8 @@ export function isInvoicedInPeriod(period) {
 export function isReferencedBy(table, referenceColumn) {
   return and(eq(table.companyId, referenceColumn.table.companyId), eq(table.id, referenceColumn));
 }
+
+export const isUninvoicedWorkOrder = and(
+  eq(workOrders.status, 'done'),
+  not(hasChildRowWhere(workOrderLinks, eq(workOrderLinks.financialDocType, 'invoice'))),
+);

@@ -8,7 +8,10 @@ import {
   hoursReportSchema,
   jobCostSchema,
   revenueReportSchema,
+  uninvoicedWorkOrderPageSchema,
+  uninvoicedWorkOrderQuerySchema,
 } from './schemas.js';
+import { listUninvoicedWorkOrders } from './uninvoicedWorkOrders.js';
 import { getHoursReport } from './workedHours.js';
 
 export const reportRoutes = [
@@ -50,5 +53,15 @@ export const reportRoutes = [
     query: createPeriodQuerySchema(pageQuerySchema.shape),
     response: createPageSchema(jobCostSchema),
     handle: (context, { query }) => listJobCosts(context, query),
+  },
+  {
+    method: 'get',
+    path: '/reports/uninvoiced-work-orders',
+    operationId: 'listUninvoicedWorkOrders',
+    summary: 'Lists and counts the work orders that were done before an instant and have no invoice, latest first',
+    access: 'admin',
+    query: uninvoicedWorkOrderQuerySchema,
+    response: uninvoicedWorkOrderPageSchema,
+    handle: (context, { query }) => listUninvoicedWorkOrders(context, query),
   },
 ];

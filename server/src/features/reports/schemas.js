@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { AGING_BUCKETS, isValidReportPeriod, MAX_REPORT_DAYS } from '@truckside/domain/reports';
-import { dateSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { createPageSchema, dateSchema, idSchema, instantSchema, pageQuerySchema } from '../../http/schemas.js';
+import { workOrderSchema } from '../workOrders/schemas.js';
 
 const decimalSchema = z
   .string()
@@ -60,3 +61,7 @@ export const jobCostSchema = z
     hasUnratedHours: z.boolean().describe('Whether laborCost omits a member who has no rate'),
   })
   .openapi('JobCost');
+
+export const uninvoicedWorkOrderQuerySchema = pageQuerySchema.extend({ closedBefore: instantSchema });
+
+export const uninvoicedWorkOrderPageSchema = createPageSchema(workOrderSchema).extend({ totalCount: z.int() });

@@ -4,12 +4,15 @@ import { isOverdueInvoice } from '@truckside/domain/financialDocs';
 import { useTranslation } from 'react-i18next';
 import DetailRow from '@components/molecules/DetailRow';
 import SectionCard from '@components/molecules/SectionCard';
+import { useWorkspace } from '@context/SessionContext';
+import { useApiResource } from '@hooks/useApiResource';
 import { useCompany, useCurrentMember } from '@hooks/useMembership';
 import { useRecords, useRecordsById, useRecordSelector } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { countOpenReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { useListOpener } from './useListOpener';
+import { useUninvoicedCutoff } from './useUninvoicedCutoff';
 
 function useOpenEntryAlerts(openTimeEntries) {
   const { t } = useTranslation('dashboard');
@@ -27,6 +30,13 @@ function useOpenEntryAlerts(openTimeEntries) {
       value: membersById.get(timeEntry.memberId)?.name,
       onPress: () => navigation.navigate('TimeEntry', { timeEntryId: timeEntry.id }),
     }));
+}
+
+/** Returns 0 until the server has answered, so that the dashboard opens offline. */
+function useOlderUninvoicedCount() {
+  const { api } = useWorkspace();
+  const { olderListUrl } = useUninvoicedCutoff();
+  return useApiResource(api, `${olderListUrl}&limit=1`).data?.totalCount ?? 0;
 }
 
 function useCountAlerts(uninvoicedCount) {
@@ -47,6 +57,12 @@ function useCountAlerts(uninvoicedCount) {
       icon: 'file-alert-outline',
       count: uninvoicedCount,
       onPress: () => navigation.navigate('WorkOrderView', { viewName: 'uninvoiced' }),
+    },
+    {
+      id: 'olderWorkOrders',
+      icon: 'file-clock-outline',
+      count: useOlderUninvoicedCount(),
+      onPress: () => navigation.navigate('OlderUninvoiced'),
     },
     {
       id: 'invoices',

@@ -3,14 +3,16 @@ import { useMemo } from 'react';
 import { useCompany } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
-import { isOutsideWorkingSet, sortWorkOrders } from '@repositories/workOrders';
+import { sortWorkOrders } from '@repositories/workOrders';
+import { useUninvoicedCutoff } from './useUninvoicedCutoff';
 
-function selectUninvoicedWorkOrders(workOrders, financialDocs) {
+function selectUninvoicedWorkOrders(workOrders, financialDocs, cutoff) {
   const invoices = financialDocs.filter(({ type }) => type === 'invoice');
   const invoicedIds = new Set(invoices.flatMap((invoice) => invoice.workOrderIds));
-  // The invoice of an older work order may not be on the phone.
+  // closedAt is null while the completion is queued.
   return workOrders.filter(
-    (workOrder) => workOrder.status === 'done' && !invoicedIds.has(workOrder.id) && !isOutsideWorkingSet(workOrder),
+    ({ id, status, closedAt }) =>
+      status === 'done' && (closedAt === null || closedAt >= cutoff) && !invoicedIds.has(id),
   );
 }
 
@@ -20,12 +22,13 @@ export function useWorkOrderViews() {
   const financialDocs = useRecords('financialDocs');
   const { timeZone } = useCompany();
   const today = useToday();
+  const { cutoff } = useUninvoicedCutoff();
   return useMemo(() => {
     const day = getDayInterval(today, timeZone);
     const isToday = (workOrder) => workOrder.status !== 'cancelled' && doIntervalsOverlap(workOrder, day);
     return {
       today: sortWorkOrders(workOrders.filter(isToday)),
-      uninvoiced: sortWorkOrders(selectUninvoicedWorkOrders(workOrders, financialDocs)),
+      uninvoiced: sortWorkOrders(selectUninvoicedWorkOrders(workOrders, financialDocs, cutoff)),
     };
-  }, [workOrders, financialDocs, today, timeZone]);
+  }, [workOrders, financialDocs, today, timeZone, cutoff]);
 }
