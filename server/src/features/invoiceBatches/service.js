@@ -8,6 +8,7 @@ import { getCompany } from '../companies/service.js';
 import { insertWorkOrderLinks } from '../financialDocs/links.js';
 import { insertFinancialDocs } from '../financialDocs/service.js';
 import { financialDocs, workOrderLinks } from '../financialDocs/tables.js';
+import { isUninvoicedWorkOrder } from '../reports/conditions.js';
 import { hasChildRowWhere } from '../workOrders/conditions.js';
 import { workOrders } from '../workOrders/tables.js';
 import { buildInvoices } from './invoices.js';
@@ -23,7 +24,6 @@ const hasEstimate = hasChildRowWhere(
   workOrderLinks,
   and(eq(workOrderLinks.financialDocType, 'estimate'), ne(linkedStatus, 'declined')),
 );
-const hasInvoice = hasChildRowWhere(workOrderLinks, eq(workOrderLinks.financialDocType, 'invoice'));
 const isBillable = and(isNotNull(workOrders.price), not(hasEstimate));
 
 function selectUnbilledWorkOrders(context, ...conditions) {
@@ -31,7 +31,7 @@ function selectUnbilledWorkOrders(context, ...conditions) {
   return context.db
     .select({ id, clientId, title, address, start, price, hasEstimate })
     .from(workOrders)
-    .where(scopeToCompany(context, workOrders, eq(workOrders.status, 'done'), not(hasInvoice), ...conditions))
+    .where(scopeToCompany(context, workOrders, isUninvoicedWorkOrder, ...conditions))
     .orderBy(start, id);
 }
 
