@@ -37,8 +37,8 @@ export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSA
 /** An instant with any offset, normalized to UTC with milliseconds, so that instants compare as strings. */
 export const instantSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE)
-  .overwrite((text) => new Date(text).toISOString());
+  .overwrite((text) => new Date(text).toISOString())
+  .refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 
 export const moneySchema = z
   .string()
