@@ -7,6 +7,7 @@ import { getPlaceholderViewer, getViewer, getVisibilityCondition } from './entit
 import { definePreparedQueryVariants } from './preparedQuery.js';
 
 const { placeholder } = sql;
+const DATA_EXCEPTION_CLASS = '22';
 
 const likePatternEncoder = {
   mapToDriverValue: (query) => getSearchTerms(query).map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`),
@@ -19,6 +20,10 @@ export function matchesSearchQuery(searchText, query) {
 
 export function matchesAnySearchTerm(searchText, query) {
   return sql`${searchText} like any (${sql.param(query, likePatternEncoder)}::text[])`;
+}
+
+function createCursorError() {
+  return createValidationError({ cursor: 'Expected a nextCursor value from this list' });
 }
 
 /**
@@ -56,7 +61,7 @@ export function defineListQuery({ entity, sortField, isDescending = false, filte
 
   return async function listRecords(context, { cursor, limit, ...filterValues }) {
     const position = cursor ? decodeCursor(cursor, positionSchema) : undefined;
-    if (cursor && !position) throw createValidationError({ cursor: 'Expected a nextCursor value from this list' });
+    if (cursor && !position) throw createCursorError();
 
     const viewer = getViewer(context);
     const filterNames = Object.keys(filters).filter((filterName) => filterValues[filterName] !== undefined);
@@ -66,6 +71,9 @@ export function defineListQuery({ entity, sortField, isDescending = false, filte
       ...position,
       ...viewer,
       rowLimit: limit + 1,
+    }).catch((error) => {
+      // The field's schema can admit a lastSortValue that its column does not, such as a NUL or 2 ** 31.
+      throw position && error.cause?.code?.startsWith(DATA_EXCEPTION_CLASS) ? createCursorError() : error;
     });
 
     const items = rows.slice(0, limit).map((row) => entity.toRecord(row, context.member));
