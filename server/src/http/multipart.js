@@ -105,6 +105,8 @@ async function readParts(request, limits, spoolDirectory) {
   // A browser sends a nameless, empty part for a file input with no selection.
   const files = (await Promise.all(filePromises)).filter((file) => file.fileName !== '' || file.sizeBytes > 0);
   if (files.length < limits.minFileCount) throw createFileCountError(limits);
+  const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+  if (totalBytes > limits.maxTotalBytes) throw createSizeError('The total size of the files', limits.maxTotalBytes);
   return { fields: Object.fromEntries(fieldEntries), files };
 }
 
