@@ -51,9 +51,17 @@ export const createWorkOrderSchema = editableFieldsSchema.partial({ notes: true 
 
 export const updateWorkOrderSchema = editableFieldsSchema.partial();
 
+/** Reports one issue for the list. One for each id of each edit would block the event loop for seconds. */
+function checkHelperIds(helperIds, parseContext) {
+  if (!z.validate(editableFieldsSchema.shape.helperIds, helperIds)) {
+    parseContext.addIssue(`Expected an array of at most ${MAX_HELPER_COUNT} UUIDs`);
+  }
+  return helperIds;
+}
+
 const dispatchEditSchema = updateWorkOrderSchema
-  .pick({ start: true, end: true, leadId: true, helperIds: true })
-  .extend({ id: idSchema });
+  .pick({ start: true, end: true, leadId: true })
+  .extend({ helperIds: z.preprocess(checkHelperIds, editableFieldsSchema.shape.helperIds).optional(), id: idSchema });
 
 export const dispatchSchema = z.object({ items: z.array(dispatchEditSchema).min(1).max(MAX_DISPATCH_COUNT) });
 export const dispatchResultSchema = z.object({ updatedIds: z.array(idSchema) });
