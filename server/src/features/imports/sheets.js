@@ -19,6 +19,9 @@ const WORKBOOK_EXTENSIONS = ['xlsx', 'xlsm', 'zip'];
 // The types that a list may arrive in. Other signatures are ignored, because some match the first bytes of text.
 const UNSUPPORTED_EXTENSIONS = ['cfb', 'docx', 'heic', 'jpg', 'numbers', 'ods', 'pdf', 'png', 'rtf', 'vcf'];
 const MAX_UNPACKED_BYTES = 100_000_000;
+// An export may be padded with empty cells up to Excel's limits, and its last line break adds a row.
+const MAX_SHEET_ROW_COUNT = 1_048_576 + 1;
+const MAX_SHEET_COLUMN_COUNT = 16_384;
 const SPREADSHEET_PRECISION = 15;
 
 function convertCellToText(value) {
@@ -34,7 +37,14 @@ function convertCellToText(value) {
     .trim();
 }
 
-const convertRowsToText = (rows) => rows.map((row) => row.map(convertCellToText));
+/** Converting millions of cells takes seconds, so a sheet that is far past the import limits is refused first. */
+function convertRowsToText(rows) {
+  if (rows.length > MAX_SHEET_ROW_COUNT || rows.some((row) => row.length > MAX_SHEET_COLUMN_COUNT)) {
+    const message = `The sheet exceeds ${MAX_SHEET_ROW_COUNT} rows or ${MAX_SHEET_COLUMN_COUNT} columns`;
+    throw new ApiError(413, 'import_too_large', message);
+  }
+  return rows.map((row) => row.map(convertCellToText));
+}
 
 function assertSupportedType(extension) {
   if (!UNSUPPORTED_EXTENSIONS.includes(extension)) return;
@@ -75,7 +85,8 @@ function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
   const parseText = (options) => Papa.parse(text, { newline: '\n', ...options });
   // Papa's own guess is misled by a title line, so the separator is the one that yields the most known column names.
   const scores = SEPARATORS.map((delimiter) => scoreRows(parseText({ delimiter, preview: searchedRowCount }).data));
-  const { data, errors } = parseText({ delimiter: SEPARATORS[scores.indexOf(Math.max(...scores))] });
+  const separator = SEPARATORS[scores.indexOf(Math.max(...scores))];
+  const { data, errors } = parseText({ delimiter: separator, preview: MAX_SHEET_ROW_COUNT + 1 });
   if (errors.length > 0) {
     const fields = { rowNumber: String(errors[0].row + 1) };
     throw new ApiError(422, 'import_broken_quote', `Row ${fields.rowNumber} has an unbalanced quote`, { fields });
