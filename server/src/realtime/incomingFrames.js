@@ -8,7 +8,9 @@ import { convertToApiError, rejectInvalidRequest } from '../middleware/errorHand
 import { createRequestContext } from '../requestContext.js';
 import { authorizeConnections, sendFrame } from './connection.js';
 
-const envelopeSchema = z.looseObject({ type: z.enum(['ping', 'join', 'message']), id: z.string().optional() });
+export const FRAME_TYPES = ['ping', 'join', 'message'];
+
+const envelopeSchema = z.looseObject({ type: z.enum(FRAME_TYPES), id: z.string().optional() });
 const joinSchema = z.object({ threadId: threadIdSchema });
 
 function validateFrame(frame, schema) {
