@@ -52,6 +52,7 @@ function buildFinancialDocCases({
     updateInvoiceSettings: { callers: ADMINS, body: { termsDays: 15 } },
     getRevenueReport: { callers: ADMINS, query: PERIOD },
     getAgingReport: { callers: ADMINS },
+    listUninvoicedWorkOrders: { callers: ADMINS, query: { closedBefore: '2027-04-01T00:00:00Z' } },
     getHoursReport: { callers: ADMINS, query: PERIOD },
     listJobCosts: { callers: ADMINS, query: PERIOD },
     downloadExport: EXPORT_TYPES.map((exportType) => ({
