@@ -115,12 +115,12 @@ async function runRound(simulation) {
   await expectConvergence(simulation);
 }
 
-async function printCounts({ actions, listAppliedMarkers, refusedMarkers, faults }) {
+async function printCounts(seed, { actions, listAppliedMarkers, refusedMarkers, faults }) {
   // The audit also logs the deletion of a work order's photos, which is no action.
   const actionMarkers = new Set(actions.map((action) => action.marker));
   const appliedMarkers = (await listAppliedMarkers()).filter((marker) => actionMarkers.has(marker));
   const counts = { actions: actions.length, applied: appliedMarkers.length, refused: refusedMarkers.length };
-  process.stdout.write(`${JSON.stringify({ ...counts, ...countValues(faults.names) })}\n`);
+  process.stdout.write(`${JSON.stringify({ seed, ...counts, ...countValues(faults.names) })}\n`);
 }
 
 test.each(SEEDS)(
@@ -130,7 +130,7 @@ test.each(SEEDS)(
 
     while (simulation.actions.length < ACTION_COUNT) await runRound(simulation);
 
-    if (process.env.SIMULATION_ACTION_COUNT) await printCounts(simulation);
+    if (process.env.SIMULATION_ACTION_COUNT) await printCounts(seed, simulation);
   },
   TIMEOUT_MILLISECONDS,
 );
