@@ -725,6 +725,7 @@ CREATE INDEX "ai_drafts_member_index" ON "ai_drafts" USING btree ("company_id","
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "purchases_company_index" ON "purchases" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "calendar_events_sync_index" ON "calendar_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "calendar_events_work_order_fk_index" ON "calendar_events" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "calendar_events_start_index" ON "calendar_events" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "calendar_events_end_index" ON "calendar_events" USING btree ("company_id","end");--> statement-breakpoint
 CREATE INDEX "calendar_events_repeating_index" ON "calendar_events" USING btree ("company_id") WHERE repeat <> 'none';--> statement-breakpoint
@@ -739,6 +740,7 @@ CREATE INDEX "clock_actions_time_entry_index" ON "clock_actions" USING btree ("c
 CREATE INDEX "documents_sync_index" ON "documents" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "documents_name_index" ON "documents" USING btree ("company_id","name","id");--> statement-breakpoint
 CREATE INDEX "financial_docs_sync_index" ON "financial_docs" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "financial_docs_estimate_fk_index" ON "financial_docs" USING btree ("company_id","estimate_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "financial_docs_number_index" ON "financial_docs" USING btree ("company_id","type","number");--> statement-breakpoint
 CREATE UNIQUE INDEX "financial_docs_estimate_index" ON "financial_docs" USING btree ("company_id","estimate_id") WHERE "financial_docs"."deleted_at" is null and "financial_docs"."status" <> 'void';--> statement-breakpoint
 CREATE INDEX "financial_docs_created_index" ON "financial_docs" USING btree ("company_id","created_at","id");--> statement-breakpoint
@@ -750,10 +752,12 @@ CREATE INDEX "payments_sync_index" ON "payments" USING btree ("company_id","sync
 CREATE INDEX "payments_paid_on_index" ON "payments" USING btree ("company_id","paid_on");--> statement-breakpoint
 CREATE INDEX "payments_invoice_index" ON "payments" USING btree ("company_id","invoice_id");--> statement-breakpoint
 CREATE INDEX "work_order_links_sync_index" ON "work_order_links" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "work_order_links_work_order_fk_index" ON "work_order_links" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "work_order_links_work_order_index" ON "work_order_links" USING btree ("company_id","work_order_id","financial_doc_type") WHERE "work_order_links"."deleted_at" is null;--> statement-breakpoint
 CREATE INDEX "work_order_links_doc_index" ON "work_order_links" USING btree ("company_id","financial_doc_id");--> statement-breakpoint
 CREATE INDEX "invoice_settings_sync_index" ON "invoice_settings" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "materials_sync_index" ON "materials" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "materials_price_list_item_fk_index" ON "materials" USING btree ("company_id","price_list_item_id");--> statement-breakpoint
 CREATE INDEX "materials_work_order_index" ON "materials" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "media_sync_index" ON "media" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "media_owner_index" ON "media" USING btree ("company_id","owner_id","added_at");--> statement-breakpoint
@@ -762,12 +766,15 @@ CREATE INDEX "members_user_index" ON "members" USING btree ("user_id");--> state
 CREATE UNIQUE INDEX "members_one_active_per_user_index" ON "members" USING btree ("user_id") WHERE active;--> statement-breakpoint
 CREATE UNIQUE INDEX "members_one_owner_index" ON "members" USING btree ("company_id") WHERE role = 'owner';--> statement-breakpoint
 CREATE INDEX "messages_sync_index" ON "messages" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "messages_work_order_fk_index" ON "messages" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "messages_thread_index" ON "messages" USING btree ("company_id","thread_id","sequence","id");--> statement-breakpoint
 CREATE INDEX "read_markers_sync_index" ON "read_markers" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "read_markers_work_order_fk_index" ON "read_markers" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "read_markers_thread_index" ON "read_markers" USING btree ("company_id","thread_id","member_id");--> statement-breakpoint
 CREATE INDEX "pay_adjustments_sync_index" ON "pay_adjustments" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "pay_adjustments_paycheck_index" ON "pay_adjustments" USING btree ("company_id","paycheck_id");--> statement-breakpoint
 CREATE INDEX "paychecks_sync_index" ON "paychecks" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "paychecks_payroll_run_fk_index" ON "paychecks" USING btree ("company_id","payroll_run_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "paychecks_sequence_index" ON "paychecks" USING btree ("company_id","member_id","sequence_number") WHERE status = 'issued';--> statement-breakpoint
 CREATE INDEX "paychecks_pay_date_index" ON "paychecks" USING btree ("company_id","pay_date","id");--> statement-breakpoint
 CREATE INDEX "pay_profiles_sync_index" ON "pay_profiles" USING btree ("company_id","sync_version","id");--> statement-breakpoint
@@ -809,4 +816,5 @@ CREATE INDEX "work_orders_closed_index" ON "work_orders" USING btree ("company_i
 CREATE INDEX "work_orders_lead_index" ON "work_orders" USING btree ("company_id","lead_id");--> statement-breakpoint
 CREATE INDEX "work_orders_helpers_index" ON "work_orders" USING gin ("helper_ids");--> statement-breakpoint
 CREATE INDEX "work_orders_client_index" ON "work_orders" USING btree ("company_id","client_id","start");--> statement-breakpoint
-CREATE INDEX "work_order_series_sync_index" ON "work_order_series" USING btree ("company_id","sync_version","id");
+CREATE INDEX "work_order_series_sync_index" ON "work_order_series" USING btree ("company_id","sync_version","id");--> statement-breakpoint
+CREATE INDEX "work_order_series_client_fk_index" ON "work_order_series" USING btree ("company_id","client_id");

@@ -22,6 +22,7 @@ export const calendarEvents = defineTenantTable(
   },
   (table) => [
     defineTenantReference('calendar_events_work_order_fk', table, 'workOrderId', workOrders),
+    index('calendar_events_work_order_fk_index').on(table.companyId, table.workOrderId),
     index('calendar_events_start_index').on(table.companyId, table.start, table.id),
     index('calendar_events_end_index').on(table.companyId, table.end),
     index('calendar_events_repeating_index')

@@ -132,6 +132,17 @@ describe('deletion', () => {
     await expect.poll(() => listStoredKeys(owner), { timeout: 10_000 }).toEqual([]);
   });
 
+  // PostgreSQL searches the referencing table once for each deleted row. Only members are few enough for a scan.
+  test('every foreign key has an index, except those to members', async () => {
+    const unindexedKeys = await queryRows(`
+      select conname from pg_constraint
+      where contype = 'f' and confrelid <> 'members'::regclass and not exists (
+        select from pg_index
+        where indrelid = conrelid and indpred is null and (indkey::int2[])[0:cardinality(conkey) - 1] @> conkey)`);
+
+    expect(unindexedKeys).toEqual([]);
+  });
+
   test('leaves other companies alone', async () => {
     const { app, owner, photo } = await createCompanyWithPhoto();
 

@@ -41,6 +41,7 @@ export const financialDocs = defineTenantTable(
     defineTenantReference('financial_docs_client_fk', table, 'clientId', clients),
     defineTenantReference('financial_docs_request_fk', table, 'requestId', requests),
     defineTenantReference('financial_docs_estimate_fk', table, 'estimateId', table),
+    index('financial_docs_estimate_fk_index').on(table.companyId, table.estimateId),
     uniqueIndex('financial_docs_number_index').on(table.companyId, table.type, table.number),
     uniqueIndex('financial_docs_estimate_index')
       .on(table.companyId, table.estimateId)
@@ -80,6 +81,7 @@ export const workOrderLinks = defineTenantTable(
   (table) => [
     defineTenantReference('work_order_links_doc_fk', table, 'financialDocId', financialDocs),
     defineTenantReference('work_order_links_work_order_fk', table, 'workOrderId', workOrders),
+    index('work_order_links_work_order_fk_index').on(table.companyId, table.workOrderId),
     uniqueIndex('work_order_links_work_order_index')
       .on(table.companyId, table.workOrderId, table.financialDocType)
       .where(isNull(table.deletedAt)),

@@ -15,6 +15,7 @@ export const materials = defineTenantTable(
   (table) => [
     defineTenantReference('materials_work_order_fk', table, 'workOrderId', workOrders),
     defineTenantReference('materials_price_list_item_fk', table, 'priceListItemId', priceListItems),
+    index('materials_price_list_item_fk_index').on(table.companyId, table.priceListItemId),
     index('materials_work_order_index').on(table.companyId, table.workOrderId),
   ],
 );

@@ -26,6 +26,7 @@ export const messages = defineTenantTable(
   },
   (table) => [
     defineTenantReference('messages_work_order_fk', table, 'workOrderId', workOrders),
+    index('messages_work_order_fk_index').on(table.companyId, table.workOrderId),
     defineTenantReference('messages_sender_fk', table, 'senderId', members),
     index('messages_thread_index').on(table.companyId, table.threadId, table.sequence, table.id),
   ],
@@ -41,6 +42,7 @@ export const readMarkers = defineTenantTable(
   },
   (table) => [
     defineTenantReference('read_markers_work_order_fk', table, 'workOrderId', workOrders),
+    index('read_markers_work_order_fk_index').on(table.companyId, table.workOrderId),
     defineTenantReference('read_markers_member_fk', table, 'memberId', members),
     uniqueIndex('read_markers_thread_index').on(table.companyId, table.threadId, table.memberId),
   ],

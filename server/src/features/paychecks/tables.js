@@ -31,6 +31,7 @@ export const paychecks = defineTenantTable(
   (table) => [
     defineTenantReference('paychecks_member_fk', table, 'memberId', members),
     defineTenantReference('paychecks_payroll_run_fk', table, 'payrollRunId', payrollRuns),
+    index('paychecks_payroll_run_fk_index').on(table.companyId, table.payrollRunId),
     uniqueIndex('paychecks_sequence_index')
       .on(table.companyId, table.memberId, table.sequenceNumber)
       .where(sql`status = 'issued'`),

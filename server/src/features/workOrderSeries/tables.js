@@ -1,4 +1,4 @@
-import { date, jsonb, text } from 'drizzle-orm/pg-core';
+import { date, index, jsonb, text } from 'drizzle-orm/pg-core';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { clients } from '../clients/tables.js';
 import { members } from '../members/tables.js';
@@ -17,6 +17,7 @@ export const workOrderSeries = defineTenantTable(
   },
   (table) => [
     defineTenantReference('work_order_series_client_fk', table, 'clientId', clients),
+    index('work_order_series_client_fk_index').on(table.companyId, table.clientId),
     defineTenantReference('work_order_series_lead_fk', table, 'leadId', members),
   ],
 );
