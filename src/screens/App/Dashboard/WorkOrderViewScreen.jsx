@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import AppButton from '@components/atoms/AppButton';
 import FloatingAddButton from '@components/atoms/FloatingAddButton';
+import ActionBar from '@components/molecules/ActionBar';
 import ListHeading from '@components/molecules/ListHeading';
 import RecordList from '@components/organisms/RecordList';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
@@ -27,6 +29,15 @@ export default function WorkOrderViewScreen({ navigation, route }) {
       />
       {isTodayView && (
         <FloatingAddButton label={t('workOrders:new')} onPress={() => navigation.navigate('WorkOrderForm')} />
+      )}
+      {!isTodayView && count > 0 && (
+        <ActionBar>
+          <AppButton
+            icon="file-multiple-outline"
+            label={t('invoiceBatch:title')}
+            onPress={() => navigation.navigate('InvoiceBatch')}
+          />
+        </ActionBar>
       )}
     </WorkspaceScreen>
   );
