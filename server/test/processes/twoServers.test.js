@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { ACCESS_ENDED_CLOSE_CODE } from '@truckside/domain/socketProtocol';
+import { addHours } from 'date-fns/addHours';
+import { subDays } from 'date-fns/subDays';
 import pg from 'pg';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
 import { dropDatabase } from '../../dev/database.js';
 import { createOwner, createUser, createWorkOrder, runConcurrently } from '../fixtures.js';
 import { sendUpload } from '../mediaFixtures.js';
+import { createSeries, listVisits } from '../seriesFixtures.js';
 import { connectSession, startProductionServer } from '../serverProcess.js';
 import { createTestApp, expectApiError, queryRows } from '../testApp.js';
 import { createTestDatabase } from '../testDatabase.js';
@@ -39,6 +42,17 @@ test('messages sent through both servers reach a socket on each, once', async ()
   for (const peer of peers) {
     expect((await peer.waitForFrames('message', texts.length)).map((frame) => frame.text).sort()).toEqual(texts);
   }
+});
+
+test('pulls from both servers extend a series once', async () => {
+  const start = subDays(new Date(), 10);
+  const owner = await createOwner(createTestApp({ getCurrentTime: () => start }));
+  await createSeries(owner, { start, end: addHours(start, 1) });
+  const previousVisits = await listVisits(owner);
+
+  await Promise.all(connectToBoth(owner).map((session) => session.get('/sync')));
+
+  expect(await listVisits(owner)).toHaveLength(previousVisits.length + 1);
 });
 
 test('a request that reaches both servers is applied once', async () => {
