@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { createClockActionSender, createEmployee, createOwner } from '../../../test/fixtures.js';
 import { sendUpload } from '../../../test/mediaFixtures.js';
+import { buildSignature } from '../../../test/proofOfWorkFixtures.js';
 import { createSeries, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
@@ -50,6 +51,7 @@ async function addMaterial({ owner, lead, visit }) {
 test.each([
   ['a completion', ({ lead, visit }) => lead.post(`/work-orders/${visit.id}/complete`)],
   ['a material', addMaterial],
+  ['a signature', ({ lead, visit }) => lead.post('/signatures', buildSignature(visit))],
 ])('%s restores the visit without a clock-in', async (description, sendWork) => {
   const crewSeries = await createCrewSeries();
   await crewSeries.endSeries();
