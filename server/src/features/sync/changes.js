@@ -1,6 +1,7 @@
-import { and, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { getPlaceholderViewer, getViewer, getVisibilityCondition } from '../../db/entity.js';
-import { definePreparedQueryVariants } from '../../db/preparedQuery.js';
+import { definePreparedQuery, definePreparedQueryVariants } from '../../db/preparedQuery.js';
+import { companies } from '../companies/tables.js';
 import { syncedEntities } from './entities.js';
 import { getWorkingSetCutoff } from './workingSet.js';
 
@@ -8,6 +9,18 @@ const { placeholder } = sql;
 const MAX_UUID = 'ffffffff-ffff-ffff-ffff-ffffffffffff';
 
 export const SYNC_PAGE_SIZE = 2_000;
+
+function getLatestVersionColumn(table) {
+  return sql`(select coalesce(max(sync_version), 0) from ${table} where company_id = companies.id)`.mapWith(Number);
+}
+
+// A write changes few entities, so one query saves the queries of all the others.
+const selectLatestVersions = definePreparedQuery((db) =>
+  db
+    .select(Object.fromEntries(syncedEntities.map(({ name, table }) => [name, getLatestVersionColumn(table)])))
+    .from(companies)
+    .where(eq(companies.id, placeholder('companyId'))),
+);
 
 const selectChangedRows = definePreparedQueryVariants((db, { entityIndex, isRestricted, isReset }) => {
   const entity = syncedEntities[entityIndex];
@@ -37,6 +50,7 @@ export function createPagePosition({ isReset, sinceVersion }, entityIndex = 0) {
 export async function readChanges(context, startPage) {
   const viewer = getViewer(context);
   const cutoff = getWorkingSetCutoff(context);
+  const [latestVersions] = await selectLatestVersions(context.db, viewer);
   const records = {};
   const deletedIds = {};
   let rowLimit = SYNC_PAGE_SIZE;
@@ -46,7 +60,9 @@ export async function readChanges(context, startPage) {
     const { entityIndex, isReset, lastVersion, lastId } = page;
     const entity = syncedEntities[entityIndex];
     const variant = { entityIndex, isRestricted: viewer.isRestricted, isReset };
-    const rows = await selectChangedRows(context.db, variant, { ...viewer, cutoff, lastVersion, lastId, rowLimit });
+    const values = { ...viewer, cutoff, lastVersion, lastId, rowLimit };
+    const hasChanged = latestVersions[entity.name] > page.sinceVersion;
+    const rows = hasChanged ? await selectChangedRows(context.db, variant, values) : [];
 
     for (const { syncVersion, isTombstone, ...fields } of rows) {
       if (isTombstone) (deletedIds[entity.name] ??= []).push(fields.id);
