@@ -811,6 +811,7 @@ CREATE UNIQUE INDEX "work_orders_occurrence_index" ON "work_orders" USING btree 
 CREATE INDEX "work_orders_request_index" ON "work_orders" USING btree ("company_id","request_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "work_orders_number_index" ON "work_orders" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "work_orders_start_index" ON "work_orders" USING btree ("company_id","start","id");--> statement-breakpoint
+CREATE INDEX "work_orders_status_index" ON "work_orders" USING btree ("company_id","status","start","id");--> statement-breakpoint
 CREATE INDEX "work_orders_end_index" ON "work_orders" USING btree ("company_id","end");--> statement-breakpoint
 CREATE INDEX "work_orders_closed_index" ON "work_orders" USING btree ("company_id","closed_at");--> statement-breakpoint
 CREATE INDEX "work_orders_lead_index" ON "work_orders" USING btree ("company_id","lead_id");--> statement-breakpoint

@@ -43,20 +43,22 @@ export function defineListQuery({ entity, sortField, isDescending = false, filte
   const cursorCondition = isDescending ? sql`${sortKey} < ${lastSortKey}` : sql`${sortKey} > ${lastSortKey}`;
   const sortColumns = [table[sortField], table.id].map(isDescending ? desc : asc);
 
-  const selectRows = definePreparedQueryVariants((db, { isRestricted, filterNames, hasCursor }) =>
-    db
-      .select(entity.columns)
-      .from(table)
-      .where(
-        and(
-          getVisibilityCondition(entity, getPlaceholderViewer(isRestricted)),
-          isNull(table.deletedAt),
-          hasCursor ? cursorCondition : undefined,
-          ...filterNames.map((filterName) => filters[filterName](placeholder(filterName))),
-        ),
-      )
-      .orderBy(...sortColumns)
-      .limit(placeholder('rowLimit')),
+  const selectRows = definePreparedQueryVariants(
+    (db, { isRestricted, filterNames, hasCursor }) =>
+      db
+        .select(entity.columns)
+        .from(table)
+        .where(
+          and(
+            getVisibilityCondition(entity, getPlaceholderViewer(isRestricted)),
+            isNull(table.deletedAt),
+            hasCursor ? cursorCondition : undefined,
+            ...filterNames.map((filterName) => filters[filterName](placeholder(filterName))),
+          ),
+        )
+        .orderBy(...sortColumns)
+        .limit(placeholder('rowLimit')),
+    ({ isRestricted, filterNames }) => ({ needsCustomPlan: isRestricted || filterNames.length > 0 }),
   );
 
   return async function listRecords(context, { cursor, limit, ...filterValues }) {

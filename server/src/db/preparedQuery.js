@@ -1,12 +1,17 @@
+const UNNAMED_STATEMENT = '';
+
 let statementCount = 0;
 
 /**
  * Returns `execute(db, placeholderValues)` for the query that `buildQuery(db)` builds. The query is built once per
  * handle, because a statement prepared on the pool's handle would run outside the caller's transaction.
+ *
+ * After five calls PostgreSQL may keep one plan, made for a company of average size. `needsCustomPlan` prevents that,
+ * for a query whose best plan depends on its values.
  */
-export function definePreparedQuery(buildQuery) {
+export function definePreparedQuery(buildQuery, { needsCustomPlan = false } = {}) {
   statementCount += 1;
-  const statementName = `statement_${statementCount}`;
+  const statementName = needsCustomPlan ? UNNAMED_STATEMENT : `statement_${statementCount}`;
   const statementsByHandle = new WeakMap();
 
   return function executeQuery(db, placeholderValues) {
@@ -17,9 +22,9 @@ export function definePreparedQuery(buildQuery) {
 
 /**
  * Like `definePreparedQuery`, for a query whose SQL depends on `variant`. The set of variants must be small, and must
- * never contain user input.
+ * never contain user input. `getOptions(variant)` returns that variant's options.
  */
-export function definePreparedQueryVariants(buildQuery) {
+export function definePreparedQueryVariants(buildQuery, getOptions = () => ({})) {
   const queriesByVariant = new Map();
 
   return function executeQuery(db, variant, placeholderValues) {
@@ -27,7 +32,7 @@ export function definePreparedQueryVariants(buildQuery) {
     if (!queriesByVariant.has(variantKey)) {
       queriesByVariant.set(
         variantKey,
-        definePreparedQuery((handle) => buildQuery(handle, variant)),
+        definePreparedQuery((handle) => buildQuery(handle, variant), getOptions(variant)),
       );
     }
     return queriesByVariant.get(variantKey)(db, placeholderValues);

@@ -22,7 +22,7 @@ const selectLatestVersions = definePreparedQuery((db) =>
     .where(eq(companies.id, placeholder('companyId'))),
 );
 
-const selectChangedRows = definePreparedQueryVariants((db, { entityIndex, isRestricted, isReset }) => {
+function buildChangedRowsQuery(db, { entityIndex, isRestricted, isReset }) {
   const entity = syncedEntities[entityIndex];
   const { table } = entity;
   return db
@@ -39,7 +39,11 @@ const selectChangedRows = definePreparedQueryVariants((db, { entityIndex, isRest
     )
     .orderBy(table.syncVersion, table.id)
     .limit(placeholder('rowLimit'));
-});
+}
+
+const selectChangedRows = definePreparedQueryVariants(buildChangedRowsQuery, ({ isReset }) => ({
+  needsCustomPlan: isReset,
+}));
 
 /** Returns the page position before the first row of `syncedEntities[entityIndex]` that changed after `sinceVersion`. */
 export function createPagePosition({ isReset, sinceVersion }, entityIndex = 0) {

@@ -30,6 +30,7 @@ export const workOrders = defineTenantTable(
     index('work_orders_request_index').on(table.companyId, table.requestId),
     uniqueIndex('work_orders_number_index').on(table.companyId, table.number),
     index('work_orders_start_index').on(table.companyId, table.start, table.id),
+    index('work_orders_status_index').on(table.companyId, table.status, table.start, table.id),
     index('work_orders_end_index').on(table.companyId, table.end),
     index('work_orders_closed_index').on(table.companyId, table.closedAt),
     index('work_orders_lead_index').on(table.companyId, table.leadId),
