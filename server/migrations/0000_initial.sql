@@ -606,6 +606,7 @@ CREATE TABLE "work_orders" (
 	"lng" double precision,
 	"status" text DEFAULT 'scheduled' NOT NULL,
 	"closed_at" timestamp (3) with time zone,
+	"has_invoice" boolean DEFAULT false NOT NULL,
 	"search_text" text GENERATED ALWAYS AS (lower(regexp_replace(normalize(number::text || ' ' || title || ' ' || address, NFD), '[\u0300-\u036f]', '', 'g'))) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
@@ -812,6 +813,7 @@ CREATE INDEX "work_orders_request_index" ON "work_orders" USING btree ("company_
 CREATE UNIQUE INDEX "work_orders_number_index" ON "work_orders" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "work_orders_start_index" ON "work_orders" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "work_orders_status_index" ON "work_orders" USING btree ("company_id","status","start","id");--> statement-breakpoint
+CREATE INDEX "work_orders_uninvoiced_index" ON "work_orders" USING btree ("company_id","start","id") WHERE status = 'done' and not has_invoice;--> statement-breakpoint
 CREATE INDEX "work_orders_end_index" ON "work_orders" USING btree ("company_id","end");--> statement-breakpoint
 CREATE INDEX "work_orders_closed_index" ON "work_orders" USING btree ("company_id","closed_at");--> statement-breakpoint
 CREATE INDEX "work_orders_lead_index" ON "work_orders" USING btree ("company_id","lead_id");--> statement-breakpoint

@@ -25,12 +25,23 @@ async function assertLinkable(context, { type, clientId }, workOrderIds) {
   }
 }
 
+// A work order has at most one invoice link. Phones do not receive hasInvoice, so the rows are not stamped.
+async function setHasInvoice({ db, companyId }, links, hasInvoice) {
+  const workOrderIds = links.filter((link) => link.financialDocType === 'invoice').map((link) => link.workOrderId);
+  if (workOrderIds.length === 0) return;
+  await db
+    .update(workOrders)
+    .set({ hasInvoice })
+    .where(and(eq(workOrders.companyId, companyId), inArray(workOrders.id, workOrderIds)));
+}
+
 /** Links each of `records` to its `workOrderIds`, which the caller has checked. */
-export function insertWorkOrderLinks(context, records) {
+export async function insertWorkOrderLinks(context, records) {
   const links = records.flatMap(({ id, type, workOrderIds }) =>
     workOrderIds.map((workOrderId) => ({ financialDocId: id, financialDocType: type, workOrderId })),
   );
-  return insertRows(context, workOrderLinks, links);
+  await insertRows(context, workOrderLinks, links);
+  await setHasInvoice(context, links, true);
 }
 
 export async function linkWorkOrders(context, financialDoc, workOrderIds) {
@@ -41,8 +52,12 @@ export async function linkWorkOrders(context, financialDoc, workOrderIds) {
   await updateRows(context, financialDocs, eq(financialDocs.id, financialDoc.id), {});
 }
 
-function deleteLinks(context, condition) {
-  return updateRows(context, workOrderLinks, condition, { deletedAt: context.now.toISOString() });
+async function deleteLinks(context, condition) {
+  const links = await updateRows(context, workOrderLinks, condition, {
+    deletedAt: context.now.toISOString(),
+  }).returning();
+  await setHasInvoice(context, links, false);
+  return links;
 }
 
 /** Lets the work orders and the estimate of a deleted or void document be billed again. */
@@ -57,7 +72,7 @@ export async function unlinkWorkOrders(context, workOrderIds, types = FINANCIAL_
     inArray(workOrderLinks.workOrderId, workOrderIds),
     inArray(workOrderLinks.financialDocType, types),
   );
-  const links = await deleteLinks(context, isLink).returning();
+  const links = await deleteLinks(context, isLink);
   const financialDocIds = links.map((link) => link.financialDocId);
   await updateRows(context, financialDocs, inArray(financialDocs.id, financialDocIds), {});
 }

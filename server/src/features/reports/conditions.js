@@ -1,6 +1,5 @@
 import { and, between, eq, gte, lt, ne, not } from 'drizzle-orm';
-import { financialDocs, workOrderLinks } from '../financialDocs/tables.js';
-import { hasChildRowWhere } from '../workOrders/conditions.js';
+import { financialDocs } from '../financialDocs/tables.js';
 import { workOrders } from '../workOrders/tables.js';
 
 export function isInInterval(column, { start, end }) {
@@ -22,7 +21,4 @@ export function isReferencedBy(table, referenceColumn) {
   return and(eq(table.companyId, referenceColumn.table.companyId), eq(table.id, referenceColumn));
 }
 
-export const isUninvoicedWorkOrder = and(
-  eq(workOrders.status, 'done'),
-  not(hasChildRowWhere(workOrderLinks, eq(workOrderLinks.financialDocType, 'invoice'))),
-);
+export const isUninvoicedWorkOrder = and(eq(workOrders.status, 'done'), not(workOrders.hasInvoice));

@@ -2,7 +2,6 @@ import { and, eq, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
 import { hasRows } from '../../db/records.js';
 import { checklistItems } from '../checklists/tables.js';
 import { clients } from '../clients/tables.js';
-import { workOrderLinks } from '../financialDocs/tables.js';
 import { materials } from '../materials/tables.js';
 import { isMediaOfOwnerRow } from '../media/ownerColumns.js';
 import { media } from '../media/tables.js';
@@ -22,7 +21,7 @@ const isLocked = or(
   hasChildRowWhere(materials),
   hasChildRowWhere(signatures),
   hasChildRowWhere(checklistItems, isNotNull(checklistItems.checkedAt)),
-  hasChildRowWhere(workOrderLinks, eq(workOrderLinks.financialDocType, 'invoice')),
+  workOrders.hasInvoice,
   sql`exists (select from ${media} where ${isMediaOfOwnerRow('workOrder', workOrders)})`,
 );
 

@@ -1,4 +1,5 @@
-import { date, doublePrecision, index, integer, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
+import { sql } from 'drizzle-orm';
+import { boolean, date, doublePrecision, index, integer, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn, searchTextColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { clients } from '../clients/tables.js';
@@ -19,6 +20,8 @@ export const workOrders = defineTenantTable(
     lng: doublePrecision(),
     status: text().notNull().default('scheduled'),
     closedAt: instantColumn(),
+    // Derived from work_order_links by financialDocs/links.js, so that an index can find the uninvoiced work.
+    hasInvoice: boolean().notNull().default(false),
     searchText: searchTextColumn(`number::text || ' ' || title || ' ' || address`),
   },
   (table) => [
@@ -31,6 +34,9 @@ export const workOrders = defineTenantTable(
     uniqueIndex('work_orders_number_index').on(table.companyId, table.number),
     index('work_orders_start_index').on(table.companyId, table.start, table.id),
     index('work_orders_status_index').on(table.companyId, table.status, table.start, table.id),
+    index('work_orders_uninvoiced_index')
+      .on(table.companyId, table.start, table.id)
+      .where(sql`status = 'done' and not has_invoice`),
     index('work_orders_end_index').on(table.companyId, table.end),
     index('work_orders_closed_index').on(table.companyId, table.closedAt),
     index('work_orders_lead_index').on(table.companyId, table.leadId),
