@@ -1,10 +1,11 @@
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
+import { getOffsetMinutes } from './timeZoneOffsets.js';
 
 // A "date" is a YYYY-MM-DD string with no time zone. An "instant" is an ISO 8601 UTC string or a Date.
 const DATE_PATTERN = 'yyyy-MM-dd';
@@ -15,10 +16,10 @@ export function convertToZonedTime(instant, timeZone) {
   return new TZDate(new Date(instant), timeZone);
 }
 
-// One offset lookup, where a TZDate makes several. Each is slow with the app's Intl polyfill, and list rows call this.
+// Not a TZDate, which makes several uncached offset lookups.
 function getWallClockIsoString(instant, timeZone) {
   const date = new Date(instant);
-  return addMinutes(date, tzOffset(timeZone, date)).toISOString();
+  return addMinutes(date, getOffsetMinutes(timeZone, date)).toISOString();
 }
 
 export function getDateInZone(instant, timeZone) {
@@ -60,7 +61,7 @@ export function countDaysBetween(startDate, endDate) {
  */
 export function getInstantInZone(date, time, timeZone) {
   const wallClockTime = new Date(`${date}T${time}:00Z`);
-  const getOffset = (minutes) => tzOffset(timeZone, addMinutes(wallClockTime, minutes));
+  const getOffset = (minutes) => getOffsetMinutes(timeZone, addMinutes(wallClockTime, minutes));
   const [offsetBefore, offsetAfter] = [getOffset(-MINUTES_PER_DAY), getOffset(MINUTES_PER_DAY)];
   const isValidOffset = (offset) => getOffset(-offset) === offset;
   const isAfterChange = offsetBefore !== offsetAfter && !isValidOffset(offsetBefore) && isValidOffset(offsetAfter);
