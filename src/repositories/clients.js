@@ -29,12 +29,14 @@ export const getClientSearchText = defineSearchText((client) => [
   ...getClientAddresses(client),
 ]);
 
+export function getSearchTextWithClient(record, getSearchText, clientsById) {
+  const client = clientsById.get(record.clientId);
+  return `${getSearchText(record)} ${client ? getClientSearchText(client) : ''}`;
+}
+
 /** Returns the records whose own search text, joined with their client's, matches `query`. */
 export function searchWithClients(records, query, getSearchText, clientsById) {
-  return filterByQuery(records, query, (record) => {
-    const client = clientsById.get(record.clientId);
-    return `${getSearchText(record)} ${client ? getClientSearchText(client) : ''}`;
-  });
+  return filterByQuery(records, query, (record) => getSearchTextWithClient(record, getSearchText, clientsById));
 }
 
 /** @param {Client[]} clients */

@@ -124,7 +124,7 @@ export function sortWorkOrders(workOrders, options) {
   return sortByKey(workOrders, (workOrder) => workOrder.start + workOrder.id, options);
 }
 
-const getWorkOrderSearchText = defineSearchText(({ number, title, address }) => [number, title, address]);
+export const getWorkOrderSearchText = defineSearchText(({ number, title, address }) => [number, title, address]);
 
 /** @param {Map<string, import('./clients').Client>} clientsById */
 export function searchWorkOrders(workOrders, query, clientsById) {

@@ -24,7 +24,7 @@ export default function SearchScreen() {
   const [text, setText] = useState('');
   const [expandedGroupNames, setExpandedGroupNames] = useState([]);
   const query = getSearchTerms(text).length > 0 ? text.trim() : '';
-  const { recordsByGroup, olderRecords } = useSearchResults(query);
+  const { groups, olderRecords } = useSearchResults(query);
 
   function listGroupElements([groupName, records]) {
     if (records.length === 0) return [];
@@ -48,7 +48,7 @@ export default function SearchScreen() {
     <WorkspaceScreen title={t('common:search')}>
       <SearchField autoFocus placeholder={t('search.placeholder')} value={text} onChangeText={setText} />
       <RecordList
-        data={Object.entries(recordsByGroup).flatMap(listGroupElements)}
+        data={groups.flatMap(listGroupElements)}
         query={query}
         emptyState={{ icon: 'magnify', title: t('search.emptyTitle'), message: t('search.emptyMessage') }}
         olderRecords={olderRecords}
