@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { useRecordSubscription } from '@context/RecordSubscriptionContext';
 import { useWorkspace } from '@context/SessionContext';
 import { memoizeByReference } from '@utils/collections';
 
@@ -7,7 +8,7 @@ const listValues = memoizeByReference((recordsById) => [...recordsById.values()]
 /** Re-renders only when `select(view)` changes, so it must return a primitive or an object that the view owns. */
 export function useRecordSelector(select) {
   const { view } = useWorkspace();
-  return useSyncExternalStore(view.subscribe, () => select(view));
+  return useSyncExternalStore(useRecordSubscription(), () => select(view));
 }
 
 export function useRecord(entityName, id) {

@@ -2,6 +2,7 @@ import { createDrawerNavigator } from '@react-navigation/drawer';
 import { StyleSheet } from 'react-native';
 import { useCurrentMember } from '@hooks/useMembership';
 import DrawerMenu from './DrawerMenu';
+import DrawerScreenLayout from './DrawerScreenLayout';
 import { filterRoutesByRole } from './routes/access';
 import { drawerRoutes, getHomeRouteName } from './routes/drawerRoutes';
 
@@ -18,6 +19,7 @@ export default function MainDrawer() {
       initialRouteName={getHomeRouteName(member)}
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer }}
+      screenLayout={(layoutProps) => <DrawerScreenLayout {...layoutProps} />}
       drawerContent={({ state, navigation }) => (
         <DrawerMenu routes={routes} activeRouteName={state.routes[state.index].name} navigation={navigation} />
       )}

@@ -10,6 +10,8 @@ import { spacing } from '@themes/metrics';
 import OlderRecordsFooter from './OlderRecordsFooter';
 
 const FLOATING_BUTTON_CLEARANCE = 88;
+// In screen heights. FlatList's default of 21 renders about 100 rows when a list opens.
+const WINDOW_SIZE = 7;
 
 /**
  * A virtualized list of cached records, with pull to refresh and its loading, error and empty states. `emptyState`
@@ -29,6 +31,7 @@ export default function RecordList({ emptyState, query, olderRecords, ...listPro
   return (
     <FlatList
       keyExtractor={(record) => record.id}
+      windowSize={WINDOW_SIZE}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={useRefreshControl()}

@@ -9,11 +9,22 @@ import { getClientSearchText, sortClients } from '@repositories/clients';
 import { filterByQuery } from '@utils/search';
 import ClientRow from './ClientRow';
 
+function ClientList({ query, emptyState }) {
+  const clients = useRecords('clients');
+  const sortedClients = useMemo(() => sortClients(clients), [clients]);
+  return (
+    <RecordList
+      data={filterByQuery(sortedClients, query, getClientSearchText)}
+      query={query}
+      emptyState={emptyState}
+      renderItem={({ item }) => <ClientRow client={item} />}
+    />
+  );
+}
+
 export default function ClientListScreen({ navigation }) {
   const { t } = useTranslation('clients');
   const [query, setQuery] = useState('');
-  const clients = useRecords('clients');
-  const sortedClients = useMemo(() => sortClients(clients), [clients]);
   const openForm = () => navigation.navigate('ClientForm');
   const openImport = () => navigation.navigate('Import', { importType: 'clients' });
 
@@ -23,10 +34,8 @@ export default function ClientListScreen({ navigation }) {
       actions={[{ icon: 'file-import-outline', label: t('imports:clients.title'), onPress: openImport }]}
     >
       <SearchField placeholder={t('search')} value={query} onChangeText={setQuery} />
-      <RecordList
-        data={filterByQuery(sortedClients, query, getClientSearchText)}
+      <ClientList
         query={query}
-        renderItem={({ item }) => <ClientRow client={item} />}
         emptyState={{
           icon: 'account-box-outline',
           title: t('empty.title'),
