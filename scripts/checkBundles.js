@@ -3,6 +3,7 @@ const { readFileSync } = require('node:fs');
 const path = require('node:path');
 
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|server\/(?!domain\/))/;
+const MAX_BUNDLE_MEGABYTES = 8;
 const outputDirectory = process.argv[2];
 const readOutputFile = (filePath) => readFileSync(path.join(outputDirectory, filePath));
 const { fileMetadata } = JSON.parse(readOutputFile('metadata.json'));
@@ -14,5 +15,10 @@ for (const platform of ['ios', 'android']) {
 
   const forbiddenSources = sources.filter((source) => FORBIDDEN_SOURCE_PATTERN.test(source));
   if (forbiddenSources.length > 0) throw new Error(`${bundlePath} contains ${forbiddenSources.join(', ')}`);
-  console.log(`${platform}: ${(readOutputFile(bundlePath).length / 1e6).toFixed(2)} MB, no dev, test or server code`);
+
+  const megabytes = readOutputFile(bundlePath).length / 1e6;
+  if (megabytes >= MAX_BUNDLE_MEGABYTES) {
+    throw new Error(`${bundlePath} is ${megabytes} MB; expected less than ${MAX_BUNDLE_MEGABYTES} MB`);
+  }
+  console.log(`${platform}: ${megabytes.toFixed(2)} MB, no dev, test or server code`);
 }

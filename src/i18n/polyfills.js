@@ -1,5 +1,4 @@
 // Hermes has no Intl.PluralRules, which i18next needs, and no time zone offsets, which @date-fns/tz needs.
-import '@formatjs/intl-getcanonicallocales/polyfill.js';
 import '@formatjs/intl-locale/polyfill.js';
 import '@formatjs/intl-pluralrules/polyfill.js';
 import '@formatjs/intl-pluralrules/locale-data/en.js';

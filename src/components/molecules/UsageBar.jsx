@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Bar } from 'react-native-progress';
+import ProgressBar from 'react-native-progress/Bar';
 import { useAppearance } from '@context/AppearanceContext';
 import { spacing } from '@themes/metrics';
 import ValueRow from './ValueRow';
@@ -19,7 +19,7 @@ export default function UsageBar({ label, used, limit, formatValue }) {
   return (
     <View style={styles.container}>
       <ValueRow label={label} value={t('usage.value', { used: formatValue(used), limit: formatValue(limit) })} />
-      <Bar
+      <ProgressBar
         aria-hidden
         animated={false}
         progress={fraction}
