@@ -62,6 +62,6 @@ module.exports = [
   { files: ['index.js', 'src/App.jsx'], rules: { 'no-restricted-imports': ['error', { patterns: commonPatterns }] } },
   ...layerRules,
   { files: ['**/*.config.js', 'plugins/**', 'scripts/**'], languageOptions: { globals: globals.node } },
-  { files: ['e2e/**'], languageOptions: { globals: { ...globals.node, ...globals.browser } } },
+  { files: ['bench/**', 'e2e/**'], languageOptions: { globals: { ...globals.node, ...globals.browser } } },
   { files: ['test/**', '**/*.test.*'], languageOptions: { globals: { ...globals.node, ...globals.jest } } },
 ];

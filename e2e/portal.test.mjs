@@ -5,7 +5,7 @@ import { createSentEstimate, createSentInvoice } from '../server/test/financialD
 import { createOwner } from '../server/test/fixtures.js';
 import { createJpeg } from '../server/test/mediaFixtures.js';
 import { createPhoneNumber, createPortalRequest, sendReview } from '../server/test/portalFixtures.js';
-import { assertAccessible, launchChromium, startPortalServer } from './support.mjs';
+import { assertAccessible, launchChromium, startTemporaryServer } from './support.mjs';
 
 const DETAILS = 'Sprinkler is leaking.\nThe gate is open.';
 
@@ -16,7 +16,7 @@ let page;
 
 before(async () => {
   browser = await launchChromium();
-  server = await startPortalServer();
+  server = await startTemporaryServer();
 });
 beforeEach(async () => {
   owner = await createOwner(server, { phone: '503-555-0100' });

@@ -12,29 +12,31 @@ import { createTestDatabase } from '../server/test/testDatabase.js';
 
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
-export function launchChromium() {
+export function launchChromium(launchOptions) {
   const candidatePaths = process.env.PATH.split(delimiter).flatMap((directory) =>
     CHROMIUM_NAMES.map((name) => join(directory, name)),
   );
   const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
   assert.ok(executablePath, `PATH has none of ${CHROMIUM_NAMES.join(', ')}; install one or set CHROMIUM_PATH`);
-  return chromium.launch({ executablePath });
+  return chromium.launch({ executablePath, ...launchOptions });
 }
 
 /** Starts the real server on loopback, with a temporary database. */
-export async function startPortalServer() {
+export async function startTemporaryServer(dependencyOverrides) {
   const databaseUrl = await createTestDatabase();
   const logger = createLogger(process.env.LOG_LEVEL ?? 'silent');
-  const dependencies = createDevDependencies({ database: openDatabase(databaseUrl, logger), logger });
+  const database = openDatabase(databaseUrl, logger);
+  const dependencies = { ...createDevDependencies({ database, logger }), ...dependencyOverrides };
   const server = await startServer(dependencies, { port: 0, hostname: '127.0.0.1' });
   dependencies.publicUrl = `http://127.0.0.1:${server.port}`;
 
   return {
+    database,
     url: dependencies.publicUrl,
     fetchPath: (path, init) => fetch(dependencies.publicUrl + path, init),
     async close() {
       await server.close();
-      await dependencies.database.close();
+      await database.close();
       await dropDatabase(databaseUrl);
     },
   };
