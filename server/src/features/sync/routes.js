@@ -21,6 +21,13 @@ const syncPageSchema = z
 
 const idempotencyKeysSchema = z.object({ idempotencyKeys: z.array(idSchema).max(MAX_DELIVERY_LOG_LENGTH) });
 
+async function handlePull(context, { query, honoContext }) {
+  const page = await getSyncPage(context, query.cursor);
+  // Compressing the few bytes of a pull with no changes takes longer than the rest of its request.
+  if (page.cursor === query.cursor) honoContext.header('Cache-Control', 'no-transform', { append: true });
+  return page;
+}
+
 export const syncRoutes = [
   {
     method: 'get',
@@ -31,7 +38,7 @@ export const syncRoutes = [
     middleware: [compress()],
     query: pageQuerySchema.pick({ cursor: true }),
     response: syncPageSchema,
-    handle: (context, { query }) => getSyncPage(context, query.cursor),
+    handle: handlePull,
   },
   {
     method: 'post',
