@@ -9,7 +9,7 @@ import { createSeededServer } from './seededServer.js';
 const CASES_DIRECTORY = 'server/test/api/cases/';
 const UUID_PATTERN = /[\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12}/g;
 // Revisions, and ids that the caller generates, need not name a stored record.
-const NON_REFERENCE_PATTERN = /^body\.(id|timeEntryId|photoIds\.0|financialDocId)$|revisionId|idempotencyKey/i;
+const NON_REFERENCE_PATTERN = /^body\.(id|timeEntryId|photoIds\.0)$|revisionId|idempotencyKey/i;
 
 const { seeds, restoreSnapshot, getChecksums } = await createSeededServer({ companyCount: 2 });
 const [seed, foreignSeed] = seeds;

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { NOTE_FIELDS } from '../../../test/aiFixtures.js';
+import { createInvoice } from '../../../test/financialDocFixtures.js';
 import { createAdmin, createEmployee, createOwner } from '../../../test/fixtures.js';
 import { extractPageTexts } from '../../../test/pdfText.js';
 import { fillStorage } from '../../../test/planFixtures.js';
@@ -59,6 +60,22 @@ describe('access', () => {
     await owner.patch(`/members/${admin.member.id}`, { role: 'employee' });
 
     expect((await admin.get('/ai/drafts')).items).toEqual([]);
+  });
+});
+
+describe('financialDocId', () => {
+  test("accepts the company's invoice", async () => {
+    const { owner, path } = await createNoteDraft();
+    const { id: financialDocId } = await createInvoice(owner);
+
+    expect(await owner.patch(path, { financialDocId })).toMatchObject({ financialDocId });
+  });
+
+  test("refuses another company's invoice", async () => {
+    const { owner, path } = await createNoteDraft();
+    const { id: financialDocId } = await createInvoice(await createOwner(createTestApp()));
+
+    expectApiError(await owner.send('PATCH', path, { financialDocId }), 404, 'not_found');
   });
 });
 

@@ -6,6 +6,7 @@ import { getRecord, insertRecord, softDeleteRecord, updateRecord } from '../../d
 import { ApiError } from '../../errors.js';
 import { getCompany } from '../companies/service.js';
 import { loadAndRunDueTasks } from '../dueTasks/service.js';
+import { financialDocEntity } from '../financialDocs/entity.js';
 import { assertAiMessageAvailable, debitAiMessage } from '../plans/quota.js';
 import { aiDraftEntity } from './entity.js';
 import { loadFacts } from './facts.js';
@@ -56,6 +57,7 @@ export async function createAiDraft(context, fields) {
 
 export async function updateAiDraft(context, aiDraftId, changes) {
   await getRecord(context, aiDraftEntity, aiDraftId);
+  if (changes.financialDocId) await getRecord(context, financialDocEntity, changes.financialDocId);
   return updateRecord(context, aiDraftEntity, aiDraftId, changes);
 }
 
