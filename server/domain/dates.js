@@ -5,12 +5,19 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfWeek } from 'date-fns/startOfWeek';
+import { MAX_YEAR, MIN_YEAR } from './limits.js';
 import { getOffsetMinutes } from './timeZoneOffsets.js';
 
 // A "date" is a YYYY-MM-DD string with no time zone. An "instant" is an ISO 8601 UTC string or a Date.
 const DATE_PATTERN = 'yyyy-MM-dd';
 
 export const MINUTES_PER_DAY = 24 * 60;
+
+/** `isoText` is a date or an instant. */
+export function hasSupportedYear(isoText) {
+  const year = Number(isoText.slice(0, 4));
+  return year >= MIN_YEAR && year <= MAX_YEAR;
+}
 
 export function convertToZonedTime(instant, timeZone) {
   return new TZDate(new Date(instant), timeZone);

@@ -7,6 +7,11 @@ export const MAX_TRADE_COUNT = 20;
 export const MAX_MONEY_DIGITS = 10;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_JSON_BODY_BYTES = 1_000_000;
+export const MIN_YEAR = 1970;
+export const MAX_YEAR = 2200;
+
+/** The longest visit of a series. It keeps the end of every generated visit within the supported years. */
+export const MAX_VISIT_DAYS = 366;
 
 /** Closed records stay in the record cache for this many days. */
 export const WORKING_SET_DAYS = 45;

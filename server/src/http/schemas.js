@@ -1,20 +1,16 @@
 import { z } from '@hono/zod-openapi';
+import { hasSupportedYear } from '@truckside/domain/dates';
 import {
   MAX_ADDRESS_LENGTH,
   MAX_MONEY_DIGITS,
   MAX_NAME_LENGTH,
   MAX_PAGE_SIZE,
   MAX_TEXT_LENGTH,
+  MAX_YEAR,
+  MIN_YEAR,
 } from '@truckside/domain/limits';
 
-const MIN_YEAR = 1970;
-const MAX_YEAR = 2200;
 const YEAR_RANGE_MESSAGE = `Expected a year from ${MIN_YEAR} to ${MAX_YEAR}`;
-
-function hasSupportedYear(isoText) {
-  const year = Number(isoText.slice(0, 4));
-  return year >= MIN_YEAR && year <= MAX_YEAR;
-}
 
 /** Trimmed text that PostgreSQL can store. */
 export function createTextSchema(maxLength) {

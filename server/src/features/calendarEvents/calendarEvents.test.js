@@ -132,3 +132,12 @@ describe('older events', () => {
     expect(listTitles(items)).toEqual(['Ended', 'Running']);
   });
 });
+
+test('editing an occurrence that ends after the last supported year is refused', async () => {
+  const { owner, path } = await createSeries({ start: '2200-12-24T23:00:00Z', end: '2200-12-25T01:00:00Z' });
+
+  const response = await owner.send('PATCH', `${path}/occurrences/2200-12-31`, { title: 'Inventory' });
+
+  expectApiError(response, 422, 'invalid_input');
+  expect(Object.keys(response.body.error.fields)).toEqual(['end']);
+});

@@ -12,7 +12,7 @@ import { getRecord, insertRecord, selectRecords, softDeleteRecord, updateRecord 
 import { ApiError, createValidationError } from '../../errors.js';
 import { memberEntity } from '../members/entity.js';
 import { members } from '../members/tables.js';
-import { assertEndAfterStart } from '../workOrders/validation.js';
+import { assertEndAfterStart, assertSupportedYears } from '../workOrders/validation.js';
 import { calendarEventEntity, mayEndAfter } from './entity.js';
 import { calendarEvents } from './tables.js';
 
@@ -24,6 +24,7 @@ export const listCalendarEvents = defineListQuery({
 
 async function assertValidEvent(context, event) {
   assertEndAfterStart(event);
+  assertSupportedYears({ start: event.start, end: event.end, excludedDates: event.excludedDates });
   const startDate = getDateInZone(event.start, context.timeZone);
   if (event.repeatUntil && event.repeatUntil < startDate) {
     throw createValidationError({ repeatUntil: `Expected a date on or after the start date ${startDate}` });

@@ -5,7 +5,7 @@ import { createJpeg, sendUpload } from '../../../test/mediaFixtures.js';
 import { buildSignature } from '../../../test/proofOfWorkFixtures.js';
 import { buildMorningInterval, createSeries, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
-import { createTestApp } from '../../../test/testApp.js';
+import { createTestApp, expectApiError } from '../../../test/testApp.js';
 
 /** Creates a series with visits on the Mondays April 6, 13, 20 and 27 of 2026. */
 async function createAprilSeries(fields) {
@@ -238,5 +238,25 @@ describe('pausing', () => {
     await owner.post(`${path}/resume`, { fromDate: '2026-04-15' });
 
     expect(await listVisitDays(owner)).toEqual(['04-06', '04-20', '04-27']);
+  });
+});
+
+describe('a change that derives a date outside the supported years is refused', () => {
+  test.each([
+    ['ending from the first date', 'POST', '/end', { fromDate: '1970-01-01' }, 'repeatUntil'],
+    [
+      'a visit that lasts until the last date',
+      'PATCH',
+      '',
+      { fromDate: '2026-04-06', end: '2200-12-31T00:00:00Z' },
+      'end',
+    ],
+  ])('%s', async (description, method, suffix, body, expectedField) => {
+    const { owner, path } = await createAprilSeries();
+
+    const response = await owner.send(method, path + suffix, body);
+
+    expectApiError(response, 422, 'invalid_input');
+    expect(Object.keys(response.body.error.fields)).toEqual([expectedField]);
   });
 });

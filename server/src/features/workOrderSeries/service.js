@@ -1,5 +1,6 @@
-import { getDateInZone } from '@truckside/domain/dates';
+import { countDaysBetween, getDateInZone } from '@truckside/domain/dates';
 import { moveIntervalToDate } from '@truckside/domain/intervals';
+import { MAX_VISIT_DAYS } from '@truckside/domain/limits';
 import { getCrewIds } from '@truckside/domain/workOrders';
 import { getHorizonDate, getTemplateFields, SERIES_PLANNERS } from '@truckside/domain/workOrderSeries';
 import { sql } from 'drizzle-orm';
@@ -12,7 +13,7 @@ import { updateCompanyRow } from '../companies/service.js';
 import { companies } from '../companies/tables.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { workOrders } from '../workOrders/tables.js';
-import { assertActiveMembers, assertEndAfterStart } from '../workOrders/validation.js';
+import { assertActiveMembers, assertEndAfterStart, assertSupportedYears } from '../workOrders/validation.js';
 import { deleteWorkOrders, updateWorkOrders } from '../workOrders/writes.js';
 import { completeCrewChanges } from './crews.js';
 import { workOrderSeriesEntity } from './entity.js';
@@ -22,6 +23,9 @@ import { selectPlannedVisits } from './visits.js';
 function assertValidSchedule({ start, end, repeatUntil }, timeZone) {
   assertEndAfterStart({ start, end });
   const startDate = getDateInZone(start, timeZone);
+  if (countDaysBetween(startDate, getDateInZone(end, timeZone)) > MAX_VISIT_DAYS) {
+    throw createValidationError({ end: `Expected at most ${MAX_VISIT_DAYS} days after start ${start}` });
+  }
   if (repeatUntil && repeatUntil < startDate) {
     throw createValidationError({ repeatUntil: `Expected the start date ${startDate} or later` });
   }
@@ -53,6 +57,12 @@ export async function createSeries(context, { workOrderId, ...fields }) {
   return series;
 }
 
+function assertValidPlan({ seriesChanges, visitEdits, occurrenceEdits }) {
+  for (const { start, end, repeatUntil, occurrenceDate } of [seriesChanges, ...visitEdits, ...occurrenceEdits]) {
+    assertSupportedYears({ start, end, repeatUntil, occurrenceDate });
+  }
+}
+
 /** Frees the dates of removed visits, so that a resumed series can fill them. */
 async function saveOccurrenceDates(context, { occurrenceEdits, removedIds }) {
   const releasedDates = removedIds.map((id) => ({ id, occurrenceDate: null }));
@@ -71,6 +81,7 @@ export async function changeSeries(context, seriesId, operation, input) {
 
   const changes = await completeCrewChanges(context, previous, input);
   const plan = SERIES_PLANNERS[operation](previous, await selectPlannedVisits(context, seriesId), changes, timeZone);
+  assertValidPlan(plan);
   const series = await updateRecord(context, workOrderSeriesEntity, seriesId, plan.seriesChanges);
   await saveOccurrenceDates(context, plan);
   await deleteWorkOrders(context, plan.removedIds);

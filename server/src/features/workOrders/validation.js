@@ -1,3 +1,5 @@
+import { hasSupportedYear } from '@truckside/domain/dates';
+import { MAX_YEAR, MIN_YEAR } from '@truckside/domain/limits';
 import { and, eq, inArray } from 'drizzle-orm';
 import { selectRecords } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
@@ -6,6 +8,17 @@ import { members } from '../members/tables.js';
 
 export function assertEndAfterStart({ start, end }) {
   if (end <= start) throw createValidationError({ end: `Expected an instant after start ${start}` });
+}
+
+/** Checks dates and instants that were derived from valid input. Each value may also be an array, or nullish. */
+export function assertSupportedYears(valuesByField) {
+  for (const [field, values] of Object.entries(valuesByField)) {
+    const invalidValue = [values ?? []].flat().find((isoText) => !hasSupportedYear(isoText));
+    if (!invalidValue) continue;
+    throw createValidationError({
+      [field]: `Expected a year from ${MIN_YEAR} to ${MAX_YEAR}; derived ${invalidValue}`,
+    });
+  }
 }
 
 export async function assertActiveMembers(context, memberIds) {
