@@ -19,6 +19,7 @@ export const IMPORT_FIELDS = {
     'notes',
     'sourceId',
     'archived',
+    'active',
   ],
   'price-list-items': ['name', 'description', 'unitPrice', 'taxable', 'active'],
 };

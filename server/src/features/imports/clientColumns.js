@@ -21,6 +21,8 @@ const ADDRESS_PREFIXES = [
 ];
 const PREFIX = `(${ADDRESS_PREFIXES.join('|')})`;
 const PHONE = '(phone|telephone|tel)?(number|no)?s?';
+const CLIENT_STATUS_PATTERN =
+  /^((in)?activ[aeo]|archived|(archivad|cancelad|nuev|pagad|prospect|suspendid)[ao]|pendiente|vigente)$/i;
 
 export const ADDRESS_FIELDS = ['address', 'addressLine2', 'city', 'state', 'postalCode'];
 
@@ -45,11 +47,14 @@ export const CLIENT_COLUMN_RULES = defineColumnRules([
   ['address', `${PREFIX}((street|address|streetaddress)(line)?1?|formatted)`],
   ['address', '(direccion|domicilio)(del?)?(servicio|trabajo|cliente|facturacion)?|calle(ynumero)?'],
   ['city', `${PREFIX}(city|town|citystate(zip)?)|ciudad|localidad|municipio`],
+  // "Estado" and "State" also mean a status, so the cells decide.
+  ['active', 'estado|estatus|state|status', CLIENT_STATUS_PATTERN],
   ['state', `${PREFIX}(state|province|stateprovince|region)|estado|provincia`],
   ['postalCode', `${PREFIX}(zip|postal|zippostal|post)(code)?|codigopostal|cp`],
   ['notes', 'notes?|comments?|notas?|comentarios|observaciones'],
   ['sourceId', '(j|client|customer)?id'],
   ['archived', 'archived|archivado'],
+  ['active', 'active|activo'],
 ]);
 
 function getAddressPrefix({ header }) {

@@ -91,7 +91,7 @@ function readAddresses(row, columns, country) {
 
 function readContact(row, addressGroups, country) {
   const name = readName(row);
-  if (row.getBoolean('archived', false)) throw new RowError('archived', name);
+  if (row.getBoolean('archived', false) || row.isFalse('active')) throw new RowError('archived', name);
   const { phones, remarks } = readPhones(row, country);
   const company = row.getText('company');
   const isCompanyInName = getComparisonKey(name).includes(getComparisonKey(company));

@@ -2,7 +2,7 @@ import { normalizeSearchText } from '@truckside/domain/search';
 import { createValidationError } from '../../errors.js';
 
 /**
- * @typedef {{ field: string, pattern: RegExp, rank: number }} ColumnRule A lower rank is preferred.
+ * @typedef {{ field: string, pattern: RegExp, cellPattern?: RegExp, rank: number }} ColumnRule A lower rank is preferred.
  * @typedef {{ index: number, header: string, field: string | null, rank: number }} Column
  */
 
@@ -11,23 +11,34 @@ export function getComparisonKey(text) {
   return normalizeSearchText(text).replace(/[^\p{L}\p{N}]/gu, '');
 }
 
-/** Each entry is a field and a pattern for the whole comparison key of a header. Earlier entries are preferred. */
+/**
+ * Each entry is a field, a pattern for the whole comparison key of a header, and optionally a pattern that one of the
+ * column's cells must match. Earlier entries are preferred.
+ */
 export function defineColumnRules(entries) {
-  return entries.map(([field, source], rank) => ({ field, rank, pattern: new RegExp(`^(${source})$`) }));
+  return entries.map(([field, source, cellPattern], rank) => ({
+    field,
+    rank,
+    pattern: new RegExp(`^(${source})$`),
+    cellPattern,
+  }));
 }
 
-export function findColumnRule(header, columnRules) {
+export function findColumnRule(header, columnRules, hasMatchingCell = () => false) {
   const key = getComparisonKey(header);
-  return columnRules.find(({ pattern }) => pattern.test(key));
+  return columnRules.find(
+    ({ pattern, cellPattern }) => pattern.test(key) && (!cellPattern || hasMatchingCell(cellPattern)),
+  );
 }
 
 /**
  * @param {(string | null)[]} [correctedFields] The user's field for each column, which replaces matching by name.
  * @returns {Column[]}
  */
-export function matchColumns(headers, { columnRules, repeatableFields }, correctedFields) {
+export function matchColumns({ headers, rows }, { columnRules, repeatableFields }, correctedFields) {
   const columns = headers.map((header, index) => {
-    const { field = null, rank = columnRules.length } = findColumnRule(header, columnRules) ?? {};
+    const hasMatchingCell = (cellPattern) => rows.some(({ cells }) => cellPattern.test(cells[index] ?? ''));
+    const { field = null, rank = columnRules.length } = findColumnRule(header, columnRules, hasMatchingCell) ?? {};
     return { index, header, field, rank };
   });
   if (correctedFields) {

@@ -162,6 +162,42 @@ test.each([
   expect(clients).toMatchObject([{ name: 'Elm Laundry' }]);
 });
 
+describe.each(['utf-8', 'windows-1252', 'utf-16le'])('a title row in %s', (encoding) => {
+  test.each([
+    ['a bitmap', 'BMT Landscaping'],
+    ['an executable', 'MZ Plumbing'],
+    ['a font', 'OTTO ELECTRIC'],
+    ['an MP3 file', 'ID3 Builders'],
+    ['a tar archive', `${'x'.repeat(255)}ajustar precios`],
+  ])('with the signature of %s is read as text', async (fileKind, title) => {
+    const { clients } = await importIntoNewCompany(iconv.encode(`${title}\nName\nMuñoz`, encoding));
+
+    expect(clients).toMatchObject([{ name: 'Muñoz' }]);
+  });
+});
+
+describe('an "Estado" column', () => {
+  const importRows = (lines) => importIntoNewCompany(`Nombre;Dirección;Estado\n${lines}`);
+
+  test('of states joins the address', async () => {
+    const { clients } = await importRows('Ana;1 Elm St;Nuevo León');
+
+    expect(clients).toMatchObject([{ address: '1 Elm St, Nuevo León' }]);
+  });
+
+  test('of statuses stays out of the address', async () => {
+    const { clients } = await importRows('Ana;1 Elm St;Activo\nLuis;2 Oak St;Por llamar');
+
+    expect(clients).toMatchObject([{ address: '1 Elm St' }, { address: '2 Oak St' }]);
+  });
+
+  test('of statuses reports an inactive client', async () => {
+    const { problems } = await importRows('Ana;1 Elm St;INACTIVO');
+
+    expect(problems.rows).toEqual([{ rowNumber: 2, cause: 'archived', value: 'Ana' }]);
+  });
+});
+
 test("Excel's sep= line has no row number", async () => {
   const { problems } = await importIntoNewCompany('sep=;\r\nName;Phone\r\nJo;555');
 

@@ -10,7 +10,7 @@ const getExcerpt = (text = '') => text.slice(0, MAX_EXCERPT_LENGTH).toWellFormed
 async function parseFile({ importType, bytes, sheetName, columnFields, country, existingRecords }) {
   const format = IMPORT_FORMATS[importType];
   const { headers, rows, ...sheetReport } = await readTable(bytes, format.columnRules, sheetName);
-  const columns = matchColumns(headers, format, columnFields);
+  const columns = matchColumns({ headers, rows }, format, columnFields);
   const columnErrors = findColumnErrors(columns, format);
   const problems = [];
   const records = columnErrors.length > 0 ? [] : format.buildRecords({ rows, columns, country }, problems);

@@ -18,6 +18,7 @@ const FALSE_TEXTS = [
   'exento',
   'inactive',
   'inactivo',
+  'inactiva',
 ];
 
 /** Excludes one row from the import. `value` is the text that caused it. */
@@ -70,7 +71,8 @@ export function createRowReader(columns) {
         throw new RowError('invalid_boolean', getText(field));
       return TRUE_TEXTS.includes(text);
     }
-    return { getColumnText, listTexts, getText, getBoolean };
+    const isFalse = (field) => FALSE_TEXTS.includes(normalizeSearchText(getText(field)));
+    return { getColumnText, listTexts, getText, getBoolean, isFalse };
   };
 }
 

@@ -11,6 +11,8 @@ import { ApiError } from '../../errors.js';
 
 // What programs write in English and Spanish locales. With every code page allowed, "Muñoz" is read as "Muńoz".
 const ENCODINGS = ['utf-8', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1252'];
+const ASCII_UPPER_A = 0x41;
+const ASCII_LOWER_Z = 0x7a;
 const SEPARATORS = [',', ';', '\t', '|'];
 // Excel hides this first line, so it has no row number.
 const SEPARATOR_HINT_PATTERN = /^sep=.\n/i;
@@ -76,10 +78,15 @@ async function readWorkbook(bytes) {
   return (await readExcelFile(bytes)).map(({ sheet, data }) => ({ name: sheet, rows: convertRowsToText(data) }));
 }
 
+function decodeText(bytes) {
+  // ASCII letters do not distinguish ENCODINGS, and jschardet reads some, such as a leading "BM", as a binary signature.
+  const maskedBytes = bytes.map((byte) => (byte >= ASCII_UPPER_A && byte <= ASCII_LOWER_Z ? ASCII_UPPER_A : byte));
+  const { encoding } = chardet.detect(maskedBytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_FILE_BYTES });
+  return iconv.decode(bytes, encoding);
+}
+
 function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
-  const { encoding } = chardet.detect(bytes, { includeEncodings: ENCODINGS, maxBytes: MAX_IMPORT_FILE_BYTES });
-  const text = iconv
-    .decode(bytes, encoding)
+  const text = decodeText(bytes)
     .replace(/\r{1,2}\n|\r/g, '\n')
     .replace(SEPARATOR_HINT_PATTERN, '');
   const parseText = (options) => Papa.parse(text, { newline: '\n', ...options });
