@@ -4,6 +4,7 @@ import {
   DELETE_MEDIA_MUTATION_TYPE,
   getUploadedMedia,
   isUploadMutation,
+  MOVE_MEDIA_MUTATION_TYPE,
   UPLOAD_MUTATION_TYPE,
 } from '@sync/uploadEngine';
 import { groupByKey, memoizeByReference, sortByKey } from '@utils/collections';
@@ -30,6 +31,10 @@ export const mediaMutationTypes = {
         uploadedBy: draft.memberId,
         uploadFailure: mutation.failure,
       }),
+  },
+  [MOVE_MEDIA_MUTATION_TYPE]: {
+    titleKey: 'media:mutations.move',
+    apply: (draft, { recordId, payload }) => draft.patchRecord('media', recordId, payload),
   },
   [DELETE_MEDIA_MUTATION_TYPE]: {
     titleKey: 'media:mutations.delete',
@@ -70,6 +75,16 @@ export async function discardUploads({ uploadQueue, mediaFiles }, predicate) {
   const mutations = uploadQueue.getValue().filter(predicate);
   await uploadQueue.removeMutations(mutations.map(({ id }) => id));
   for (const upload of mutations.filter(isUploadMutation)) mediaFiles.deleteUpload(getUploadedMedia(upload));
+}
+
+export async function moveMedia(workspace, media, { phase, label }) {
+  await workspace.uploadQueue.addMutation({
+    type: MOVE_MEDIA_MUTATION_TYPE,
+    recordId: media.id,
+    payload: { phase },
+    label,
+  });
+  workspace.uploadEngine.runUploads();
 }
 
 /** The deletion is sent even for an unsent file, whose upload may have arrived and lost only its response. */

@@ -4,6 +4,7 @@ import { AppError, isRefusal } from '@utils/errors';
 import { createObservable } from '@utils/observable';
 
 export const UPLOAD_MUTATION_TYPE = 'media.upload';
+export const MOVE_MEDIA_MUTATION_TYPE = 'media.move';
 export const DELETE_MEDIA_MUTATION_TYPE = 'media.delete';
 
 // A large file on a weak signal may take any time, so only a transfer that stops advancing times out.
@@ -16,6 +17,12 @@ export function isUploadMutation(mutation) {
 /** Returns the fields of the media record that an upload mutation creates. */
 export function getUploadedMedia({ recordId, payload, createdAt }) {
   return { ...payload, id: recordId, addedAt: createdAt };
+}
+
+/** A move must follow its photo's upload and earlier moves, which retries could otherwise reorder. */
+function isBlockedMove({ type, recordId, sequence }, mutations) {
+  const isBlocker = (other) => other.recordId === recordId && other.sequence < sequence && other.status !== 'sent';
+  return type === MOVE_MEDIA_MUTATION_TYPE && mutations.some(isBlocker);
 }
 
 function getFreeStorageBytes(cache) {
@@ -41,9 +48,11 @@ export function createUploadEngine({ api, cache, queue, uploadQueue, engine, med
     const unsentMutations = queue.getValue().filter(({ status }) => status !== 'sent');
     const unsentRecordIds = new Set(unsentMutations.map(({ recordId }) => recordId));
     const isOwnerUnsent = ({ ownerId }) => unsentRecordIds.has(ownerId) && !cache.hasRecord(ownerId);
-    const candidates = uploadQueue
-      .getValue()
-      .filter(({ status, payload }) => status === 'pending' && !isOwnerUnsent(payload));
+    const mutations = uploadQueue.getValue();
+    const candidates = mutations.filter(
+      (mutation) =>
+        mutation.status === 'pending' && !isOwnerUnsent(mutation.payload) && !isBlockedMove(mutation, mutations),
+    );
     // A file that keeps failing must not block the others.
     return sortByKey(candidates, ({ id }) => attemptCounts.get(id) ?? 0)[0];
   }
@@ -85,9 +94,10 @@ export function createUploadEngine({ api, cache, queue, uploadQueue, engine, med
     }
   }
 
-  async function sendDeletion({ recordId }) {
+  async function sendMoveOrDeletion({ id, type, recordId, payload }) {
+    const request = type === MOVE_MEDIA_MUTATION_TYPE ? { method: 'PATCH', data: payload } : { method: 'DELETE' };
     await api
-      .sendRequest({ method: 'DELETE', url: `/media/${recordId}`, signal: abortController.signal })
+      .sendRequest({ ...request, idempotencyKey: id, url: `/media/${recordId}`, signal: abortController.signal })
       .catch((error) => {
         // The file was deleted before its upload arrived, or by someone else.
         if (error.code !== 'not_found') throw error;
@@ -98,7 +108,7 @@ export function createUploadEngine({ api, cache, queue, uploadQueue, engine, med
     attemptCounts.set(mutation.id, (attemptCounts.get(mutation.id) ?? 0) + 1);
     abortController = new AbortController();
     try {
-      await (isUploadMutation(mutation) ? sendUpload(mutation) : sendDeletion(mutation));
+      await (isUploadMutation(mutation) ? sendUpload(mutation) : sendMoveOrDeletion(mutation));
     } catch (error) {
       if (!isRefusal(error) && error.code !== 'file_missing') throw error;
       const changes = { status: 'failed', failure: { status: error.status, code: error.code } };

@@ -90,6 +90,18 @@ test('the viewer deletes the photo that it shows', async () => {
   await expectServerPhotos([{ addedAt: expect.stringContaining('T07:4') }]);
 });
 
+test('the viewer moves a photo from Before to After', async () => {
+  const { expectServerPhotos } = await launchAtTab('Photos');
+  await addPhotos('Add Before photos');
+  await expectServerPhotos([{ phase: 'before' }]);
+
+  await tapButton('Photo 1 of 1');
+  await tapButton('Move to After');
+
+  await expectText('Photo moved to After');
+  await expectServerPhotos([{ phase: 'after' }]);
+});
+
 test('a crewmate can share a photo, and cannot delete it', async () => {
   const { server, lead, expectServerPhotos } = await launchAtTab('Photos');
   await addPhotos('Add After photos');

@@ -1,7 +1,7 @@
 import { configure } from '@testing-library/react-native';
 import { buildClockIn, buildEntryAction, recordClockActions } from '@repositories/clockActions';
 import { addDocument } from '@repositories/documents';
-import { attachFiles, deleteMedia, fetchMediaFile, listOwnerMedia } from '@repositories/media';
+import { attachFiles, deleteMedia, fetchMediaFile, listOwnerMedia, moveMedia } from '@repositories/media';
 import { AppError } from '@utils/errors';
 import { createClient, createCrew } from '../../server/test/fixtures';
 import { expectServerItems } from '../support/interactions';
@@ -98,6 +98,19 @@ test.each(['offline', 'losesResponses'])('a photo added and deleted in network m
   await expectServerItems(owner, getMediaPath(target), []);
   expect(listStatuses(workspace)).toEqual([]);
   expect(workspace.mediaFiles.findLocalUri(photo)).toBeUndefined();
+});
+
+test('a move waits for its upload, which failed while offline', async () => {
+  const { owner, workspace, network, target } = await openHelperWorkspace();
+  await network.setMode('offline');
+  const photo = await attachPhoto(workspace, { ...target, phase: 'before' });
+  await workspace.uploadEngine.runUploads();
+  await workspace.uploadEngine.runUploads();
+
+  await moveMedia(workspace, photo, { phase: 'after' });
+  await network.setMode('online');
+
+  await expectServerItems(owner, getMediaPath(target), [{ phase: 'after' }]);
 });
 
 test('an upload that keeps getting 500s does not block the next one', async () => {

@@ -7,11 +7,12 @@ import { useCurrentMember } from '@hooks/useMembership';
 import { useRecordsById } from '@hooks/useRecords';
 import { attachFiles, deleteMedia, fetchMediaFile, pickPhotosForTarget } from '@repositories/media';
 import { joinDetails } from '@utils/text';
+import MovePhotoButton from './MovePhotoButton';
 import PhotoGrid from './PhotoGrid';
 
 /**
- * A PhotoGrid of `photos` from `useOwnerPhotos`, whose viewer shares and deletes. With `target`, a MediaTarget, it has
- * an add tile.
+ * A PhotoGrid of `photos` from `useOwnerPhotos`, whose viewer shares, moves and deletes. With `target`, a MediaTarget,
+ * it has an add tile.
  */
 export default function AttachedPhotoGrid({ photos, target, addLabel, columnCount }) {
   const { t } = useTranslation('media');
@@ -59,6 +60,7 @@ export default function AttachedPhotoGrid({ photos, target, addLabel, columnCoun
       columnCount={columnCount}
       addTile={addTile}
       getActions={getActions}
+      renderButton={(photo) => target?.phase && <MovePhotoButton photo={photo} ownerLabel={target.label} />}
       getCaption={({ uploadedBy, addedAt }) => joinDetails(membersById.get(uploadedBy)?.name, formatDateTime(addedAt))}
     />
   );

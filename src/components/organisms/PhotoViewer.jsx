@@ -16,9 +16,17 @@ import ViewerFrame from './ViewerFrame';
 
 /**
  * Shows `photos` full screen while mounted, with pinch and double-tap zoom, and swipe. `getActions(photo)` returns
- * AppHeader's `actions`.
+ * AppHeader's `actions`, and `renderButton(photo)` an element for under the photo.
  */
-export default function PhotoViewer({ photos, initialIndex = 0, title, getActions, getCaption, onClose }) {
+export default function PhotoViewer({
+  photos,
+  initialIndex = 0,
+  title,
+  getActions,
+  getCaption,
+  renderButton,
+  onClose,
+}) {
   const { t } = useTranslation('media');
   const insets = useSafeAreaInsets();
   const galleryRef = useRef(null);
@@ -91,6 +99,7 @@ export default function PhotoViewer({ photos, initialIndex = 0, title, getAction
           onIndexChange={setSelectedIndex}
         />
       </View>
+      {renderButton?.(photo)}
       <Row style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
         {renderStepButton(-1, 'chevron-left', t('previousPhoto'))}
         <Fill>

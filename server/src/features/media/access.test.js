@@ -68,6 +68,16 @@ describe("a work order's photo", () => {
     expect((await fixture[sessionName].send('DELETE', fixture.photoPath)).status).toBe(status);
   });
 
+  test("that a crewmate moves to After reaches the office's next pull", async () => {
+    const { owner, helper, photo, photoPath } = await createWorkOrderPhoto();
+    const replica = createSyncReplica(owner);
+    await replica.pull();
+
+    await helper.patch(photoPath, { phase: 'after' });
+
+    expect((await replica.pull()).media).toEqual({ [photo.id]: { ...photo, phase: 'after' } });
+  });
+
   test('frees its storage when the work order is deleted', async () => {
     const { owner, workOrder } = await createWorkOrderPhoto();
 
@@ -98,6 +108,13 @@ describe("a time entry's photos", () => {
     const earlier = await sendUpload(helper, { ...target, addedAt: '2027-03-01T09:00:00Z' });
 
     expect((await replica.pull()).timeEntries[target.ownerId].photoIds).toEqual([earlier.body.id, later.body.id]);
+  });
+
+  test('cannot be given a phase', async () => {
+    const { helper, workOrder } = await createCrew(createTestApp());
+    const { body } = await sendUpload(helper, await createTimeEntryTarget(helper, workOrder));
+
+    expectApiError(await helper.send('PATCH', `/media/${body.id}`, { phase: 'after' }), 422, 'invalid_input');
   });
 
   test('are hidden from the rest of the crew', async () => {

@@ -1,8 +1,8 @@
 import { Readable } from 'node:stream';
 import { MAX_DOCUMENT_BYTES } from '@truckside/domain/media';
 import { createPageSchema, deletedRecordSchema, idParamsSchema } from '../../http/schemas.js';
-import { mediaFileQuerySchema, mediaQuerySchema, mediaSchema, uploadMediaSchema } from './schemas.js';
-import { deleteMedia, listMedia, openMediaFile, uploadMedia } from './service.js';
+import { mediaFileQuerySchema, mediaQuerySchema, mediaSchema, moveMediaSchema, uploadMediaSchema } from './schemas.js';
+import { deleteMedia, listMedia, moveMedia, openMediaFile, uploadMedia } from './service.js';
 
 function createFileResponse({ stream, mime, sizeBytes }) {
   return new Response(Readable.toWeb(stream), {
@@ -50,6 +50,17 @@ export const mediaRoutes = [
     responseType: '*/*',
     handle: async (context, { params, query }) =>
       createFileResponse(await openMediaFile(context, params.id, query.size)),
+  },
+  {
+    method: 'patch',
+    path: '/media/{id}',
+    operationId: 'moveMedia',
+    summary: "Changes the phase of a work order's photo",
+    access: 'member',
+    params: idParamsSchema,
+    body: moveMediaSchema,
+    response: mediaSchema,
+    mutate: (context, { params, body }) => moveMedia(context, params.id, body.phase),
   },
   {
     method: 'delete',

@@ -28,5 +28,7 @@ export const uploadMediaSchema = z.object({
   addedAt: instantSchema.optional().describe('Defaults to the time of the request'),
 });
 
+export const moveMediaSchema = z.object({ phase: phaseSchema });
+
 export const mediaQuerySchema = pageQuerySchema.extend(ownerFields);
 export const mediaFileQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });

@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
-import { findRecord, getRecord } from '../../db/records.js';
-import { ApiError } from '../../errors.js';
+import { findRecord, getRecord, updateRecord } from '../../db/records.js';
+import { ApiError, createValidationError } from '../../errors.js';
 import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { attachFile, deleteOwnerMedia } from './attachments.js';
 import { getThumbnailKey } from './cleanup.js';
@@ -39,6 +39,14 @@ export async function uploadMedia(context, fields, uploadedFile) {
   return executeMutationWithFiles(context, [processedFile], (mutationContext, [storedFile]) =>
     attachUpload(mutationContext, storedFile, fields),
   );
+}
+
+export async function moveMedia(context, mediaId, phase) {
+  const { ownerType } = await getRecord(context, mediaEntity, mediaId);
+  if (!mediaOwnerTypes[ownerType].defaultPhase) {
+    throw createValidationError({ phase: `mediaId ${mediaId} has ownerType "${ownerType}", which has no phases` });
+  }
+  return updateRecord(context, mediaEntity, mediaId, { phase });
 }
 
 export async function deleteMedia(context, mediaId) {

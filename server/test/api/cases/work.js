@@ -110,6 +110,7 @@ function buildMediaCases({ mediaRecords, jpegBytes }) {
   return {
     listMedia: rules.map(({ record, readers }) => ({ callers: readers, query: getOwnerFields(record) })),
     downloadMedia: rules.map(({ record, readers }) => ({ callers: readers, params: record })),
+    moveMedia: { callers: CREW_AND_ADMINS, params: mediaRecords.workOrder, body: { phase: 'after' } },
     deleteMedia: rules.map(({ record, deleters }) => ({ callers: deleters, params: record })),
     uploadMedia: rules
       .filter(({ uploaders }) => uploaders)
