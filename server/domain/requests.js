@@ -17,3 +17,21 @@ export function canDeclineRequest({ status }) {
 export function canDeleteRequest({ status }) {
   return ['new', 'reviewing', 'declined'].includes(status);
 }
+
+/** Returns the work orders or documents among `records` that were made from `request` for its current client. */
+export function selectRequestWork(request, records) {
+  return records.filter(({ requestId, clientId }) => requestId === request.id && clientId === request.clientId);
+}
+
+/** Unsent documents follow a request to another client. Any other work would stay with the wrong one. */
+export function canChangeRequestClient(request, { workOrders, financialDocs }) {
+  return (
+    selectRequestWork(request, workOrders).every(({ status }) => status === 'cancelled') &&
+    selectRequestWork(request, financialDocs).every(({ portalToken }) => !portalToken)
+  );
+}
+
+/** A portal request keeps its name and phone as typed. One that the office took has its client's. */
+export function getRequestClientFields({ source }, { id, name, phone }) {
+  return { clientId: id, ...(source === 'admin' && { name, phone }) };
+}

@@ -12,3 +12,8 @@ export function getSearchTerms(query) {
     .split(/[\s,.#()-]+/)
     .filter(Boolean);
 }
+
+/** Compares two names or addresses, ignoring case, accents and punctuation. */
+export function hasSameSearchTerms(text, otherText) {
+  return getSearchTerms(text).join(' ') === getSearchTerms(otherText).join(' ');
+}

@@ -1,5 +1,6 @@
-import { getSearchTerms } from '@truckside/domain/search';
-import { isSameJson, memoizeByReference } from '@utils/collections';
+import { getRequestClientFields, selectRequestWork } from '@truckside/domain/requests';
+import { hasSameSearchTerms } from '@truckside/domain/search';
+import { memoizeByReference } from '@utils/collections';
 import { defineSearchText } from '@utils/search';
 import { defineRecordMutations } from './recordMutations';
 
@@ -42,8 +43,20 @@ function predictReviewing(previousStatus) {
   return ({ status }) => ({ status: status === previousStatus ? 'reviewing' : status });
 }
 
+function applyRequestUpdate(draft, { recordId, payload }) {
+  const request = draft.getRecord('requests', recordId);
+  const client = draft.getRecord('clients', payload.clientId);
+  draft.patchRecord('requests', recordId, payload);
+  if (!request || !client) return;
+  draft.patchRecord('requests', recordId, getRequestClientFields(request, client));
+  for (const { id } of selectRequestWork(request, draft.listRecords('financialDocs'))) {
+    draft.patchRecord('financialDocs', id, { clientId: client.id });
+  }
+}
+
 export const requestMutationTypes = {
   ...recordMutations.types,
+  'requests.update': { ...recordMutations.types['requests.update'], apply: applyRequestUpdate },
   'requests.open': defineTransition('open', predictReviewing('new')),
   'requests.reopen': defineTransition('reopen', predictReviewing('declined')),
   'requests.decline': defineTransition('decline', ({ photoIds }, { deletePhotos }) => ({
@@ -77,8 +90,7 @@ export function countNewRequests(view) {
 export function findMismatchedClient(view, request) {
   const client = view.getRecord('clients', request.clientId);
   if (!client || request.source === 'admin') return undefined;
-  const isMismatched = (field) =>
-    client[field] !== '' && !isSameJson(getSearchTerms(client[field]), getSearchTerms(request[field]));
+  const isMismatched = (field) => client[field] !== '' && !hasSameSearchTerms(client[field], request[field]);
   return ['name', 'address'].some(isMismatched) ? client : undefined;
 }
 

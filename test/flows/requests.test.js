@@ -4,6 +4,7 @@ import { buildLine, createEstimate, createSentEstimate } from '../../server/test
 import { createOwner } from '../../server/test/fixtures';
 import { createPortalRequest, createVisitor, sendReview } from '../../server/test/portalFixtures';
 import {
+  expectNoText,
   expectServerItems,
   expectText,
   openDrawerScreen,
@@ -102,6 +103,26 @@ describe("a request under another name with a client's phone number", () => {
     await openMismatchedRequest();
 
     await expectText(MISMATCH_MESSAGE);
+  });
+
+  test('moves with its draft estimate to a new client, with no signal', async () => {
+    const { id: requestId, clientId } = await openMismatchedRequest();
+    await createEstimate(owner, { requestId, clientId });
+    await expectText(/Estimate #1/);
+    await phone.network.setMode('offline');
+
+    await tapButton('Change client');
+    await tapButton('Client');
+    await tapButton('New client');
+    await tapButton('Save');
+    await expectText('Edit request');
+    await tapButton('Save');
+    await expectText(/Estimate #1/);
+    await expectNoText(/Jordan Whitfield/);
+    await phone.network.setMode('online');
+
+    await expectServerItems(owner, '/clients?query=Baker', [{ phone: request.phone, address: '1 Oak Ave' }]);
+    await expectServerItems(owner, '/financial-docs?query=Baker', [{ requestId }]);
   });
 
   test('has its estimate sent only after a confirmation', async () => {

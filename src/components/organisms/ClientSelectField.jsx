@@ -6,8 +6,11 @@ import { useRecords } from '@hooks/useRecords';
 import { sortClients } from '@repositories/clients';
 import SelectField from './SelectField';
 
-/** Picks the Formik field `clientId`, or creates a client without leaving the form. `onSelect(client)` sets the field. */
-export default function ClientSelectField({ onSelect }) {
+/**
+ * Picks the Formik field `clientId`, or creates a client without leaving the form. `onSelect(client)` sets the field.
+ * With `requestId`, a new client starts with that request's details.
+ */
+export default function ClientSelectField({ requestId, onSelect }) {
   const { t } = useTranslation('clients');
   const navigation = useNavigation();
   const route = useRoute();
@@ -27,7 +30,7 @@ export default function ClientSelectField({ onSelect }) {
 
   const createAction = {
     label: t('new'),
-    onPress: () => navigation.navigate('ClientForm', { callerRouteKey: route.key }),
+    onPress: () => navigation.navigate('ClientForm', { callerRouteKey: route.key, requestId }),
   };
   return (
     <SelectField

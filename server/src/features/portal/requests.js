@@ -1,4 +1,5 @@
 import { getRequestStatusPath } from '@truckside/domain/portalLinks';
+import { hasSameSearchTerms } from '@truckside/domain/search';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { subHours } from 'date-fns/subHours';
 import { and, eq, gt, ne, sql } from 'drizzle-orm';
@@ -41,13 +42,13 @@ async function assertUnderPhoneLimit({ db, now }, phone) {
 
 /** `phone` is unverified, so an existing client is never changed. */
 async function findOrCreateClient(context, { name, phone, address }) {
-  const [existingClient] = await context.db
-    .select({ id: clients.id })
+  const phoneMatches = await context.db
+    .select({ id: clients.id, name: clients.name })
     .from(clients)
     .where(scopeToCompany(context, clients, eq(clients.phone, phone)))
-    .orderBy(clients.createdAt)
-    .limit(1);
-  return existingClient ?? createClient(context, { name, phone, address });
+    .orderBy(clients.createdAt);
+  const nameMatch = phoneMatches.find((client) => hasSameSearchTerms(client.name, name));
+  return nameMatch ?? phoneMatches[0] ?? createClient(context, { name, phone, address });
 }
 
 async function saveRequest(context, { id, ...fields }, storedFiles) {

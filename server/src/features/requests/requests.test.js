@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createEstimate } from '../../../test/financialDocFixtures.js';
+import { createEstimate, createSentEstimate } from '../../../test/financialDocFixtures.js';
 import { createClient, createEmployee, createOwner, createWorkOrder } from '../../../test/fixtures.js';
 import { createJpeg, getStorageUsedBytes } from '../../../test/mediaFixtures.js';
 import { createPortalRequest } from '../../../test/portalFixtures.js';
@@ -119,6 +119,62 @@ describe('declining', () => {
 
     expect((await owner.post(`${requestPath}/reopen`)).status).toBe('estimated');
   });
+});
+
+describe('changing the client', () => {
+  let otherClient;
+
+  beforeEach(async () => {
+    otherClient = await createClient(owner);
+  });
+
+  const sendClientChange = (path = requestPath) => owner.send('PATCH', path, { clientId: otherClient.id });
+
+  test('keeps a portal request as it was typed', async () => {
+    expect((await sendClientChange()).body).toEqual({ ...request, clientId: otherClient.id });
+  });
+
+  test("gives a request taken by phone the new client's name and phone", async () => {
+    const { id } = await owner.post('/requests', { clientId: request.clientId, details: 'Trim the hedge' });
+
+    const { body } = await sendClientChange(`/requests/${id}`);
+
+    expect(body).toMatchObject({ name: otherClient.name, phone: otherClient.phone });
+  });
+
+  test("moves the request's draft estimate, and none of the previous client's other documents", async () => {
+    const linkedEstimate = await createEstimate(owner, workFields);
+    const unlinkedEstimate = await createEstimate(owner, { clientId: request.clientId });
+
+    await sendClientChange();
+
+    expect((await owner.get(`/financial-docs/${linkedEstimate.id}`)).clientId).toBe(otherClient.id);
+    expect((await owner.get(`/financial-docs/${unlinkedEstimate.id}`)).clientId).toBe(request.clientId);
+  });
+
+  test.each([
+    ['a sent estimate', createSentEstimate],
+    ['a work order', createWorkOrder],
+  ])('is refused while the previous client has %s from the request', async (description, createWork) => {
+    await createWork(owner, workFields);
+
+    expectApiError(await sendClientChange(), 409, 'request_client_locked');
+  });
+
+  test('is accepted once the work order has moved', async () => {
+    const workOrder = await createWorkOrder(owner, workFields);
+    await owner.patch(`/work-orders/${workOrder.id}`, { clientId: otherClient.id });
+
+    expect((await sendClientChange()).body).toMatchObject({ clientId: otherClient.id, status: 'scheduled' });
+  });
+});
+
+test('a request from a phone that two clients share joins the one with its name', async () => {
+  const namesake = await createClient(owner, { name: 'José Núñez', phone: request.phone });
+
+  const { clientId } = await createPortalRequest(owner, { name: 'jose nunez', phone: request.phone });
+
+  expect(clientId).toBe(namesake.id);
 });
 
 describe('deletion', () => {

@@ -48,7 +48,7 @@ export const requestRoutes = [
     method: 'patch',
     path: '/requests/{id}',
     operationId: 'updateRequest',
-    summary: 'Changes the address or details of a request',
+    summary: 'Changes the client, address or details of a request. Its unsent documents follow the client',
     body: updateRequestSchema,
     mutate: (context, { params, body }) => updateRequest(context, params.id, body),
   },

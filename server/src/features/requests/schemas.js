@@ -35,7 +35,7 @@ export const createRequestSchema = requestSchema.pick({ clientId: true, details:
   address: addressSchema.optional().describe("Defaults to the client's address"),
 });
 
-export const updateRequestSchema = requestSchema.pick({ address: true, details: true }).partial();
+export const updateRequestSchema = requestSchema.pick({ clientId: true, address: true, details: true }).partial();
 export const declineRequestQuerySchema = z.object({ deletePhotos: z.stringbool().default(false) });
 
 export const requestQuerySchema = pageQuerySchema.extend({

@@ -5,6 +5,7 @@ import { defineListQuery, matchesSearchQuery } from '../../db/listQuery.js';
 import { getRecord, insertRecord, selectRecords, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { clientEntity } from '../clients/entity.js';
+import { changeRequestClient } from './clientChange.js';
 import { requestEntity } from './entity.js';
 import { deleteRequestPhotos } from './photos.js';
 import { createRequestHasWorkError, recordRequestActivity } from './status.js';
@@ -34,7 +35,8 @@ export async function createOfficeRequest(context, fields) {
   return insertRequest(context, { name, phone, address, ...fields, source: 'admin' });
 }
 
-export async function updateRequest(context, requestId, changes) {
+export async function updateRequest(context, requestId, { clientId, ...changes }) {
+  if (clientId) await changeRequestClient(context, requestId, clientId);
   const request = await updateRecord(context, requestEntity, requestId, changes);
   await recordRequestActivity(context, 'updated', request);
   return request;

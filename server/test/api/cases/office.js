@@ -68,7 +68,7 @@ function buildRequestCases({ client, request, hiddenReview }) {
     listRequests: { callers: ADMINS },
     createRequest: { callers: ADMINS, body: { clientId: client.id, details: 'Trim the hedge' } },
     getRequest: { callers: ADMINS, params: request },
-    updateRequest: { callers: ADMINS, params: request, body: { details: 'Trim the hedge' } },
+    updateRequest: { callers: ADMINS, params: request, body: { clientId: client.id, details: 'Trim the hedge' } },
     deleteRequest: { callers: ADMINS, params: request },
     openRequest: { callers: ADMINS, params: request },
     declineRequest: { callers: ADMINS, params: request },

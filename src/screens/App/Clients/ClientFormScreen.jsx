@@ -32,20 +32,25 @@ function removeEmptyAddresses(fields) {
     : fields;
 }
 
-/** With the parameter `callerRouteKey`, that route gets the new client's id as `createdClientId`. */
+/**
+ * With the parameter `callerRouteKey`, that route gets the new client's id as `createdClientId`.
+ * With `requestId`, the form starts with that request's name, phone and address.
+ */
 export default function ClientFormScreen({ navigation, route }) {
   const { t } = useTranslation('clients');
   const workspace = useWorkspace();
   const { country } = useCompany();
   const { formatPhone } = useFormatter();
-  const { clientId, callerRouteKey } = route.params ?? {};
+  const { clientId, requestId, callerRouteKey } = route.params ?? {};
   const client = useInitialRecord('clients', clientId);
+  const request = useInitialRecord('requests', requestId);
+  const { name = '', phone, address = '' } = client ?? request ?? {};
 
   const initialValues = {
-    name: client?.name ?? '',
-    phone: formatPhone(client?.phone),
+    name,
+    phone: formatPhone(phone),
     email: client?.email ?? '',
-    address: client?.address ?? '',
+    address,
     additionalAddresses: client?.additionalAddresses ?? [],
     notes: client?.notes ?? '',
   };

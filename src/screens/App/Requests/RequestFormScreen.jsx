@@ -10,6 +10,7 @@ import { useInitialRecord } from '@hooks/useInitialRecord';
 import { createRequest, updateRequest } from '@repositories/requests';
 import { createChoiceSchema, createRequiredTextSchema, createTextSchema } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
+import RequestClientFields from './RequestClientFields';
 
 const requestSchema = object({
   clientId: createChoiceSchema(),
@@ -41,11 +42,7 @@ export default function RequestFormScreen({ navigation, route }) {
       onSubmit={saveRequest}
     >
       <SectionCard>
-        {request ? (
-          <TextField name="address" kind="address" label={t('common:fields.address')} />
-        ) : (
-          <ClientAndAddressFields />
-        )}
+        {request ? <RequestClientFields request={request} /> : <ClientAndAddressFields />}
         <TextField multiline name="details" label={t('details')} />
       </SectionCard>
     </FormScreen>

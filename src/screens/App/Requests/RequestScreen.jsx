@@ -15,7 +15,7 @@ import DraftWithAiButton from '@screens/App/Assistant/DraftWithAiButton';
 import FinancialDocCard from '@screens/App/FinancialDocs/FinancialDocCard';
 import PlanButton from '@screens/App/Plan/PlanButton';
 import { showErrorToast } from '@utils/toasts';
-import { formatClientMismatch } from './clientMismatch';
+import ClientMismatchNotice from './ClientMismatchNotice';
 import DeclineButton from './DeclineButton';
 import RequestActionBar from './RequestActionBar';
 import RequestSummaryCard from './RequestSummaryCard';
@@ -43,9 +43,7 @@ function RequestDetails({ request }) {
         footer={<RequestActionBar request={request} estimateId={acceptedEstimate?.id} />}
       >
         <RequestSummaryCard request={request} />
-        {mismatchedClient && (
-          <NoticeBanner isInset icon="alert-outline" message={formatClientMismatch(request, mismatchedClient)} />
-        )}
+        {mismatchedClient && <ClientMismatchNotice request={request} client={mismatchedClient} />}
         {unsavedPhotoCount > 0 && (
           <NoticeBanner isInset icon="image-off-outline" message={t('unsavedPhotos', { count: unsavedPhotoCount })} />
         )}
