@@ -35,6 +35,7 @@ test('acceptance 7: an invoice deleted on one phone stays deleted when an offlin
   await tapMenuItem('Delete');
   await tapDialogButton('Delete');
   await expectText('Nobody owes you anything');
+  await expectNoText('Invoice #12');
   await expectServerItems(owner, '/financial-docs', []);
 
   phoneB.launchApp();
@@ -43,6 +44,7 @@ test('acceptance 7: an invoice deleted on one phone stays deleted when an offlin
   await phoneB.network.setMode('online');
 
   await expectText('Nobody owes you anything');
+  await expectNoText('Invoice #12');
   await tapButton(/not sent|wasn't sent/i);
   await expectText(/Rotor head · 2 × 18.50/);
   await expectServerItems(owner, '/financial-docs', []);
