@@ -14,6 +14,8 @@ const EVENT_TYPES_BY_CATEGORY = {
     'cancelled',
     'reopened',
   ]),
+  // Generated visits have their own category, because they would outnumber the changes that people make.
+  visits: ['work_order.generated'],
   estimates: listTypes('estimate', [...WRITE_EVENTS, 'sent', 'accepted', 'declined', 'scheduled', 'converted']),
   invoices: listTypes('invoice', [...WRITE_EVENTS, 'sent', 'voided']),
   payments: listTypes('invoice', ['partly_paid', 'paid', 'payment_reversed']),

@@ -44,7 +44,7 @@ export async function generateVisits(context, seriesList, fromDate) {
       })),
   );
   if (visits.length === 0) return;
-  await insertVisitChecklists(context, seriesList, await insertWorkOrders(context, visits));
+  await insertVisitChecklists(context, seriesList, await insertWorkOrders(context, visits, 'generated'));
 }
 
 /** @type {import('../dueTasks/service.js').DueTask} */

@@ -48,12 +48,14 @@ test.each([
   expect((await listVisits(owner)).at(-1).start).toBe('2027-05-09T06:30:00.000Z');
 });
 
-test('generated visits are not in the activity log', async () => {
+test('each generated visit writes an activity event, in its own category', async () => {
   const { owner } = await createCompany();
 
   await createSeries(owner);
 
-  expect((await owner.get('/activity-events?type=work_order.created')).items).toHaveLength(1);
+  const [, ...generatedVisits] = await listVisits(owner);
+  const { items } = await owner.get('/activity-events?category=visits');
+  expect(items.map((event) => event.targetId).reverse()).toEqual(generatedVisits.map((visit) => visit.id));
 });
 
 test('a series that starts from an old work order creates no visits in the past', async () => {

@@ -48,15 +48,13 @@ async function refreshRequestStatuses(context, records, options) {
 }
 
 /** The caller has validated the times and crews of `valuesList`. */
-export async function insertWorkOrders(context, valuesList) {
+export async function insertWorkOrders(context, valuesList, eventName = 'created') {
   await restampClients(context, valuesList);
   const firstNumber = await allocateNumbers(context, 'nextWorkOrderNumber', valuesList.length);
   const numberedValues = valuesList.map((values, index) => ({ ...values, number: firstNumber + index }));
   const rows = await insertRows(context, workOrders, numberedValues, workOrderEntity.columns);
   await upsertWorkOrderEvents(context, isAmong(rows));
-  // Generated visits would outnumber all other events in the activity log.
-  const manualRows = rows.filter((row) => !row.seriesId);
-  await recordWorkOrderActivities(context, 'created', manualRows);
+  await recordWorkOrderActivities(context, eventName, rows);
   await refreshRequestStatuses(context, rows, { addsWork: true });
   return rows.map((row) => workOrderEntity.toRecord(row, context.member));
 }
