@@ -1,6 +1,6 @@
 // PDFKit measures and aligns text in one font at a time, so text that needs fallback fonts is wrapped here.
 import { LineBreaker } from 'linebreak';
-import { splitIntoFontRuns } from './fonts.js';
+import { splitIntoCharacters, splitIntoFontRuns } from './fonts.js';
 import { TEXT_STYLES } from './styles.js';
 
 /**
@@ -21,7 +21,7 @@ function* splitIntoSegments(pdf, text, style, maxWidth) {
   let startIndex = 0;
   while (startIndex < text.length) {
     const word = text.slice(startIndex, lineBreaker.nextBreak().position);
-    yield* measureText(pdf, word.trimEnd(), style) > maxWidth ? [...word] : [word];
+    yield* measureText(pdf, word.trimEnd(), style) > maxWidth ? splitIntoCharacters(word) : [word];
     startIndex += word.length;
   }
 }

@@ -32,14 +32,19 @@ test('two lines of 1.5 × 33.33 total 100.00', async () => {
   expect(text).toContain('Total $100.00');
 });
 
-test.each(['Nguyễn Thị Hường', 'Дмитрий Щукин', '王秀英', '陳美麗', '김민준', '<b>Bold</b> & (Co) \\'])(
-  'the name %s prints as typed',
-  async (name) => {
-    const client = await createClient(owner, { name });
+test.each([
+  'Nguyễn Thị Hường',
+  'Дмитрий Щукин',
+  '王秀英',
+  '陳美麗',
+  '김민준',
+  'Green 🌳 Farm',
+  '<b>Bold</b> & (Co) \\',
+])('the name %s prints as typed', async (name) => {
+  const client = await createClient(owner, { name });
 
-    expect((await getPageTexts(await createInvoice(owner, { clientId: client.id })))[0]).toContain(name);
-  },
-);
+  expect((await getPageTexts(await createInvoice(owner, { clientId: client.id })))[0]).toContain(name);
+});
 
 test('an estimate prints in Spanish', async () => {
   expect((await getPageTexts(await createEstimate(owner), 'es'))[0]).toContain('Presupuesto #1\nBORRADOR');
