@@ -2,11 +2,17 @@ import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import { CELL_PADDING } from './rows.js';
 import { TEXT_STYLES } from './styles.js';
-import { drawTextLine } from './text.js';
+import { drawTextLine, layOutParagraph } from './text.js';
 
 const LETTER_PAPER_COUNTRIES = ['US', 'CA', 'MX', 'PR', 'CL', 'CO', 'CR', 'DO', 'GT', 'PA', 'PH', 'SV', 'VE'];
 const MARGINS = { top: 48, right: 42, bottom: 60, left: 42 };
 const FOOTER_OFFSET = 18;
+const MAX_FOOTER_TITLE_WIDTH = 400;
+
+function truncateFooterTitle(pdf, title) {
+  const lines = layOutParagraph(pdf, { text: title, style: TEXT_STYLES.caption }, MAX_FOOTER_TITLE_WIDTH);
+  return lines.length > 1 ? `${lines[0].text}…` : title;
+}
 
 function drawFooters(pdf, title) {
   const pageCount = pdf.bufferedPageRange().count;
@@ -28,7 +34,7 @@ export function renderPdf({ title, language, country }, drawContent) {
     bufferPages: true,
   });
   drawContent(pdf);
-  drawFooters(pdf, title);
+  drawFooters(pdf, truncateFooterTitle(pdf, title));
   pdf.end();
   return buffer(pdf);
 }

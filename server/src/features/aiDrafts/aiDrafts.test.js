@@ -90,6 +90,16 @@ describe('saving to Documents', () => {
     expect(pageText).toMatch(/Cedar Lawn & Garden.*Gate.*Señora Núñez changed the code/s);
   });
 
+  test('the footer truncates a title that exceeds its width', async () => {
+    const { owner, path } = await createNoteDraft();
+    await owner.patch(path, { title: 'MOWING '.repeat(16) });
+
+    const { mediaId } = await owner.post(`${path}/document`);
+
+    const [pageText] = await extractPageTexts(await owner.get(`/media/${mediaId}`));
+    expect(pageText).toContain('MOWING… · 1 / 1');
+  });
+
   test('full storage leaves no empty document', async () => {
     const { owner, path } = await createNoteDraft();
     await fillStorage(queryRows, owner);

@@ -13,6 +13,6 @@ export async function renderPayStubPdf(context, paycheckId, language) {
   const member = await getRecord(context, memberEntity, paycheck.memberId);
   const texts = PDF_TEXTS[language];
   const title = `${texts.title} ${paycheck.payDate}`;
-  const content = { ...(await loadLetterhead(context)), title, language, paycheck, member, texts };
+  const content = { ...(await loadLetterhead(context)), language, paycheck, member, texts };
   return { title, bytes: await renderPdfInWorker(LAYOUT_URL, content) };
 }

@@ -83,9 +83,10 @@ function drawValueTable(pdf, { headers: [labelHeader, ...valueHeaders], rows, to
   drawTable(pdf, columns, tableRows);
 }
 
-export default function renderLayout({ title, language, company, ...data }) {
+export default function renderLayout({ language, company, ...data }) {
   const { paycheck, texts } = data;
   const content = { ...data, company, formatter: createFormatter(language, company) };
+  const title = `${texts.title} · ${content.formatter.formatDate(paycheck.payDate)}`;
   const subtitle = { text: texts.statuses[paycheck.status], style: { ...TEXT_STYLES.heading, color: COLORS.danger } };
   return renderPdf({ title, language, country: company.country }, (pdf) => {
     drawLetterhead(pdf, content, { title: texts.title, subtitle });
