@@ -196,6 +196,7 @@ th,
 td {
   padding: 8px 0;
   text-align: left;
+  vertical-align: top;
 }
 
 tr > :last-child {
@@ -209,11 +210,17 @@ tbody tr {
   border-block: 1px solid var(--border);
 }
 
-tfoot tr > * {
-  padding-bottom: 0;
+.totals {
+  grid-template-columns: 1fr;
+  gap: 8px;
 }
 
-tfoot tr:last-child > * {
+.totals dd {
+  margin-left: auto;
+  font-variant-numeric: tabular-nums;
+}
+
+.totals > :last-child > * {
   color: var(--text);
   font-size: 1.25rem;
   font-weight: 700;

@@ -44,10 +44,10 @@ function renderLines({ t }, portalDoc, formatter) {
   );
   const totalRows = formatTotalRows(portalDoc, (key) => t(`document.totals.${key}`), formatter).map(
     ({ label, value }) =>
-      html`<tr>
-        <th scope="row">${label}</th>
-        <td>${value}</td>
-      </tr>`,
+      html`<div class="row">
+        <dt>${label}</dt>
+        <dd>${value}</dd>
+      </div>`,
   );
   return html`<section class="card">
     <table>
@@ -60,10 +60,8 @@ function renderLines({ t }, portalDoc, formatter) {
       <tbody>
         ${lineRows}
       </tbody>
-      <tfoot>
-        ${totalRows}
-      </tfoot>
     </table>
+    <dl class="totals">${totalRows}</dl>
   </section>`;
 }
 
