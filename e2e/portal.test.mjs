@@ -141,12 +141,14 @@ test("a review written from an invoice is shown as a verified client's", async (
 });
 
 const URL_FACTORIES_BY_PAGE = {
+  home: () => '/',
   search: () => '/?query=portland',
   company: () => sendReview(owner).then(() => `/c/${owner.company.slug}`),
   review: () => `/c/${owner.company.slug}/review`,
   status: async () => `/r/${(await createPortalRequest(owner)).statusToken}`,
   estimate: async () => (await createSentEstimate(owner)).portalUrl,
   invoice: async () => (await createSentInvoice(owner)).portalUrl,
+  'verified review': async () => `${(await createSentInvoice(owner)).portalUrl}/review`,
   refusal: () => '/d/missing',
 };
 
