@@ -10,8 +10,13 @@ const joinTexts = (...texts) => texts.filter(Boolean).join(' · ');
  * @param {string} [options.dateText] With `addressText`, tells the visits on one invoice apart.
  * @param {string} [options.addressText]
  */
-export function buildWorkOrderLines({ title, price }, { materials, priceListItemsById, dateText, addressText }) {
-  const jobLine = { desc: joinTexts(title, dateText, addressText), qty: '1', unitPrice: price ?? '', taxable: true };
+export function buildWorkOrderLines(workOrder, { materials, priceListItemsById, dateText, addressText }) {
+  const jobLine = {
+    desc: joinTexts(workOrder.title, dateText, addressText),
+    qty: '1',
+    unitPrice: workOrder.price ?? '',
+    taxable: workOrder.taxable,
+  };
   const materialLines = materials.map(({ name, qty, priceListItemId }) => {
     const { unitPrice = '', taxable = true } = priceListItemsById.get(priceListItemId) ?? {};
     return { desc: joinTexts(name, dateText), qty, unitPrice, taxable };

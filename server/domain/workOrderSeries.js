@@ -22,8 +22,9 @@ export function getHorizonDate(today) {
 }
 
 /** Returns the fields that a series takes from its first visit and gives to the later ones. */
-export function getTemplateFields({ title, clientId, address, start, end, leadId, helperIds, notes, price }) {
-  return { title, clientId, address, start, end, leadId, helperIds, notes, price };
+export function getTemplateFields(record) {
+  const { title, clientId, address, start, end, leadId, helperIds, notes, price, taxable, billable } = record;
+  return { title, clientId, address, start, end, leadId, helperIds, notes, price, taxable, billable };
 }
 
 function getRecurrence({ start, repeat, repeatUntil }, timeZone) {

@@ -598,6 +598,8 @@ CREATE TABLE "work_orders" (
 	"helper_ids" jsonb NOT NULL,
 	"notes" text DEFAULT '' NOT NULL,
 	"price" numeric(14, 2),
+	"taxable" boolean DEFAULT true NOT NULL,
+	"billable" boolean DEFAULT true NOT NULL,
 	"number" integer NOT NULL,
 	"request_id" uuid,
 	"series_id" uuid,
@@ -626,6 +628,8 @@ CREATE TABLE "work_order_series" (
 	"helper_ids" jsonb NOT NULL,
 	"notes" text DEFAULT '' NOT NULL,
 	"price" numeric(14, 2),
+	"taxable" boolean DEFAULT true NOT NULL,
+	"billable" boolean DEFAULT true NOT NULL,
 	"checklist_texts" jsonb NOT NULL,
 	"repeat" text NOT NULL,
 	"repeat_until" date,
@@ -813,7 +817,7 @@ CREATE INDEX "work_orders_request_index" ON "work_orders" USING btree ("company_
 CREATE UNIQUE INDEX "work_orders_number_index" ON "work_orders" USING btree ("company_id","number");--> statement-breakpoint
 CREATE INDEX "work_orders_start_index" ON "work_orders" USING btree ("company_id","start","id");--> statement-breakpoint
 CREATE INDEX "work_orders_status_index" ON "work_orders" USING btree ("company_id","status","start","id");--> statement-breakpoint
-CREATE INDEX "work_orders_uninvoiced_index" ON "work_orders" USING btree ("company_id","start","id") WHERE status = 'done' and not has_invoice;--> statement-breakpoint
+CREATE INDEX "work_orders_uninvoiced_index" ON "work_orders" USING btree ("company_id","start","id") WHERE status = 'done' and billable and not has_invoice;--> statement-breakpoint
 CREATE INDEX "work_orders_end_index" ON "work_orders" USING btree ("company_id","end");--> statement-breakpoint
 CREATE INDEX "work_orders_closed_index" ON "work_orders" USING btree ("company_id","closed_at");--> statement-breakpoint
 CREATE INDEX "work_orders_lead_index" ON "work_orders" USING btree ("company_id","lead_id");--> statement-breakpoint

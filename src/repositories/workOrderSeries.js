@@ -76,12 +76,12 @@ export const workOrderSeriesMutationTypes = {
   },
 };
 
-/** Makes `workOrder` the first visit of a new series. */
-export function createSeries(workspace, workOrder, { repeat, repeatUntil, timeZone }) {
+/** Makes `workOrder` the first visit of a new series. `billable` applies to the later visits. */
+export function createSeries(workspace, workOrder, { repeat, repeatUntil, billable, timeZone }) {
   return workspace.enqueueMutation({
     type: 'workOrderSeries.create',
     recordId: workspace.services.createId(),
-    payload: { workOrderId: workOrder.id, repeat, repeatUntil, timeZone },
+    payload: { workOrderId: workOrder.id, repeat, repeatUntil, billable, timeZone },
     label: workOrder.title,
   });
 }

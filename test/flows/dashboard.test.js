@@ -158,3 +158,16 @@ test('one search finds a client with its work orders, estimates and invoices, ol
     await expectText(expectedText);
   await expectNoText('Oak Street Bakery');
 });
+
+test('"Won\'t bill" removes a work order from the uninvoiced list', async () => {
+  const owner = await createOwner(server);
+  await createDoneWorkOrder(owner);
+  await launchSignedIn(server, owner);
+  await tapButton(/Done but not invoiced/);
+  await tapButton(/Mowing/);
+
+  await tapButton("Won't bill");
+  await tapButton('Back');
+
+  await expectText('Recent jobs are all invoiced');
+});

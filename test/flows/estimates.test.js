@@ -128,6 +128,21 @@ test("a work order made from an estimate has the estimate's client, and no clien
   await expectServerItems(owner, '/work-orders', [{ clientId: estimate.clientId }]);
 });
 
+test.each([
+  ['Billed per visit (estimate: $37.00)', { price: '37.00', taxable: false, billable: true }],
+  ['Included in the estimate', { price: null, billable: false }],
+])('a series made from an estimate applies "%s" to its later visits', async (optionName, expectedVisit) => {
+  const { owner } = await openSentEstimate();
+  await tapMenuItem('Create work order');
+  await selectOption('Lead', 'Maya Ortiz');
+  await selectOption('Repeat', 'Every month');
+
+  await selectOption('Price of later visits', optionName);
+  await tapButton('Save');
+
+  await expectServerItems(owner, '/work-orders', [expectedVisit, { billable: true }]);
+});
+
 test("offline, an estimate becomes a work order with no prices, and that an invoice with the estimate's lines", async () => {
   const { owner, estimate, phone } = await openSentEstimate();
   await phone.network.setMode('offline');

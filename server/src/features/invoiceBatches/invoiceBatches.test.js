@@ -2,7 +2,7 @@ import { sumAmounts } from '@truckside/domain/money';
 import { expect, test } from 'vitest';
 import { createEstimate, createInvoice, createSentEstimate } from '../../../test/financialDocFixtures.js';
 import { createOwner, createWorkOrder, runConcurrently } from '../../../test/fixtures.js';
-import { buildMorningInterval, createDoneWorkOrder, createSeries } from '../../../test/seriesFixtures.js';
+import { buildMorningInterval, createDoneWorkOrder, createSeries, listVisits } from '../../../test/seriesFixtures.js';
 import { createTestApp, expectApiError, queryRows } from '../../../test/testApp.js';
 
 const LARGE_BATCH_TIMEOUT_MILLISECONDS = 60_000;
@@ -86,6 +86,25 @@ test(
   },
   LARGE_BATCH_TIMEOUT_MILLISECONDS,
 );
+
+test('the preview omits a work order that is not billable', async () => {
+  const owner = await createOwner(createTestApp());
+  const { id } = await createDoneWorkOrder(owner);
+
+  await owner.patch(`/work-orders/${id}`, { billable: false });
+
+  expect(await previewMarch(owner)).toMatchObject({ invoices: [], excludedWorkOrders: [] });
+});
+
+test('a later visit of an untaxed series is billed without tax', async () => {
+  const owner = await createOwner(createTestApp());
+  await owner.patch('/invoice-settings', { taxRate: '0.0825' });
+  await createSeries(owner, { taxable: false });
+  const [, secondVisit] = await listVisits(owner);
+  await owner.post(`/work-orders/${secondVisit.id}/complete`);
+
+  expect(await billMarch(owner)).toMatchObject([{ total: '45.00' }]);
+});
 
 test('the preview leaves out open and invoiced work orders', async () => {
   const owner = await createOwner(createTestApp());

@@ -27,9 +27,9 @@ const hasEstimate = hasChildRowWhere(
 const isBillable = and(isNotNull(workOrders.price), not(hasEstimate));
 
 function selectUnbilledWorkOrders(context, ...conditions) {
-  const { id, clientId, title, address, start, price } = workOrders;
+  const { id, clientId, title, address, start, price, taxable } = workOrders;
   return context.db
-    .select({ id, clientId, title, address, start, price, hasEstimate })
+    .select({ id, clientId, title, address, start, price, taxable, hasEstimate })
     .from(workOrders)
     .where(scopeToCompany(context, workOrders, isUninvoicedWorkOrder, ...conditions))
     .orderBy(start, id);

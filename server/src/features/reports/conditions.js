@@ -21,4 +21,8 @@ export function isReferencedBy(table, referenceColumn) {
   return and(eq(table.companyId, referenceColumn.table.companyId), eq(table.id, referenceColumn));
 }
 
-export const isUninvoicedWorkOrder = and(eq(workOrders.status, 'done'), not(workOrders.hasInvoice));
+export const isUninvoicedWorkOrder = and(
+  eq(workOrders.status, 'done'),
+  workOrders.billable,
+  not(workOrders.hasInvoice),
+);

@@ -80,8 +80,8 @@ export async function listJobCosts(context, { firstDate, lastDate, ...pageQuery 
   const revenueByWorkOrder = await getRevenueByWorkOrder(context, pageIds);
   const entriesByWorkOrder = await getRatedEntriesByWorkOrder(context, pageIds, rules);
 
-  const items = page.items.map(({ id, number, title, clientId, start }) => {
-    const revenue = revenueByWorkOrder.get(id) ?? null;
+  const items = page.items.map(({ id, number, title, clientId, start, billable }) => {
+    const revenue = revenueByWorkOrder.get(id) ?? (billable ? null : '0.00');
     const labor = calculateLabor(entriesByWorkOrder.get(id) ?? [], rules);
     const margin = revenue && subtractAmounts(revenue, labor.laborCost);
     return { id, number, title, clientId, start, revenue, margin, ...labor };

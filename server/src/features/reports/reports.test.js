@@ -162,6 +162,12 @@ describe('job costs', () => {
     expect((await getReport('job-costs')).items).toMatchObject([{ revenue: null, margin: null }]);
   });
 
+  test('a work order that is not billable has zero revenue', async () => {
+    await createDoneWorkOrder({ billable: false });
+
+    expect((await getReport('job-costs')).items).toMatchObject([{ revenue: '0.00' }]);
+  });
+
   test('hours of a member with no rate are flagged', async () => {
     await addJobTime(owner, await createDoneWorkOrder(), '2027-02-10');
 

@@ -38,3 +38,9 @@ test('an invoiced work order is omitted until its invoice is void', async () => 
 
   expect(await owner.get(REPORT_PATH)).toMatchObject({ items: [{ id }], totalCount: 1 });
 });
+
+test('a work order that is not billable is omitted', async () => {
+  await createDoneWorkOrder(owner, { billable: false });
+
+  expect(await owner.get(REPORT_PATH)).toMatchObject({ items: [], totalCount: 0 });
+});

@@ -27,6 +27,7 @@ export const createSeriesSchema = z.object({
   id: idSchema.optional(),
   workOrderId: idSchema.describe('Becomes the first visit, and the template of the later ones'),
   repeatUntil: repeatFields.repeatUntil.default(null),
+  billable: z.boolean().optional().describe("Applies to the later visits; defaults to the first visit's value"),
 });
 
 export const updateSeriesSchema = editableFieldsSchema

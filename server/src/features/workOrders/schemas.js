@@ -25,6 +25,8 @@ export const editableFieldsSchema = z.object({
   helperIds: z.array(idSchema).max(MAX_HELPER_COUNT),
   notes: longTextSchema,
   price: moneySchema.nullish().describe('The agreed price before tax; omitted for employees'),
+  taxable: z.boolean().describe('Whether the invoice line for the job is taxed'),
+  billable: z.boolean().describe('False for work that needs no invoice, such as warranty or prepaid work'),
 });
 
 export const workOrderSchema = editableFieldsSchema
@@ -42,12 +44,14 @@ export const workOrderSchema = editableFieldsSchema
   })
   .openapi('WorkOrder');
 
-export const createWorkOrderSchema = editableFieldsSchema.partial({ notes: true }).extend({
-  id: idSchema.optional(),
-  requestId: idSchema.nullish(),
-  address: addressSchema.optional().describe("Defaults to the client's address"),
-  helperIds: editableFieldsSchema.shape.helperIds.default([]),
-});
+export const createWorkOrderSchema = editableFieldsSchema
+  .partial({ notes: true, taxable: true, billable: true })
+  .extend({
+    id: idSchema.optional(),
+    requestId: idSchema.nullish(),
+    address: addressSchema.optional().describe("Defaults to the client's address"),
+    helperIds: editableFieldsSchema.shape.helperIds.default([]),
+  });
 
 export const updateWorkOrderSchema = editableFieldsSchema.partial();
 

@@ -36,7 +36,7 @@ export const workOrders = defineTenantTable(
     index('work_orders_status_index').on(table.companyId, table.status, table.start, table.id),
     index('work_orders_uninvoiced_index')
       .on(table.companyId, table.start, table.id)
-      .where(sql`status = 'done' and not has_invoice`),
+      .where(sql`status = 'done' and billable and not has_invoice`),
     index('work_orders_end_index').on(table.companyId, table.end),
     index('work_orders_closed_index').on(table.companyId, table.closedAt),
     index('work_orders_lead_index').on(table.companyId, table.leadId),

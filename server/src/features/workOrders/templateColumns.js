@@ -1,4 +1,4 @@
-import { jsonb, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, jsonb, text, uuid } from 'drizzle-orm/pg-core';
 import { instantColumn, moneyColumn } from '../../db/columns.js';
 
 /** The columns that a work order shares with a series; see `getTemplateFields`. */
@@ -12,4 +12,6 @@ export const templateColumns = () => ({
   helperIds: jsonb().notNull(),
   notes: text().notNull().default(''),
   price: moneyColumn(),
+  taxable: boolean().notNull().default(true),
+  billable: boolean().notNull().default(true),
 });

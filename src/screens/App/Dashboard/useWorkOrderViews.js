@@ -11,8 +11,8 @@ function selectUninvoicedWorkOrders(workOrders, financialDocs, cutoff) {
   const invoicedIds = new Set(invoices.flatMap((invoice) => invoice.workOrderIds));
   // closedAt is null while the completion is queued.
   return workOrders.filter(
-    ({ id, status, closedAt }) =>
-      status === 'done' && (closedAt === null || closedAt >= cutoff) && !invoicedIds.has(id),
+    ({ id, status, billable, closedAt }) =>
+      status === 'done' && billable && (closedAt === null || closedAt >= cutoff) && !invoicedIds.has(id),
   );
 }
 

@@ -12,6 +12,7 @@ import { getWorkOrderValuesFromRequest } from '@repositories/requests';
 import { createWorkOrder, updateWorkOrder } from '@repositories/workOrders';
 import { createSeries } from '@repositories/workOrderSeries';
 import { showSuccessToast } from '@utils/toasts';
+import LaterVisitBillingField from './LaterVisitBillingField';
 import WorkOrderFields from './WorkOrderFields';
 import {
   getEditableValues,
@@ -21,7 +22,7 @@ import {
   listProposedWorkOrders,
 } from './workOrderForm';
 
-const omitRepeatFields = ({ repeat, repeatUntil, ...workOrderFields }) => workOrderFields;
+const omitRepeatFields = ({ repeat, repeatUntil, laterVisitBilling, ...workOrderFields }) => workOrderFields;
 
 export default function WorkOrderFormScreen({ navigation, route }) {
   const { t } = useTranslation('workOrders');
@@ -35,7 +36,7 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   const newValues = {
     ...getNewWorkOrderValues({ client, date: route.params?.date, repeat: route.params?.repeat, timeZone }),
     ...(request && getWorkOrderValuesFromRequest(request)),
-    ...(estimate && getWorkOrderValuesFromEstimate(estimate, request)),
+    ...(estimate && { ...getWorkOrderValuesFromEstimate(estimate, request), laterVisitBilling: '' }),
   };
 
   async function saveWorkOrder(values, changedValues) {
@@ -47,12 +48,22 @@ export default function WorkOrderFormScreen({ navigation, route }) {
     const workOrderId = workOrder?.id ?? (await createWorkOrder(workspace, omitRepeatFields(values)));
     if (workOrder) await updateWorkOrder(workspace, workOrder, omitRepeatFields(changedValues));
     if (estimate) await addEstimateWorkOrder(workspace, estimate, workOrderId);
-    if (repeat !== 'none') await createSeries(workspace, { id: workOrderId, title }, { repeat, repeatUntil, timeZone });
+    if (repeat !== 'none') {
+      const billable = values.billable && values.laterVisitBilling !== 'included';
+      await createSeries(workspace, { id: workOrderId, title }, { repeat, repeatUntil, billable, timeZone });
+    }
 
     if (workOrder) navigation.goBack();
     else navigation.replace('WorkOrder', { workOrderId });
     showSuccessToast(t('saved'));
   }
+
+  const repeatFields = (
+    <>
+      <RepeatFields />
+      {estimate && <LaterVisitBillingField estimate={estimate} />}
+    </>
+  );
 
   return (
     <FormScreen
@@ -61,7 +72,7 @@ export default function WorkOrderFormScreen({ navigation, route }) {
       schema={createWorkOrderSchema(timeZone)}
       onSubmit={saveWorkOrder}
     >
-      <WorkOrderFields isClientFixed={Boolean(estimate)} repeatFields={!workOrder?.seriesId && <RepeatFields />} />
+      <WorkOrderFields isClientFixed={Boolean(estimate)} repeatFields={!workOrder?.seriesId && repeatFields} />
     </FormScreen>
   );
 }

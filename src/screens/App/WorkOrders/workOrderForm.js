@@ -2,7 +2,7 @@ import { getDateInZone } from '@truckside/domain/dates';
 import { moveIntervalToDate } from '@truckside/domain/intervals';
 import { MAX_ADDRESS_LENGTH, MAX_TEXT_LENGTH } from '@truckside/domain/limits';
 import { getHorizonDate, getTemplateFields, listVisitDates } from '@truckside/domain/workOrderSeries';
-import { object } from 'yup';
+import { object, string } from 'yup';
 import { getDefaultInterval } from '@utils/defaultInterval';
 import {
   createChoiceSchema,
@@ -23,6 +23,8 @@ export function createWorkOrderSchema(timeZone) {
     address: createTextSchema(MAX_ADDRESS_LENGTH),
     end: createEndInstantSchema(),
     repeatUntil: createRepeatUntilSchema(timeZone),
+    // Only the form for an estimate has this field; see LaterVisitBillingField.
+    laterVisitBilling: string().when('repeat', { is: 'none', otherwise: () => createChoiceSchema().optional() }),
     leadId: createChoiceSchema(),
     price: createMoneySchema(),
     notes: createTextSchema(MAX_TEXT_LENGTH),
@@ -60,6 +62,8 @@ export function getNewWorkOrderValues({ client, date, repeat = 'none', timeZone 
     helperIds: [],
     notes: '',
     price: '',
+    taxable: true,
+    billable: true,
     repeat,
     repeatUntil: null,
   };
