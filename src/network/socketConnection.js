@@ -70,7 +70,7 @@ export function createSocketConnection({ WebSocket, apiUrl }, token) {
     subscribers.forEach((subscriber) => subscriber.onFrame?.(frame));
   }
 
-  function handleClose({ code }) {
+  function handleDisconnect({ code }) {
     scheduleReconnect();
     if (code === ACCESS_ENDED_CLOSE_CODE) subscribers.forEach((subscriber) => subscriber.onAccessEnded?.());
   }
@@ -78,7 +78,12 @@ export function createSocketConnection({ WebSocket, apiUrl }, token) {
   function openSocket() {
     socket = new WebSocket(url, [], { headers: { Authorization: `Bearer ${token}` } });
     // A close event follows every error event.
-    Object.assign(socket, { onopen: handleOpen, onmessage: handleMessage, onclose: handleClose, onerror: () => {} });
+    Object.assign(socket, {
+      onopen: handleOpen,
+      onmessage: handleMessage,
+      onclose: handleDisconnect,
+      onerror: () => {},
+    });
     setTimer(scheduleReconnect, HANDSHAKE_TIMEOUT_MILLISECONDS);
   }
 

@@ -19,7 +19,7 @@ function createDraftStore(workspace, threadId) {
     return isEmpty ? storage.removeKeys([threadId]) : storage.writeValue(threadId, draft);
   }
 
-  async function addPhotos(files) {
+  async function appendPhotos(files) {
     for (const { uri, mime, width, height } of files) {
       const photo = { id: services.createId(), mime, width, height };
       await mediaFiles.storeUpload(photo, uri);
@@ -45,7 +45,7 @@ function createDraftStore(workspace, threadId) {
   return {
     getValue,
     subscribe,
-    addPhotos,
+    appendPhotos,
     setText: (text) => updateDraft({ text }),
 
     async loadDraft() {
@@ -54,7 +54,7 @@ function createDraftStore(workspace, threadId) {
       await updateDraft({ ...storedDraft, isPickerOpen: false });
       if (hasUnfinishedSend()) await finishSend();
       // Android may kill the app while the camera is open.
-      if (storedDraft.isPickerOpen) await addPhotos(await services.photoPicker.getPendingPhotos());
+      if (storedDraft.isPickerOpen) await appendPhotos(await services.photoPicker.getPendingPhotos());
     },
 
     async runPicker(pickPhotos) {
@@ -62,7 +62,7 @@ function createDraftStore(workspace, threadId) {
       return pickPhotos().finally(() => updateDraft({ isPickerOpen: false }));
     },
 
-    async removePhoto(photo) {
+    async discardPhoto(photo) {
       await updateDraft({ photos: getValue().photos.filter(({ id }) => id !== photo.id) });
       mediaFiles.deleteUpload(photo);
     },

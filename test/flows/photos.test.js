@@ -30,7 +30,7 @@ async function launchAtTab(tabName) {
   return { ...crew, server, phone, expectServerPhotos };
 }
 
-async function addPhotos(buttonName, sourceName = 'Take a photo') {
+async function pickPhotos(buttonName, sourceName = 'Take a photo') {
   await tapButton(buttonName);
   await tapControl('menuitem', sourceName);
 }
@@ -39,9 +39,9 @@ test('photos added offline show at once, and upload to their sections on reconne
   const { phone, expectServerPhotos } = await launchAtTab('Photos');
   await phone.network.setMode('offline');
 
-  await addPhotos('Add Before photos', 'Choose from library');
+  await pickPhotos('Add Before photos', 'Choose from library');
   await waitForScreen(() => screen.getByLabelText('Photo 2 of 2 · Waiting to send'));
-  await addPhotos('Add After photos');
+  await pickPhotos('Add After photos');
   await expectText('No signal. 3 changes saved on this phone.');
   await phone.network.setMode('online');
 
@@ -51,7 +51,7 @@ test('photos added offline show at once, and upload to their sections on reconne
 test('an uploaded photo is still shown from its local file', async () => {
   const { localFiles } = (await launchAtTab('Photos')).phone.services;
 
-  await addPhotos('Add Before photos');
+  await pickPhotos('Add Before photos');
 
   const getShownUri = () => screen.UNSAFE_getByType(Image).props.source.uri;
   await waitForScreen(() => expect(getShownUri()).toMatch(/^file:\/\/\/cache\/media\//));
@@ -64,7 +64,7 @@ test('full storage shows the storage message, and keeps the photo for a retry', 
     server.queryRows('update companies set storage_quota_bytes = $1 where id = $2', [quotaBytes, owner.company.id]);
   await setStorageQuota(10);
 
-  await addPhotos('Add Before photos');
+  await pickPhotos('Add Before photos');
   await expectText(/^Your company's storage is full/);
   await setStorageQuota(1_000_000);
   await tapButton('1 change was not sent.');
@@ -75,10 +75,10 @@ test('full storage shows the storage message, and keeps the photo for a retry', 
 
 test('the viewer deletes the photo that it shows', async () => {
   const { server, expectServerPhotos } = await launchAtTab('Photos');
-  await addPhotos('Add Before photos');
+  await pickPhotos('Add Before photos');
   await expectServerPhotos([{}]);
   await server.setCurrentTime('09:00');
-  await addPhotos('Add Before photos');
+  await pickPhotos('Add Before photos');
 
   await tapButton('Photo 1 of 2');
   await tapButton('Next photo');
@@ -92,7 +92,7 @@ test('the viewer deletes the photo that it shows', async () => {
 
 test('the viewer moves a photo from Before to After', async () => {
   const { expectServerPhotos } = await launchAtTab('Photos');
-  await addPhotos('Add Before photos');
+  await pickPhotos('Add Before photos');
   await expectServerPhotos([{ phase: 'before' }]);
 
   await tapButton('Photo 1 of 1');
@@ -104,7 +104,7 @@ test('the viewer moves a photo from Before to After', async () => {
 
 test('a crewmate can share a photo, and cannot delete it', async () => {
   const { server, lead, expectServerPhotos } = await launchAtTab('Photos');
-  await addPhotos('Add After photos');
+  await pickPhotos('Add After photos');
   await expectServerPhotos([{}]);
   const { localFiles } = (await launchSignedIn(server, lead)).services;
   await openWorkOrderTab('Photos');
@@ -122,7 +122,7 @@ test("a photo added on the clock belongs to the time entry, and shows in the job
   const { owner } = await launchAtTab('Clock');
   await tapButton('Clock in');
 
-  await addPhotos('Add photos');
+  await pickPhotos('Add photos');
   await tapTab('Photos');
 
   await expectText('1 photo');
@@ -136,7 +136,7 @@ test("a photo added on a member's time entry screen shows on the office's", asyn
   await server.setCurrentTime('09:00');
   await tapButton('Clock out');
   await tapButton(/^Dana Cole · /);
-  await addPhotos('Add photos');
+  await pickPhotos('Add photos');
   await expectServerItems(owner, '/time-entries', [{ photoIds: [expect.any(String)] }]);
 
   await launchSignedIn(server, owner);
@@ -153,7 +153,7 @@ test('a photo is recovered after the system kills the app while the camera is op
   const { phone, expectServerPhotos } = await launchAtTab('Photos');
   const { photoPicker } = phone.services;
   photoPicker.takePhoto.mockReturnValue(new Promise(() => {}));
-  await addPhotos('Add After photos');
+  await pickPhotos('Add After photos');
   await waitForScreen(() => expect(photoPicker.takePhoto).toHaveBeenCalled());
 
   photoPicker.getPendingPhotos.mockResolvedValueOnce([photoPicker.createPhoto()]);
@@ -166,7 +166,7 @@ test('a denied camera permission offers Settings', async () => {
   const { services } = (await launchAtTab('Photos')).phone;
   services.photoPicker.takePhoto.mockRejectedValue(new AppError('camera_denied', 'The camera permission was denied'));
 
-  await addPhotos('Add Before photos');
+  await pickPhotos('Add Before photos');
   await tapDialogButton('Open Settings');
 
   expect(services.openSettings).toHaveBeenCalled();
@@ -175,7 +175,7 @@ test('a denied camera permission offers Settings', async () => {
 test('signing out warns of an unsent photo', async () => {
   const { phone } = await launchAtTab('Photos');
   await phone.network.setMode('offline');
-  await addPhotos('Add Before photos');
+  await pickPhotos('Add Before photos');
 
   await tapButton('Back');
   await openDrawerScreen('Account');

@@ -99,7 +99,7 @@ describe('a send that stops between the message and its photo', () => {
     const phone = await openOwnerWorkspace();
     const draftStore = getDraftStore(phone.workspace, 'company');
     await draftStore.setText('Flat tire');
-    await draftStore.addPhotos([phone.services.photoPicker.createPhoto()]);
+    await draftStore.appendPhotos([phone.services.photoPicker.createPhoto()]);
     jest.spyOn(phone.workspace.uploadQueue, 'addMutation').mockRejectedValueOnce(new Error('ENOSPC'));
     await expect(draftStore.sendDraft('Thread')).rejects.toThrow('ENOSPC');
     return phone;

@@ -23,7 +23,7 @@ export function prepareErrorResponse(error, honoContext, logger) {
 }
 
 export function createErrorHandler(logger) {
-  return function handleError(error, honoContext) {
+  return function respondWithError(error, honoContext) {
     const { code, message, fields } = prepareErrorResponse(error, honoContext, logger);
     return honoContext.json({ error: { code, message, fields } });
   };

@@ -13,10 +13,10 @@ export default function RetryingImage({ onError, ...imageProps }) {
     return () => clearTimeout(timeoutId);
   }, [failureCount]);
 
-  function handleError(event) {
+  function handleLoadError(event) {
     setFailureCount(failureCount + 1);
     onError?.(event);
   }
 
-  return <Image key={attemptIndex} onError={handleError} {...imageProps} />;
+  return <Image key={attemptIndex} onError={handleLoadError} {...imageProps} />;
 }

@@ -9,7 +9,7 @@ export default function DateOrTimePicker({ mode, label, value, error, hint, onCh
   const { formatDate, formatWallTime } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
 
-  function handleConfirm(selectedValue) {
+  function confirmValue(selectedValue) {
     setIsOpen(false);
     onChange(selectedValue);
   }
@@ -23,7 +23,7 @@ export default function DateOrTimePicker({ mode, label, value, error, hint, onCh
           title={label}
           mode={mode}
           value={value}
-          onConfirm={handleConfirm}
+          onConfirm={confirmValue}
           onDismiss={() => setIsOpen(false)}
         />
       )}

@@ -5,7 +5,7 @@ import AppButton from '@components/atoms/AppButton';
 import AppIcon from '@components/atoms/AppIcon';
 import Touchable from '@components/atoms/Touchable';
 import AddPhotoTile from '@components/molecules/AddPhotoTile';
-import PhotoThumbnail from '@components/molecules/PhotoThumbnail';
+import PhotoTile from '@components/molecules/PhotoTile';
 import { useStyles } from '@hooks/useStyles';
 import { radii, spacing, targetSizes } from '@themes/metrics';
 import PhotoViewer from './PhotoViewer';
@@ -36,7 +36,7 @@ export default function PhotoGrid({ photos, columnCount = 3, addTile, onRemove, 
     const position = { number: index + 1, total: photos.length };
     return (
       <View key={photo.id} style={cellStyle}>
-        <PhotoThumbnail photo={photo} label={t('photoPosition', position)} onPress={() => setViewerIndex(index)} />
+        <PhotoTile photo={photo} label={t('photoPosition', position)} onPress={() => setViewerIndex(index)} />
         {onRemove && (
           <Touchable
             aria-label={t('removePhoto', position)}

@@ -9,7 +9,7 @@ import { timeEntryEntity } from '../timeEntries/entity.js';
 import { assertNoOverlap } from '../timeEntries/service.js';
 import { addRejectedAction } from '../timeEntryReviews/service.js';
 import { workOrderEntity } from '../workOrders/entity.js';
-import { startWorkOrder } from '../workOrders/status.js';
+import { applyClockInToWorkOrder } from '../workOrders/status.js';
 import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { clockActions } from './tables.js';
 
@@ -30,7 +30,7 @@ async function openTimeEntry(context, action) {
   const fields = applyClockAction(undefined, action);
   await assertNoOverlap(context, fields);
   const timeEntry = await insertRecord(context, timeEntryEntity, fields);
-  if (action.entryType === 'job') await startWorkOrder(context, workOrder, action.location);
+  if (action.entryType === 'job') await applyClockInToWorkOrder(context, workOrder, action.location);
   return timeEntry;
 }
 

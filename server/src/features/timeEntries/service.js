@@ -10,7 +10,7 @@ import { recordActivityForMember } from '../members/activity.js';
 import { memberEntity } from '../members/entity.js';
 import { timeEntryRemovalEntity } from '../timeEntryRemovals/entity.js';
 import { workOrderEntity } from '../workOrders/entity.js';
-import { startWorkOrder } from '../workOrders/status.js';
+import { applyClockInToWorkOrder } from '../workOrders/status.js';
 import { timeEntryEntity } from './entity.js';
 import { timeEntries } from './tables.js';
 
@@ -88,7 +88,7 @@ export async function saveTimeEntry(context, timeEntry, { previous, reason }) {
   await assertNoOverlap(context, timeEntry);
 
   // A corrected entry may have been clocked at another site, so its location is not given to the work order.
-  if (timeEntry.entryType === 'job') await startWorkOrder(context, workOrder, null);
+  if (timeEntry.entryType === 'job') await applyClockInToWorkOrder(context, workOrder, null);
   await recordActivityForMember(context, previous ? 'time_entry.corrected' : 'time_entry.created', timeEntry);
   const corrections = appendCorrection(context, previous, reason);
   return upsertRecord(context, timeEntryEntity, { ...timeEntry, corrections });

@@ -41,7 +41,7 @@ export async function reopenWorkOrder(context, workOrderId) {
 }
 
 /** Applies the effects of a clock-in at `location` (nullable) to `workOrder`. */
-export async function startWorkOrder(context, workOrder, location) {
+export async function applyClockInToWorkOrder(context, workOrder, location) {
   const changes = getClockInChanges(workOrder, location);
   if (Object.keys(changes).length === 0) return;
   await updateRecord(context, workOrderEntity, workOrder.id, changes);

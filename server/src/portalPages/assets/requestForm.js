@@ -68,7 +68,7 @@ function addPhotoTile(photo) {
   updatePhotoCount();
 }
 
-async function addPhotos(files) {
+async function appendPhotos(files) {
   for (const file of files) {
     if (photosByTile.size >= maxPhotoCount) {
       showAlert('too-many-photos');
@@ -103,7 +103,7 @@ fileInput.addEventListener('change', () => {
   const files = [...fileInput.files];
   fileInput.value = '';
   clearAlert();
-  resizeQueue = resizeQueue.then(() => addPhotos(files));
+  resizeQueue = resizeQueue.then(() => appendPhotos(files));
 });
 
 form.addEventListener('submit', async (event) => {

@@ -46,7 +46,7 @@ export function useAiDrafting(onDrafted) {
       onDrafted(await createAiDraft(workspace, { ...fields, language: i18n.language }));
   }
 
-  const handleError = (failure) => (failure.code === 'ai_quota_exhausted' ? showBuyPrompt() : setError(failure));
-  const [requestDraft, isDrafting] = useAsyncAction(runDraft, handleError);
+  const handleDraftError = (failure) => (failure.code === 'ai_quota_exhausted' ? showBuyPrompt() : setError(failure));
+  const [requestDraft, isDrafting] = useAsyncAction(runDraft, handleDraftError);
   return { requestDraft, isDrafting, error };
 }

@@ -38,7 +38,7 @@ export default function MessageComposer({ threadId, title, onSend }) {
   const { openPicker, isPicking, pickerSheet } = usePhotoPicker({
     maxCount: remainingPhotoCount,
     runPicker: draftStore.runPicker,
-    onPick: draftStore.addPhotos,
+    onPick: draftStore.appendPhotos,
   });
 
   const [sendDraft] = useAsyncAction(async () => {
@@ -53,7 +53,7 @@ export default function MessageComposer({ threadId, title, onSend }) {
           <PhotoGrid
             photos={photos}
             columnCount={PHOTO_COLUMN_COUNT}
-            onRemove={(photo) => draftStore.removePhoto(photo).catch(showErrorToast)}
+            onRemove={(photo) => draftStore.discardPhoto(photo).catch(showErrorToast)}
           />
         </View>
       )}

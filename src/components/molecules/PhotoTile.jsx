@@ -10,7 +10,7 @@ import { radii, spacing } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
 
 /** A square tile that shows a `Photo` and the state of its upload. */
-export default function PhotoThumbnail({ photo, label, style, onPress }) {
+export default function PhotoTile({ photo, label, style, onPress }) {
   const { t } = useTranslation('sync');
   const { colors } = useAppearance();
   const styles = useStyles(buildStyles);
