@@ -3,6 +3,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import ConfirmationProvider from '@components/organisms/ConfirmationProvider';
 import ErrorBoundary from '@components/organisms/ErrorBoundary';
+import OverlayHost from '@components/organisms/OverlayHost';
 import ToastHost from '@components/organisms/ToastHost';
 import { AppearanceProvider, PaperThemeProvider } from '@context/AppearanceContext';
 import { ServicesContext } from '@context/ServicesContext';
@@ -19,11 +20,13 @@ export default function App({ services }) {
             <AppearanceProvider>
               <ErrorBoundary>
                 <SessionProvider>
-                  {/* Paper renders dialogs at its provider, so the provider is inside every context that they use. */}
                   <PaperThemeProvider>
-                    <ConfirmationProvider>
-                      <RootNavigator />
-                    </ConfirmationProvider>
+                    {/* Overlays are rendered at their host, so it is inside every context that they use. */}
+                    <OverlayHost>
+                      <ConfirmationProvider>
+                        <RootNavigator />
+                      </ConfirmationProvider>
+                    </OverlayHost>
                   </PaperThemeProvider>
                 </SessionProvider>
               </ErrorBoundary>

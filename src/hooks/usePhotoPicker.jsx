@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import ActionSheet from '@components/molecules/ActionSheet';
 import { useConfirmation } from '@context/ConfirmationContext';
 import { useServices } from '@context/ServicesContext';
@@ -50,11 +49,6 @@ export function usePhotoPicker({
     if (photos.length > 0) await onPick(photos);
   }, handleError);
 
-  function openPicker() {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
-
   const choosePhotos = () => photoPicker.choosePhotos({ maxCount, keepsTransparency });
   const sources = [
     ...extraSources,
@@ -63,5 +57,5 @@ export function usePhotoPicker({
   ];
   const items = sources.map(({ pickFiles, ...item }) => ({ ...item, onPress: () => pickFrom(pickFiles) }));
   const pickerSheet = isSheetOpen && <ActionSheet items={items} onDismiss={() => setIsSheetOpen(false)} />;
-  return { openPicker, isPicking, pickerSheet };
+  return { openPicker: () => setIsSheetOpen(true), isPicking, pickerSheet };
 }

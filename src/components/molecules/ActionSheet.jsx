@@ -1,17 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { Modal } from 'react-native-paper';
 import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
 import Fill from '@components/atoms/Fill';
 import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
 import { radii, spacing } from '@themes/metrics';
+import Overlay, { useMaxOverlayHeight } from './Overlay';
 
 /** Shown while mounted, within thumb reach. `items` are `{ icon, label, isDestructive, onPress }`. */
 export default function ActionSheet({ title, items, onDismiss }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
+  const maxHeight = useMaxOverlayHeight();
 
   function selectItem(item) {
     onDismiss();
@@ -19,13 +21,13 @@ export default function ActionSheet({ title, items, onDismiss }) {
   }
 
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         testID="action-sheet"
         overlayAccessibilityLabel={t('close')}
         style={styles.overlay}
-        contentContainerStyle={styles.sheet}
+        contentContainerStyle={[styles.sheet, { maxHeight }]}
         onDismiss={onDismiss}
       >
         <ScrollView>
@@ -44,7 +46,7 @@ export default function ActionSheet({ title, items, onDismiss }) {
           ))}
         </ScrollView>
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 
@@ -52,7 +54,6 @@ const buildStyles = (colors) =>
   StyleSheet.create({
     overlay: { justifyContent: 'flex-end' },
     sheet: {
-      maxHeight: '80%',
       margin: spacing.md,
       paddingVertical: spacing.sm,
       borderRadius: radii.card,

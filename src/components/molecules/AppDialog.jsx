@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Dialog, Portal } from 'react-native-paper';
+import { Dialog } from 'react-native-paper';
 import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
 import Row from '@components/atoms/Row';
 import { radii, spacing } from '@themes/metrics';
+import Overlay, { useMaxOverlayHeight } from './Overlay';
 
 /** Shown while mounted. A null `cancelLabel` leaves only the confirm button. */
 export default function AppDialog({
@@ -18,9 +19,10 @@ export default function AppDialog({
   children,
 }) {
   const { t } = useTranslation();
+  const maxHeight = useMaxOverlayHeight();
   return (
-    <Portal>
-      <Dialog visible testID="dialog" style={styles.dialog} onDismiss={onDismiss}>
+    <Overlay>
+      <Dialog visible testID="dialog" style={[styles.dialog, { maxHeight }]} onDismiss={onDismiss}>
         <ScrollView contentContainerStyle={styles.content}>
           <AppText role="heading" variant="title">
             {title}
@@ -37,12 +39,12 @@ export default function AppDialog({
           />
         </Row>
       </Dialog>
-    </Portal>
+    </Overlay>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '85%', borderRadius: radii.card },
+  dialog: { borderRadius: radii.card },
   content: { gap: spacing.md, paddingHorizontal: spacing.xxl },
   actions: { justifyContent: 'flex-end', padding: spacing.xl },
 });

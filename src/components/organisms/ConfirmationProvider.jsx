@@ -1,5 +1,4 @@
 import { useCallback, useState } from 'react';
-import { Keyboard } from 'react-native';
 import AppDialog from '@components/molecules/AppDialog';
 import { ConfirmationContext } from '@context/ConfirmationContext';
 
@@ -7,10 +6,10 @@ export default function ConfirmationProvider({ children }) {
   const [requests, setRequests] = useState([]);
   const [request] = requests;
 
-  const requestConfirmation = useCallback((options) => {
-    Keyboard.dismiss();
-    return new Promise((resolve) => setRequests((current) => [...current, { options, resolve }]));
-  }, []);
+  const requestConfirmation = useCallback(
+    (options) => new Promise((resolve) => setRequests((current) => [...current, { options, resolve }])),
+    [],
+  );
 
   function answerRequest(isConfirmed) {
     setRequests((current) => current.filter((candidate) => candidate !== request));

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
-import { Modal, Portal } from 'react-native-paper';
+import { StyleSheet } from 'react-native';
+import { Modal } from 'react-native-paper';
+import Overlay from '@components/molecules/Overlay';
 import { useStyles } from '@hooks/useStyles';
 import AppHeader from './AppHeader';
 
@@ -9,9 +9,8 @@ import AppHeader from './AppHeader';
 export default function ViewerFrame({ title, actions, onClose, children }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);
-  useEffect(() => Keyboard.dismiss(), []);
   return (
-    <Portal>
+    <Overlay>
       <Modal
         visible
         testID="viewer"
@@ -27,12 +26,13 @@ export default function ViewerFrame({ title, actions, onClose, children }) {
         />
         {children}
       </Modal>
-    </Portal>
+    </Overlay>
   );
 }
 
 const buildStyles = (colors) =>
   StyleSheet.create({
     overlay: { marginTop: 0, marginBottom: 0 },
-    screen: { flex: 1, backgroundColor: colors.viewer },
+    // On iOS Paper's Modal does not pass `flex` on to the view that holds the content, which would then have no height.
+    screen: { height: '100%', backgroundColor: colors.viewer },
   });

@@ -3,8 +3,8 @@ import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet } from 'react-native';
-import { Button, Dialog, Portal, useTheme } from 'react-native-paper';
+import { Modal, Platform, StyleSheet } from 'react-native';
+import { Button, Dialog, useTheme } from 'react-native-paper';
 import { radii, spacing, targetSizes } from '@themes/metrics';
 
 // The pickers work in the phone's time zone, so only wall-clock fields pass in and out of them.
@@ -33,7 +33,7 @@ function IosPicker({ title, mode, initialDate, onConfirm, onDismiss }) {
   const theme = useTheme();
   const [selectedDate, setSelectedDate] = useState(initialDate);
   return (
-    <Portal>
+    <Modal transparent>
       <Dialog visible testID="dialog" style={styles.dialog} onDismiss={onDismiss}>
         <Dialog.Title>{title}</Dialog.Title>
         <SystemPicker
@@ -55,7 +55,7 @@ function IosPicker({ title, mode, initialDate, onConfirm, onDismiss }) {
           </Button>
         </Dialog.Actions>
       </Dialog>
-    </Portal>
+    </Modal>
   );
 }
 

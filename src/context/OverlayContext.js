@@ -1,0 +1,4 @@
+import { createContext } from 'react';
+
+/** Holds `{ topOverlayId, registerOverlay }`; see OverlayHost. */
+export const OverlayContext = createContext(null);
