@@ -1,6 +1,6 @@
 import { StyleSheet, Text } from 'react-native';
 import { useAppearance } from '@context/AppearanceContext';
-import { fontSizes } from '@themes/metrics';
+import { fontSizes, maxFontScales } from '@themes/metrics';
 
 /** `color` is the name of a theme color, or a value taken from the theme. */
 export default function AppText({ variant = 'body', color = 'text', isBold, isCentered, style, ...props }) {
@@ -11,7 +11,7 @@ export default function AppText({ variant = 'body', color = 'text', isBold, isCe
     isBold && styles.bold,
     isCentered && styles.centered,
   ];
-  return <Text style={[textStyle, style]} {...props} />;
+  return <Text maxFontSizeMultiplier={maxFontScales.standard} style={[textStyle, style]} {...props} />;
 }
 
 const styles = StyleSheet.create({

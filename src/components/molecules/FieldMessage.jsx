@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import { spacing } from '@themes/metrics';
 
@@ -6,9 +6,11 @@ import { spacing } from '@themes/metrics';
 export default function FieldMessage({ error, hint }) {
   if (!error && !hint) return null;
   return (
-    <AppText aria-live="polite" variant="caption" color={error ? 'danger' : 'secondaryText'} style={styles.message}>
-      {error || hint}
-    </AppText>
+    <View aria-live="polite">
+      <AppText variant="caption" color={error ? 'danger' : 'secondaryText'} style={styles.message}>
+        {error || hint}
+      </AppText>
+    </View>
   );
 }
 

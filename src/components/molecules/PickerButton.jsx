@@ -3,7 +3,7 @@ import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
 import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
-import { radii, spacing } from '@themes/metrics';
+import { maxFontScales, radii, spacing } from '@themes/metrics';
 import FieldMessage from './FieldMessage';
 
 /** Looks like an OutlinedInput, and opens a picker. */
@@ -25,7 +25,13 @@ export default function PickerButton({ label, text, icon = 'chevron-down', error
         onPress={handlePress}
       >
         {Boolean(text) && (
-          <AppText variant="caption" color={labelColor} numberOfLines={1} style={styles.floatingLabel}>
+          <AppText
+            variant="caption"
+            color={labelColor}
+            numberOfLines={1}
+            maxFontSizeMultiplier={maxFontScales.compact}
+            style={styles.floatingLabel}
+          >
             {label}
           </AppText>
         )}

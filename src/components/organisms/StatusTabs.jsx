@@ -13,6 +13,7 @@ export default function StatusTabs({ tabs, children }) {
   const { colors } = useAppearance();
   const screenOptions = {
     headerShown: false,
+    tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelPosition: 'below-icon',
     tabBarLabelStyle: styles.label,

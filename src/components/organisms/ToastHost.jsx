@@ -1,5 +1,6 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import AppIcon from '@components/atoms/AppIcon';
@@ -34,10 +35,17 @@ const toastConfig = {
 /** Taps pass through a toast, so it never blocks the control under it. */
 export default function ToastHost() {
   const styles = useStyles(buildStyles);
+  const { bottom } = useSafeAreaInsets();
+  // Toast's own `avoidKeyboard` works only on iOS.
   return (
-    <View style={styles.layer}>
-      <Toast position="bottom" bottomOffset={useSafeAreaInsets().bottom + ACTION_BAR_CLEARANCE} config={toastConfig} />
-    </View>
+    <KeyboardStickyView offset={{ opened: bottom }} style={styles.layer}>
+      <Toast
+        position="bottom"
+        avoidKeyboard={false}
+        bottomOffset={bottom + ACTION_BAR_CLEARANCE}
+        config={toastConfig}
+      />
+    </KeyboardStickyView>
   );
 }
 

@@ -6,7 +6,7 @@ import { useAppearance } from '@context/AppearanceContext';
 import { useFormatter } from '@context/FormatterContext';
 import { useStyles } from '@hooks/useStyles';
 import { useToday } from '@hooks/useToday';
-import { radii, spacing, targetSizes } from '@themes/metrics';
+import { maxFontScales, radii, spacing, targetSizes } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
 import { groupByKey } from '@utils/collections';
 import { getItemTone } from './useCalendarItemDisplay';
@@ -45,7 +45,11 @@ export default function DateGrid({ days, selectedDate, onSelectDate }) {
         onPress={() => onSelectDate(date)}
       >
         <View style={[styles.circle, date === today && styles.todayCircle, isSelected && styles.selectedCircle]}>
-          <AppText isBold={isSelected} color={isSelected ? 'onPrimary' : color} maxFontSizeMultiplier={1.3}>
+          <AppText
+            isBold={isSelected}
+            color={isSelected ? 'onPrimary' : color}
+            maxFontSizeMultiplier={maxFontScales.compact}
+          >
             {formatDateAs(date, 'd')}
           </AppText>
         </View>

@@ -5,7 +5,7 @@ import { useFormatter } from '@context/FormatterContext';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useCompany } from '@hooks/useMembership';
 import { useStyles } from '@hooks/useStyles';
-import { spacing, targetSizes } from '@themes/metrics';
+import { maxFontScales, spacing, targetSizes } from '@themes/metrics';
 import { buildStyles, getMinuteOffset, HOUR_HEIGHT, HOUR_LABEL_WIDTH } from './TimeGrid.styles';
 import TimeGridColumn from './TimeGridColumn';
 import TimeGridHeader from './TimeGridHeader';
@@ -94,7 +94,13 @@ export default function TimeGrid({ days: calendarDays, selectedDate }) {
             ))}
             <Animated.View aria-hidden style={[styles.labelColumn, stickyStyle]}>
               {HOURS.map((hour) => (
-                <AppText key={hour} variant="caption" color="secondaryText" style={styles.hourLabel}>
+                <AppText
+                  key={hour}
+                  variant="caption"
+                  color="secondaryText"
+                  maxFontSizeMultiplier={maxFontScales.compact}
+                  style={styles.hourLabel}
+                >
                   {formatHour(hour)}
                 </AppText>
               ))}

@@ -47,6 +47,7 @@ export default function WorkOrderTabs({ workOrder }) {
   const { width } = useWindowDimensions();
   const screenOptions = {
     lazy: true,
+    tabBarAllowFontScaling: false,
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.onToolbar,
     tabBarStyle: styles.tabBar,
