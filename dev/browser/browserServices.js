@@ -17,6 +17,7 @@ export function createBrowserServices() {
     localFiles: browserLocalFiles,
     pdfViewer: { PdfView: BrowserPdfView },
     photoPicker: createPhotoPicker(browserLocalFiles),
+    setNativeTheme: () => {},
     shareText: async (text) => window.alert(text),
     tokenStorage: {
       getToken: () => AsyncStorage.getItem(TOKEN_KEY),

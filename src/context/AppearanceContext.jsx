@@ -18,7 +18,7 @@ function applyLanguage(preferredLanguage, systemLanguage) {
 }
 
 export function AppearanceProvider({ children }) {
-  const { keyValueStorage, regionSettings } = useServices();
+  const { keyValueStorage, regionSettings, setNativeTheme } = useServices();
   const storage = useMemo(() => createJsonStorage(keyValueStorage, 'preferences/v1'), [keyValueStorage]);
   const [preferences, setPreferences] = useState(null);
   const systemTheme = useColorScheme();
@@ -33,6 +33,11 @@ export function AppearanceProvider({ children }) {
     }
     loadPreferences();
   }, [storage, regionSettings]);
+
+  const preferredTheme = preferences?.theme;
+  useEffect(() => {
+    if (preferredTheme) setNativeTheme(preferredTheme);
+  }, [preferredTheme, setNativeTheme]);
 
   const appearance = useMemo(() => {
     if (!preferences) return null;

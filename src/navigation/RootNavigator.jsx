@@ -2,6 +2,7 @@ import { NavigationContainer, useNavigationContainerRef } from '@react-navigatio
 import { StatusBar } from 'expo-status-bar';
 import { useMemo } from 'react';
 import { useAppearance } from '@context/AppearanceContext';
+import { useServices } from '@context/ServicesContext';
 import { useSession } from '@context/SessionContext';
 import { createNavigationTheme } from '@themes/libraryThemes';
 import MemberNavigator from './MemberNavigator';
@@ -11,6 +12,7 @@ import { usePortalLinks } from './usePortalLinks';
 
 export default function RootNavigator() {
   const { colors, isDark } = useAppearance();
+  const { hideSplashScreen } = useServices();
   const { session, workspace } = useSession();
   const theme = useMemo(() => createNavigationTheme(colors, isDark), [colors, isDark]);
   const navigationRef = useNavigationContainerRef();
@@ -18,7 +20,12 @@ export default function RootNavigator() {
 
   // The key discards navigation state when the person changes.
   return (
-    <NavigationContainer key={workspace?.memberId ?? session?.user.id} ref={navigationRef} theme={theme}>
+    <NavigationContainer
+      key={workspace?.memberId ?? session?.user.id}
+      ref={navigationRef}
+      theme={theme}
+      onReady={hideSplashScreen}
+    >
       <StatusBar style="light" />
       {workspace ? <MemberNavigator /> : <RouteStack routes={session ? onboardingRoutes : signedOutRoutes} />}
     </NavigationContainer>

@@ -31,6 +31,7 @@ export function createTestServices(network) {
     billing: unavailableBilling,
     createId: randomUUID,
     googleSignIn: { requestIdToken: jest.fn(), signOut: jest.fn() },
+    hideSplashScreen: jest.fn(),
     keyValueStorage: createMemoryStorage(),
     localFiles,
     location: {
@@ -57,6 +58,7 @@ export function createTestServices(network) {
       weekStartsOn: 0,
       uses24HourClock: false,
     },
+    setNativeTheme: jest.fn(),
     shareText: jest.fn(),
     sms: { isAvailable: jest.fn(async () => true), openComposer: jest.fn() },
     subscribeToConnectivity: network.subscribeToConnectivity,

@@ -1,13 +1,19 @@
-import { Component } from 'react';
+import { Component, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import Fill from '@components/atoms/Fill';
 import EmptyState from '@components/molecules/EmptyState';
 import { useAppearance } from '@context/AppearanceContext';
+import { useServices } from '@context/ServicesContext';
 import { translateError } from '@i18n/translations';
 
 function CrashNotice({ error, onRetry }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
+  const { hideSplashScreen } = useServices();
+  useEffect(() => {
+    hideSplashScreen();
+  }, [hideSplashScreen]);
+
   return (
     <Fill style={{ backgroundColor: colors.background }}>
       <EmptyState

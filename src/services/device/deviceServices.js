@@ -2,7 +2,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { isAvailableAsync as isSmsAvailable, sendSMSAsync } from 'expo-sms';
-import { Linking, Share } from 'react-native';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { Appearance, Linking, Share } from 'react-native';
 import { subscribeToConnectivity } from '@network/connectivity';
 import { pickDocuments } from './documentPicker';
 import { subscribeToLinks } from './incomingLinks';
@@ -20,6 +21,7 @@ export function createDeviceServices() {
     DateTimePicker: NativeDateTimePicker,
     WebSocket,
     createId: randomUUID,
+    hideSplashScreen,
     keyValueStorage: AsyncStorage,
     localFiles,
     location: locationService,
@@ -31,6 +33,8 @@ export function createDeviceServices() {
     playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),
     qrScanner,
     regionSettings: getRegionSettings(),
+    // The keyboard, the pickers and Android's navigation bar follow the native color scheme.
+    setNativeTheme: (theme) => Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme),
     shareText: (message) => Share.share({ message }),
     sms: { isAvailable: isSmsAvailable, openComposer: sendSMSAsync },
     subscribeToConnectivity,
