@@ -84,7 +84,8 @@ export const localFiles = {
     // On Android a failed download leaves a partial file, so only a complete one is moved to `path`.
     const temporaryFile = getTemporaryFile();
     try {
-      await File.downloadFileAsync(uri, temporaryFile, { headers });
+      // A task times out after 60 seconds without data; on Android `downloadFileAsync` does after 10.
+      await File.createDownloadTask(uri, temporaryFile, { headers, sessionType: 'foreground' }).downloadAsync();
     } catch (error) {
       deleteIfExists(temporaryFile);
       throw new AppError('download_failed', `Download to ${path} failed: ${error.message}`, { cause: error });

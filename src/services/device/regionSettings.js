@@ -1,11 +1,13 @@
 import { getCalendars, getLocales } from 'expo-localization';
+import { isSupportedCountry } from 'libphonenumber-js';
 
 export function getRegionSettings() {
   const [locale] = getLocales();
   const [calendar] = getCalendars();
   return {
     language: locale.languageCode,
-    country: locale.regionCode ?? 'US',
+    // regionCode can be null, or a region such as 419 (Latin America).
+    country: isSupportedCountry(locale.regionCode) ? locale.regionCode : 'US',
     currency: locale.currencyCode ?? 'USD',
     timeZone: calendar.timeZone ?? 'UTC',
     // firstWeekday is 1 for Sunday; weekStartsOn is 0.
