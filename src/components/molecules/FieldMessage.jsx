@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import { spacing } from '@themes/metrics';
 
@@ -6,11 +6,14 @@ import { spacing } from '@themes/metrics';
 export default function FieldMessage({ error, hint }) {
   if (!error && !hint) return null;
   return (
-    <View aria-live="polite">
-      <AppText variant="caption" color={error ? 'danger' : 'secondaryText'} style={styles.message}>
-        {error || hint}
-      </AppText>
-    </View>
+    <AppText
+      accessibilityLiveRegion="polite"
+      variant="caption"
+      color={error ? 'danger' : 'secondaryText'}
+      style={styles.message}
+    >
+      {error || hint}
+    </AppText>
   );
 }
 

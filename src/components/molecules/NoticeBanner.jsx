@@ -13,8 +13,8 @@ export default function NoticeBanner({ tone = 'warning', icon, message, trailing
   return (
     <Container style={[styles.banner, isInset && styles.inset, { backgroundColor: background }]} onPress={onPress}>
       <AppIcon name={icon} size={20} color={text} />
-      <Fill aria-live="polite">
-        <AppText variant="label" color={text}>
+      <Fill>
+        <AppText accessibilityLiveRegion="polite" variant="label" color={text}>
           {message}
         </AppText>
       </Fill>
