@@ -1,3 +1,4 @@
+const privacyManifests = require('./privacy.config');
 const brandColors = require('./src/themes/brandColors.json');
 
 const APPLICATION_ID = 'com.truckside.app';
@@ -22,6 +23,9 @@ module.exports = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },
+    // Without it, iOS ends the app when the user chooses Save Image in the share sheet.
+    infoPlist: { NSPhotoLibraryAddUsageDescription: 'Truckside saves the photo or QR code that you chose to save.' },
+    privacyManifests,
   },
   android: {
     package: APPLICATION_ID,
@@ -30,7 +34,14 @@ module.exports = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: brandColors.gold,
     },
-    blockedPermissions: ['android.permission.READ_EXTERNAL_STORAGE', 'android.permission.SYSTEM_ALERT_WINDOW'],
+    // Expo's template and the libraries declare these for features that the app does not use.
+    blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
   },
   plugins: [
     '@react-native-community/datetimepicker',
@@ -43,14 +54,15 @@ module.exports = {
         microphonePermission: false,
       },
     ],
-    ['expo-localization', { supportedLocales: ['en', 'es'] }],
+    ['expo-localization', { supportedLocales: ['en', 'es'], supportsRTL: false }],
     [
       'expo-location',
       {
         locationWhenInUsePermission: 'Truckside saves your location only when you clock in, take a break or clock out.',
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
-        motionUsagePermission: false,
+        // It is never shown. The library links Core Motion, so App Store Connect refuses a build without it.
+        motionUsagePermission: 'Truckside does not use your motion or fitness activity.',
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
