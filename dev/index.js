@@ -7,6 +7,7 @@ import App from '../src/App';
 import { createDevBilling } from './billing';
 import { createBrowserServices } from './browser/browserServices';
 import ChoiceSheet, { requestChoice } from './ChoiceSheet';
+import { pickDocumentsInExpoGo } from './expoGoDocumentPicker';
 import { testLoginService } from './testLogins';
 
 const isBrowser = Platform.OS === 'web';
@@ -14,7 +15,11 @@ const isBrowser = Platform.OS === 'web';
 // The server runs on the computer that serves this bundle.
 const hostname = isBrowser ? window.location.hostname : Constants.expoConfig.hostUri.split(':')[0];
 
-const deviceServices = { ...createDeviceServices(), ...(isBrowser && createBrowserServices()) };
+const deviceServices = {
+  ...createDeviceServices(),
+  ...(isBrowser && createBrowserServices()),
+  ...(Platform.OS === 'android' && { pickDocuments: pickDocumentsInExpoGo }),
+};
 
 const services = {
   ...deviceServices,
