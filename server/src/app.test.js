@@ -78,3 +78,11 @@ describe('logs', () => {
     expect(lines[0]).not.toContain('Whitfield');
   });
 });
+
+test("a JSON response is kept out of the phone's HTTP cache", async () => {
+  const { fetchPath, token } = await createOwner(createTestApp());
+
+  const response = await fetchPath('/clients', { headers: { Authorization: `Bearer ${token}` } });
+
+  expect(response.headers.get('Cache-Control')).toBe('no-store');
+});

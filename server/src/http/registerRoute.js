@@ -113,6 +113,9 @@ export function registerRoute(app, route, dependencies) {
         ? executeMutation(context, (mutationContext) => route.mutate(mutationContext, input))
         : route.handle(context, input);
     });
-    return route.responseType ? result : honoContext.json(result, route.status ?? 200);
+    if (route.responseType) return result;
+    // React Native's HTTP clients have disk caches, which would keep a member's records after sign-out.
+    honoContext.header('Cache-Control', 'no-store', { append: true });
+    return honoContext.json(result, route.status ?? 200);
   });
 }
