@@ -5,6 +5,7 @@ export const MAX_ADDRESS_COUNT = 100;
 export const MAX_HELPER_COUNT = 200;
 export const MAX_TRADE_COUNT = 20;
 export const MAX_MONEY_DIGITS = 10;
+export const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 export const MAX_JSON_BODY_BYTES = 1_000_000;
 export const MIN_YEAR = 1970;

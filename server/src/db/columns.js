@@ -1,10 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { bigint, customType, numeric, text } from 'drizzle-orm/pg-core';
 
+/** Converts PostgreSQL's `2027-03-01 18:00:00.5+00`. Slicing a UTC value is several times as fast as parsing it. */
+export function convertTimestampToInstant(timestamp) {
+  if (!timestamp.endsWith('+00')) return new Date(timestamp).toISOString();
+  return `${timestamp.slice(0, 10)}T${timestamp.slice(11, 19)}.${timestamp.slice(20, -3).padEnd(3, '0')}Z`;
+}
+
 /** A timestamp that is read and written as an ISO 8601 UTC string. */
 export const instantColumn = customType({
   dataType: () => 'timestamp (3) with time zone',
-  fromDriver: (value) => new Date(value).toISOString(),
+  fromDriver: convertTimestampToInstant,
 });
 
 export const counterColumn = () => bigint({ mode: 'number' });

@@ -1,3 +1,4 @@
+import { DEFAULT_PAGE_SIZE } from '@truckside/domain/limits';
 import { getSearchTerms } from '@truckside/domain/search';
 import { and, asc, desc, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
@@ -44,7 +45,7 @@ export function defineListQuery({ entity, sortField, isDescending = false, filte
   const sortColumns = [table[sortField], table.id].map(isDescending ? desc : asc);
 
   const selectRows = definePreparedQueryVariants(
-    (db, { isRestricted, filterNames, hasCursor }) =>
+    (db, { isRestricted, filterNames, hasCursor, hasDefaultLimit }) =>
       db
         .select(entity.columns)
         .from(table)
@@ -57,7 +58,8 @@ export function defineListQuery({ entity, sortField, isDescending = false, filte
           ),
         )
         .orderBy(...sortColumns)
-        .limit(placeholder('rowLimit')),
+        // PostgreSQL plans a statement again at each call when its LIMIT is a parameter.
+        .limit(hasDefaultLimit ? sql.raw(String(DEFAULT_PAGE_SIZE + 1)) : placeholder('rowLimit')),
     ({ isRestricted, filterNames }) => ({ needsCustomPlan: isRestricted || filterNames.length > 0 }),
   );
 
@@ -67,7 +69,12 @@ export function defineListQuery({ entity, sortField, isDescending = false, filte
 
     const viewer = getViewer(context);
     const filterNames = Object.keys(filters).filter((filterName) => filterValues[filterName] !== undefined);
-    const variant = { isRestricted: viewer.isRestricted, filterNames, hasCursor: Boolean(position) };
+    const variant = {
+      isRestricted: viewer.isRestricted,
+      filterNames,
+      hasCursor: Boolean(position),
+      hasDefaultLimit: limit === DEFAULT_PAGE_SIZE,
+    };
     const rows = await selectRows(context.db, variant, {
       ...filterValues,
       ...position,

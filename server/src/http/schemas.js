@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { hasSupportedYear } from '@truckside/domain/dates';
 import {
+  DEFAULT_PAGE_SIZE,
   MAX_ADDRESS_LENGTH,
   MAX_MONEY_DIGITS,
   MAX_NAME_LENGTH,
@@ -50,7 +51,7 @@ export const successSchema = z.object({ ok: z.literal(true) }).openapi('Success'
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2_000).optional(),
-  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(50),
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
 });
 
 export function createPageSchema(itemSchema) {
