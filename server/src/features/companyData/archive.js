@@ -2,27 +2,25 @@ import { createReadStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Readable } from 'node:stream';
+import { PassThrough, Readable } from 'node:stream';
 import { makeZip } from 'client-zip';
-import { stringify } from 'csv-stringify';
+import { stringify } from 'csv-stringify/sync';
 import { CSV_OPTIONS } from '../exports/service.js';
-import { dumpCompanyTables, readDumpRows } from './tableDump.js';
+import { dumpCompanyTables, readRowBatches } from './tableDump.js';
 
-const SPREADSHEET_OPTIONS = { ...CSV_OPTIONS, bom: true, header: true, cast: { boolean: String } };
+const READ_CHUNK_BYTES = 1_000_000;
+const SPREADSHEET_OPTIONS = { ...CSV_OPTIONS, cast: { boolean: String } };
 
-function* listRecordEntries(dumps) {
-  for (const dump of dumps) {
-    yield { name: `records/${dump.tableName}.jsonl`, input: createReadStream(dump.path), compress: true };
-    const input = Readable.from(readDumpRows(dump)).compose(
-      stringify({ ...SPREADSHEET_OPTIONS, columns: dump.columnNames }),
-    );
-    yield { name: `spreadsheets/${dump.tableName}.csv`, input, compress: true };
-  }
+// Each chunk costs a call to the compression thread, so a chunk holds many rows.
+async function* generateCsvChunks(dump) {
+  yield Buffer.from(stringify([dump.columnNames], { ...SPREADSHEET_OPTIONS, bom: true }));
+  for await (const rows of readRowBatches(dump))
+    yield Buffer.from(stringify(rows.map(Object.values), SPREADSHEET_OPTIONS));
 }
 
 async function* listFileEntries(mediaStorage, mediaDump) {
   const missingNames = [];
-  for await (const row of readDumpRows(mediaDump)) {
+  for await (const row of Readable.from(readRowBatches(mediaDump)).flatMap((rows) => rows)) {
     if (row.deleted_at) continue;
     const name = `files/${row.owner_type}/${row.owner_id}/${row.id}.${row.mime.split('/')[1]}`;
     const file = await mediaStorage.openFile(row.key);
@@ -32,27 +30,39 @@ async function* listFileEntries(mediaStorage, mediaDump) {
   if (missingNames.length > 0) yield { name: 'missing-files.txt', input: Readable.from(missingNames) };
 }
 
-async function* listEntries(mediaStorage, dumps) {
-  const mediaDump = dumps.find((dump) => dump.tableName === 'media');
-  for (const entries of [listRecordEntries(dumps), listFileEntries(mediaStorage, mediaDump)]) {
-    for await (const entry of entries) {
-      try {
-        yield entry;
-      } finally {
-        // A cancelled download leaves the current file open.
-        entry.input.destroy();
-      }
+async function* listEntries(mediaStorage, dumpStream) {
+  let mediaDump;
+  for await (const dump of dumpStream) {
+    const { tableName, path } = dump;
+    const input = createReadStream(path, { highWaterMark: READ_CHUNK_BYTES });
+    yield { name: `records/${tableName}.jsonl`, input, compress: true };
+    yield { name: `spreadsheets/${tableName}.csv`, input: Readable.from(generateCsvChunks(dump)), compress: true };
+    if (tableName === 'media') mediaDump = dump;
+  }
+  yield* listFileEntries(mediaStorage, mediaDump);
+}
+
+// A cancelled download would leave the current entry's file open.
+async function* destroyUsedInputs(entries) {
+  for await (const entry of entries) {
+    try {
+      yield entry;
+    } finally {
+      entry.input.destroy();
     }
   }
 }
 
-/** Yields the bytes of a ZIP file. The rows go to disk first, so that a slow download holds no database connection. */
+/** Yields the bytes of a ZIP file. It starts after the first table's dump, because clients time out on a silent response. */
 export async function* generateCompanyArchive(context) {
   const dumpDirectory = await mkdtemp(join(tmpdir(), `truckside-archive-${context.companyId}-`));
+  const dumpStream = new PassThrough({ objectMode: true });
+  const dumpPromise = dumpCompanyTables(context, dumpDirectory, dumpStream);
   try {
-    const dumps = await dumpCompanyTables(context, dumpDirectory);
-    yield* makeZip(listEntries(context.dependencies.mediaStorage, dumps));
+    yield* makeZip(destroyUsedInputs(listEntries(context.dependencies.mediaStorage, dumpStream)));
   } finally {
+    dumpStream.destroy();
+    await dumpPromise;
     await rm(dumpDirectory, { recursive: true, force: true });
   }
 }

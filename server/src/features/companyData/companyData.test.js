@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { Readable } from 'node:stream';
 import { ACCESS_ENDED_CLOSE_CODE } from '@truckside/domain/socketProtocol';
 import { strFromU8, unzipSync } from 'fflate';
-import { describe, expect, test, vi } from 'vitest';
+import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { signInAs } from '../../../dev/apiSession.js';
 import { COMPANY_FIELDS, createAdmin, createClient, createCrew, createOwner } from '../../../test/fixtures.js';
 import { sendUpload } from '../../../test/mediaFixtures.js';
@@ -93,13 +93,42 @@ describe('archive', () => {
     expect(strFromU8(archive['spreadsheets/clients.csv'])).toContain(",'=SUM(A1),");
   });
 
+  test('a table with several batches of rows has each row once, and one header', async () => {
+    const owner = await createOwner(createTestApp());
+    await queryRows(
+      `insert into clients (company_id, id, name, created_at, sync_version)
+       select $1, gen_random_uuid(), 'Elm', now(), 1 from generate_series(1, 2001)`,
+      [owner.company.id],
+    );
+
+    const archive = await downloadArchive(owner);
+
+    const csvLines = strFromU8(archive['spreadsheets/clients.csv']).trimEnd().split('\r\n');
+    const expectedIds = readRecords(archive, 'clients').map((client) => client.id);
+    expect(new Set(expectedIds).size).toBe(2_001);
+    expect(csvLines.map((line) => line.split(',')[1])).toEqual(['id', ...expectedIds]);
+  });
+
+  test('a database failure fails the download', async () => {
+    const app = createTestApp();
+    const owner = await createOwner(app);
+    const runTransaction = vi.spyOn(app.dependencies.database, 'runTransaction').mockRejectedValue(new Error('EPIPE'));
+    onTestFinished(() => runTransaction.mockRestore());
+
+    await expect(startDownload(app, owner).then((response) => response.toArray())).rejects.toThrow();
+  });
+
   test('a storage failure fails the download instead of truncating it', async () => {
     const { app, owner } = await createCompanyWithPhoto();
-    vi.spyOn(app.dependencies.mediaStorage, 'openFile').mockRejectedValue(new Error('EIO'));
+    const error = new Error('EIO');
+    vi.spyOn(app.dependencies.mediaStorage, 'openFile').mockRejectedValue(error);
+    const logError = vi.spyOn(app.dependencies.logger, 'error');
+    onTestFinished(() => logError.mockRestore());
 
     const response = await startDownload(app, owner);
 
     await expect(response.toArray()).rejects.toThrow();
+    expect(logError).toHaveBeenCalledWith({ error }, 'Archive download failed');
   });
 
   test('a cancelled download leaves no rows on disk', async () => {

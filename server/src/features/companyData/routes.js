@@ -7,9 +7,19 @@ import { deleteCompany } from './deletion.js';
 
 const consumeArchiveLimit = defineRateLimit({ name: 'company_archive', maxCount: 10, windowSeconds: 3_600 });
 
-async function downloadArchive(context) {
+/** The status is already sent when a chunk fails, so only a broken connection tells the client of the failure. */
+async function* streamArchive(context, honoContext) {
+  try {
+    yield* generateCompanyArchive(context);
+  } catch (error) {
+    context.dependencies.logger.error({ error }, 'Archive download failed');
+    honoContext.env.outgoing.destroy();
+  }
+}
+
+async function downloadArchive(context, { honoContext }) {
   await consumeArchiveLimit(context, context.companyId);
-  return new Response(ReadableStream.from(generateCompanyArchive(context)), {
+  return new Response(ReadableStream.from(streamArchive(context, honoContext)), {
     headers: {
       'Content-Type': ARCHIVE_MIME_TYPE,
       'Content-Disposition': 'attachment; filename="truckside.zip"',

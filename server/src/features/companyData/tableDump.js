@@ -4,7 +4,7 @@ import { sql } from 'drizzle-orm';
 
 /** @typedef {{ tableName: string, columnNames: string[], path: string }} TableDump `path` is a JSON Lines file. */
 
-const FETCH_ROW_COUNT = 1_000;
+const BATCH_ROW_COUNT = 1_000;
 // Credentials, and columns that only serve sync and search.
 const OMITTED_COLUMN_PATTERN = 'token|secret|password|hash|invite_code|^sync_|^visibility_version$|^search_text$';
 
@@ -36,7 +36,7 @@ async function* fetchJsonLines(db, companyId, { tableName, columns }) {
       from ${sql.identifier(tableName)}
       where ${companyColumn} = ${companyId}
     ) company_row`);
-  const fetchRows = async () => (await db.execute(sql.raw(`fetch ${FETCH_ROW_COUNT} from dump_cursor`))).rows;
+  const fetchRows = async () => (await db.execute(sql.raw(`fetch ${BATCH_ROW_COUNT} from dump_cursor`))).rows;
   for (let rows = await fetchRows(); rows.length > 0; rows = await fetchRows()) {
     yield rows.map(({ line }) => `${line}\n`).join('');
   }
@@ -44,28 +44,36 @@ async function* fetchJsonLines(db, companyId, { tableName, columns }) {
 }
 
 /**
- * Writes one snapshot of the company's rows to `outputDirectory`.
- *
- * @returns {Promise<TableDump[]>}
+ * Writes one snapshot of the company's rows to `outputDirectory`, and each finished TableDump to `dumpStream`. It ignores
+ * backpressure, so that a slow reader holds no database connection. It never rejects: an error destroys `dumpStream`.
  */
-export function dumpCompanyTables({ dependencies, companyId }, outputDirectory) {
+export async function dumpCompanyTables({ dependencies, companyId }, outputDirectory, dumpStream) {
   async function dumpTables(db) {
-    const dumps = [];
     for (const table of await listCompanyTables(db)) {
+      if (dumpStream.destroyed) return;
       const path = join(outputDirectory, table.tableName);
       await writeFile(path, fetchJsonLines(db, companyId, table));
-      dumps.push({ tableName: table.tableName, columnNames: table.columns.map((column) => column.name), path });
+      dumpStream.write({ tableName: table.tableName, columnNames: table.columns.map((column) => column.name), path });
     }
-    return dumps;
   }
-  return dependencies.database.runTransaction(dumpTables, { isSnapshot: true });
+  try {
+    await dependencies.database.runTransaction(dumpTables, { isSnapshot: true });
+    dumpStream.end();
+  } catch (error) {
+    dumpStream.destroy(error);
+  }
 }
 
 /** @param {TableDump} dump */
-export async function* readDumpRows({ path }) {
+export async function* readRowBatches({ path }) {
   const fileHandle = await open(path);
   try {
-    for await (const line of fileHandle.readLines()) yield JSON.parse(line);
+    const rows = [];
+    for await (const line of fileHandle.readLines()) {
+      rows.push(JSON.parse(line));
+      if (rows.length === BATCH_ROW_COUNT) yield rows.splice(0);
+    }
+    if (rows.length > 0) yield rows;
   } finally {
     await fileHandle.close();
   }
