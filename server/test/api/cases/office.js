@@ -103,6 +103,7 @@ function buildDocumentCases({
   workOrder,
   helperAiDraft,
   ownerAiDraft,
+  draftInvoice,
 }) {
   return {
     listDocuments: { callers: MEMBERS },
@@ -122,7 +123,10 @@ function buildDocumentCases({
     ],
     listAiDrafts: { callers: [...OWNER, ...HELPER] },
     getAiDraft: { callers: HELPER, params: helperAiDraft },
-    updateAiDraft: { callers: HELPER, params: helperAiDraft, body: { title: 'Gate' } },
+    updateAiDraft: [
+      { callers: HELPER, params: helperAiDraft, body: { title: 'Gate' } },
+      { callers: OWNER, params: ownerAiDraft, body: { financialDocId: draftInvoice.id } },
+    ],
     deleteAiDraft: { callers: HELPER, params: helperAiDraft },
     saveAiDraftAsDocument: { callers: OWNER, params: ownerAiDraft },
   };
