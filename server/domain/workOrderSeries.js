@@ -1,3 +1,4 @@
+import { groupByKey } from './collections.js';
 import { addDaysToDate, getDateInZone } from './dates.js';
 import { getWallClockTimes, moveIntervalToDate } from './intervals.js';
 import { getOccurrenceDate, getOccurrenceIndex, listOccurrenceDates } from './recurrence.js';
@@ -166,3 +167,20 @@ export const SERIES_PLANNERS = {
   resume: planSeriesResume,
   end: planSeriesEnd,
 };
+
+/**
+ * Plans the same pause or resume for each of `seriesList`.
+ *
+ * @returns {{ seriesEdits: { id: string, pauses: object[] }[], removedIds: string[] }}
+ */
+export function planBulkTransition(seriesList, visits, { operation, fromDate }, timeZone) {
+  const visitsBySeriesId = groupByKey(visits, (visit) => visit.seriesId);
+  const plans = seriesList.map((series) => ({
+    id: series.id,
+    ...SERIES_PLANNERS[operation](series, visitsBySeriesId.get(series.id) ?? [], { fromDate }, timeZone),
+  }));
+  return {
+    seriesEdits: plans.map(({ id, seriesChanges }) => ({ id, ...seriesChanges })),
+    removedIds: plans.flatMap((plan) => plan.removedIds),
+  };
+}

@@ -1,6 +1,6 @@
 import { addDaysToDate, getDateInZone } from '@truckside/domain/dates';
 import { sortChecklistItems } from '@truckside/domain/proofOfWork';
-import { getTemplateFields, SERIES_PLANNERS } from '@truckside/domain/workOrderSeries';
+import { getTemplateFields, planBulkTransition, SERIES_PLANNERS } from '@truckside/domain/workOrderSeries';
 import { sortByKey } from '@utils/collections';
 import { applyWorkOrderDeletion, applyWorkOrderEdits } from './workOrders';
 
@@ -8,7 +8,8 @@ const ENTITY_NAME = 'workOrderSeries';
 const PATH = '/work-order-series';
 
 /** Returns the input of SERIES_PLANNERS. `listRecords(entityName)` reads a draft or the view. */
-function listPlannedVisits(listRecords, seriesId) {
+function listPlannedVisits(listRecords, seriesIds) {
+  const seriesIdSet = new Set(seriesIds);
   const workRecords = [
     ...['timeEntries', 'materials', 'signatures'].flatMap(listRecords),
     ...listRecords('timeEntryReviews').filter((review) => review.status === 'open'),
@@ -20,9 +21,16 @@ function listPlannedVisits(listRecords, seriesId) {
     ...listRecords('financialDocs').flatMap(({ type, workOrderIds }) => (type === 'invoice' ? workOrderIds : [])),
   ]);
   const visits = listRecords('workOrders')
-    .filter((workOrder) => workOrder.seriesId === seriesId)
+    .filter((workOrder) => seriesIdSet.has(workOrder.seriesId))
     .map((visit) => ({ ...visit, isLocked: visit.status !== 'scheduled' || lockedIds.has(visit.id) }));
   return sortByKey(visits, (visit) => visit.occurrenceDate);
+}
+
+const createRecordLister = (view) => (entityName) => [...view.getRecords(entityName).values()];
+
+function planCachedBulkTransition(listRecords, { seriesIds, timeZone, ...transition }) {
+  const seriesList = listRecords(ENTITY_NAME).filter((series) => seriesIds.includes(series.id));
+  return planBulkTransition(seriesList, listPlannedVisits(listRecords, seriesIds), transition, timeZone);
 }
 
 // Visits that a change adds are not predicted, because the server gives them their ids.
@@ -38,7 +46,12 @@ function defineChange(operation, method, subpath) {
     apply(draft, { recordId, payload: { timeZone, ...input } }) {
       const series = draft.getRecord(ENTITY_NAME, recordId);
       if (!series) return;
-      const plan = SERIES_PLANNERS[operation](series, listPlannedVisits(draft.listRecords, recordId), input, timeZone);
+      const plan = SERIES_PLANNERS[operation](
+        series,
+        listPlannedVisits(draft.listRecords, [recordId]),
+        input,
+        timeZone,
+      );
       draft.patchRecord(ENTITY_NAME, recordId, plan.seriesChanges);
       applyWorkOrderEdits(draft, [...plan.occurrenceEdits, ...plan.visitEdits]);
       for (const workOrderId of plan.removedIds) applyWorkOrderDeletion(draft, workOrderId);
@@ -67,6 +80,15 @@ export const workOrderSeriesMutationTypes = {
   'workOrderSeries.pause': defineChange('pause', 'POST', '/pause'),
   'workOrderSeries.resume': defineChange('resume', 'POST', '/resume'),
   'workOrderSeries.end': defineChange('end', 'POST', '/end'),
+  'workOrderSeries.bulkTransition': {
+    titleKey: 'series:mutations.bulkTransition',
+    buildRequest: ({ payload: { timeZone, ...data } }) => ({ method: 'PATCH', url: PATH, data }),
+    apply(draft, { payload }) {
+      const { seriesEdits, removedIds } = planCachedBulkTransition(draft.listRecords, payload);
+      for (const edit of seriesEdits) draft.patchRecord(ENTITY_NAME, edit.id, edit);
+      for (const workOrderId of removedIds) applyWorkOrderDeletion(draft, workOrderId);
+    },
+  },
   'workOrderSeries.checklist': {
     titleKey: 'series:mutations.checklist',
     contentFields: ['checklistTexts'],
@@ -108,6 +130,22 @@ export function copyChecklistToLaterVisits(workspace, series, visit, checklistIt
 
 /** Counts the visits that `changeSeries` would remove with the same arguments. */
 export function countRemovedVisits(view, series, operation, { timeZone, ...input }) {
-  const visits = listPlannedVisits((entityName) => [...view.getRecords(entityName).values()], series.id);
+  const visits = listPlannedVisits(createRecordLister(view), [series.id]);
   return SERIES_PLANNERS[operation](series, visits, input, timeZone).removedIds.length;
+}
+
+/** @param {{ operation: 'pause' | 'resume', seriesIds: string[], fromDate: string, timeZone: string }} payload */
+export function transitionSeriesList(workspace, payload) {
+  const titles = payload.seriesIds.map((seriesId) => workspace.view.getRecord(ENTITY_NAME, seriesId).title);
+  return workspace.enqueueMutation({
+    type: 'workOrderSeries.bulkTransition',
+    recordId: workspace.services.createId(),
+    payload,
+    label: [...new Set(titles)].join(', '),
+  });
+}
+
+/** Counts the visits that `transitionSeriesList` would remove with the same `payload`. */
+export function countBulkRemovedVisits(view, payload) {
+  return planCachedBulkTransition(createRecordLister(view), payload).removedIds.length;
 }

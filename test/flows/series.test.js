@@ -107,6 +107,26 @@ test('a paused series resumes from the chosen date', async () => {
   await expectVisitDays(owner, ['03-15', '03-22']);
 });
 
+test('the series that match a search are paused together, offline', async () => {
+  const { owner, phone } = await launchOwnerPhone(async (session) => {
+    for (const title of ['Mowing', 'Mowing', 'Plowing'])
+      await createSeries(session, { title, repeatUntil: '2027-03-08' });
+  });
+  await openDrawerScreen('Recurring jobs');
+  await tapMenuItem('Pause several jobs');
+  await phone.network.setMode('offline');
+
+  await typeText('Search client, address or title', 'mow');
+  await tapButton('Select all');
+  await tapButton('Pause 2 jobs');
+  await expectText(/4 scheduled visits will be removed/);
+  await tapDialogButton('Pause visits');
+  await expectText('Paused');
+  await phone.network.setMode('online');
+
+  await expectServerItems(owner, '/work-orders', Array(2).fill({ title: 'Plowing' }));
+});
+
 test('skipping a visit cancels only that one', async () => {
   const { owner } = await openMarchSeries();
   await tapButton(/Mon, Mar 8/);

@@ -1,5 +1,6 @@
 import { ADMIN_ROLES } from '@truckside/domain/members';
 import ReassignmentFormScreen from '@screens/App/Dispatch/ReassignmentFormScreen';
+import SeriesBulkTransitionScreen from '@screens/App/Series/SeriesBulkTransitionScreen';
 import SeriesFormScreen from '@screens/App/Series/SeriesFormScreen';
 import SeriesScreen from '@screens/App/Series/SeriesScreen';
 import SeriesTransitionScreen from '@screens/App/Series/SeriesTransitionScreen';
@@ -10,6 +11,7 @@ import WorkOrderScreen from '@screens/App/WorkOrders/WorkOrderScreen';
 export const workOrderRoutes = [
   { name: 'ReassignmentForm', component: ReassignmentFormScreen, roles: ADMIN_ROLES },
   { name: 'Series', component: SeriesScreen, roles: ADMIN_ROLES },
+  { name: 'SeriesBulkTransition', component: SeriesBulkTransitionScreen, roles: ADMIN_ROLES },
   { name: 'SeriesForm', component: SeriesFormScreen, roles: ADMIN_ROLES },
   { name: 'SeriesTransition', component: SeriesTransitionScreen, roles: ADMIN_ROLES },
   { name: 'WorkOrder', component: WorkOrderScreen },

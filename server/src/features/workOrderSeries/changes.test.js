@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { createInvoice } from '../../../test/financialDocFixtures.js';
-import { createClockActionSender, createEmployee, createOwner } from '../../../test/fixtures.js';
+import { createClockActionSender, createEmployee, createOwner, runConcurrently } from '../../../test/fixtures.js';
 import { createJpeg, sendUpload } from '../../../test/mediaFixtures.js';
 import { buildSignature } from '../../../test/proofOfWorkFixtures.js';
 import { buildMorningInterval, createSeries, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
@@ -258,5 +258,33 @@ describe('a change that derives a date outside the supported years is refused', 
 
     expectApiError(response, 422, 'invalid_input');
     expect(Object.keys(response.body.error.fields)).toEqual([expectedField]);
+  });
+});
+
+describe('bulk transitions', () => {
+  async function createThreeSeries() {
+    const owner = await createOwner(createTestApp());
+    const seriesList = await runConcurrently(3, () => createSeries(owner, { repeatUntil: '2027-03-15' }));
+    const seriesIds = seriesList.slice(0, 2).map((series) => series.id);
+    const transitionFirstTwo = (operation, fromDate) =>
+      owner.patch('/work-order-series', { operation, seriesIds, fromDate });
+    return { owner, transitionFirstTwo };
+  }
+
+  test('a pause removes the later visits of the listed series only', async () => {
+    const { owner, transitionFirstTwo } = await createThreeSeries();
+
+    await transitionFirstTwo('pause', '2027-03-02');
+
+    expect(await listVisitDays(owner)).toEqual(['03-01', '03-01', '03-01', '03-08', '03-15']);
+  });
+
+  test('a resume creates the visits from fromDate on', async () => {
+    const { owner, transitionFirstTwo } = await createThreeSeries();
+    await transitionFirstTwo('pause', '2027-03-01');
+
+    await transitionFirstTwo('resume', '2027-03-09');
+
+    expect(await listVisitDays(owner)).toEqual(['03-01', '03-08', '03-15', '03-15', '03-15']);
   });
 });

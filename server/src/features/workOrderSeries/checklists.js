@@ -16,7 +16,7 @@ export async function insertVisitChecklists(context, seriesList, visits) {
 
 export async function replaceSeriesChecklist(context, seriesId, { fromDate, checklistTexts }) {
   const series = await updateRecord(context, workOrderSeriesEntity, seriesId, { checklistTexts });
-  const visits = (await selectPlannedVisits(context, seriesId)).filter(
+  const visits = (await selectPlannedVisits(context, [seriesId])).filter(
     ({ isLocked, occurrenceDate }) => !isLocked && occurrenceDate >= fromDate,
   );
   const visitIds = visits.map((visit) => visit.id);

@@ -1,15 +1,17 @@
 import { getRecord } from '../../db/records.js';
 import { idParamsSchema } from '../../http/schemas.js';
+import { dispatchResultSchema } from '../workOrders/schemas.js';
 import { replaceSeriesChecklist } from './checklists.js';
 import { workOrderSeriesEntity } from './entity.js';
 import {
+  bulkTransitionSchema,
   createSeriesSchema,
   seriesChecklistSchema,
   seriesTransitionSchema,
   updateSeriesSchema,
   workOrderSeriesSchema,
 } from './schemas.js';
-import { changeSeries, createSeries } from './service.js';
+import { changeSeries, createSeries, transitionSeriesList } from './service.js';
 
 const seriesRoute = { access: 'admin', params: idParamsSchema, response: workOrderSeriesSchema };
 
@@ -36,6 +38,16 @@ export const workOrderSeriesRoutes = [
     status: 201,
     response: workOrderSeriesSchema,
     mutate: (context, { body }) => createSeries(context, body),
+  },
+  {
+    method: 'patch',
+    path: '/work-order-series',
+    operationId: 'transitionWorkOrderSeriesList',
+    summary: 'Pauses or resumes many series from one date; missing ones are left out',
+    access: 'admin',
+    body: bulkTransitionSchema,
+    response: dispatchResultSchema,
+    mutate: (context, { body }) => transitionSeriesList(context, body),
   },
   {
     ...seriesRoute,

@@ -5,6 +5,8 @@ import { dateSchema, idSchema, nameSchema } from '../../http/schemas.js';
 import { wallClockTimeFields } from '../calendarEvents/schemas.js';
 import { editableFieldsSchema } from '../workOrders/schemas.js';
 
+const MAX_BULK_SERIES_COUNT = 2_000;
+
 const repeatFields = {
   repeat: z.enum(REPEAT_RULES).exclude(['none']),
   repeatUntil: dateSchema.nullable().describe('The last date on which a visit may start'),
@@ -38,6 +40,11 @@ export const updateSeriesSchema = editableFieldsSchema
   });
 
 export const seriesTransitionSchema = z.object({ fromDate: dateSchema });
+
+export const bulkTransitionSchema = seriesTransitionSchema.extend({
+  operation: z.enum(['pause', 'resume']),
+  seriesIds: z.array(idSchema).min(1).max(MAX_BULK_SERIES_COUNT),
+});
 
 export const seriesChecklistSchema = seriesTransitionSchema.extend({
   checklistTexts: workOrderSeriesSchema.shape.checklistTexts,

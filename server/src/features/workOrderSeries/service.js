@@ -2,10 +2,15 @@ import { countDaysBetween, getDateInZone } from '@truckside/domain/dates';
 import { moveIntervalToDate } from '@truckside/domain/intervals';
 import { MAX_VISIT_DAYS } from '@truckside/domain/limits';
 import { getCrewIds } from '@truckside/domain/workOrders';
-import { getHorizonDate, getTemplateFields, SERIES_PLANNERS } from '@truckside/domain/workOrderSeries';
-import { sql } from 'drizzle-orm';
+import {
+  getHorizonDate,
+  getTemplateFields,
+  planBulkTransition,
+  SERIES_PLANNERS,
+} from '@truckside/domain/workOrderSeries';
+import { inArray, sql } from 'drizzle-orm';
 import { updateRowsById } from '../../db/bulkWrites.js';
-import { getRecord, insertRecord, updateRecord } from '../../db/records.js';
+import { getRecord, insertRecord, selectRecords, updateRecord } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
 import { selectChecklistItems } from '../checklists/service.js';
 import { clientEntity } from '../clients/entity.js';
@@ -18,6 +23,7 @@ import { deleteWorkOrders, updateWorkOrders } from '../workOrders/writes.js';
 import { completeCrewChanges } from './crews.js';
 import { workOrderSeriesEntity } from './entity.js';
 import { generateVisits } from './generation.js';
+import { workOrderSeries } from './tables.js';
 import { selectPlannedVisits } from './visits.js';
 
 function assertValidSchedule({ start, end, repeatUntil }, timeZone) {
@@ -64,7 +70,7 @@ function assertValidPlan({ seriesChanges, visitEdits, occurrenceEdits }) {
 }
 
 /** Frees the dates of removed visits, so that a resumed series can fill them. */
-async function saveOccurrenceDates(context, { occurrenceEdits, removedIds }) {
+async function saveOccurrenceDates(context, { occurrenceEdits = [], removedIds }) {
   const releasedDates = removedIds.map((id) => ({ id, occurrenceDate: null }));
   await updateRowsById(context, workOrders, [...occurrenceEdits, ...releasedDates], ['occurrenceDate']);
 }
@@ -80,7 +86,7 @@ export async function changeSeries(context, seriesId, operation, input) {
   await assertActiveMembers(context, addedIds);
 
   const changes = await completeCrewChanges(context, previous, input);
-  const plan = SERIES_PLANNERS[operation](previous, await selectPlannedVisits(context, seriesId), changes, timeZone);
+  const plan = SERIES_PLANNERS[operation](previous, await selectPlannedVisits(context, [seriesId]), changes, timeZone);
   assertValidPlan(plan);
   const series = await updateRecord(context, workOrderSeriesEntity, seriesId, plan.seriesChanges);
   await saveOccurrenceDates(context, plan);
@@ -88,4 +94,16 @@ export async function changeSeries(context, seriesId, operation, input) {
   await updateWorkOrders(context, plan.visitEdits);
   await generateVisits(context, [series], getDateInZone(firstOccurrence.start, timeZone));
   return series;
+}
+
+/** A missing series is left out, so that the rest of a queued change still applies. Runs no query per series. */
+export async function transitionSeriesList(context, { seriesIds, ...transition }) {
+  const selectSeriesList = () => selectRecords(context, workOrderSeriesEntity, inArray(workOrderSeries.id, seriesIds));
+  const visits = await selectPlannedVisits(context, seriesIds);
+  const plan = planBulkTransition(await selectSeriesList(), visits, transition, context.timeZone);
+  await updateRowsById(context, workOrderSeries, plan.seriesEdits, ['pauses']);
+  await saveOccurrenceDates(context, plan);
+  await deleteWorkOrders(context, plan.removedIds);
+  await generateVisits(context, await selectSeriesList(), transition.fromDate);
+  return { updatedIds: plan.seriesEdits.map((edit) => edit.id) };
 }

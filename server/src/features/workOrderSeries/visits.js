@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
 import { hasRows } from '../../db/records.js';
 import { checklistItems } from '../checklists/tables.js';
 import { clients } from '../clients/tables.js';
@@ -29,12 +29,12 @@ const isLocked = or(
 const isRemovedBySeries = and(isNotNull(workOrders.seriesId), isNull(workOrders.occurrenceDate));
 
 /** Returns the input of SERIES_PLANNERS. It includes deleted visits, which still hold their occurrence dates. */
-export function selectPlannedVisits({ db, companyId }, seriesId) {
+export function selectPlannedVisits({ db, companyId }, seriesIds) {
   const { id, start, occurrenceDate } = workOrders;
   return db
     .select({ id, seriesId: workOrders.seriesId, start, occurrenceDate, isLocked })
     .from(workOrders)
-    .where(and(eq(workOrders.companyId, companyId), eq(workOrders.seriesId, seriesId), isNotNull(occurrenceDate)))
+    .where(and(eq(workOrders.companyId, companyId), inArray(workOrders.seriesId, seriesIds), isNotNull(occurrenceDate)))
     .orderBy(occurrenceDate);
 }
 

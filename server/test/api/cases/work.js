@@ -46,6 +46,7 @@ function buildWorkOrderCases({
     replaceWorkOrderSeriesChecklist: { callers: ADMINS, params: series, body: { fromDate, checklistTexts: ['Edge'] } },
     pauseWorkOrderSeries: { callers: ADMINS, params: series, body: { fromDate } },
     resumeWorkOrderSeries: { callers: ADMINS, params: series, body: { fromDate } },
+    transitionWorkOrderSeriesList: { callers: ADMINS, body: { operation: 'pause', seriesIds: [series.id], fromDate } },
     endWorkOrderSeries: { callers: ADMINS, params: series, body: { fromDate } },
   };
 }

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FloatingAddButton from '@components/atoms/FloatingAddButton';
 import IconLabel from '@components/molecules/IconLabel';
@@ -9,10 +9,11 @@ import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useFormatter } from '@context/FormatterContext';
 import { useRecords, useRecordsById } from '@hooks/useRecords';
-import { searchWorkOrders } from '@repositories/workOrders';
-import { sortByKey } from '@utils/collections';
 import { joinDetails } from '@utils/text';
 import { useSeriesDisplay } from './useSeriesDisplay';
+import { useSeriesSearch } from './useSeriesSearch';
+
+const ICONS_BY_BULK_OPERATION = { pause: 'pause-circle-outline', resume: 'play-circle-outline' };
 
 function SeriesCard({ series, client }) {
   const { t } = useTranslation('series');
@@ -40,23 +41,25 @@ export default function SeriesListScreen({ navigation }) {
   const { t } = useTranslation('series');
   const [query, setQuery] = useState('');
   const clientsById = useRecordsById('clients');
-  const seriesList = useRecords('workOrderSeries');
-  const sortedSeries = useMemo(
-    () => sortByKey(seriesList, (series) => `${clientsById.get(series.clientId)?.name.toLowerCase()} ${series.id}`),
-    [seriesList, clientsById],
-  );
+  const hasSeries = useRecords('workOrderSeries').length > 0;
+  const listedSeries = useSeriesSearch(query.trim());
+  const menuItems = Object.entries(ICONS_BY_BULK_OPERATION).map(([operation, icon]) => ({
+    icon,
+    label: t(`bulk.${operation}.title`),
+    onPress: () => navigation.navigate('SeriesBulkTransition', { operation }),
+  }));
   const addAction = { label: t('new'), onPress: () => navigation.navigate('WorkOrderForm', { repeat: 'weekly' }) };
 
   return (
-    <WorkspaceScreen title={t('title')}>
+    <WorkspaceScreen title={t('title')} menuItems={hasSeries ? menuItems : []}>
       <SearchField placeholder={t('workOrders:search')} value={query} onChangeText={setQuery} />
       <RecordList
-        data={searchWorkOrders(sortedSeries, query.trim(), clientsById)}
+        data={listedSeries}
         query={query.trim()}
         renderItem={({ item }) => <SeriesCard series={item} client={clientsById.get(item.clientId)} />}
         emptyState={{ icon: 'repeat', title: t('empty.title'), message: t('empty.message'), action: addAction }}
       />
-      {seriesList.length > 0 && <FloatingAddButton {...addAction} />}
+      {hasSeries && <FloatingAddButton {...addAction} />}
     </WorkspaceScreen>
   );
 }
