@@ -2,6 +2,7 @@ import { groupByKey } from '@truckside/domain/collections';
 import { addDaysToDate, doIntervalsOverlap, getDayInterval } from '@truckside/domain/dates';
 import { findCrewConflicts, replaceCrewMember } from '@truckside/domain/dispatch';
 import { isOnCrew } from '@truckside/domain/workOrders';
+import { getSeriesStatus } from '@truckside/domain/workOrderSeries';
 import { sortByKey } from '@utils/collections';
 import { sortMembers } from './members';
 import { sortWorkOrders } from './workOrders';
@@ -48,18 +49,22 @@ export function reassignRecords(records, { replacedId, leadId, helperIds }) {
     .map((record) => ({ ...record, ...replaceCrewMember(record, replacedId, leadId) }));
 }
 
-/**
- * Returns `{ series, changes, laterVisits }` for each series that `reassignment` changes after its last visit among
- * `selectedWorkOrders`. `laterVisits` have the new crew.
- */
-export function planSeriesReassignments(selectedWorkOrders, { seriesList, workOrders }, reassignment) {
-  const selectedVisitsBySeriesId = groupByKey(selectedWorkOrders, (workOrder) => workOrder.seriesId);
-  const selectedSeries = seriesList.filter((series) => selectedVisitsBySeriesId.has(series.id));
+/** Returns the series that have not ended and have `memberId` on their crew, with or without a scheduled visit. */
+export function selectMemberSeries(seriesList, memberId, today) {
+  return seriesList.filter((series) => isOnCrew(series, memberId) && getSeriesStatus(series, today) !== 'ended');
+}
 
-  return reassignRecords(selectedSeries, reassignment).map((series) => {
+/**
+ * Returns `{ series, changes, laterVisits }` for each of `seriesList` that `reassignment` changes. The change starts
+ * after the series' last visit among `selectedWorkOrders`, or `today` if it has none. `laterVisits` have the new crew.
+ */
+export function planSeriesReassignments(selectedWorkOrders, { seriesList, workOrders, today }, reassignment) {
+  const selectedVisitsBySeriesId = groupByKey(selectedWorkOrders, (workOrder) => workOrder.seriesId);
+
+  return reassignRecords(seriesList, reassignment).map((series) => {
     const { id, leadId, helperIds } = series;
-    const lastVisit = sortByKey(selectedVisitsBySeriesId.get(id), (visit) => visit.occurrenceDate).at(-1);
-    const fromDate = addDaysToDate(lastVisit.occurrenceDate, 1);
+    const lastVisit = sortByKey(selectedVisitsBySeriesId.get(id) ?? [], (visit) => visit.occurrenceDate).at(-1);
+    const fromDate = lastVisit ? addDaysToDate(lastVisit.occurrenceDate, 1) : today;
     const laterVisits = workOrders
       .filter(({ seriesId, occurrenceDate }) => seriesId === id && occurrenceDate >= fromDate)
       .map((visit) => ({ ...visit, leadId, helperIds }));

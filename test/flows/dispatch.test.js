@@ -98,6 +98,24 @@ describe('dispatch', () => {
     await expectServerItems(owner, '/work-orders?query=Mowing', Array(3).fill({ leadId: helper.member.id }));
   });
 
+  test("a deactivated member's paused series can be reassigned", async () => {
+    const server = await startTestServer();
+    const { owner, lead, helper, workOrder } = await createCrew(server);
+    const seriesPath = `/work-order-series/${(await createSeries(owner, { leadId: lead.member.id })).id}`;
+    await owner.post(`${seriesPath}/pause`, { fromDate: '2027-03-01' });
+    await owner.delete(`/work-orders/${workOrder.id}`);
+    await owner.patch(`/members/${lead.member.id}`, { active: false });
+    await launchSignedIn(server, owner);
+    await openDrawerScreen('Team & settings');
+    await tapButton(/Luis Reyes/);
+
+    await tapButton('Reassign jobs');
+    await selectOption('With', 'Dana Cole');
+    await tapButton('Save');
+
+    await waitFor(async () => expect((await owner.get(seriesPath)).leadId).toBe(helper.member.id));
+  });
+
   test('the work order form warns of a double booking', async () => {
     await launchCrewPhone('owner', { prepareCrew: ({ owner }) => createWorkOrder(owner, { title: 'Mowing' }) });
     await openDrawerScreen('Dispatch');

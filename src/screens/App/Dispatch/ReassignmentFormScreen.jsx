@@ -2,6 +2,7 @@ import { getCrewIds } from '@truckside/domain/workOrders';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { object } from 'yup';
+import IconLabel from '@components/molecules/IconLabel';
 import SectionCard from '@components/molecules/SectionCard';
 import SwitchField from '@components/molecules/SwitchField';
 import CrewFields from '@components/organisms/CrewFields';
@@ -11,7 +12,8 @@ import { useWorkspace } from '@context/SessionContext';
 import { useConflictConfirmation } from '@hooks/useConflictConfirmation';
 import { useCompany } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
-import { planSeriesReassignments, reassignRecords } from '@repositories/dispatch';
+import { useToday } from '@hooks/useToday';
+import { planSeriesReassignments, reassignRecords, selectMemberSeries } from '@repositories/dispatch';
 import { getMemberOptions } from '@repositories/members';
 import { dispatchWorkOrders } from '@repositories/workOrders';
 import { changeSeries } from '@repositories/workOrderSeries';
@@ -30,11 +32,11 @@ function getInitialValues(inactiveMemberId) {
   };
 }
 
-function ReassignmentFields({ workOrders }) {
+function ReassignmentFields({ workOrders, memberSeries }) {
   const { t } = useTranslation('dispatch');
   const { values } = useFormikContext();
   const members = useRecords('members');
-  const crewIds = workOrders.flatMap(getCrewIds);
+  const crewIds = [...workOrders, ...memberSeries].flatMap(getCrewIds);
   const replacementOptions = getMemberOptions(members).filter((option) => option.value !== values.replacedId);
   const replacedOptions = [
     { value: WHOLE_CREW, label: t('reassign.wholeCrew') },
@@ -52,30 +54,43 @@ function ReassignmentFields({ workOrders }) {
       {workOrders.some((workOrder) => workOrder.seriesId) && (
         <SwitchField name="includesLaterVisits" label={t('reassign.laterVisits')} />
       )}
+      {values.includesLaterVisits && memberSeries.length > 0 && (
+        <IconLabel icon="repeat" label={t('reassign.series', { count: memberSeries.length })} />
+      )}
     </SectionCard>
   );
 }
 
-/** The route parameter `inactiveMemberId` preselects the member to replace, in later visits too. */
+/** The route parameter `inactiveMemberId` preselects the member to replace, also in all their series. */
 export default function ReassignmentFormScreen({ navigation, route }) {
   const { t } = useTranslation('dispatch');
   const workspace = useWorkspace();
   const { timeZone } = useCompany();
+  const today = useToday();
   const confirmConflicts = useConflictConfirmation();
   const { workOrderIds, inactiveMemberId } = route.params;
   const schedule = { workOrders: useRecords('workOrders'), seriesList: useRecords('workOrderSeries') };
   const workOrders = schedule.workOrders.filter(({ id }) => workOrderIds.includes(id));
+  const memberSeries = inactiveMemberId ? selectMemberSeries(schedule.seriesList, inactiveMemberId, today) : [];
+
+  function planLaterVisits(reassignedWorkOrders, reassignment) {
+    const seriesIds = new Set(reassignedWorkOrders.map((workOrder) => workOrder.seriesId));
+    const seriesList = schedule.seriesList.filter(
+      (series) => seriesIds.has(series.id) || memberSeries.includes(series),
+    );
+    return planSeriesReassignments(reassignedWorkOrders, { ...schedule, seriesList, today }, reassignment);
+  }
 
   async function saveCrews({ replacedId, leadId, helperIds, includesLaterVisits }) {
     const reassignment = { replacedId: replacedId === WHOLE_CREW ? null : replacedId, leadId, helperIds };
     const reassignedWorkOrders = reassignRecords(workOrders, reassignment);
-    const seriesPlans = includesLaterVisits
-      ? planSeriesReassignments(reassignedWorkOrders, schedule, reassignment)
-      : [];
+    const seriesPlans = includesLaterVisits ? planLaterVisits(reassignedWorkOrders, reassignment) : [];
     if (!(await confirmConflicts([...reassignedWorkOrders, ...seriesPlans.flatMap((plan) => plan.laterVisits)])))
       return;
 
-    await dispatchWorkOrders(workspace, reassignedWorkOrders, ['leadId', 'helperIds']);
+    if (reassignedWorkOrders.length > 0) {
+      await dispatchWorkOrders(workspace, reassignedWorkOrders, ['leadId', 'helperIds']);
+    }
     for (const { series, changes } of seriesPlans) {
       await changeSeries(workspace, series, 'update', { ...changes, timeZone });
     }
@@ -90,7 +105,7 @@ export default function ReassignmentFormScreen({ navigation, route }) {
       schema={schema}
       onSubmit={saveCrews}
     >
-      <ReassignmentFields workOrders={workOrders} />
+      <ReassignmentFields workOrders={workOrders} memberSeries={memberSeries} />
     </FormScreen>
   );
 }

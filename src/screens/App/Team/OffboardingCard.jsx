@@ -7,19 +7,23 @@ import SectionCard from '@components/molecules/SectionCard';
 import { useFormatter } from '@context/FormatterContext';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRecords } from '@hooks/useRecords';
+import { useToday } from '@hooks/useToday';
+import { selectMemberSeries } from '@repositories/dispatch';
 import { selectOpenWorkOrders } from '@repositories/workOrders';
 
 // A weekly route leaves hundreds of open visits.
 const MAX_LISTED_COUNT = 5;
 
-/** Lists what a deactivated member left open: their running time entry and their unfinished work orders. */
+/** Lists what a deactivated member left open: their running time entry, unfinished work orders and series. */
 export default function OffboardingCard({ member }) {
   const { t } = useTranslation('team');
   const navigation = useNavigation();
   const { formatDateTime, formatInstantDate } = useFormatter();
   const openTimeEntry = useOpenTimeEntry(member.id);
   const workOrders = selectOpenWorkOrders(useRecords('workOrders'), member.id);
-  if (!openTimeEntry && workOrders.length === 0) return null;
+  const seriesCount = selectMemberSeries(useRecords('workOrderSeries'), member.id, useToday()).length;
+  const hasAssignments = workOrders.length > 0 || seriesCount > 0;
+  if (!openTimeEntry && !hasAssignments) return null;
 
   function openReassignment() {
     const workOrderIds = workOrders.map((workOrder) => workOrder.id);
@@ -46,7 +50,15 @@ export default function OffboardingCard({ member }) {
           onPress={() => navigation.navigate('WorkOrderForm', { workOrderId: workOrder.id })}
         />
       ))}
-      {workOrders.length > 0 && (
+      {seriesCount > 0 && (
+        <DetailRow
+          icon="repeat"
+          label={t('dispatch:reassign.label')}
+          value={t('series:count', { count: seriesCount })}
+          onPress={openReassignment}
+        />
+      )}
+      {hasAssignments && (
         <AppButton
           variant="outlined"
           label={t('dispatch:reassign.title', { count: workOrders.length })}
