@@ -202,3 +202,15 @@ describe('offline', () => {
     await expectServerItems(owner, '/time-entry-reviews', [{ actions: [{ type: 'clock_in' }, { type: 'clock_out' }] }]);
   });
 });
+
+test('the lead completes a started work order from My day', async () => {
+  const server = await startTestServer();
+  const { owner, lead } = await createCrew(server);
+  await launchSignedIn(server, lead);
+  await tapAtTimes(server, { '08:00': 'Clock in', '12:00': 'Clock out' });
+
+  await tapButton('Mark complete');
+  await tapDialogButton('Mark complete');
+
+  await expectServerItems(owner, '/work-orders', [{ status: 'done' }]);
+});

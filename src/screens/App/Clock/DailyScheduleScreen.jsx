@@ -1,13 +1,13 @@
 import { getDayInterval } from '@truckside/domain/dates';
-import { isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { canCompleteWorkOrder, isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import ListHeading from '@components/molecules/ListHeading';
 import RecordList from '@components/organisms/RecordList';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
-import { useWorkspace } from '@context/SessionContext';
-import { useCompany } from '@hooks/useMembership';
+import { useCompany, useCurrentMember } from '@hooks/useMembership';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
@@ -16,8 +16,11 @@ import ArrivalTextButton from '@screens/App/Dispatch/ArrivalTextButton';
 import ScheduleChangeLabel from '@screens/App/Dispatch/ScheduleChangeLabel';
 import ScheduleChangesCard from '@screens/App/Dispatch/ScheduleChangesCard';
 import { useScheduleChanges } from '@screens/App/Dispatch/useScheduleChanges';
+import CompleteButton from '@screens/App/WorkOrders/CompleteButton';
+import { spacing } from '@themes/metrics';
 import ClockInButton from './ClockInButton';
 import DailySummary from './DailySummary';
+import { useDailyTimeEntries } from './useDailyTimeEntries';
 
 const MAX_UPCOMING_COUNT = 5;
 
@@ -33,32 +36,42 @@ function buildRows({ today, unfinished, upcoming }) {
 
 export default function DailyScheduleScreen() {
   const { t } = useTranslation('clock');
-  const { memberId } = useWorkspace();
+  const member = useCurrentMember();
   const { timeZone } = useCompany();
   const today = useToday();
   const workOrders = useRecords('workOrders');
   const openTimeEntry = useOpenTimeEntry();
   const day = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
-  const schedule = useMemo(() => selectDailySchedule(workOrders, memberId, day), [workOrders, memberId, day]);
-  const nextWorkOrder = openTimeEntry ? undefined : schedule.today.find(isWorkOrderOpen);
+  const schedule = useMemo(() => selectDailySchedule(workOrders, member.id, day), [workOrders, member.id, day]);
+  const { isVisited } = useDailyTimeEntries(day);
+  const nextWorkOrder = openTimeEntry
+    ? undefined
+    : schedule.today.find((workOrder) => isWorkOrderOpen(workOrder) && !isVisited(workOrder));
   const { changes, acknowledgeChanges } = useScheduleChanges(day.start);
+
+  function renderButtons(workOrder) {
+    const canClockIn = openTimeEntry?.workOrderId !== workOrder.id;
+    const canComplete = workOrder.status === 'in_progress' && canCompleteWorkOrder(workOrder, member);
+    if (!canClockIn && !canComplete) return null;
+    return (
+      <>
+        {canClockIn && !isVisited(workOrder) && <ArrivalTextButton workOrder={workOrder} />}
+        <View style={styles.buttons}>
+          {canComplete && <CompleteButton workOrder={workOrder} accessibilityHint={workOrder.title} />}
+          {canClockIn && <ClockInButton workOrder={workOrder} isSecondary={workOrder !== nextWorkOrder} />}
+        </View>
+      </>
+    );
+  }
 
   function renderRow({ item: { section, workOrder } }) {
     if (!workOrder) return <ListHeading>{t(`myDay.${section}`)}</ListHeading>;
-    const canClockIn =
-      section !== 'upcoming' && isWorkOrderOpen(workOrder) && openTimeEntry?.workOrderId !== workOrder.id;
     const change = changes.find(({ entry }) => entry.id === workOrder.id);
-    const footer = canClockIn && (
-      <>
-        <ArrivalTextButton workOrder={workOrder} />
-        <ClockInButton workOrder={workOrder} isSecondary={workOrder !== nextWorkOrder} />
-      </>
-    );
     return (
       <WorkOrderCard
         workOrder={workOrder}
         showsDate={section !== 'today' || workOrder.start < day.start}
-        footer={footer}
+        footer={section !== 'upcoming' && isWorkOrderOpen(workOrder) && renderButtons(workOrder)}
       >
         {change && <ScheduleChangeLabel change={change} />}
       </WorkOrderCard>
@@ -81,3 +94,5 @@ export default function DailyScheduleScreen() {
     </WorkspaceScreen>
   );
 }
+
+const styles = StyleSheet.create({ buttons: { gap: spacing.sm } });

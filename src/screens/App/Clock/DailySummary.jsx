@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { isStaleTimeEntry } from '@truckside/domain/clock';
 import { sumWorkedMilliseconds } from '@truckside/domain/hours';
 import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
@@ -7,35 +8,35 @@ import { Divider } from 'react-native-paper';
 import AppText from '@components/atoms/AppText';
 import Row from '@components/atoms/Row';
 import ListRow from '@components/molecules/ListRow';
+import NoticeBanner from '@components/molecules/NoticeBanner';
 import { useFormatter } from '@context/FormatterContext';
-import { useWorkspace } from '@context/SessionContext';
+import { useClockActions } from '@hooks/useClockActions';
 import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
-import { useRecord, useRecords } from '@hooks/useRecords';
+import { useRecord } from '@hooks/useRecords';
 import { useTimeEntryTitle } from '@hooks/useTimeEntryTitle';
+import ArrivalTextButton from '@screens/App/Dispatch/ArrivalTextButton';
 import { spacing } from '@themes/metrics';
 import LocationPermissionNotice from './LocationPermissionNotice';
 import RunningClockButtons from './RunningClockButtons';
 import RunningClockCard from './RunningClockCard';
 import TravelAndShopButtons from './TravelAndShopButtons';
+import { useDailyTimeEntries } from './useDailyTimeEntries';
 
 /** The top of My day: today's total, and the running clock with its buttons. `workOrders` are today's, in order. */
 export default function DailySummary({ today, day, workOrders }) {
   const { t } = useTranslation('clock');
   const navigation = useNavigation();
-  const { memberId } = useWorkspace();
   const { formatDate, formatDuration } = useFormatter();
   const now = useCurrentTime();
   const openTimeEntry = useOpenTimeEntry();
   const workOrder = useRecord('workOrders', openTimeEntry?.workOrderId);
+  const { applyEntryAction } = useClockActions();
   const getTimeEntryTitle = useTimeEntryTitle();
-  const todaysEntries = useRecords('timeEntries').filter(
-    (timeEntry) => timeEntry.memberId === memberId && timeEntry.clockIn >= day.start && timeEntry.clockIn < day.end,
+  const { timeEntries: todaysEntries, isVisited } = useDailyTimeEntries(day);
+  const remainingWorkOrders = workOrders.filter(
+    (candidate) => isWorkOrderOpen(candidate) && candidate.id !== workOrder?.id && !isVisited(candidate),
   );
-  const isVisited = ({ id }) =>
-    id === workOrder?.id ||
-    todaysEntries.some(({ entryType, workOrderId }) => entryType === 'job' && workOrderId === id);
-  const remainingWorkOrders = workOrders.filter((candidate) => isWorkOrderOpen(candidate) && !isVisited(candidate));
   // A job that was skipped earlier in the day comes last.
   const nextWorkOrder =
     remainingWorkOrders.find(({ start }) => !workOrder || start >= workOrder.start) ?? remainingWorkOrders[0];
@@ -55,6 +56,14 @@ export default function DailySummary({ today, day, workOrders }) {
           </AppText>
         )}
       </Row>
+      {openTimeEntry && isStaleTimeEntry(openTimeEntry, now) && (
+        <NoticeBanner
+          isInset
+          icon="clock-alert-outline"
+          message={t('myDay.staleEntry')}
+          onPress={() => applyEntryAction(openTimeEntry, 'clock_out')}
+        />
+      )}
       {openTimeEntry && (
         <RunningClockCard timeEntry={openTimeEntry}>
           <Divider />
@@ -64,6 +73,7 @@ export default function DailySummary({ today, day, workOrders }) {
             subtitle={t('myDay.openClock')}
             onPress={openRunningEntry}
           />
+          {openTimeEntry.entryType === 'travel' && workOrder && <ArrivalTextButton workOrder={workOrder} />}
           <RunningClockButtons timeEntry={openTimeEntry} />
         </RunningClockCard>
       )}

@@ -5,27 +5,14 @@ import AppButton from '@components/atoms/AppButton';
 import ActionBar from '@components/molecules/ActionBar';
 import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
-import { useWorkOrderCompletion } from '@hooks/useWorkOrderCompletion';
 import { transitionWorkOrder } from '@repositories/workOrders';
+import CompleteButton from './CompleteButton';
 
 export default function StatusActionBar({ workOrder }) {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const [runAction] = useConfirmedAction();
-  const { completeWorkOrder, checklistWarning, isClockedIn } = useWorkOrderCompletion(workOrder);
-  const message = [t('complete.message'), checklistWarning].filter(Boolean).join('\n\n');
-
-  async function completeAndOpenClock() {
-    await completeWorkOrder();
-    if (isClockedIn) navigation.navigate('Clock');
-  }
-
-  const confirmCompletion = () =>
-    runAction({
-      confirmation: { title: t('complete.title'), message, confirmLabel: t('complete.label') },
-      action: completeAndOpenClock,
-    });
 
   const reopenWorkOrder = () =>
     runAction({ action: () => transitionWorkOrder(workspace, workOrder, 'reopen'), successMessage: t('reopen.done') });
@@ -33,7 +20,7 @@ export default function StatusActionBar({ workOrder }) {
   return (
     <ActionBar>
       {isWorkOrderOpen(workOrder) ? (
-        <AppButton icon="check" label={t('complete.label')} onPress={confirmCompletion} />
+        <CompleteButton workOrder={workOrder} onClockRunning={() => navigation.navigate('Clock')} />
       ) : (
         <AppButton variant="outlined" icon="restore" label={t('reopen.label')} onPress={reopenWorkOrder} />
       )}
