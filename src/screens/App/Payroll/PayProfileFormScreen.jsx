@@ -49,12 +49,15 @@ function HintedCard({ title, hint, children }) {
   );
 }
 
+/** The route parameter `addsRate` starts the form with an empty rate to fill in. */
 export default function PayProfileFormScreen({ navigation, route }) {
   const { t } = useTranslation('payroll');
   const workspace = useWorkspace();
   const today = useToday();
   const member = useInitialRecord('members', route.params.memberId);
   const payProfile = useInitialRecord('payProfiles', member.id) ?? EMPTY_PAY_PROFILE;
+  const createRate = () => ({ effectiveFrom: today, hourlyRate: '' });
+  const rates = route.params.addsRate ? [...payProfile.rates, createRate()] : payProfile.rates;
 
   async function savePayProfile(fields, changedFields) {
     await updatePayProfile(workspace, member.id, buildPayProfileChanges(changedFields));
@@ -65,7 +68,7 @@ export default function PayProfileFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={member.name}
-      initialValues={getInitialValues(payProfile, today)}
+      initialValues={getInitialValues({ ...payProfile, rates }, today)}
       schema={payProfileFormSchema}
       onSubmit={savePayProfile}
     >
@@ -75,7 +78,7 @@ export default function PayProfileFormScreen({ navigation, route }) {
           maxCount={MAX_RATE_COUNT}
           addLabel={t('rates.add')}
           getRemoveLabel={(number) => t('rates.remove', { number })}
-          createItem={() => ({ effectiveFrom: today, hourlyRate: '' })}
+          createItem={createRate}
         >
           {(itemName) => <RateFields name={itemName} />}
         </ArrayField>

@@ -25,7 +25,7 @@ export default function PayrollRunNotices({ preview, onChangePeriodStart }) {
     })),
     ...unratedMemberIds.map((memberId) => ({
       message: t('run.notices.noRate', { name: getName(memberId) }),
-      onPress: () => navigate('PayProfile', { memberId }),
+      onPress: () => navigate('PayProfileForm', { memberId, addsRate: true }),
     })),
     earliestExcludedDate && {
       message: t('run.notices.earlierHours', { date: formatDate(earliestExcludedDate) }),
