@@ -171,3 +171,18 @@ test('"Won\'t bill" removes a work order from the uninvoiced list', async () => 
 
   await expectText('Recent jobs are all invoiced');
 });
+
+test('accepted estimates with no work order, and draft invoices, need attention', async () => {
+  const owner = await createOwner(server);
+  await createInvoice(owner);
+  await createSentEstimate(owner);
+  const { id, revisionId } = await createSentEstimate(owner);
+  await owner.post(`/financial-docs/${id}/accept?expectedRevisionId=${revisionId}`);
+  await launchSignedIn(server, owner);
+
+  await expectText('1 draft');
+  await tapButton(/Accepted but not scheduled/);
+
+  await expectText(/Estimate #2/);
+  await expectNoText(/Estimate #1/);
+});

@@ -13,6 +13,7 @@ import { countOpenReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { useListOpener } from './useListOpener';
 import { useUninvoicedCutoff } from './useUninvoicedCutoff';
+import { useUnscheduledEstimates } from './useUnscheduledEstimates';
 
 function useOpenEntryAlerts(openTimeEntries) {
   const { t } = useTranslation('dashboard');
@@ -45,12 +46,19 @@ function useCountAlerts(uninvoicedCount) {
   const openList = useListOpener();
   const member = useCurrentMember();
   const today = useToday();
+  const financialDocs = useRecords('financialDocs');
   const alerts = [
     {
       id: 'reviews',
       icon: 'timer-alert-outline',
       count: useRecordSelector(countOpenReviews),
       onPress: () => openList('TeamPayroll', 'reviews'),
+    },
+    {
+      id: 'estimates',
+      icon: 'clipboard-plus-outline',
+      count: useUnscheduledEstimates().length,
+      onPress: () => navigation.navigate('UnscheduledEstimates'),
     },
     {
       id: 'workOrders',
@@ -65,9 +73,15 @@ function useCountAlerts(uninvoicedCount) {
       onPress: () => navigation.navigate('OlderUninvoiced'),
     },
     {
+      id: 'drafts',
+      icon: 'file-edit-outline',
+      count: financialDocs.filter(({ type, status }) => type === 'invoice' && status === 'draft').length,
+      onPress: () => openList('FinancialDocList', 'draftInvoices'),
+    },
+    {
       id: 'invoices',
       icon: 'cash-clock',
-      count: useRecords('financialDocs').filter((financialDoc) => isOverdueInvoice(financialDoc, today)).length,
+      count: financialDocs.filter((financialDoc) => isOverdueInvoice(financialDoc, today)).length,
       onPress: () => openList('FinancialDocList', 'overdue'),
     },
     {

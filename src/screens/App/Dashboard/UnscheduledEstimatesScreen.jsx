@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import RecordList from '@components/organisms/RecordList';
+import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { sortNewestFirst } from '@repositories/financialDocs';
+import FinancialDocCard from '@screens/App/FinancialDocs/FinancialDocCard';
+import { useUnscheduledEstimates } from './useUnscheduledEstimates';
+
+export default function UnscheduledEstimatesScreen() {
+  const { t } = useTranslation('dashboard', { keyPrefix: 'views.unscheduledEstimates' });
+  const estimates = sortNewestFirst(useUnscheduledEstimates());
+  return (
+    <WorkspaceScreen title={t('title')}>
+      <RecordList
+        data={estimates}
+        emptyState={{ icon: 'clipboard-check-outline', title: t('emptyTitle'), message: t('emptyMessage') }}
+        renderItem={({ item }) => <FinancialDocCard financialDoc={item} />}
+      />
+    </WorkspaceScreen>
+  );
+}
