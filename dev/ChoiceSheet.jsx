@@ -1,4 +1,4 @@
-import { lightColors } from '@themes/colors';
+import { lightPalette } from '@themes/colors';
 import { fontSizes, radii, spacing } from '@themes/metrics';
 import { createObservable } from '@utils/observable';
 import { useSyncExternalStore } from 'react';
@@ -37,16 +37,16 @@ export default function ChoiceSheet() {
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, backgroundColor: lightColors.backdrop },
+  backdrop: { flex: 1, backgroundColor: lightPalette.backdrop },
   sheet: {
     padding: spacing.xl,
     paddingBottom: spacing.xxxl,
-    backgroundColor: lightColors.surface,
+    backgroundColor: lightPalette.surface,
     borderTopLeftRadius: radii.card,
     borderTopRightRadius: radii.card,
   },
-  title: { marginBottom: spacing.sm, fontSize: fontSizes.title, fontWeight: '700', color: lightColors.text },
+  title: { marginBottom: spacing.sm, fontSize: fontSizes.title, fontWeight: '700', color: lightPalette.text },
   option: { paddingVertical: spacing.sm },
-  name: { fontSize: fontSizes.heading, color: lightColors.text },
-  description: { fontSize: fontSizes.label, color: lightColors.secondaryText },
+  name: { fontSize: fontSizes.heading, color: lightPalette.text },
+  description: { fontSize: fontSizes.label, color: lightPalette.secondaryText },
 });

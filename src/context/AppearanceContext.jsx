@@ -3,7 +3,7 @@ import { useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { i18n, LANGUAGE_NAMES } from '@i18n/translations';
 import { createJsonStorage } from '@services/storage/jsonStorage';
-import { darkColors, lightColors } from '@themes/colors';
+import { darkPalette, lightPalette } from '@themes/colors';
 import { createPaperTheme } from '@themes/libraryThemes';
 import { useServices } from './ServicesContext';
 
@@ -50,7 +50,7 @@ export function AppearanceProvider({ children }) {
       setPreferences(nextPreferences);
     }
 
-    return { preferences, updatePreferences, isDark, colors: isDark ? darkColors : lightColors };
+    return { preferences, updatePreferences, isDark, colors: isDark ? darkPalette : lightPalette };
   }, [preferences, systemTheme, storage, regionSettings]);
 
   return appearance && <AppearanceContext value={appearance}>{children}</AppearanceContext>;

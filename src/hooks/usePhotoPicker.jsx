@@ -31,7 +31,7 @@ export function usePhotoPicker({
   const requestConfirmation = useConfirmation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
-  async function handleError(error) {
+  async function handlePickerError(error) {
     if (error.code !== 'camera_denied') {
       showErrorToast(error);
       return;
@@ -47,7 +47,7 @@ export function usePhotoPicker({
   const [pickFrom, isPicking] = useAsyncAction(async (pickPhotos) => {
     const photos = await runPicker(pickPhotos);
     if (photos.length > 0) await onPick(photos);
-  }, handleError);
+  }, handlePickerError);
 
   const choosePhotos = () => photoPicker.choosePhotos({ maxCount, keepsTransparency });
   const sources = [

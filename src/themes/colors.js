@@ -18,7 +18,7 @@ const sharedColors = {
 };
 
 // A tone colors a status: `strong` for stripes and icons on a surface, `text` on `background` for badges and banners.
-export const lightColors = {
+export const lightPalette = {
   ...sharedColors,
   primary: brandColors.navy,
   onPrimary: '#FFFFFF',
@@ -46,7 +46,7 @@ export const lightColors = {
   },
 };
 
-export const darkColors = {
+export const darkPalette = {
   ...sharedColors,
   primary: '#5B9BD8',
   onPrimary: '#04182B',

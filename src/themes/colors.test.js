@@ -1,4 +1,4 @@
-import { darkColors, lightColors } from './colors';
+import { darkPalette, lightPalette } from './colors';
 
 function getLuminance(hexColor) {
   const [red, green, blue] = hexColor.match(/[\dA-F]{2}/g).map((digits) => {
@@ -13,7 +13,7 @@ function getContrastRatio(colorPair) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
-test.each(Object.entries({ lightColors, darkColors }))('text in %s has a contrast of 4.5 or more', (name, colors) => {
+test.each(Object.entries({ lightPalette, darkPalette }))('text in %s has a contrast of 4.5 or more', (name, colors) => {
   const statusColors = [colors.success, colors.warning, colors.danger];
   const textColors = [colors.text, colors.secondaryText, colors.primary, ...statusColors];
   const colorPairs = [

@@ -60,10 +60,10 @@ export function openDatabase(databaseUrl, logger) {
 
   const events = createEventPublisher(pool, logger);
 
-  async function closeDatabase() {
+  async function closeConnections() {
     await events.flushEvents();
     await pool.end();
   }
 
-  return { db: createHandle(pool), pool, events, runTransaction, close: closeDatabase };
+  return { db: createHandle(pool), pool, events, runTransaction, close: closeConnections };
 }

@@ -11,7 +11,7 @@ export default function PickerButton({ label, text, icon = 'chevron-down', error
   const styles = useStyles(buildStyles);
   const labelColor = error ? 'danger' : 'secondaryText';
 
-  function handlePress() {
+  function openPicker() {
     Keyboard.dismiss();
     onPress();
   }
@@ -22,7 +22,7 @@ export default function PickerButton({ label, text, icon = 'chevron-down', error
         aria-label={label}
         aria-valuetext={text}
         style={[styles.field, error && styles.invalidField]}
-        onPress={handlePress}
+        onPress={openPicker}
       >
         {Boolean(text) && (
           <AppText

@@ -14,7 +14,7 @@ import { useOwnerPhotos } from '@hooks/useOwnerPhotos';
 import { usePhotoPicker } from '@hooks/usePhotoPicker';
 import { translateError } from '@i18n/translations';
 import { attachFiles, deleteMedia, pickPhotosForTarget } from '@repositories/media';
-import { lightColors } from '@themes/colors';
+import { lightPalette } from '@themes/colors';
 import { radii } from '@themes/metrics';
 
 export default function LogoCard() {
@@ -64,5 +64,5 @@ export default function LogoCard() {
 
 // The logo is printed on white paper, so its preview has a light background in both themes.
 const styles = StyleSheet.create({
-  logo: { height: 96, borderRadius: radii.control, backgroundColor: lightColors.surface },
+  logo: { height: 96, borderRadius: radii.control, backgroundColor: lightPalette.surface },
 });
