@@ -129,13 +129,15 @@ test("a work order made from an estimate has the estimate's client, and no clien
 });
 
 test.each([
-  ['Billed per visit (estimate: $37.00)', { price: '37.00', taxable: false, billable: true }],
+  ['Billed per visit', { price: '37.00', taxable: false, billable: true }],
   ['Included in the estimate', { price: null, billable: false }],
 ])('a series made from an estimate applies "%s" to its later visits', async (optionName, expectedVisit) => {
   const { owner } = await openSentEstimate();
   await tapMenuItem('Create work order');
   await selectOption('Lead', 'Maya Ortiz');
   await selectOption('Repeat', 'Every month');
+  await tapButton('Save');
+  await expectText('Choose one.');
 
   await selectOption('Price of later visits', optionName);
   await tapButton('Save');

@@ -2,14 +2,12 @@ import { convertRateToPercent, isPositiveAmount, subtractAmounts } from '@trucks
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import SelectField from '@components/organisms/SelectField';
-import { useFormatter } from '@context/FormatterContext';
 import { useRecordSelector } from '@hooks/useRecords';
 import { getInvoiceSettings } from '@repositories/invoiceSettings';
 
 /** Asks whether `estimate` prices one visit or the whole series. It has no default, because either guess misbills. */
 export default function LaterVisitBillingField({ estimate }) {
   const { t } = useTranslation('workOrders', { keyPrefix: 'laterVisitBilling' });
-  const { formatMoney } = useFormatter();
   const { values, setValues } = useFormikContext();
   const taxPercent = useRecordSelector((view) => convertRateToPercent(getInvoiceSettings(view).taxRate));
   if (values.repeat === 'none') return null;
@@ -28,7 +26,7 @@ export default function LaterVisitBillingField({ estimate }) {
       label={t('label')}
       hint={values.laterVisitBilling === 'perVisit' && isTaxRateChanged ? t('taxHint', { taxPercent }) : undefined}
       options={[
-        { value: 'perVisit', label: t('perVisit', { price: formatMoney(price) }) },
+        { value: 'perVisit', label: t('perVisit') },
         { value: 'included', label: t('included') },
       ]}
       onChange={selectBilling}

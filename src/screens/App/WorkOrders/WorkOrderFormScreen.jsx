@@ -69,7 +69,7 @@ export default function WorkOrderFormScreen({ navigation, route }) {
     <FormScreen
       title={workOrder ? t('edit') : t('new')}
       initialValues={workOrder ? getEditableValues(workOrder) : newValues}
-      schema={createWorkOrderSchema(timeZone)}
+      schema={createWorkOrderSchema(timeZone, { hasEstimate: Boolean(estimate) })}
       onSubmit={saveWorkOrder}
     >
       <WorkOrderFields isClientFixed={Boolean(estimate)} repeatFields={!workOrder?.seriesId && repeatFields} />

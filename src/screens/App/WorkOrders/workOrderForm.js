@@ -16,15 +16,17 @@ import {
 const DEFAULT_DURATION_HOURS = 2;
 const SCHEDULE_FIELDS = ['start', 'end', 'leadId', 'helperIds', 'repeat', 'repeatUntil'];
 
-export function createWorkOrderSchema(timeZone) {
+export function createWorkOrderSchema(timeZone, { hasEstimate = false } = {}) {
   return object({
     title: createRequiredTextSchema(),
     clientId: createChoiceSchema(),
     address: createTextSchema(MAX_ADDRESS_LENGTH),
     end: createEndInstantSchema(),
     repeatUntil: createRepeatUntilSchema(timeZone),
-    // Only the form for an estimate has this field; see LaterVisitBillingField.
-    laterVisitBilling: string().when('repeat', { is: 'none', otherwise: () => createChoiceSchema().optional() }),
+    laterVisitBilling: string().when('repeat', {
+      is: (repeat) => hasEstimate && repeat !== 'none',
+      then: createChoiceSchema,
+    }),
     leadId: createChoiceSchema(),
     price: createMoneySchema(),
     notes: createTextSchema(MAX_TEXT_LENGTH),
