@@ -11,7 +11,6 @@ const NEW_DRAFT_FIELDS = {
   status: 'draft',
   issueDate: null,
   dueDate: null,
-  portalToken: null,
   payments: [],
   workOrderIds: [],
 };

@@ -9,6 +9,7 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
  * @param {string} definition.name Key of the entity in a sync response.
  * @param {import('drizzle-orm/pg-core').PgTable} definition.table
  * @param {import('zod').ZodObject} definition.schema Only the columns that it names are selected.
+ * @param {import('zod').ZodObject} [definition.syncSchema] `schema` without the columns that no screen reads.
  * @param {Record<string, import('drizzle-orm').SQL>} [definition.computedColumns]
  * @param {(memberId: unknown, companyId: unknown) => import('drizzle-orm').SQL} [definition.getEmployeeCondition]
  *   Matches the rows that an employee may see; none by default. The ids may be placeholders. A subquery must filter
@@ -17,21 +18,39 @@ import { and, eq, getTableColumns, sql } from 'drizzle-orm';
  *   `getEmployeeCondition`, but applies to admins too; all rows by default.
  * @param {(cutoff: unknown, companyId: unknown) => import('drizzle-orm').SQL} [definition.getWorkingSetCondition]
  *   Matches the rows that a reset sends; all by default. `cutoff` is an instant or its placeholder.
+ * @param {import('drizzle-orm').SQL} [definition.adminSyncCondition] Matches the rows that an admin's pull sends; all by
+ *   default.
  * @param {(row: object, member: object | null) => object} [definition.toRecord] Derives and redacts fields.
  */
 export function defineEntity({
   name,
   table,
   schema,
+  syncSchema = schema,
   computedColumns,
   getEmployeeCondition = () => sql`false`,
   getMemberCondition,
   getWorkingSetCondition = () => sql`true`,
+  adminSyncCondition,
   toRecord = (row) => row,
 }) {
-  const exposedColumns = Object.entries(getTableColumns(table)).filter(([field]) => field in schema.shape);
-  const columns = { ...Object.fromEntries(exposedColumns), ...computedColumns };
-  return { name, table, schema, columns, getEmployeeCondition, getMemberCondition, getWorkingSetCondition, toRecord };
+  function pickColumns({ shape }) {
+    const exposedColumns = Object.entries(getTableColumns(table)).filter(([field]) => field in shape);
+    return { ...Object.fromEntries(exposedColumns), ...computedColumns };
+  }
+  return {
+    name,
+    table,
+    schema,
+    columns: pickColumns(schema),
+    syncSchema,
+    syncColumns: pickColumns(syncSchema),
+    getEmployeeCondition,
+    getMemberCondition,
+    getWorkingSetCondition,
+    adminSyncCondition,
+    toRecord,
+  };
 }
 
 /** A null `member` is the server acting for itself, which is unrestricted. */

@@ -1,14 +1,11 @@
-import { and, gte, isNull, ne, or, sql } from 'drizzle-orm';
+import { gte, isNotNull, isNull, or, sql } from 'drizzle-orm';
 import { defineEntity } from '../../db/entity.js';
 import { calendarEventSchema } from './schemas.js';
 import { calendarEvents } from './tables.js';
 
 /** Matches the events that may have an occurrence that ends after `instant`. */
 export function mayEndAfter(instant) {
-  const { start, end, repeat, repeatUntil } = calendarEvents;
-  // Two days cover any start time on repeatUntil, in any time zone.
-  const latestEnd = sql`(${repeatUntil}::timestamptz + interval '2 days' + (${end} - ${start}))`;
-  return or(gte(end, instant), and(ne(repeat, 'none'), or(isNull(repeatUntil), gte(latestEnd, instant))));
+  return gte(calendarEvents.latestEnd, instant);
 }
 
 export const calendarEventEntity = defineEntity({
@@ -17,4 +14,6 @@ export const calendarEventEntity = defineEntity({
   schema: calendarEventSchema,
   getEmployeeCondition: () => sql`true`,
   getWorkingSetCondition: mayEndAfter,
+  // An admin's calendar shows the work order itself. A tombstone still removes an older event that the list route sent.
+  adminSyncCondition: or(isNull(calendarEvents.workOrderId), isNotNull(calendarEvents.deletedAt)),
 });

@@ -4,6 +4,10 @@ import { instantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { workOrders } from '../workOrders/tables.js';
 
+// No occurrence ends later. Two days cover any start time on repeat_until, in any time zone.
+const latestEndSql = sql`case when repeat = 'none' then "end"
+  else coalesce((repeat_until + 2 + ("end" - start)) at time zone 'UTC', 'infinity') end`;
+
 export const calendarEvents = defineTenantTable(
   'calendar_events',
   {
@@ -19,14 +23,13 @@ export const calendarEvents = defineTenantTable(
     memberIds: jsonb().notNull(),
     notes: text().notNull(),
     workOrderId: uuid(),
+    latestEnd: instantColumn().generatedAlwaysAs(latestEndSql),
   },
   (table) => [
     defineTenantReference('calendar_events_work_order_fk', table, 'workOrderId', workOrders),
     index('calendar_events_work_order_fk_index').on(table.companyId, table.workOrderId),
-    index('calendar_events_start_index').on(table.companyId, table.start, table.id),
-    index('calendar_events_end_index').on(table.companyId, table.end),
-    index('calendar_events_repeating_index')
-      .on(table.companyId)
-      .where(sql`repeat <> 'none'`),
+    // With latestEnd, a range skips earlier events without reading their rows.
+    index('calendar_events_start_index').on(table.companyId, table.start, table.id, table.latestEnd),
+    index('calendar_events_latest_end_index').on(table.companyId, table.latestEnd),
   ],
 );

@@ -81,3 +81,21 @@ test("one call updates the events of all the company's matching work orders", as
 
   expect(await pullEvents()).toMatchObject([{ title: 'Rain day' }, { title: 'Rain day' }]);
 });
+
+test("an admin's pull has the work order instead of its event", async () => {
+  const { owner, workOrder } = await createCrew(createTestApp());
+
+  const { calendarEvents, workOrders } = await createSyncReplica(owner).pull();
+
+  expect(Object.keys(workOrders)).toEqual([workOrder.id]);
+  expect(calendarEvents).toBeUndefined();
+});
+
+test("an admin's pull has the tombstone of a deleted work order's event", async () => {
+  const { owner, workOrder } = await createCrew(createTestApp());
+  const { cursor } = await owner.get('/sync');
+
+  await owner.delete(`/work-orders/${workOrder.id}`);
+
+  expect((await owner.get(`/sync?cursor=${cursor}`)).deletedIds.calendarEvents).toEqual([workOrder.id]);
+});

@@ -42,6 +42,7 @@ export const financialDocEntity = defineEntity({
   name: 'financialDocs',
   table: financialDocs,
   schema: financialDocSchema,
+  syncSchema: financialDocSchema.omit({ portalToken: true }),
   computedColumns,
   getWorkingSetCondition: (cutoff, companyId) =>
     or(

@@ -13,6 +13,7 @@ export const mediaEntity = defineEntity({
   name: 'media',
   table: media,
   schema: mediaSchema,
+  syncSchema: mediaSchema.omit({ key: true }),
   getEmployeeCondition: (memberId, companyId) =>
     matchByOwnerType((definition) => definition.getEmployeeCondition(memberId, companyId)),
   getWorkingSetCondition: (cutoff, companyId) =>

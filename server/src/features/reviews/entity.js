@@ -1,4 +1,4 @@
-import { isNotNull } from 'drizzle-orm';
+import { gte, isNotNull } from 'drizzle-orm';
 import { defineEntity } from '../../db/entity.js';
 import { reviewSchema } from './schemas.js';
 import { reviews } from './tables.js';
@@ -8,4 +8,5 @@ export const reviewEntity = defineEntity({
   table: reviews,
   schema: reviewSchema,
   computedColumns: { verified: isNotNull(reviews.invoiceId) },
+  getWorkingSetCondition: (cutoff) => gte(reviews.createdAt, cutoff),
 });

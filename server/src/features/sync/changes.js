@@ -26,11 +26,12 @@ function buildChangedRowsQuery(db, { entityIndex, isRestricted, isReset }) {
   const entity = syncedEntities[entityIndex];
   const { table } = entity;
   return db
-    .select({ ...entity.columns, syncVersion: table.syncVersion, isTombstone: sql`${table.deletedAt} is not null` })
+    .select({ ...entity.syncColumns, syncVersion: table.syncVersion, isTombstone: sql`${table.deletedAt} is not null` })
     .from(table)
     .where(
       and(
         getVisibilityCondition(entity, getPlaceholderViewer(isRestricted)),
+        isRestricted ? undefined : entity.adminSyncCondition,
         sql`(${table.syncVersion}, ${table.id}) > (${placeholder('lastVersion')}, ${placeholder('lastId')})`,
         isReset
           ? and(isNull(table.deletedAt), entity.getWorkingSetCondition(placeholder('cutoff'), placeholder('companyId')))

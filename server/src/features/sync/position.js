@@ -34,7 +34,9 @@ const positionSchema = z.object({
     .optional(),
 });
 
-const recordFormat = JSON.stringify(syncedEntities.map(({ name, schema }) => [name, Object.keys(schema.shape)]));
+const recordFormat = JSON.stringify(
+  syncedEntities.map(({ name, syncSchema }) => [name, Object.keys(syncSchema.shape)]),
+);
 
 const selectSyncHead = definePreparedQuery((db) =>
   db

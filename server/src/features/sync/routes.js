@@ -7,7 +7,7 @@ import { syncedEntities } from './entities.js';
 import { listMissingKeys } from './missingKeys.js';
 import { getSyncPage } from './service.js';
 
-const recordListSchemas = Object.fromEntries(syncedEntities.map(({ name, schema }) => [name, z.array(schema)]));
+const recordListSchemas = Object.fromEntries(syncedEntities.map(({ name, syncSchema }) => [name, z.array(syncSchema)]));
 
 const syncPageSchema = z
   .object({

@@ -15,6 +15,15 @@ test("an employee cannot read a crewmate's entry", async () => {
   expect((await lead.get('/time-entries')).items).toEqual([]);
 });
 
+test('coordinates are rounded to five decimals', async () => {
+  const { helper, workOrder } = await createCrew(createTestApp());
+  const location = { lat: 45.433021203429746, lng: -122.47836659179023, accuracy: 16 };
+
+  const { body } = await createClockActionSender(helper, workOrder.id)('clock_in', '08:00', { location });
+
+  expect(body.clockInLoc).toEqual({ lat: 45.43302, lng: -122.47837, accuracy: 16 });
+});
+
 const getInstant = (time) => `2027-03-01T${time}:00.000Z`;
 const createBreak = (start, end) => ({ start: getInstant(start), end: getInstant(end) });
 

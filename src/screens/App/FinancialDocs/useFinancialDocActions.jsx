@@ -33,7 +33,7 @@ export function useFinancialDocActions(financialDoc) {
   const [runAction, isRunning] = useConfirmedAction();
   const [isMethodSheetOpen, setIsMethodSheetOpen] = useState(false);
 
-  const { id, type, status, invoiceId, portalToken, balanceDue } = financialDoc;
+  const { id, type, status, invoiceId, issueDate, balanceDue } = financialDoc;
   const hasLines = financialDoc.lines.length > 0;
   const canSend = hasLines && status !== 'void';
   const canPay = hasLines && canReceivePayment(financialDoc);
@@ -87,7 +87,7 @@ export function useFinancialDocActions(financialDoc) {
       defineAction('delete-outline', 'common:delete', deleteAndLeave, {
         confirmation: {
           title: t('delete.title', { name: getFinancialDocName(financialDoc) }),
-          message: t(portalToken ? 'delete.sentMessage' : 'common:cannotUndo'),
+          message: t(issueDate ? 'delete.sentMessage' : 'common:cannotUndo'),
         },
         successMessage: t('delete.done'),
       }),

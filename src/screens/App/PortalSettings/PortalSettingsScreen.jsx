@@ -4,6 +4,7 @@ import ListHeading from '@components/molecules/ListHeading';
 import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useCompany } from '@hooks/useMembership';
+import { useOlderRecords } from '@hooks/useOlderRecords';
 import { useRecords } from '@hooks/useRecords';
 import { spacing } from '@themes/metrics';
 import { sortByKey } from '@utils/collections';
@@ -15,6 +16,7 @@ export default function PortalSettingsScreen() {
   const { t } = useTranslation('portalSettings');
   const company = useCompany();
   const reviews = sortByKey(useRecords('reviews'), (review) => review.createdAt, { isDescending: true });
+  const olderRecords = useOlderRecords({ entityName: 'reviews', path: '/reviews', loadsAutomatically: true });
 
   const header = (
     <View style={styles.header}>
@@ -28,6 +30,7 @@ export default function PortalSettingsScreen() {
     <WorkspaceScreen title={t('title')}>
       <RecordList
         data={reviews}
+        olderRecords={olderRecords}
         ListHeaderComponent={header}
         emptyState={{
           icon: 'star-outline',
