@@ -131,6 +131,7 @@ test.each([
 
 test.each([
   ['rows', `Name${'\nJ'.repeat(2_000_000)}`],
+  ['cells', `Name${'\nJ,J,J,J'.repeat(500_000)}`],
   ['columns', `Name${',J'.repeat(2_000_000)}\nJo`],
 ])('an import with millions of %s is refused before its cells are converted', async (dimension, text) => {
   const response = await sendImport(owner, text);

@@ -1,4 +1,4 @@
-import { MAX_IMPORT_FILE_BYTES } from '@truckside/domain/imports';
+import { MAX_IMPORT_FILE_BYTES, MAX_IMPORT_ROW_COUNT } from '@truckside/domain/imports';
 import { unzipSync } from 'fflate';
 import { fileTypeFromBuffer } from 'file-type';
 import iconv from 'iconv-lite';
@@ -14,6 +14,9 @@ const ENCODINGS = ['utf-8', 'utf-16', 'utf-16le', 'utf-16be', 'windows-1252'];
 const ASCII_UPPER_A = 0x41;
 const ASCII_LOWER_Z = 0x7a;
 const SEPARATORS = [',', ';', '\t', '|'];
+const LINE_BREAK_PATTERN = /\r{0,2}\n|\r/g;
+// Fast mode splits the whole text into lines first, even for a preview.
+const PARSER_OPTIONS = { newline: '\n', fastMode: false };
 // Excel hides this first line, so it has no row number.
 const SEPARATOR_HINT_PATTERN = /^sep=.\n/i;
 // file-type reports a large workbook as a plain ZIP when its content types are in a late entry.
@@ -24,6 +27,10 @@ const MAX_UNPACKED_BYTES = 100_000_000;
 // An export may be padded with empty cells up to Excel's limits, and its last line break adds a row.
 const MAX_SHEET_ROW_COUNT = 1_048_576 + 1;
 const MAX_SHEET_COLUMN_COUNT = 16_384;
+const SEPARATED_CELL_SOURCE = `[^${SEPARATORS.join('')}\r\n]*[${SEPARATORS.join('')}]`;
+const WIDE_LINE_PATTERN = new RegExp(`(?:^|[\r\n])(?:${SEPARATED_CELL_SOURCE}){${MAX_SHEET_COLUMN_COUNT}}`);
+// Titles, repeated headers and footers have values too, but do not count as imported rows.
+const MAX_FILLED_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT;
 const SPREADSHEET_PRECISION = 15;
 
 function convertCellToText(value) {
@@ -39,12 +46,15 @@ function convertCellToText(value) {
     .trim();
 }
 
+function createSheetSizeError() {
+  const limits = `${MAX_SHEET_ROW_COUNT} rows, ${MAX_FILLED_ROW_COUNT} rows with values or ${MAX_SHEET_COLUMN_COUNT} columns`;
+  return new ApiError(413, 'import_too_large', `The sheet exceeds ${limits}`);
+}
+
 /** Converting millions of cells takes seconds, so a sheet that is far past the import limits is refused first. */
 function convertRowsToText(rows) {
-  if (rows.length > MAX_SHEET_ROW_COUNT || rows.some((row) => row.length > MAX_SHEET_COLUMN_COUNT)) {
-    const message = `The sheet exceeds ${MAX_SHEET_ROW_COUNT} rows or ${MAX_SHEET_COLUMN_COUNT} columns`;
-    throw new ApiError(413, 'import_too_large', message);
-  }
+  if (rows.length > MAX_SHEET_ROW_COUNT || rows.some((row) => row.length > MAX_SHEET_COLUMN_COUNT))
+    throw createSheetSizeError();
   return rows.map((row) => row.map(convertCellToText));
 }
 
@@ -85,20 +95,40 @@ function decodeText(bytes) {
   return iconv.decode(bytes, encoding);
 }
 
-function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
-  const text = decodeText(bytes)
-    .replace(/\r{1,2}\n|\r/g, '\n')
-    .replace(SEPARATOR_HINT_PATTERN, '');
-  const parseText = (options) => Papa.parse(text, { newline: '\n', ...options });
-  // Papa's own guess is misled by a title line, so the separator is the one that yields the most known column names.
-  const scores = SEPARATORS.map((delimiter) => scoreRows(parseText({ delimiter, preview: searchedRowCount }).data));
-  const separator = SEPARATORS[scores.indexOf(Math.max(...scores))];
-  const { data, errors } = parseText({ delimiter: separator, preview: MAX_SHEET_ROW_COUNT + 1 });
-  if (errors.length > 0) {
-    const fields = { rowNumber: String(errors[0].row + 1) };
-    throw new ApiError(422, 'import_broken_quote', `Row ${fields.rowNumber} has an unbalanced quote`, { fields });
+/** Scans `text` without splitting it, because millions of lines or cells take hundreds of megabytes. */
+function assertTextSize(text) {
+  const lineBreakPattern = new RegExp(LINE_BREAK_PATTERN);
+  let lineCount = 1;
+  while (lineBreakPattern.test(text)) lineCount += 1;
+  if (lineCount > MAX_SHEET_ROW_COUNT || WIDE_LINE_PATTERN.test(text)) throw createSheetSizeError();
+}
+
+function parseRows(text, delimiter) {
+  const rows = [];
+  let filledRowCount = 0;
+  function addRow({ data: cells, errors }) {
+    rows.push(cells);
+    if (errors.length > 0) {
+      const fields = { rowNumber: String(rows.length) };
+      throw new ApiError(422, 'import_broken_quote', `Row ${fields.rowNumber} has an unbalanced quote`, { fields });
+    }
+    if (cells.some((cell) => cell.trim())) filledRowCount += 1;
+    if (filledRowCount > MAX_FILLED_ROW_COUNT) throw createSheetSizeError();
   }
-  return { name: null, rows: convertRowsToText(data) };
+  Papa.parse(text, { ...PARSER_OPTIONS, delimiter, step: addRow });
+  return rows;
+}
+
+function readDelimitedText(bytes, { searchedRowCount, scoreRows }) {
+  const decodedText = decodeText(bytes);
+  assertTextSize(decodedText);
+  const text = decodedText.replace(LINE_BREAK_PATTERN, '\n').replace(SEPARATOR_HINT_PATTERN, '');
+  const parseTopRows = (delimiter) =>
+    Papa.parse(text, { ...PARSER_OPTIONS, delimiter, preview: searchedRowCount }).data;
+  // Papa's own guess is misled by a title line, so the separator is the one that yields the most known column names.
+  const scores = SEPARATORS.map((delimiter) => scoreRows(parseTopRows(delimiter)));
+  const separator = SEPARATORS[scores.indexOf(Math.max(...scores))];
+  return { name: null, rows: convertRowsToText(parseRows(text, separator)) };
 }
 
 /**
