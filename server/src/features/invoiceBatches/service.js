@@ -20,10 +20,9 @@ const isLinkedDocument = and(
 // A scalar subquery, so that the planner cannot join every link and document after a large batch.
 const linkedStatus = sql`(select ${financialDocs.status} from ${financialDocs} where ${isLinkedDocument})`;
 // An estimate has its own discount and tax rate, so its work is billed by converting it.
-const hasEstimate = hasChildRowWhere(
-  workOrderLinks,
-  and(eq(workOrderLinks.financialDocType, 'estimate'), ne(linkedStatus, 'declined')),
-);
+const isEstimateLink = and(eq(workOrderLinks.financialDocType, 'estimate'), ne(linkedStatus, 'declined'));
+// Scalar too, so that the planner cannot hash every estimate in the company's history.
+const hasEstimate = sql`(select ${hasChildRowWhere(workOrderLinks, isEstimateLink)})`;
 const isBillable = and(isNotNull(workOrders.price), not(hasEstimate));
 
 function selectUnbilledWorkOrders(context, ...conditions) {
