@@ -13,7 +13,7 @@ import { findOpenTimeEntry } from './timeEntries';
 const recordMutations = defineRecordMutations({
   entityName: 'workOrders',
   path: '/work-orders',
-  defaults: { number: null, status: 'scheduled', lat: null, lng: null, closedAt: null, taxable: true, billable: true },
+  defaults: { number: null, status: 'scheduled', closedAt: null, taxable: true, billable: true },
   contentFields: ['address', 'notes'],
   getLabel: (workOrder) => workOrder.title,
 });

@@ -17,7 +17,7 @@ const sessions = { ...seed.sessions, foreignOwner: foreignSeed.sessions.owner };
 const cases = buildOperationCases(seed);
 const foreignCases = buildOperationCases(foreignSeed);
 const initialChecksums = await getChecksums(seed.company.id);
-const recordsText = JSON.stringify([seed.ownerSyncPage, seed.helperAiDraft]);
+const recordsText = JSON.stringify([seed.ownerSyncPage, seed.helperAiDraft, seed.sentInvoice, seed.sentEstimate]);
 const companyIds = new Set(recordsText.match(UUID_PATTERN));
 
 const rows = operations.flatMap((operation) =>

@@ -4,14 +4,16 @@ import { hasCrewMember, hasParentWorkOrderWhere, isWorkOrderInWorkingSet } from 
 import { workOrderNoteSchema, workOrderSchema } from './schemas.js';
 import { workOrderNotes, workOrders } from './tables.js';
 
+const omitPrice = ({ price, ...sharedFields }) => sharedFields;
+
 export const workOrderEntity = defineEntity({
   name: 'workOrders',
   table: workOrders,
   schema: workOrderSchema,
+  syncSchema: workOrderSchema.omit({ lat: true, lng: true }),
   getEmployeeCondition: hasCrewMember,
   getWorkingSetCondition: isWorkOrderInWorkingSet,
-  toRecord: ({ price, ...sharedFields }, member) =>
-    isRestrictedMember(member) ? sharedFields : { ...sharedFields, price },
+  toRecord: (row, member) => (isRestrictedMember(member) ? omitPrice(row) : row),
 });
 
 /** Defines an entity whose records are visible and cached whenever the work order in their `workOrderId` is. */
