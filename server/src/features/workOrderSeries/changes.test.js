@@ -44,12 +44,13 @@ describe('ending', () => {
   test('takes the removed visits, their events and their notes off the phones', async () => {
     const { owner, path, visits } = await createAprilSeries();
     await owner.post(`/work-orders/${visits[1].id}/notes`, { text: 'Bring the edger.' });
-    const replica = createSyncReplica(owner);
-    await replica.pull();
+    const replicas = [owner, await createEmployee(owner)].map(createSyncReplica);
+    const pullReplicas = () => Promise.all(replicas.map((replica) => replica.pull()));
+    await pullReplicas();
 
     await owner.post(`${path}/end`, { fromDate: '2026-04-07' });
 
-    const { workOrders, calendarEvents, workOrderNotes = {} } = await replica.pull();
+    const [{ workOrders, workOrderNotes = {} }, { calendarEvents }] = await pullReplicas();
     expect([workOrders, calendarEvents, workOrderNotes].map(Object.keys)).toEqual([[visits[0].id], [visits[0].id], []]);
   });
 });
