@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { buildLine, createSentEstimate, createSentInvoice } from '../../server/test/financialDocFixtures';
 import { createOwner } from '../../server/test/fixtures';
-import { createPhoneNumber } from '../../server/test/portalFixtures';
+import { createPhoneNumber, sendReview } from '../../server/test/portalFixtures';
 import {
   expectNoText,
   expectServerItems,
@@ -134,4 +134,20 @@ test('a denied camera offers Settings', async () => {
   await tapButton('Open Settings');
 
   expect(clientPhone.services.openSettings).toHaveBeenCalled();
+});
+
+test('the office hides a review outside the working set', async () => {
+  await sendReview(owner);
+  await server.setCurrentTime('2027-05-01T08:00:00Z');
+  expect((await owner.get('/sync')).records.reviews).toBeUndefined();
+  await launchSignedIn(server, owner);
+  await openDrawerScreen('Team & settings');
+  await tapButton('Client portal');
+
+  await tapButton('Hide review');
+  await expectText('Hide this review?');
+  await tapButton('Hide review');
+
+  await expectServerItems(owner, '/reviews', [{ hidden: true }]);
+  await expectText('Hidden');
 });
