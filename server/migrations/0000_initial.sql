@@ -88,6 +88,8 @@ CREATE TABLE "calendar_events" (
 	"member_ids" jsonb NOT NULL,
 	"notes" text NOT NULL,
 	"work_order_id" uuid,
+	"latest_end" timestamp (3) with time zone GENERATED ALWAYS AS (case when repeat = 'none' then "end"
+  else coalesce((repeat_until + 2 + ("end" - start)) at time zone 'UTC', 'infinity') end) STORED,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
 	"sync_version" bigint NOT NULL,
@@ -731,9 +733,8 @@ CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> sta
 CREATE INDEX "purchases_company_index" ON "purchases" USING btree ("company_id");--> statement-breakpoint
 CREATE INDEX "calendar_events_sync_index" ON "calendar_events" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "calendar_events_work_order_fk_index" ON "calendar_events" USING btree ("company_id","work_order_id");--> statement-breakpoint
-CREATE INDEX "calendar_events_start_index" ON "calendar_events" USING btree ("company_id","start","id");--> statement-breakpoint
-CREATE INDEX "calendar_events_end_index" ON "calendar_events" USING btree ("company_id","end");--> statement-breakpoint
-CREATE INDEX "calendar_events_repeating_index" ON "calendar_events" USING btree ("company_id") WHERE repeat <> 'none';--> statement-breakpoint
+CREATE INDEX "calendar_events_start_index" ON "calendar_events" USING btree ("company_id","start","id","latest_end");--> statement-breakpoint
+CREATE INDEX "calendar_events_latest_end_index" ON "calendar_events" USING btree ("company_id","latest_end");--> statement-breakpoint
 CREATE INDEX "checklist_items_sync_index" ON "checklist_items" USING btree ("company_id","sync_version","id");--> statement-breakpoint
 CREATE INDEX "checklist_items_work_order_index" ON "checklist_items" USING btree ("company_id","work_order_id");--> statement-breakpoint
 CREATE INDEX "checklist_templates_sync_index" ON "checklist_templates" USING btree ("company_id","sync_version","id");--> statement-breakpoint

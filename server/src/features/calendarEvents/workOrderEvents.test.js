@@ -85,10 +85,10 @@ test("one call updates the events of all the company's matching work orders", as
 test("an admin's pull has the work order instead of its event", async () => {
   const { owner, workOrder } = await createCrew(createTestApp());
 
-  const { calendarEvents, workOrders } = await createSyncReplica(owner).pull();
+  const records = await createSyncReplica(owner).pull();
 
-  expect(Object.keys(workOrders)).toEqual([workOrder.id]);
-  expect(calendarEvents).toBeUndefined();
+  expect(Object.keys(records.workOrders)).toEqual([workOrder.id]);
+  expect(records.calendarEvents).toBeUndefined();
 });
 
 test("an admin's pull has the tombstone of a deleted work order's event", async () => {
