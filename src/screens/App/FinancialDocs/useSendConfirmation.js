@@ -3,7 +3,7 @@ import { useConfirmation } from '@context/ConfirmationContext';
 import { useWorkspace } from '@context/SessionContext';
 import { listDocRequests } from '@repositories/financialDocs';
 import { findMismatchedClient } from '@repositories/requests';
-import { formatClientMismatch } from '@screens/App/Requests/clientMismatch';
+import { joinDetails } from '@utils/text';
 
 /** Returns `confirmSend(financialDoc)`, which resolves with false when the user declines one of its confirmations. */
 export function useSendConfirmation() {
@@ -24,9 +24,14 @@ export function useSendConfirmation() {
   function confirmRequester(financialDoc) {
     const request = listDocRequests(view, financialDoc).find((candidate) => findMismatchedClient(view, candidate));
     if (!request) return true;
+    const client = findMismatchedClient(view, request);
+    const comparison = t('requests:mismatch.comparison', {
+      requester: joinDetails(request.name, request.address),
+      client: joinDetails(client.name, client.address),
+    });
     return requestConfirmation({
       title: t('requests:mismatch.title'),
-      message: formatClientMismatch(request, findMismatchedClient(view, request)),
+      message: [t('requests:mismatch.warning'), comparison, t('requests:mismatch.advice')].join('\n\n'),
       confirmLabel: t('requests:mismatch.confirm'),
     });
   }

@@ -53,7 +53,7 @@ function RequestDetails({ request }) {
           <DraftWithAiButton editorParams={{ type: 'estimate', requestId: id }} />
         )}
         {financialDocs.map((financialDoc) => (
-          <FinancialDocCard key={financialDoc.id} financialDoc={financialDoc} />
+          <FinancialDocCard key={financialDoc.id} omitsClient financialDoc={financialDoc} />
         ))}
         {workOrders.map((workOrder) => (
           <WorkOrderCard key={workOrder.id} showsDate workOrder={workOrder} />
