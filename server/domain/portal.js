@@ -1,3 +1,5 @@
+import { formatTotalRows } from './financialDocs.js';
+
 /** Returns the line under a company's name: its trades and city. */
 export function describeCompany({ trades, city }) {
   return [trades.join(', '), city].filter(Boolean).join(' · ');
@@ -11,7 +13,8 @@ export function describeRating({ averageStars, reviewCount }, t) {
 const DOCUMENT_TONES = { sent: 'warning', accepted: 'success', paid: 'success', declined: 'neutral', void: 'neutral' };
 
 /** Returns what a client reads above the lines of an estimate or invoice. */
-export function summarizeDocument(portalDoc, t, { formatDate, formatInstantDate }) {
+export function summarizeDocument(portalDoc, t, formatter) {
+  const { formatDate, formatInstantDate } = formatter;
   const { type, status, dueDate, answeredBy, answeredAt } = portalDoc;
   const details = [
     { label: t('document.client'), value: portalDoc.clientName },
@@ -22,6 +25,7 @@ export function summarizeDocument(portalDoc, t, { formatDate, formatInstantDate 
   const statusKey = status === 'sent' && portalDoc.payments.length > 0 ? 'partlyPaid' : status;
   return {
     badge: { tone: DOCUMENT_TONES[status], label: t(`document.statuses.${statusKey}`, { context: type }) },
+    finalTotal: formatTotalRows(portalDoc, (key) => t(`document.totals.${key}`), formatter).at(-1),
     details: details.filter(({ value }) => value),
     answerText: answeredBy && t(`answer.${status}`, { name: answeredBy, date: formatInstantDate(answeredAt) }),
   };

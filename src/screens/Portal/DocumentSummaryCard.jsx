@@ -1,5 +1,7 @@
 import { summarizeDocument } from '@truckside/domain/portal';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import AppText from '@components/atoms/AppText';
 import Row from '@components/atoms/Row';
 import StatusBadge from '@components/atoms/StatusBadge';
@@ -10,13 +12,20 @@ import { useFormatter } from '@context/FormatterContext';
 
 export default function DocumentSummaryCard({ portalDoc }) {
   const { t } = useTranslation('portal');
-  const { badge, details, answerText } = summarizeDocument(portalDoc, t, useFormatter());
+  const { badge, finalTotal, details, answerText } = summarizeDocument(portalDoc, t, useFormatter());
   return (
     <SectionCard>
       <Row>
         <StatusBadge {...badge} />
       </Row>
       {portalDoc.title !== '' && <AppText variant="heading">{portalDoc.title}</AppText>}
+      <View accessible>
+        <AppText variant="headline">{finalTotal.value}</AppText>
+        <AppText variant="label" color="secondaryText">
+          {finalTotal.label}
+        </AppText>
+      </View>
+      <Divider />
       {details.map(({ label, value }) => (
         <ValueRow key={label} label={label} value={value} />
       ))}

@@ -9,13 +9,17 @@ import { renderFormError, renderTextField } from './formFields.js';
 
 function renderSummary({ t }, portalDoc, formatter) {
   const { type, number, title } = portalDoc;
-  const { badge, details, answerText } = summarizeDocument(portalDoc, t, formatter);
+  const { badge, finalTotal, details, answerText } = summarizeDocument(portalDoc, t, formatter);
   return html`<section class="card">
     <div class="row">
       <h2>${t(`document.title.${type}`, { number })}</h2>
       <span class="badge ${badge.tone}">${badge.label}</span>
     </div>
     <p>${title}</p>
+    <div>
+      <strong class="headline">${finalTotal.value}</strong>
+      <p class="secondary">${finalTotal.label}</p>
+    </div>
     <dl>
       ${details.map(
         ({ label, value }) =>
