@@ -1,5 +1,6 @@
 import { calculateLineAmount } from '@truckside/domain/money';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
@@ -13,17 +14,19 @@ export default function LineItemRow({ line, hasTax }) {
   const { formatDecimal, formatMoney } = useFormatter();
   const calculation = `${formatDecimal(line.qty)} × ${formatMoney(line.unitPrice)}`;
   return (
-    <Row gap="md">
-      <Fill>
-        <AppText>{line.desc}</AppText>
-        <AppText variant="label" color="secondaryText">
-          {joinDetails(calculation, hasTax && !line.taxable && t('lines.untaxed'))}
-        </AppText>
-        {line.needsReview && (
-          <IconLabel icon="alert-outline" variant="caption" color="warning" label={t('assistant:unchecked.label')} />
-        )}
-      </Fill>
-      <AppText isBold>{formatMoney(calculateLineAmount(line))}</AppText>
-    </Row>
+    <View>
+      <AppText>{line.desc}</AppText>
+      <Row gap="md">
+        <Fill>
+          <AppText variant="label" color="secondaryText">
+            {joinDetails(calculation, hasTax && !line.taxable && t('lines.untaxed'))}
+          </AppText>
+        </Fill>
+        <AppText isBold>{formatMoney(calculateLineAmount(line))}</AppText>
+      </Row>
+      {line.needsReview && (
+        <IconLabel icon="alert-outline" variant="caption" color="warning" label={t('assistant:unchecked.label')} />
+      )}
+    </View>
   );
 }

@@ -27,5 +27,5 @@ export default function AppHeader({ title, leadingAction, actions = [], menuItem
 const buildStyles = (colors) =>
   StyleSheet.create({
     header: { gap: 0, padding: spacing.xs, backgroundColor: colors.toolbar },
-    title: { flex: 1, marginHorizontal: spacing.sm, marginVertical: 10 },
+    title: { flex: 1, marginLeft: spacing.sm, marginVertical: 10 },
   });

@@ -24,7 +24,7 @@ export default function ClientFinancialDocsScreen({ navigation, route }) {
       <RecordList
         data={useClientFinancialDocs(clientId)}
         olderRecords={olderRecords}
-        renderItem={({ item }) => <FinancialDocCard financialDoc={item} />}
+        renderItem={({ item }) => <FinancialDocCard omitsClient financialDoc={item} />}
         emptyState={{
           icon: 'file-document-outline',
           title: t('billing.emptyTitle'),

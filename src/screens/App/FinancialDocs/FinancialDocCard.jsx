@@ -13,19 +13,22 @@ import { getFinancialDocName } from '@repositories/financialDocs';
 import { joinDetails } from '@utils/text';
 import { useStatusBadge } from './useStatusBadge';
 
-function FinancialDocCard({ financialDoc }) {
+/** `omitsClient` is for screens that already name the client. */
+function FinancialDocCard({ financialDoc, omitsClient }) {
   const { t } = useTranslation('financialDocs');
   const navigation = useNavigation();
   const { formatDate, formatInstantDate, formatMoney } = useFormatter();
   const { id, clientId, title, total, balanceDue, issueDate, dueDate, createdAt, isPending } = financialDoc;
   const { label, tone } = useStatusBadge(financialDoc);
+  const clientName = useRecord('clients', clientId)?.name;
+  const docName = getFinancialDocName(financialDoc);
   const isUnpaid = isUnpaidInvoice(financialDoc);
   const documentDate = issueDate ? formatDate(issueDate) : formatInstantDate(createdAt);
 
   return (
     <StripedCard
-      title={useRecord('clients', clientId)?.name}
-      subtitle={joinDetails(getFinancialDocName(financialDoc), title)}
+      title={omitsClient ? docName : clientName}
+      subtitle={omitsClient ? title : joinDetails(docName, title)}
       tone={tone}
       badgeLabel={label}
       isPending={isPending}

@@ -51,7 +51,9 @@ export default function SummaryCard({ financialDoc }) {
       accessory={<StatusBadge {...useStatusBadge(financialDoc)} />}
     >
       <View accessible>
-        <AppText variant="display">{formatMoney(financialDoc[amountField])}</AppText>
+        <AppText adjustsFontSizeToFit numberOfLines={1} variant="display">
+          {formatMoney(financialDoc[amountField])}
+        </AppText>
         <AppText variant="label" color="secondaryText">
           {joinDetails(t(`totals.${amountField}`), title && getFinancialDocName(financialDoc))}
         </AppText>
