@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { FormikProvider, setNestedObjectValues, useFormik } from 'formik';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import AppButton from '@components/atoms/AppButton';
@@ -41,6 +41,7 @@ export default function FormScreen({
   const validation = validateValues ? { validate: validateValues } : { validationSchema: schema };
   const form = useFormik({ initialValues, ...validation });
   const isSavingRef = useRef(false);
+  const [isSecondarySubmit, setIsSecondarySubmit] = useState(false);
 
   usePreventRemove(form.dirty, async ({ data }) => {
     const confirmation = {
@@ -55,6 +56,7 @@ export default function FormScreen({
 
   const [submitForm, isSubmitting] = useAsyncAction(async (handleFields) => {
     Keyboard.dismiss();
+    setIsSecondarySubmit(handleFields !== onSubmit);
     const errors = await form.validateForm();
     if (Object.keys(errors).length > 0) {
       await form.setTouched(setNestedObjectValues(errors, true), false);
@@ -78,6 +80,7 @@ export default function FormScreen({
           variant="outlined"
           label={secondarySubmit.label}
           disabled={isSubmitting}
+          isLoading={isSubmitting && isSecondarySubmit}
           onPress={() => submitForm(secondarySubmit.onSubmit)}
         />
       )}
@@ -85,7 +88,8 @@ export default function FormScreen({
         variant={submitVariant}
         icon={submitIcon}
         label={submitLabel ?? t('save')}
-        isLoading={isSubmitting}
+        disabled={isSubmitting}
+        isLoading={isSubmitting && !isSecondarySubmit}
         onPress={() => submitForm(onSubmit)}
       />
     </ActionBar>
