@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import ServerList from '@components/organisms/ServerList';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import InvoiceBatchActionBar from './InvoiceBatchActionBar';
 import { useUninvoicedCutoff } from './useUninvoicedCutoff';
 
 export default function OlderUninvoicedScreen() {
@@ -14,6 +15,7 @@ export default function OlderUninvoicedScreen() {
         emptyState={{ icon: 'clipboard-check-outline', title: t('emptyTitle'), message: t('emptyMessage') }}
         renderItem={(workOrder) => <WorkOrderCard showsDate workOrder={workOrder} />}
       />
+      <InvoiceBatchActionBar />
     </WorkspaceScreen>
   );
 }

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import AppButton from '@components/atoms/AppButton';
 import FloatingAddButton from '@components/atoms/FloatingAddButton';
-import ActionBar from '@components/molecules/ActionBar';
 import ListHeading from '@components/molecules/ListHeading';
 import RecordList from '@components/organisms/RecordList';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import InvoiceBatchActionBar from './InvoiceBatchActionBar';
 import { useWorkOrderViews } from './useWorkOrderViews';
 
 /** Lists the work orders of the route parameter `viewName`, which is "today" or "uninvoiced". */
@@ -30,15 +29,7 @@ export default function WorkOrderViewScreen({ navigation, route }) {
       {isTodayView && (
         <FloatingAddButton label={t('workOrders:new')} onPress={() => navigation.navigate('WorkOrderForm')} />
       )}
-      {!isTodayView && count > 0 && (
-        <ActionBar>
-          <AppButton
-            icon="file-multiple-outline"
-            label={t('invoiceBatch:title')}
-            onPress={() => navigation.navigate('InvoiceBatch')}
-          />
-        </ActionBar>
-      )}
+      {!isTodayView && count > 0 && <InvoiceBatchActionBar />}
     </WorkspaceScreen>
   );
 }
