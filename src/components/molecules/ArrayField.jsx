@@ -1,5 +1,7 @@
 import { useField } from 'formik';
+import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
+import { Divider } from 'react-native-paper';
 import AppButton from '@components/atoms/AppButton';
 import AppIconButton from '@components/atoms/AppIconButton';
 import Fill from '@components/atoms/Fill';
@@ -16,15 +18,18 @@ export default function ArrayField({ name, maxCount, addLabel, getRemoveLabel, c
   return (
     <>
       {items.map((item, index) => (
-        <Row key={index} gap="xs" style={styles.item}>
-          <Fill style={styles.fields}>{children(`${name}.${index}`, index, item)}</Fill>
-          <AppIconButton
-            icon="close"
-            color="secondaryText"
-            label={getRemoveLabel(index + 1)}
-            onPress={() => removeItem(index)}
-          />
-        </Row>
+        <Fragment key={index}>
+          {index > 0 && <Divider />}
+          <Row gap="xs" style={styles.item}>
+            <Fill style={styles.fields}>{children(`${name}.${index}`, index, item)}</Fill>
+            <AppIconButton
+              icon="close"
+              color="secondaryText"
+              label={getRemoveLabel(index + 1)}
+              onPress={() => removeItem(index)}
+            />
+          </Row>
+        </Fragment>
       ))}
       {items.length < maxCount && (
         <AppButton variant="text" icon="plus" label={addLabel} onPress={() => setItems([...items, createItem()])} />

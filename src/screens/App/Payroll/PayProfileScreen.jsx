@@ -40,13 +40,14 @@ export default function PayProfileScreen({ navigation, route }) {
           title={t('team:hourlyRate')}
           accessory={currentRate && <AppText variant="title">{formatMoney(currentRate)}</AppText>}
         >
-          {rates.map(({ effectiveFrom, hourlyRate }, index) => (
-            <ValueRow
-              key={effectiveFrom}
-              label={index === 0 ? t('rates.first') : t('rates.from', { date: formatDate(effectiveFrom) })}
-              value={formatMoney(hourlyRate)}
-            />
-          ))}
+          {rates.length > 1 &&
+            rates.map(({ effectiveFrom, hourlyRate }, index) => (
+              <ValueRow
+                key={effectiveFrom}
+                label={index === 0 ? t('rates.first') : t('rates.from', { date: formatDate(effectiveFrom) })}
+                value={formatMoney(hourlyRate)}
+              />
+            ))}
           {rates.length === 0 && <ValueRow label={t('rates.none')} />}
         </SectionCard>
         <SectionCard title={t('deductions.title')}>

@@ -31,7 +31,7 @@ export default function PaycheckList() {
   const { t } = useTranslation('payroll');
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const { formatDate, formatMoney, formatPeriod } = useFormatter();
+  const { formatDate, formatDecimal, formatMoney, formatPeriod } = useFormatter();
   const membersById = useRecordsById('members');
   const olderRecords = useOlderRecords({ entityName: 'paychecks', path: '/paychecks' });
 
@@ -41,11 +41,13 @@ export default function PaycheckList() {
       return <ListHeading>{joinDetails(heading, isAdmin && formatMoney(totalNet))}</ListHeading>;
     }
     const isVoid = paycheck.status === 'void';
+    const periodText = formatPeriod(paycheck.periodStart, paycheck.periodEnd);
+    const hoursText = t('common:formats.hours', { hours: formatDecimal(paycheck.hours) });
     return (
       <ListRow
         isCard
-        title={membersById.get(paycheck.memberId)?.name}
-        subtitle={formatPeriod(paycheck.periodStart, paycheck.periodEnd)}
+        title={isAdmin ? membersById.get(paycheck.memberId)?.name : periodText}
+        subtitle={isAdmin ? periodText : hoursText}
         trailing={
           isVoid ? <StatusBadge label={t('void.status')} /> : <AppText isBold>{formatMoney(paycheck.net)}</AppText>
         }

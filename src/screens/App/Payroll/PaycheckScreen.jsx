@@ -31,7 +31,7 @@ function NetPayCard({ paycheck: { memberId, periodStart, periodEnd, payDate, net
       <AppText isCentered variant="label" color="secondaryText">
         {joinDetails(formatPeriod(periodStart, periodEnd), paidOn)}
       </AppText>
-      <AppText isCentered variant="display">
+      <AppText isCentered adjustsFontSizeToFit numberOfLines={1} variant="display">
         {formatMoney(net)}
       </AppText>
       <AppText isCentered variant="label" color="secondaryText">

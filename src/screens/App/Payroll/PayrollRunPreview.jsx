@@ -1,4 +1,4 @@
-import { isPositiveAmount, sumAmounts } from '@truckside/domain/money';
+import { isPositiveAmount, subtractAmounts, sumAmounts } from '@truckside/domain/money';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
@@ -39,7 +39,7 @@ export default function PayrollRunPreview({ paychecks }) {
   const { t } = useTranslation('payroll');
   const { formatMoney } = useFormatter();
   const membersById = useRecordsById('members');
-  const formatTotal = (field) => formatMoney(sumAmounts(paychecks.map((paycheck) => paycheck[field])));
+  const sumField = (field) => sumAmounts(paychecks.map((paycheck) => paycheck[field]));
   if (paychecks.length === 0)
     return <EmptyState icon="cash-check" title={t('run.emptyTitle')} message={t('run.emptyMessage')} />;
 
@@ -49,9 +49,9 @@ export default function PayrollRunPreview({ paychecks }) {
         <PaycheckPreview key={paycheck.memberId} member={membersById.get(paycheck.memberId)} paycheck={paycheck} />
       ))}
       <SectionCard>
-        <ValueRow label={t('gross')} value={formatTotal('gross')} />
-        <ValueRow label={t('deductions.title')} value={formatTotal('deductions')} />
-        <ValueRow variant="title" color="text" label={t('run.totalNet')} value={formatTotal('net')} />
+        <ValueRow label={t('gross')} value={formatMoney(sumField('gross'))} />
+        <ValueRow label={t('deductions.title')} value={formatMoney(subtractAmounts(0, sumField('deductions')))} />
+        <ValueRow variant="title" color="text" label={t('run.totalNet')} value={formatMoney(sumField('net'))} />
       </SectionCard>
     </>
   );

@@ -3,6 +3,7 @@ import { MILLISECONDS_PER_HOUR } from '@truckside/domain/hours';
 import { isGreaterAmount } from '@truckside/domain/money';
 import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
+import IconLabel from '@components/molecules/IconLabel';
 import SectionCard from '@components/molecules/SectionCard';
 import StripedCard from '@components/molecules/StripedCard';
 import ValueRow from '@components/molecules/ValueRow';
@@ -32,13 +33,14 @@ function JobCostCard({ jobCost }) {
   return (
     <StripedCard
       title={getWorkOrderHeading(jobCost)}
-      subtitle={joinDetails(useRecord('clients', clientId)?.name, formatInstantDate(start))}
+      subtitle={useRecord('clients', clientId)?.name}
       tone={tone}
       badgeLabel={labelKey && t(labelKey)}
       onPress={() => navigation.navigate('WorkOrder', { workOrderId: id })}
     >
+      <IconLabel icon="clock-outline" label={joinDetails(formatInstantDate(start), duration)} />
       {revenue && <ValueRow label={t('jobCosts.revenue')} value={formatMoney(revenue)} />}
-      <ValueRow label={joinDetails(t('jobCosts.baseLabor'), duration)} value={formatMoney(laborCost)} />
+      <ValueRow label={t('jobCosts.baseLabor')} value={formatMoney(laborCost)} />
       {margin && <ValueRow isBold color="text" label={t('jobCosts.margin')} value={formatMoney(margin)} />}
     </StripedCard>
   );

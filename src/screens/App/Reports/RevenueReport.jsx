@@ -7,6 +7,8 @@ import { useFormatter } from '@context/FormatterContext';
 import { spacing } from '@themes/metrics';
 import ReportChart from './ReportChart';
 
+const TAX_FIELDS = ['taxInvoiced', 'taxCollected'];
+
 function TableRow({ cells, ...textProps }) {
   return (
     <Row accessible>
@@ -47,10 +49,14 @@ export default function RevenueReport(report) {
     <>
       <ReportChart rows={report.months} getLabel={({ month }) => formatDateAs(month, 'MMM')} series={series} />
       <MonthTable {...report} fields={['invoiced', 'collected']} />
-      <AppText role="heading" variant="heading" style={styles.heading}>
-        {t('revenue.taxTitle')}
-      </AppText>
-      <MonthTable {...report} fields={['taxInvoiced', 'taxCollected']} />
+      {TAX_FIELDS.some((field) => isPositiveAmount(report.totals[field])) && (
+        <>
+          <AppText role="heading" variant="heading" style={styles.heading}>
+            {t('revenue.taxTitle')}
+          </AppText>
+          <MonthTable {...report} fields={TAX_FIELDS} />
+        </>
+      )}
     </>
   );
 }

@@ -32,6 +32,7 @@ export default function RemoveTimeEntryScreen({ navigation, route }) {
       initialValues={{ reason: '' }}
       schema={schema}
       submitLabel={t('remove.title')}
+      submitVariant="danger"
       onSubmit={removeEntry}
     >
       <TimeEntrySummaryCard timeEntry={timeEntry} />
