@@ -25,6 +25,11 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     maximumFractionDigits: 2,
   };
   const moneyFormat = new Intl.NumberFormat(`${language}-${country}`, moneyOptions);
+  const roundedMoneyFormat = new Intl.NumberFormat(`${language}-${country}`, {
+    ...moneyOptions,
+    minimumFractionDigits: 0,
+    maximumFractionDigits: 0,
+  });
   const rateFormat = new Intl.NumberFormat(`${language}-${country}`, { ...moneyOptions, maximumFractionDigits: 4 });
   const decimalFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 6 });
   const fileSizeFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 1 });
@@ -112,6 +117,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     formatHour: (hour) => format(new Date(2000, 0, 1, hour), uses24HourClock ? 'HH:mm' : 'h a', { locale }),
     formatDecimal: (decimal) => decimalFormat.format(Number(decimal)),
     formatMoney: (amount) => moneyFormat.format(Number(amount)),
+    formatRoundedMoney: (amount) => roundedMoneyFormat.format(Number(amount)),
     formatRate: (rate) => rateFormat.format(Number(rate)),
     formatPhone: (e164Number) => (e164Number ? formatPhoneNumber(e164Number, country) : ''),
   };

@@ -65,7 +65,7 @@ test('the invoice tile opens the unpaid invoices, without an earlier search', as
   await expectText('1 invoice');
   await openDrawerScreen('Dashboard');
 
-  await tapButton('Unpaid invoices: $79.99. 2 open, 0 overdue');
+  await tapButton('Unpaid invoices: $80. 2 open, 0 overdue');
 
   await expectText('2 invoices');
   await expectText('$79.99');

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
 import Touchable from '@components/atoms/Touchable';
+import ListHeading from '@components/molecules/ListHeading';
 import LoadState from '@components/molecules/LoadState';
 import SectionCard from '@components/molecules/SectionCard';
 import ScrollContent from '@components/organisms/ScrollContent';
@@ -27,6 +28,7 @@ function hasTileRecords(view) {
 }
 
 function DashboardContent() {
+  const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const showsTiles = useRecordSelector(hasTileRecords);
   const workOrderViews = useWorkOrderViews();
@@ -40,6 +42,7 @@ function DashboardContent() {
         <OnboardingCard />
       )}
       <AlertsCard openTimeEntries={openTimeEntries} uninvoicedCount={workOrderViews.uninvoiced.length} />
+      {nextWorkOrders.length > 0 && <ListHeading>{t('nextWorkOrdersTitle')}</ListHeading>}
       {nextWorkOrders.map((workOrder) => (
         <WorkOrderCard key={workOrder.id} workOrder={workOrder} />
       ))}

@@ -52,7 +52,7 @@ function RequestsTile() {
 function InvoicesTile() {
   const { t } = useTranslation('dashboard');
   const openList = useListOpener();
-  const { formatMoney } = useFormatter();
+  const { formatRoundedMoney } = useFormatter();
   const today = useToday();
   const invoices = useRecords('financialDocs').filter(isUnpaidInvoice);
   const overdueCount = invoices.filter((invoice) => isOverdueInvoice(invoice, today)).length;
@@ -60,7 +60,7 @@ function InvoicesTile() {
     <Tile
       color="invoices"
       icon="cash-clock"
-      value={formatMoney(sumUnpaidBalances(invoices))}
+      value={formatRoundedMoney(sumUnpaidBalances(invoices))}
       label={t('tiles.unpaidInvoices')}
       detail={t('tiles.openInvoices', { openCount: invoices.length, count: overdueCount })}
       onPress={() => openList('FinancialDocList', 'unpaid')}

@@ -6,12 +6,15 @@ import Touchable from '@components/atoms/Touchable';
 import { useAppearance } from '@context/AppearanceContext';
 import { radii, spacing } from '@themes/metrics';
 
-const MAX_HEADLINE_LENGTH = 7;
+// The value lengths that fit beside the icon on a screen 320 dp wide.
+const MAX_HEADLINE_LENGTH = 6;
+const MAX_TITLE_LENGTH = 7;
 
 /** `color` is a key of the theme's `tiles`. */
 export default function Tile({ color, icon, value, label, detail, onPress }) {
   const backgroundColor = useAppearance().colors.tiles[color];
-  const variant = String(value).length > MAX_HEADLINE_LENGTH ? 'title' : 'headline';
+  const valueLength = String(value).length;
+  const variant = valueLength > MAX_HEADLINE_LENGTH ? 'title' : 'headline';
   return (
     <Touchable
       aria-label={`${label}: ${value}. ${detail}`}
@@ -22,7 +25,7 @@ export default function Tile({ color, icon, value, label, detail, onPress }) {
         <AppText adjustsFontSizeToFit numberOfLines={1} variant={variant} color="onTile" style={styles.value}>
           {value}
         </AppText>
-        <AppIcon name={icon} color="onTile" />
+        {valueLength <= MAX_TITLE_LENGTH && <AppIcon name={icon} color="onTile" />}
       </Row>
       <AppText isBold color="onTile">
         {label}
