@@ -44,6 +44,17 @@ describe('dispatch', () => {
     pressSpy.mockRestore();
   });
 
+  test('a job that started on an earlier day shows its start date', async () => {
+    await launchCrewPhone('owner', {
+      prepareCrew: ({ owner }) =>
+        createWorkOrder(owner, { start: '2027-02-28T22:00:00Z', end: '2027-03-01T06:00:00Z' }),
+    });
+
+    await openDrawerScreen('Dispatch');
+
+    await expectText(/^Sun, Feb 28 · .+ – Mon, Mar 1/);
+  });
+
   test('a move made offline shows at once, and keeps its wall-clock time across daylight saving', async () => {
     const { owner, phone } = await launchCrewPhone('owner', { timeZone: 'America/New_York' });
     await openDrawerScreen('Dispatch');

@@ -54,6 +54,18 @@ describe('the office', () => {
     await expectText('Added by the office');
   });
 
+  test('sees the date of each clock event in an entry across midnight', async () => {
+    const { server, owner, helper, workOrder } = await startCompany();
+    const sendClockAction = createClockActionSender(helper, workOrder.id);
+    await sendClockAction('clock_in', '2027-02-26T22:00:00Z');
+    await sendClockAction('clock_out', '2027-02-27T02:00:00Z');
+    await openTimesheets(server, owner);
+
+    for (const name of ['Previous week', 'Dana Cole', /Irrigation repair · 4 h/]) await tapButton(name);
+
+    await expectText(/^Sat, Feb 27 · 2:00\sAM$/);
+  });
+
   test('corrects a clock-in, and the entry shows the original', async () => {
     const { server, owner, helper } = await startCompany();
     await addShopTime(owner, helper.member.id, '2027-02-22', 4);

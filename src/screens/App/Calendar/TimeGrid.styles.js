@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { spacing } from '@themes/metrics';
+import { spacing, targetSizes } from '@themes/metrics';
 
 export const HOUR_HEIGHT = 60;
 export const HOUR_LABEL_WIDTH = 48;
@@ -30,7 +30,7 @@ export const buildStyles = (colors) =>
       pointerEvents: 'none',
     },
     timedBlock: { position: 'absolute' },
-    allDayBlock: { minHeight: 40 },
+    allDayBlock: { minHeight: targetSizes.standard },
     block: {
       flexGrow: 1,
       flexShrink: 1,

@@ -14,10 +14,10 @@ const HIT_SLOP = { top: spacing.sm, bottom: spacing.sm };
 const DETAIL_LINE_COUNT = 2;
 
 /** Shows as much of `item` as fits in `lineCount` lines of text. `style` positions it. */
-export default function TimeGridBlock({ item, lineCount, isNarrow, style }) {
+export default function TimeGridBlock({ item, lineCount, isNarrow, showsDate, style }) {
   const { t } = useTranslation('workOrders');
   const styles = useStyles(buildStyles);
-  const { formatTimeRange } = useFormatter();
+  const { formatSchedule, formatTimeRange } = useFormatter();
   const { getItemTitle, listMemberNames, openItem } = useCalendarItemDisplay();
   const { strong, background, text } = useAppearance().colors.tones[getItemTone(item)];
   const showsDetails = lineCount > DETAIL_LINE_COUNT;
@@ -25,7 +25,8 @@ export default function TimeGridBlock({ item, lineCount, isNarrow, style }) {
   function listDetails() {
     if (isNarrow) return [listMemberNames(item).map(getInitials).join(' ')];
     const status = item.type === 'workOrder' && t(`statuses.${item.record.status}`);
-    return [formatTimeRange(item.start, item.end), listMemberNames(item).join(', '), status].filter(Boolean);
+    const formatInterval = showsDate ? formatSchedule : formatTimeRange;
+    return [formatInterval(item.start, item.end), listMemberNames(item).join(', '), status].filter(Boolean);
   }
 
   return (
@@ -35,14 +36,12 @@ export default function TimeGridBlock({ item, lineCount, isNarrow, style }) {
         style={[styles.block, { borderColor: strong, backgroundColor: background }]}
         onPress={() => openItem(item)}
       >
-        <AppText isBold variant="caption" color={text} numberOfLines={lineCount}>
-          {getItemTitle(item)}
-        </AppText>
-        {showsDetails && (
-          <AppText variant="caption" color={text}>
-            {listDetails().join('\n')}
+        <AppText variant="caption" color={text} numberOfLines={lineCount}>
+          <AppText isBold variant="caption" color={text}>
+            {getItemTitle(item)}
           </AppText>
-        )}
+          {showsDetails && `\n${listDetails().join('\n')}`}
+        </AppText>
       </Touchable>
     </View>
   );

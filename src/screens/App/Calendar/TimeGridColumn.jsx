@@ -35,6 +35,7 @@ function TimeGridColumn({ day, isNarrow }) {
         item={item}
         lineCount={Math.floor((height - spacing.sm) / LINE_HEIGHT)}
         isNarrow={isNarrow}
+        showsDate={item.start < day.start}
         style={[styles.timedBlock, position]}
       />
     );

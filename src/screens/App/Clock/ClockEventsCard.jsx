@@ -12,11 +12,13 @@ const EVENT_ICONS = {
   clock_out: 'stop-circle-outline',
 };
 
-/** `events` are `{ type, occurredAt, location }`. */
+/** `events` are `{ type, occurredAt, location }`. Events that span several dates always show them. */
 export default function ClockEventsCard({ title, events, showsDates }) {
   const { t } = useTranslation('clock');
-  const { formatDateTime, formatTime } = useFormatter();
+  const { formatDateTime, formatInstantDate, formatTime } = useFormatter();
   const { openMapPin } = useExternalLinks();
+  const dateCount = new Set(events.map((event) => formatInstantDate(event.occurredAt))).size;
+  const formatInstant = showsDates || dateCount > 1 ? formatDateTime : formatTime;
 
   function describeLocation(location) {
     if (!location) return t('location.missing');
@@ -31,7 +33,7 @@ export default function ClockEventsCard({ title, events, showsDates }) {
           key={index}
           icon={EVENT_ICONS[type]}
           label={t(`events.${type}`)}
-          value={showsDates ? formatDateTime(occurredAt) : formatTime(occurredAt)}
+          value={formatInstant(occurredAt)}
           description={describeLocation(location)}
           action={
             location && {

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { getDateInZone } from '@truckside/domain/dates';
 import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -10,26 +11,29 @@ import IconLabel from '@components/molecules/IconLabel';
 import PendingLabel from '@components/molecules/PendingLabel';
 import { WORK_ORDER_STATUS_STYLES } from '@constants/workOrderStatuses';
 import { useFormatter } from '@context/FormatterContext';
+import { useCompany } from '@hooks/useMembership';
 import { useRecord } from '@hooks/useRecords';
 import { useStyles } from '@hooks/useStyles';
 import { spacing } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
 import SelectionCheckbox from './SelectionCheckbox';
 
-export default function AssignmentRow({ workOrder, conflictType, selection }) {
+export default function AssignmentRow({ workOrder, date, conflictType, selection }) {
   const { t } = useTranslation('dispatch');
   const navigation = useNavigation();
   const styles = useStyles(buildStyles);
-  const { formatTimeRange } = useFormatter();
+  const { timeZone } = useCompany();
+  const { formatSchedule, formatTimeRange } = useFormatter();
   const client = useRecord('clients', workOrder.clientId);
   const { id, title, address, start, end, status, isPending } = workOrder;
+  const formatInterval = getDateInZone(start, timeZone) === date ? formatTimeRange : formatSchedule;
 
   return (
     <Row gap="xs" style={styles.row}>
       <Touchable style={styles.content} onPress={() => navigation.navigate('WorkOrder', { workOrderId: id })}>
         <Row wraps>
           <AppText variant="label" color="secondaryText">
-            {formatTimeRange(start, end)}
+            {formatInterval(start, end)}
           </AppText>
           {status !== 'scheduled' && (
             <StatusBadge label={t(`workOrders:statuses.${status}`)} tone={WORK_ORDER_STATUS_STYLES[status].tone} />
@@ -38,7 +42,7 @@ export default function AssignmentRow({ workOrder, conflictType, selection }) {
         <AppText isBold numberOfLines={2}>
           {title}
         </AppText>
-        <AppText variant="label" color="secondaryText" numberOfLines={1}>
+        <AppText variant="label" color="secondaryText" numberOfLines={2}>
           {joinDetails(client?.name, address)}
         </AppText>
         {conflictType && (

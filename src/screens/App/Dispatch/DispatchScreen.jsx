@@ -6,6 +6,7 @@ import AppButton from '@components/atoms/AppButton';
 import Fill from '@components/atoms/Fill';
 import FloatingAddButton from '@components/atoms/FloatingAddButton';
 import ActionBar from '@components/molecules/ActionBar';
+import EmptyState from '@components/molecules/EmptyState';
 import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useCompany } from '@hooks/useMembership';
@@ -35,7 +36,8 @@ export default function DispatchScreen({ navigation }) {
   const date = chosenDate ?? today;
   const selection = useSelection();
   const memberSchedules = useMemberSchedules(date);
-  const openWorkOrders = [...new Set(memberSchedules.flatMap(({ workOrders }) => workOrders))].filter(isWorkOrderOpen);
+  const workOrders = [...new Set(memberSchedules.flatMap((schedule) => schedule.workOrders))];
+  const openWorkOrders = workOrders.filter(isWorkOrderOpen);
   const selectedWorkOrders = openWorkOrders.filter(({ id }) => selection.selectedIds.has(id));
 
   function selectDate(nextDate) {
@@ -48,12 +50,20 @@ export default function DispatchScreen({ navigation }) {
     selection.clearIds();
   }
 
+  const openWorkOrderForm = () => navigation.navigate('WorkOrderForm', { date });
   const shiftDate = (dayCount) => selectDate(addDaysToDate(date, dayCount));
   const actions = [
     { icon: 'chevron-left', label: t('calendar:periods.day.previous'), onPress: () => shiftDate(-1) },
     { icon: 'calendar-today-outline', label: t('calendar:goToToday'), onPress: () => selectDate(null) },
     { icon: 'chevron-right', label: t('calendar:periods.day.next'), onPress: () => shiftDate(1) },
   ];
+  const emptyDayFooter = memberSchedules.length > 0 && workOrders.length === 0 && (
+    <EmptyState
+      icon="truck-outline"
+      title={t('workOrders:empty.scheduled.title')}
+      action={{ label: t('workOrders:empty.action'), onPress: openWorkOrderForm }}
+    />
+  );
 
   return (
     <WorkspaceScreen title={t('title')} actions={actions}>
@@ -62,14 +72,12 @@ export default function DispatchScreen({ navigation }) {
         <RecordList
           data={memberSchedules}
           keyExtractor={({ member }) => member.id}
-          renderItem={({ item }) => <MemberScheduleCard {...item} selection={selection} />}
+          renderItem={({ item }) => <MemberScheduleCard {...item} date={date} selection={selection} />}
           emptyState={{ icon: 'account-group-outline', title: t('noJobs') }}
+          ListFooterComponent={emptyDayFooter}
         />
         {selectedWorkOrders.length === 0 && (
-          <FloatingAddButton
-            label={t('workOrders:new')}
-            onPress={() => navigation.navigate('WorkOrderForm', { date })}
-          />
+          <FloatingAddButton label={t('workOrders:new')} onPress={openWorkOrderForm} />
         )}
       </Fill>
       {selectedWorkOrders.length > 0 && (

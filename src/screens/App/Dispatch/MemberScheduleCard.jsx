@@ -11,7 +11,7 @@ import { joinDetails } from '@utils/text';
 import AssignmentRow from './AssignmentRow';
 import SelectionCheckbox from './SelectionCheckbox';
 
-export default function MemberScheduleCard({ member, workOrders, conflicts, isOff, selection }) {
+export default function MemberScheduleCard({ member, date, workOrders, conflicts, isOff, selection }) {
   const { t } = useTranslation('dispatch');
   const { name, active } = member;
   const openIds = workOrders.filter(isWorkOrderOpen).map((workOrder) => workOrder.id);
@@ -41,6 +41,7 @@ export default function MemberScheduleCard({ member, workOrders, conflicts, isOf
         <AssignmentRow
           key={workOrder.id}
           workOrder={workOrder}
+          date={date}
           conflictType={conflicts.find((conflict) => conflict.workOrder === workOrder)?.type}
           selection={selection}
         />
@@ -49,4 +50,4 @@ export default function MemberScheduleCard({ member, workOrders, conflicts, isOf
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingRight: spacing.xs, paddingVertical: spacing.sm } });
+const styles = StyleSheet.create({ card: { paddingVertical: spacing.sm } });

@@ -24,7 +24,7 @@ export default function ScheduleChangesCard({ changes, onAcknowledge }) {
     >
       {listedChanges.map((change) => (
         <View key={change.entry.id} accessible>
-          <AppText numberOfLines={1}>{joinDetails(change.entry.title, change.entry.address)}</AppText>
+          <AppText numberOfLines={2}>{joinDetails(change.entry.title, change.entry.address)}</AppText>
           <ScheduleChangeLabel change={change} />
         </View>
       ))}
