@@ -2,6 +2,14 @@ import { DarkTheme, DefaultTheme } from '@react-navigation/native';
 import { MD3DarkTheme, MD3LightTheme } from 'react-native-paper';
 import { radii } from './metrics';
 
+// The font of AppText. React Navigation's defaults name a different family on each platform.
+const NAVIGATION_FONTS = {
+  regular: { fontFamily: 'System', fontWeight: '400' },
+  medium: { fontFamily: 'System', fontWeight: '500' },
+  bold: { fontFamily: 'System', fontWeight: '600' },
+  heavy: { fontFamily: 'System', fontWeight: '700' },
+};
+
 export function createPaperTheme(colors, isDark) {
   const baseTheme = isDark ? MD3DarkTheme : MD3LightTheme;
   const fonts = Object.entries(baseTheme.fonts).map(([variant, font]) => [variant, { ...font, letterSpacing: 0 }]);
@@ -41,6 +49,7 @@ export function createPaperTheme(colors, isDark) {
 export function createNavigationTheme(colors, isDark) {
   return {
     ...(isDark ? DarkTheme : DefaultTheme),
+    fonts: NAVIGATION_FONTS,
     colors: {
       primary: colors.primary,
       background: colors.background,

@@ -19,5 +19,11 @@ export default function CountBadge({ count }) {
 
 const buildStyles = (colors) =>
   StyleSheet.create({
-    badge: { minWidth: spacing.xxl, padding: spacing.xs, borderRadius: radii.pill, backgroundColor: colors.danger },
+    badge: {
+      minWidth: spacing.xl,
+      paddingHorizontal: spacing.xs,
+      paddingVertical: 2,
+      borderRadius: radii.pill,
+      backgroundColor: colors.danger,
+    },
   });

@@ -2,21 +2,37 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppIcon from '@components/atoms/AppIcon';
+import AppText from '@components/atoms/AppText';
 import { useAppearance } from '@context/AppearanceContext';
 import { fontSizes } from '@themes/metrics';
 
 const Tab = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 60;
 
+function renderTabLabel({ focused, color, children }) {
+  return (
+    <AppText
+      isCentered
+      adjustsFontSizeToFit
+      allowFontScaling={false}
+      isBold={focused}
+      variant="caption"
+      color={color}
+      numberOfLines={1}
+    >
+      {children}
+    </AppText>
+  );
+}
+
 /** The tabs under a list. `tabs` are `{ name, label, icon, badgeCount }`, and `children(name)` renders one of them. */
 export default function StatusTabs({ tabs, children }) {
   const { colors } = useAppearance();
   const screenOptions = {
     headerShown: false,
-    tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelPosition: 'below-icon',
-    tabBarLabelStyle: styles.label,
+    tabBarLabel: renderTabLabel,
     tabBarBadgeStyle: styles.badge,
     tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
   };
@@ -42,6 +58,5 @@ export default function StatusTabs({ tabs, children }) {
 }
 
 const styles = StyleSheet.create({
-  label: { fontSize: fontSizes.caption, lineHeight: 16 },
   badge: { fontSize: fontSizes.caption, fontWeight: '600', lineHeight: 18 },
 });

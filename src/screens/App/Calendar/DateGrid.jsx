@@ -14,6 +14,7 @@ import { getItemTone } from './useCalendarItemDisplay';
 const DAYS_PER_WEEK = 7;
 const MAX_DOT_COUNT = 4;
 const DOT_SIZE = 6;
+const MIN_CELL_WIDTH = 44;
 
 /** A day with few items has a dot for each. A busier one has a dot for each type first, so that none is hidden. */
 function selectDottedItems(items) {
@@ -82,7 +83,14 @@ export default function DateGrid({ days, selectedDate, onSelectDate }) {
 
 const buildStyles = (colors) =>
   StyleSheet.create({
-    card: { ...getCardStyle(colors), overflow: 'hidden' },
+    card: {
+      ...getCardStyle(colors),
+      alignSelf: 'center',
+      width: '100%',
+      // On a narrow screen the card, with its two borders, extends into the margins.
+      minWidth: DAYS_PER_WEEK * MIN_CELL_WIDTH + 2,
+      overflow: 'hidden',
+    },
     week: { flexDirection: 'row' },
     weekday: { flex: 1, paddingTop: spacing.sm, paddingBottom: spacing.xs },
     cell: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2, minHeight: targetSizes.standard },

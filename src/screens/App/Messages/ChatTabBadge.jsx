@@ -10,4 +10,4 @@ export default function ChatTabBadge({ workOrder }) {
   );
 }
 
-const styles = StyleSheet.create({ container: { marginTop: spacing.xs, marginRight: spacing.md } });
+const styles = StyleSheet.create({ container: { margin: spacing.xs } });

@@ -1,12 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
-import { useAppearance } from '@context/AppearanceContext';
+import { lightPalette } from '@themes/colors';
 import { radii, spacing } from '@themes/metrics';
 
 /** Shows a check mark on a complete tab, and `text` on any other. */
 export default function TabProgressBadge({ isComplete, text }) {
-  const tone = useAppearance().colors.tones[isComplete ? 'success' : 'neutral'];
+  // The tab strip is dark in both themes, and the dark tones have no contrast with it.
+  const tone = lightPalette.tones[isComplete ? 'success' : 'neutral'];
   return (
     <View style={[styles.badge, { backgroundColor: tone.background }]}>
       {isComplete ? (
@@ -24,10 +25,10 @@ const styles = StyleSheet.create({
   badge: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 18,
-    minHeight: 18,
+    minWidth: spacing.xl,
+    minHeight: spacing.xl,
     margin: spacing.xs,
-    paddingHorizontal: 3,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.pill,
   },
 });
