@@ -160,5 +160,5 @@ export default {
     deniedMessage: 'Permite la cámara en Ajustes o busca la empresa por su nombre.',
     openSettings: 'Abrir Ajustes',
   },
-  signInPrompt: '¿Necesitas un trabajo? No hace falta cuenta.',
+  signInPrompt: '¿Buscas un servicio? Pídelo sin cuenta.',
 };

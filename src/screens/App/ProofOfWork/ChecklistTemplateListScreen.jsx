@@ -34,6 +34,7 @@ export default function ChecklistTemplateListScreen({ navigation }) {
           icon: 'format-list-checks',
           title: t('templates.emptyTitle'),
           message: t('templates.emptyMessage'),
+          action: { ...addAction, label: t('templates.emptyAction') },
         }}
       />
       <FloatingAddButton {...addAction} />
