@@ -3,8 +3,10 @@ import { useFormatter } from '@context/FormatterContext';
 import { useServices } from '@context/ServicesContext';
 import PickerButton from './PickerButton';
 
+const ICONS_BY_MODE = { date: 'calendar-blank-outline', time: 'clock-outline' };
+
 /** A field that opens the system picker. `value` is YYYY-MM-DD when `mode` is "date", and HH:mm when it is "time". */
-export default function DateOrTimePicker({ mode, label, value, error, hint, onChange }) {
+export default function DateOrTimePicker({ mode, icon = ICONS_BY_MODE[mode], label, value, error, hint, onChange }) {
   const { DateTimePicker } = useServices();
   const { formatDate, formatWallTime } = useFormatter();
   const [isOpen, setIsOpen] = useState(false);
@@ -17,7 +19,7 @@ export default function DateOrTimePicker({ mode, label, value, error, hint, onCh
   const text = mode === 'date' ? formatDate(value) : formatWallTime(value);
   return (
     <>
-      <PickerButton label={label} text={text} icon={null} error={error} hint={hint} onPress={() => setIsOpen(true)} />
+      <PickerButton label={label} text={text} icon={icon} error={error} hint={hint} onPress={() => setIsOpen(true)} />
       {isOpen && (
         <DateTimePicker
           title={label}

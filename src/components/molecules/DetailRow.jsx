@@ -35,5 +35,12 @@ export default function DetailRow({ icon, label, value, description, action, onP
 
 const styles = StyleSheet.create({
   rowWithAction: { marginRight: -spacing.md },
-  content: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: targetSizes.standard },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: targetSizes.standard,
+    paddingVertical: spacing.xs,
+  },
 });

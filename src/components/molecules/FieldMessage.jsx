@@ -17,4 +17,4 @@ export default function FieldMessage({ error, hint }) {
   );
 }
 
-const styles = StyleSheet.create({ message: { marginTop: spacing.xs, marginHorizontal: spacing.lg } });
+const styles = StyleSheet.create({ message: { marginVertical: spacing.xs, marginHorizontal: spacing.lg } });

@@ -20,6 +20,7 @@ export default function InstantField({ name, dateLabel, timeLabel, onChange }) {
         <View style={styles.date}>
           <DateOrTimePicker
             mode="date"
+            icon={null}
             label={dateLabel}
             value={date}
             onChange={(nextDate) => setInstant(nextDate, time)}
@@ -28,6 +29,7 @@ export default function InstantField({ name, dateLabel, timeLabel, onChange }) {
         <View style={styles.time}>
           <DateOrTimePicker
             mode="time"
+            icon={null}
             label={timeLabel}
             value={time}
             onChange={(nextTime) => setInstant(date, nextTime)}

@@ -8,14 +8,24 @@ import { spacing, targetSizes } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
 
 /** A row inside a card, or with `isCard` a card of its own. `children` go under the subtitle. */
-export default function ListRow({ icon, leading, title, subtitle, trailing, isCard, onPress, children }) {
+export default function ListRow({
+  icon,
+  leading,
+  title,
+  subtitle,
+  trailing,
+  isCard,
+  isBold = isCard,
+  onPress,
+  children,
+}) {
   const styles = useStyles(buildStyles);
   const Container = onPress ? Touchable : View;
   return (
     <Container style={[styles.row, isCard && styles.card]} onPress={onPress}>
       {icon ? <AppIcon name={icon} /> : leading}
       <Fill>
-        <AppText isBold={isCard} numberOfLines={2}>
+        <AppText isBold={isBold} numberOfLines={isCard ? 3 : undefined}>
           {title}
         </AppText>
         {Boolean(subtitle) && (
@@ -33,6 +43,12 @@ export default function ListRow({ icon, leading, title, subtitle, trailing, isCa
 
 const buildStyles = (colors) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, minHeight: targetSizes.standard },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.md,
+      minHeight: targetSizes.standard,
+      paddingVertical: spacing.xs,
+    },
     card: { ...getCardStyle(colors), paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   });

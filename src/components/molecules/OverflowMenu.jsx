@@ -4,7 +4,7 @@ import AppIconButton from '@components/atoms/AppIconButton';
 import ActionSheet from './ActionSheet';
 
 /** A toolbar button that opens `items` in an ActionSheet. Falsy items are skipped. */
-export default function OverflowMenu({ items, color = 'onToolbar', label }) {
+export default function OverflowMenu({ title, items, color = 'onToolbar', label }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   if (!items.some(Boolean)) return null;
@@ -16,7 +16,7 @@ export default function OverflowMenu({ items, color = 'onToolbar', label }) {
         label={label ?? t('moreActions')}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && <ActionSheet items={items.filter(Boolean)} onDismiss={() => setIsOpen(false)} />}
+      {isOpen && <ActionSheet title={title} items={items.filter(Boolean)} onDismiss={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -69,5 +69,5 @@ const buildStyles = (colors) =>
       paddingHorizontal: 6,
       backgroundColor: colors.surface,
     },
-    text: { flex: 1, fontSize: 16 },
+    text: { flex: 1, minWidth: 0, fontSize: 16 },
   });

@@ -21,14 +21,14 @@ export default function StripedCard({ title, subtitle, tone, badgeLabel, isPendi
         <Touchable style={styles.content} onPress={onPress}>
           <Row style={styles.titleRow}>
             <Fill>
-              <AppText variant="heading" numberOfLines={2}>
+              <AppText variant="heading" numberOfLines={3}>
                 {title}
               </AppText>
             </Fill>
             {badgeLabel && <StatusBadge label={badgeLabel} tone={tone} />}
           </Row>
           {Boolean(subtitle) && (
-            <AppText variant="label" color="secondaryText" numberOfLines={2}>
+            <AppText variant="label" color="secondaryText" numberOfLines={3}>
               {subtitle}
             </AppText>
           )}

@@ -42,7 +42,7 @@ export default function AttachedPhotoGrid({ photos, target, addLabel, columnCoun
   const getActions = (photo) => [
     { icon: 'share-variant-outline', label: t('share'), onPress: () => runAction({ action: () => sharePhoto(photo) }) },
     isUploaderOrAdmin(member, photo) && {
-      icon: 'trash-can-outline',
+      icon: 'delete-outline',
       label: t('delete.label'),
       onPress: () => confirmDeletion(photo),
     },

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { getCrewIds } from '@truckside/domain/workOrders';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
 import IconLabel from '@components/molecules/IconLabel';
 import StripedCard from '@components/molecules/StripedCard';
@@ -29,10 +28,8 @@ function WorkOrderCard({ workOrder, showsDate, footer, children }) {
       footer={footer}
       onPress={() => navigation.navigate('WorkOrder', { workOrderId: workOrder.id })}
     >
-      <Row>
-        <Fill>
-          <IconLabel icon="clock-outline" label={formatInterval(workOrder.start, workOrder.end)} />
-        </Fill>
+      <Row wraps gap="xs">
+        <IconLabel icon="clock-outline" label={formatInterval(workOrder.start, workOrder.end)} />
         <CrewAvatars memberIds={getCrewIds(workOrder)} />
       </Row>
       {children}

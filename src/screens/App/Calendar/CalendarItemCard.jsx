@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
 import IconLabel from '@components/molecules/IconLabel';
 import StripedCard from '@components/molecules/StripedCard';
@@ -32,13 +31,9 @@ export default function CalendarItemCard({ item, showsDate }) {
       isPending={record.isPending}
       onPress={() => openItem(item)}
     >
-      <Row>
-        <Fill>
-          <Row wraps>
-            <IconLabel icon={type === 'timeOff' ? 'beach' : 'clock-outline'} label={formatInterval()} />
-            {item.date && <IconLabel icon="repeat" label={t(`repeats.${record.repeat}`)} />}
-          </Row>
-        </Fill>
+      <Row wraps>
+        <IconLabel icon={type === 'timeOff' ? 'beach' : 'clock-outline'} label={formatInterval()} />
+        {item.date && <IconLabel icon="repeat" label={t(`repeats.${record.repeat}`)} />}
         {item.memberIds.length > 0 && <CrewAvatars memberIds={item.memberIds} />}
       </Row>
     </StripedCard>

@@ -33,7 +33,14 @@ export default function RunningClockCard({ timeEntry, children }) {
     <SectionCard>
       <View style={styles.face}>
         <StatusBadge tone={CLOCK_STATE_TONES[clockState]} label={joinDetails(t(`states.${clockState}`), typeLabel)} />
-        <ElapsedTime timeEntry={timeEntry} variant="display" maxFontSizeMultiplier={1} style={styles.digits} />
+        <ElapsedTime
+          adjustsFontSizeToFit
+          numberOfLines={1}
+          timeEntry={timeEntry}
+          variant="display"
+          maxFontSizeMultiplier={1}
+          style={styles.digits}
+        />
         <Row wraps style={styles.details}>
           <AppText variant="label" color="secondaryText">
             {t('since', { time: formatRecentTime(stateStart) })}

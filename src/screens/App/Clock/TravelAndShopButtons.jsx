@@ -33,4 +33,4 @@ export default function TravelAndShopButtons({ openTimeEntry, nextWorkOrder }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 136 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 136, alignSelf: 'stretch' } });

@@ -52,6 +52,7 @@ export default memo(function DocumentRow({ document, showsFolder }) {
     <Row style={styles.card}>
       <Touchable disabled={!media} style={styles.content} onPress={() => runWithFile(openFile)}>
         <ListRow
+          isBold
           leading={
             <DocumentIcon
               icon={isImage ? 'image-outline' : 'file-document-outline'}
@@ -64,7 +65,12 @@ export default memo(function DocumentRow({ document, showsFolder }) {
           <DocumentStatus document={document} media={media} isDownloading={isDownloading} />
         </ListRow>
       </Touchable>
-      <OverflowMenu color="secondaryText" label={t('actions', { name: document.name })} items={menuItems} />
+      <OverflowMenu
+        color="secondaryText"
+        label={t('actions', { name: document.name })}
+        title={document.name}
+        items={menuItems}
+      />
       {fileViewer}
     </Row>
   );

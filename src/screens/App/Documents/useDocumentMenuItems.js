@@ -43,6 +43,6 @@ export function useDocumentMenuItems(document) {
       label: sharedWithCrew ? t('unshare.label') : t('share.label'),
       onPress: toggleCrewAccess,
     },
-    { icon: 'trash-can-outline', label: t('common:delete'), isDestructive: true, onPress: confirmDeletion },
+    { icon: 'delete-outline', label: t('common:delete'), isDestructive: true, onPress: confirmDeletion },
   ];
 }

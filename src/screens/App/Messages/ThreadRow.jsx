@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
+import Fill from '@components/atoms/Fill';
+import Row from '@components/atoms/Row';
 import ListRow from '@components/molecules/ListRow';
 import { useFormatter } from '@context/FormatterContext';
 import { useWorkspace } from '@context/SessionContext';
@@ -35,13 +37,17 @@ export default function ThreadRow({ thread: { id, title, previewMessage }, onPre
       }
       title={title}
       subtitle={previewMessage ? formatPreview(previewMessage) : t('empty.title')}
-      trailing={<UnreadBadge threadId={id} />}
       onPress={onPress}
     >
       {previewMessage && (
-        <AppText variant="caption" color="secondaryText">
-          {previewMessage.isPending ? t('sync:waiting') : formatRecentTime(previewMessage.createdAt)}
-        </AppText>
+        <Row>
+          <Fill>
+            <AppText variant="caption" color="secondaryText">
+              {previewMessage.isPending ? t('sync:waiting') : formatRecentTime(previewMessage.createdAt)}
+            </AppText>
+          </Fill>
+          <UnreadBadge threadId={id} />
+        </Row>
       )}
     </ListRow>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { isAdmin } from '@truckside/domain/members';
 import { useTranslation } from 'react-i18next';
 import InitialsAvatar from '@components/atoms/InitialsAvatar';
+import Row from '@components/atoms/Row';
 import ListRow from '@components/molecules/ListRow';
 import { useFormatter } from '@context/FormatterContext';
 import { usePayProfile } from '@hooks/usePayProfile';
@@ -18,8 +19,13 @@ export default function MemberRow({ member }) {
       leading={<InitialsAvatar isLarge name={member.name} isHighlighted={isAdmin(member)} />}
       title={member.name}
       subtitle={joinDetails(t(`roles.${member.role}`), currentRate && t('perHour', { rate: formatMoney(currentRate) }))}
-      trailing={member.inviteExpiresAt && <MemberStatusBadge member={member} />}
       onPress={() => navigation.navigate('Member', { memberId: member.id })}
-    />
+    >
+      {member.inviteExpiresAt && (
+        <Row>
+          <MemberStatusBadge member={member} />
+        </Row>
+      )}
+    </ListRow>
   );
 }

@@ -33,9 +33,9 @@ export default function NotesCard({ workOrder }) {
   return (
     <SectionCard title={t('common:fields.notes')}>
       {workOrder.notes !== '' && <AppText selectable>{workOrder.notes}</AppText>}
-      {notes.map((note) => (
+      {notes.map((note, index) => (
         <Fragment key={note.id}>
-          <Divider />
+          {(index > 0 || workOrder.notes !== '') && <Divider />}
           <View>
             <AppText variant="caption" color="secondaryText">
               {joinDetails(membersById.get(note.authorId)?.name, formatRecentTime(note.writtenAt))}
