@@ -6,9 +6,9 @@ import { startTestServer } from '../support/testServer';
 
 const DELETED_MESSAGE = 'The company was deleted, so its information was removed from this phone.';
 
-async function openCompanyData(companyFields) {
+async function openCompanyData() {
   const server = await startTestServer();
-  const { owner } = await createCrew(server, companyFields);
+  const { owner } = await createCrew(server);
   const phone = await launchSignedIn(server, owner);
   await openDrawerScreen('Team & settings');
   await tapButton(/Your data/);
@@ -21,13 +21,14 @@ async function confirmDeletion(typedName) {
 }
 
 test('the owner shares an archive of the company', async () => {
-  const { localFiles } = (await openCompanyData({ name: 'Archive Lawns' })).phone.services;
+  const { owner, phone } = await openCompanyData();
+  const { localFiles } = phone.services;
 
   await tapButton('Export everything');
 
   await waitFor(() => expect(localFiles.shareFile).toHaveBeenCalled());
   const [{ uri }] = localFiles.shareFile.mock.lastCall;
-  expect(uri).toMatch(/\/archive-lawns-2027-03-01\.zip$/);
+  expect(uri).toContain(`/${owner.company.slug}-2027-03-01.zip`);
   expect(localFiles.readBytes(uri).includes('spreadsheets/clients.csv')).toBe(true);
 });
 
