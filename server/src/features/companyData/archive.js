@@ -2,9 +2,10 @@ import { createReadStream } from 'node:fs';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { PassThrough, Readable } from 'node:stream';
-import { makeZip } from 'client-zip';
+import { addAbortSignal, PassThrough, Readable } from 'node:stream';
+import { promisify } from 'node:util';
 import { stringify } from 'csv-stringify/sync';
+import ZipStream from 'zip-stream';
 import { CSV_OPTIONS } from '../exports/service.js';
 import { dumpCompanyTables, readRowBatches } from './tableDump.js';
 
@@ -24,7 +25,7 @@ async function* listFileEntries(mediaStorage, mediaDump) {
     if (row.deleted_at) continue;
     const name = `files/${row.owner_type}/${row.owner_id}/${row.id}.${row.mime.split('/')[1]}`;
     const file = await mediaStorage.openFile(row.key);
-    if (file) yield { name, input: file.stream, lastModified: new Date(row.created_at) };
+    if (file) yield { name, input: file.stream, date: new Date(row.created_at), store: true };
     else missingNames.push(`${name}\n`);
   }
   if (missingNames.length > 0) yield { name: 'missing-files.txt', input: Readable.from(missingNames) };
@@ -35,22 +36,18 @@ async function* listEntries(mediaStorage, dumpStream) {
   for await (const dump of dumpStream) {
     const { tableName, path } = dump;
     const input = createReadStream(path, { highWaterMark: READ_CHUNK_BYTES });
-    yield { name: `records/${tableName}.jsonl`, input, compress: true };
-    yield { name: `spreadsheets/${tableName}.csv`, input: Readable.from(generateCsvChunks(dump)), compress: true };
+    yield { name: `records/${tableName}.jsonl`, input };
+    yield { name: `spreadsheets/${tableName}.csv`, input: Readable.from(generateCsvChunks(dump)) };
     if (tableName === 'media') mediaDump = dump;
   }
   yield* listFileEntries(mediaStorage, mediaDump);
 }
 
-// A cancelled download would leave the current entry's file open.
-async function* destroyUsedInputs(entries) {
-  for await (const entry of entries) {
-    try {
-      yield entry;
-    } finally {
-      entry.input.destroy();
-    }
-  }
+/** `signal` closes the current entry's file when the download is cancelled. */
+async function writeEntries(zipStream, entries, signal) {
+  const writeEntry = promisify(zipStream.entry.bind(zipStream));
+  for await (const { input, ...options } of entries) await writeEntry(addAbortSignal(signal, input), options);
+  zipStream.finalize();
 }
 
 /** Yields the bytes of a ZIP file. It starts after the first table's dump, because clients time out on a silent response. */
@@ -58,9 +55,14 @@ export async function* generateCompanyArchive(context) {
   const dumpDirectory = await mkdtemp(join(tmpdir(), `truckside-archive-${context.companyId}-`));
   const dumpStream = new PassThrough({ objectMode: true });
   const dumpPromise = dumpCompanyTables(context, dumpDirectory, dumpStream);
+  const zipStream = new ZipStream();
+  const abortController = new AbortController();
+  const entries = listEntries(context.dependencies.mediaStorage, dumpStream);
+  writeEntries(zipStream, entries, abortController.signal).catch((error) => zipStream.destroy(error));
   try {
-    yield* makeZip(destroyUsedInputs(listEntries(context.dependencies.mediaStorage, dumpStream)));
+    yield* zipStream;
   } finally {
+    abortController.abort();
     dumpStream.destroy();
     await dumpPromise;
     await rm(dumpDirectory, { recursive: true, force: true });

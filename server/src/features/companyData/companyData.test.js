@@ -131,6 +131,16 @@ describe('archive', () => {
     expect(logError).toHaveBeenCalledWith({ error }, 'Archive download failed');
   });
 
+  test('a file that fails while it is read fails the download', async () => {
+    const { app, owner } = await createCompanyWithPhoto();
+    const failingFile = new Readable({ read: () => failingFile.destroy(new Error('EIO')) });
+    vi.spyOn(app.dependencies.mediaStorage, 'openFile').mockResolvedValue({ stream: failingFile });
+
+    const response = await startDownload(app, owner);
+
+    await expect(response.toArray()).rejects.toThrow();
+  });
+
   test('a cancelled download leaves no rows on disk', async () => {
     const { app, owner } = await createCompanyWithPhoto();
     const endlessFile = new Readable({ read: () => endlessFile.push(Buffer.alloc(65_536)) });
