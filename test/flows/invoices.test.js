@@ -205,3 +205,16 @@ test('invoice settings and the logo reach the server', async () => {
   });
   await expectServerItems(owner, `/media?ownerType=companyLogo&ownerId=${owner.company.id}`, [{ mime: 'image/png' }]);
 });
+
+test('the text for a partly paid invoice states its balance', async () => {
+  const { owner, clientId, launchOnList } = await setUpBilling();
+  const { id } = await createSentInvoice(owner, { clientId });
+  await owner.post(`/financial-docs/${id}/payments`, { amount: '40.00' });
+  const { services } = await launchOnList();
+  await tapButton(/Invoice #1/);
+
+  await tapMenuItem('Send by text');
+
+  const expectedText = expect.stringContaining('The balance of invoice #1 is $60.00');
+  await waitFor(() => expect(services.sms.openComposer).toHaveBeenCalledWith(['+15035550123'], expectedText));
+});

@@ -25,10 +25,12 @@ export function useFinancialDocSender() {
   async function prepareMessage(financialDoc) {
     if (!company.portalEnabled)
       throw new AppError('link_needs_portal', `companyId ${company.id} has portalEnabled false`);
-    const { type, number, total, clientId, portalUrl } = await markSent(financialDoc);
+    const { type, number, total, balanceDue, payments, clientId, portalUrl } = await markSent(financialDoc);
+    const messageKey = payments.length > 0 ? 'invoice.balanceMessage' : `${type}.message`;
+    const amounts = { total: formatMoney(total), balanceDue: formatMoney(balanceDue) };
     return {
       phone: workspace.view.getRecord('clients', clientId)?.phone,
-      text: t(`${type}.message`, { company: company.name, number, total: formatMoney(total), url: portalUrl }),
+      text: t(messageKey, { company: company.name, number, ...amounts, url: portalUrl }),
     };
   }
 
