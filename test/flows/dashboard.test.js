@@ -13,7 +13,7 @@ import {
   createWorkOrder,
 } from '../../server/test/fixtures';
 import { addShopTime } from '../../server/test/payrollFixtures';
-import { createDoneWorkOrder } from '../../server/test/seriesFixtures';
+import { buildMorningInterval, createDoneWorkOrder } from '../../server/test/seriesFixtures';
 import { expectNoText, expectText, openDrawerScreen, tapButton, typeText } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
@@ -185,4 +185,16 @@ test('accepted estimates with no work order, and draft invoices, need attention'
 
   await expectText(/Estimate #2/);
   await expectNoText(/Estimate #1/);
+});
+
+test('an open work order of an earlier day needs attention', async () => {
+  const { owner } = await createCrew(server);
+  await createWorkOrder(owner, { title: 'Patio', ...buildMorningInterval('2027-02-26') });
+  await createDoneWorkOrder(owner, buildMorningInterval('2027-02-26'));
+  await launchSignedIn(server, owner);
+
+  await tapButton(/Left open from earlier days/);
+
+  await expectText('Patio');
+  await expectNoText(/Mowing|Irrigation repair/);
 });

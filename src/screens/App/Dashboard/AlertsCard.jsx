@@ -40,7 +40,7 @@ function useOlderUninvoicedCount() {
   return useApiResource(api, `${olderListUrl}&limit=1`).data?.totalCount ?? 0;
 }
 
-function useCountAlerts(uninvoicedCount) {
+function useCountAlerts(workOrderViews) {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const openList = useListOpener();
@@ -61,9 +61,15 @@ function useCountAlerts(uninvoicedCount) {
       onPress: () => navigation.navigate('UnscheduledEstimates'),
     },
     {
+      id: 'unfinished',
+      icon: 'calendar-alert-outline',
+      count: workOrderViews.unfinished.length,
+      onPress: () => navigation.navigate('WorkOrderView', { viewName: 'unfinished' }),
+    },
+    {
       id: 'workOrders',
       icon: 'file-alert-outline',
-      count: uninvoicedCount,
+      count: workOrderViews.uninvoiced.length,
       onPress: () => navigation.navigate('WorkOrderView', { viewName: 'uninvoiced' }),
     },
     {
@@ -100,9 +106,9 @@ function useCountAlerts(uninvoicedCount) {
     }));
 }
 
-export default function AlertsCard({ openTimeEntries, uninvoicedCount }) {
+export default function AlertsCard({ openTimeEntries, workOrderViews }) {
   const { t } = useTranslation('dashboard');
-  const dashboardAlerts = [...useOpenEntryAlerts(openTimeEntries), ...useCountAlerts(uninvoicedCount)];
+  const dashboardAlerts = [...useOpenEntryAlerts(openTimeEntries), ...useCountAlerts(workOrderViews)];
   if (dashboardAlerts.length === 0) return null;
   return (
     <SectionCard title={t('alerts.title')}>

@@ -41,7 +41,7 @@ function DashboardContent() {
       ) : (
         <OnboardingCard />
       )}
-      <AlertsCard openTimeEntries={openTimeEntries} uninvoicedCount={workOrderViews.uninvoiced.length} />
+      <AlertsCard openTimeEntries={openTimeEntries} workOrderViews={workOrderViews} />
       {nextWorkOrders.length > 0 && <ListHeading>{t('nextWorkOrdersTitle')}</ListHeading>}
       {nextWorkOrders.map((workOrder) => (
         <WorkOrderCard key={workOrder.id} workOrder={workOrder} />

@@ -7,7 +7,7 @@ import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import InvoiceBatchActionBar from './InvoiceBatchActionBar';
 import { useWorkOrderViews } from './useWorkOrderViews';
 
-/** Lists the work orders of the route parameter `viewName`, which is "today" or "uninvoiced". */
+/** Lists the work orders of the route parameter `viewName`, which is "today", "unfinished" or "uninvoiced". */
 export default function WorkOrderViewScreen({ navigation, route }) {
   const { t } = useTranslation('dashboard');
   const { viewName } = route.params;
@@ -29,7 +29,7 @@ export default function WorkOrderViewScreen({ navigation, route }) {
       {isTodayView && (
         <FloatingAddButton label={t('workOrders:new')} onPress={() => navigation.navigate('WorkOrderForm')} />
       )}
-      {!isTodayView && count > 0 && <InvoiceBatchActionBar />}
+      {viewName === 'uninvoiced' && count > 0 && <InvoiceBatchActionBar />}
     </WorkspaceScreen>
   );
 }

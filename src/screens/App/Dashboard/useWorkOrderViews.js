@@ -1,4 +1,5 @@
 import { doIntervalsOverlap, getDayInterval } from '@truckside/domain/dates';
+import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useMemo } from 'react';
 import { useCompany } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
@@ -28,6 +29,9 @@ export function useWorkOrderViews() {
     const isToday = (workOrder) => workOrder.status !== 'cancelled' && doIntervalsOverlap(workOrder, day);
     return {
       today: sortWorkOrders(workOrders.filter(isToday)),
+      unfinished: sortWorkOrders(
+        workOrders.filter((workOrder) => isWorkOrderOpen(workOrder) && workOrder.end <= day.start),
+      ),
       uninvoiced: sortWorkOrders(selectUninvoicedWorkOrders(workOrders, financialDocs, cutoff)),
     };
   }, [workOrders, financialDocs, today, timeZone, cutoff]);
