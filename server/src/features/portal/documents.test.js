@@ -17,7 +17,7 @@ test('two lines of 1.5 × 33.33 total 100.00 in the API and on the page', async 
   const { portalToken } = await createSentInvoice(owner, { lines: [line, line] });
 
   expect((await visitor.get(`/portal/docs/${portalToken}`)).total).toBe('100.00');
-  expect(String(await visitor.get(`/d/${portalToken}`))).toMatch(/Total<\/th>\s*<td>\$100\.00/);
+  expect(String(await visitor.get(`/d/${portalToken}`))).toMatch(/Total<\/dt>\s*<dd>\$100\.00/);
 });
 
 test("an estimate's percentage discount shows on its invoice's page", async () => {
@@ -25,7 +25,7 @@ test("an estimate's percentage discount shows on its invoice's page", async () =
   const invoice = await owner.post(`/financial-docs/${estimate.id}/convert`);
   const { portalToken } = await owner.post(`/financial-docs/${invoice.id}/send`);
 
-  expect(String(await visitor.get(`/d/${portalToken}`))).toMatch(/Discount 12\.5%<\/th>\s*<td>-\$12\.50/);
+  expect(String(await visitor.get(`/d/${portalToken}`))).toMatch(/Discount 12\.5%<\/dt>\s*<dd>-\$12\.50/);
 });
 
 test('an invoice with a payment shows as partly paid', async () => {
