@@ -1,11 +1,10 @@
-import { addDaysToDate, countDaysBetween } from './dates.js';
+import { addDaysToDate } from './dates.js';
 import { FINANCIAL_DOC_TYPES } from './financialDocs.js';
 import { isAdmin } from './members.js';
 
 export const AI_DOC_TYPES = [...FINANCIAL_DOC_TYPES, 'report', 'client_letter', 'office_note'];
 export const AI_TIMEOUT_MILLISECONDS = 90_000;
 export const MAX_PROMPT_LENGTH = 4_000;
-export const MAX_REPORT_DAY_COUNT = 366;
 
 const DEFAULT_REPORT_DAY_COUNT = 7;
 const EMPLOYEE_DOC_TYPES = ['report', 'office_note'];
@@ -25,8 +24,4 @@ export function isPromptRequired({ docType, requestId, workOrderId }) {
 
 export function getDefaultReportPeriod(today) {
   return { firstDate: addDaysToDate(today, 1 - DEFAULT_REPORT_DAY_COUNT), lastDate: today };
-}
-
-export function isValidReportPeriod({ firstDate, lastDate }) {
-  return firstDate <= lastDate && countDaysBetween(firstDate, lastDate) < MAX_REPORT_DAY_COUNT;
 }

@@ -1,6 +1,12 @@
 import { addDaysToDate, countDaysBetween, getDateInZone } from './dates.js';
 import { createIntervalMover, getWallClockTimes } from './intervals.js';
-import { getDayOfMonth, getOccurrenceDate, getOccurrenceIndex, listOccurrenceDates } from './recurrence.js';
+import {
+  getDayOfMonth,
+  getOccurrenceDate,
+  getOccurrenceIndex,
+  getRecurrence,
+  listOccurrenceDates,
+} from './recurrence.js';
 
 /**
  * Part of a series: the occurrence that starts on `date`, alone or with all later ones.
@@ -21,10 +27,6 @@ export const CALENDAR_EVENT_DEFAULTS = {
 };
 
 const DAYS_PER_WEEK = 7;
-
-function getRecurrence({ start, repeat, repeatUntil, dayOfMonth }, timeZone) {
-  return { startDate: getDateInZone(start, timeZone), repeat, repeatUntil, dayOfMonth };
-}
 
 /** Returns `{ date, start, end }` for the occurrences that start from `firstDate` to `lastDate` inclusive. */
 function listOccurrencesByStartDate(event, firstDate, lastDate, timeZone) {

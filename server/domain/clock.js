@@ -1,3 +1,5 @@
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+
 export const CLOCK_ACTION_TYPES = ['clock_in', 'start_break', 'end_break', 'clock_out', 'set_note'];
 export const TIME_ENTRY_TYPES = ['job', 'travel', 'shop'];
 export const TIME_ENTRY_FLAGS = [
@@ -10,8 +12,8 @@ export const TIME_ENTRY_FLAGS = [
   'corrected',
 ];
 
-const MAX_CLOCK_SKEW_MILLISECONDS = 5 * 60_000;
-const STALE_ENTRY_MILLISECONDS = 14 * 3_600_000;
+const MAX_CLOCK_SKEW_MILLISECONDS = 5 * millisecondsInMinute;
+const STALE_ENTRY_MILLISECONDS = 14 * millisecondsInHour;
 
 /** @returns {'clocked_out' | 'on_break' | 'working'} */
 export function getClockState(timeEntry) {

@@ -1,9 +1,12 @@
 import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { addMinutes } from 'date-fns/addMinutes';
+import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
+import { setDate } from 'date-fns/setDate';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { MAX_YEAR, MIN_YEAR } from './limits.js';
 import { getOffsetMinutes } from './timeZoneOffsets.js';
@@ -14,8 +17,12 @@ const DATE_PATTERN = 'yyyy-MM-dd';
 export const MINUTES_PER_DAY = 24 * 60;
 
 /** `isoText` is a date or an instant. */
+export function getYear(isoText) {
+  return Number(isoText.slice(0, 4));
+}
+
 export function hasSupportedYear(isoText) {
-  const year = Number(isoText.slice(0, 4));
+  const year = getYear(isoText);
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
@@ -50,6 +57,12 @@ export function formatLocalDate(localDate) {
 
 export function addDaysToDate(date, dayCount) {
   return formatLocalDate(addDays(parseISO(date), dayCount));
+}
+
+/** Returns day `dayOfMonth` of the month that is `monthCount` months after `date`, or the last day of a shorter month. */
+export function addMonthsToDate(date, monthCount, dayOfMonth) {
+  const month = addMonths(parseISO(date), monthCount);
+  return formatLocalDate(setDate(month, Math.min(dayOfMonth, getDaysInMonth(month))));
 }
 
 /** Returns the first date of the week that holds `date`. `weekStartsOn` is 0 for Sunday. */

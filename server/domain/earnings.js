@@ -1,13 +1,13 @@
 import Big from 'big.js';
+import { millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 import { groupByKey, sumBy } from './collections.js';
 import { getDateInZone, getWeekStart } from './dates.js';
-import { convertToHours, getIntervalMilliseconds, getWorkedMilliseconds, MILLISECONDS_PER_HOUR } from './hours.js';
+import { convertToHours, getIntervalMilliseconds, getWorkedMilliseconds } from './hours.js';
 import { divideToAmount } from './money.js';
 import { getRateOnDate } from './payProfiles.js';
 
 export const HOURLY_LINE_TYPES = ['regular', 'paid_break', 'overtime', 'overtime_premium'];
 
-const MILLISECONDS_PER_MINUTE = 60_000;
 // With only 2 places, a line's printed hours × rate would visibly differ from its amount.
 const FACTOR_PLACES = 4;
 
@@ -28,7 +28,7 @@ function getPaidMilliseconds(entry) {
 
 function getPaidBreakMilliseconds({ breaks }, { paidBreaksEnabled, paidBreakMaxMinutes }) {
   if (!paidBreaksEnabled) return 0;
-  const maxMilliseconds = new Big(paidBreakMaxMinutes).times(MILLISECONDS_PER_MINUTE);
+  const maxMilliseconds = new Big(paidBreakMaxMinutes).times(millisecondsInMinute);
   const paidBreaks = breaks.filter((interval) => maxMilliseconds.gte(getIntervalMilliseconds(interval)));
   return sumBy(paidBreaks, getIntervalMilliseconds);
 }
@@ -47,7 +47,7 @@ export function buildPaycheckEntry(timeEntry, rates, rules) {
 
 function getOvertimeMilliseconds(weekEntries, { overtimeEnabled, overtimeThresholdHours }) {
   if (!overtimeEnabled) return 0;
-  const thresholdMilliseconds = new Big(overtimeThresholdHours).times(MILLISECONDS_PER_HOUR).toNumber();
+  const thresholdMilliseconds = new Big(overtimeThresholdHours).times(millisecondsInHour).toNumber();
   return Math.max(0, sumBy(weekEntries, getPaidMilliseconds) - thresholdMilliseconds);
 }
 
@@ -116,9 +116,9 @@ function buildLine(segments) {
   const milliseconds = sumBy(segments, (segment) => segment.milliseconds);
   return {
     type,
-    hours: new Big(milliseconds).div(MILLISECONDS_PER_HOUR).round(FACTOR_PLACES).toFixed(),
+    hours: new Big(milliseconds).div(millisecondsInHour).round(FACTOR_PLACES).toFixed(),
     rate: rateNumerator.div(rateDenominator).round(FACTOR_PLACES).toFixed(),
-    amount: divideToAmount(rateNumerator.times(milliseconds), rateDenominator.times(MILLISECONDS_PER_HOUR)),
+    amount: divideToAmount(rateNumerator.times(milliseconds), rateDenominator.times(millisecondsInHour)),
   };
 }
 

@@ -34,7 +34,7 @@ export function findAmountViolation({ subtotal, discount, total }) {
   return [subtotal, total].some((amount) => isGreaterAmount(amount, MAX_AMOUNT)) ? 'total_too_large' : undefined;
 }
 
-function sumPayments(payments) {
+export function sumPayments(payments) {
   return sumAmounts(payments.map((payment) => payment.amount));
 }
 

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { getYear } from './dates.js';
 import { buildPaycheckEntry, calculateEarnings } from './earnings.js';
 import {
   divideToAmount,
@@ -10,10 +11,6 @@ import {
 } from './money.js';
 
 const ZERO_BALANCE = { gross: '0', net: '0' };
-
-export function getYear(date) {
-  return Number(date.slice(0, 4));
-}
 
 function sumLines(lines) {
   return sumAmounts(lines.map((line) => line.amount));

@@ -1,8 +1,4 @@
-import { addMonths } from 'date-fns/addMonths';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
-import { parseISO } from 'date-fns/parseISO';
-import { setDate } from 'date-fns/setDate';
-import { formatLocalDate } from './dates.js';
+import { addMonthsToDate } from './dates.js';
 
 export const PLAN_LIMITS = {
   free: { seatLimit: 5, aiQuotaMonthly: 200, storageQuotaBytes: 500_000_000 },
@@ -19,10 +15,8 @@ export function countRemainingAiMessages({ aiQuotaMonthly, aiUsedThisMonth, aiTo
   return Math.max(0, aiQuotaMonthly - aiUsedThisMonth) + aiTopupBalance;
 }
 
-/** Returns day `periodDay` of the month after `periodStart`, or that month's last day if it is shorter. */
 export function getNextPeriodStart({ periodStart, periodDay }) {
-  const nextMonth = addMonths(parseISO(periodStart), 1);
-  return formatLocalDate(setDate(nextMonth, Math.min(periodDay, getDaysInMonth(nextMonth))));
+  return addMonthsToDate(periodStart, 1, periodDay);
 }
 
 /** Returns the start of the quota period that holds `today`. */

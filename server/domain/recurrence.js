@@ -1,9 +1,6 @@
-import { addMonths } from 'date-fns/addMonths';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
-import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 import { parseISO } from 'date-fns/parseISO';
-import { setDate } from 'date-fns/setDate';
-import { addDaysToDate, countDaysBetween, formatLocalDate } from './dates.js';
+import { addDaysToDate, addMonthsToDate, countDaysBetween, getDateInZone } from './dates.js';
 
 /**
  * A repeat rule on plain dates, so it knows nothing of times or time zones.
@@ -19,6 +16,11 @@ export const REPEAT_RULES = ['none', 'weekly', 'biweekly', 'monthly'];
 
 const INTERVAL_DAYS = { weekly: 7, biweekly: 14 };
 
+/** @returns {Recurrence} The rule of a calendar event or a work order series. */
+export function getRecurrence({ start, repeat, repeatUntil, dayOfMonth }, timeZone) {
+  return { startDate: getDateInZone(start, timeZone), repeat, repeatUntil, dayOfMonth };
+}
+
 export function getDayOfMonth({ startDate, dayOfMonth }) {
   return dayOfMonth ?? parseISO(startDate).getDate();
 }
@@ -28,8 +30,7 @@ export function getOccurrenceDate(recurrence, occurrenceIndex) {
   const { startDate, repeat } = recurrence;
   if (repeat !== 'monthly') return addDaysToDate(startDate, occurrenceIndex * INTERVAL_DAYS[repeat]);
   // Each month is counted from startDate: chained addMonths calls turn day 31 into day 28 permanently.
-  const month = addMonths(parseISO(startDate), occurrenceIndex);
-  return formatLocalDate(setDate(month, Math.min(getDayOfMonth(recurrence), getDaysInMonth(month))));
+  return addMonthsToDate(startDate, occurrenceIndex, getDayOfMonth(recurrence));
 }
 
 /** Returns the index of the week, pair of weeks or calendar month of a repeating rule that holds `date`. */

@@ -6,6 +6,11 @@ export function normalizeSearchText(text) {
     .toLowerCase();
 }
 
+/** Reduces `text` to lowercase letters and digits, so that case, accents, spacing and punctuation do not matter. */
+export function getComparisonKey(text) {
+  return normalizeSearchText(text).replace(/[^\p{L}\p{N}]/gu, '');
+}
+
 /** A record matches `query` when its search text contains every returned term. */
 export function getSearchTerms(query) {
   return normalizeSearchText(query)

@@ -1,7 +1,7 @@
 import { groupByKey } from './collections.js';
 import { addDaysToDate, getDateInZone } from './dates.js';
 import { getWallClockTimes, moveIntervalToDate } from './intervals.js';
-import { getOccurrenceDate, getOccurrenceIndex, listOccurrenceDates } from './recurrence.js';
+import { getOccurrenceDate, getOccurrenceIndex, getRecurrence, listOccurrenceDates } from './recurrence.js';
 import { normalizeHelperIds } from './workOrders.js';
 
 /**
@@ -26,10 +26,6 @@ export function getHorizonDate(today) {
 export function getTemplateFields(record) {
   const { title, clientId, address, start, end, leadId, helperIds, notes, price, taxable, billable } = record;
   return { title, clientId, address, start, end, leadId, helperIds, notes, price, taxable, billable };
-}
-
-function getRecurrence({ start, repeat, repeatUntil }, timeZone) {
-  return { startDate: getDateInZone(start, timeZone), repeat, repeatUntil };
 }
 
 function isDuringPause({ pausedFrom, resumesOn }, date) {

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { countDaysBetween, getWeekStart } from '@truckside/domain/dates';
-import { getYear } from '@truckside/domain/paychecks';
+import { countDaysBetween, getWeekStart, getYear } from '@truckside/domain/dates';
 
 const PAYROLL_TAXES = [
   { name: 'Social Security', type: 'percent', value: '6.2' },

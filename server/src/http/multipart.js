@@ -4,6 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { sumBy } from '@truckside/domain/collections';
 import { MAX_JSON_BODY_BYTES } from '@truckside/domain/limits';
 import busboy from 'busboy';
 import { z } from 'zod';
@@ -105,7 +106,7 @@ async function readParts(request, limits, spoolDirectory) {
   // A browser sends a nameless, empty part for a file input with no selection.
   const files = (await Promise.all(filePromises)).filter((file) => file.fileName !== '' || file.sizeBytes > 0);
   if (files.length < limits.minFileCount) throw createFileCountError(limits);
-  const totalBytes = files.reduce((sum, file) => sum + file.sizeBytes, 0);
+  const totalBytes = sumBy(files, (file) => file.sizeBytes);
   if (totalBytes > limits.maxTotalBytes) throw createSizeError('The total size of the files', limits.maxTotalBytes);
   return { fields: Object.fromEntries(fieldEntries), files };
 }

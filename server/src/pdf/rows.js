@@ -1,4 +1,5 @@
 // Each function draws at `pdf.y`, across the page's content width, and leaves `pdf.y` under what it drew.
+import { sumBy } from '@truckside/domain/collections';
 import { COLORS, TEXT_STYLES } from './styles.js';
 import { drawTextLine, layOutParagraph } from './text.js';
 
@@ -46,7 +47,7 @@ export function reserveHeight(pdf, height, addPage = () => pdf.addPage()) {
  */
 export function drawRow(pdf, cells, { verticalPadding = 0, backgroundColor, addPage = () => pdf.addPage() } = {}) {
   const boxes = layOutCells(pdf, cells);
-  const textHeight = Math.max(...boxes.map(({ lines }) => lines.reduce((sum, line) => sum + line.height, 0)));
+  const textHeight = Math.max(...boxes.map(({ lines }) => sumBy(lines, (line) => line.height)));
   const rowHeight = textHeight + 2 * verticalPadding;
   reserveHeight(pdf, Math.min(rowHeight, pdf.page.contentHeight / 2), addPage);
   if (backgroundColor) pdf.rect(pdf.page.margins.left, pdf.y, pdf.page.contentWidth, rowHeight).fill(backgroundColor);

@@ -1,4 +1,5 @@
 // PDFKit measures and aligns text in one font at a time, so text that needs fallback fonts is wrapped here.
+import { sumBy } from '@truckside/domain/collections';
 import { LineBreaker } from 'linebreak';
 import { splitIntoCharacters, splitIntoFontRuns } from './fonts.js';
 import { TEXT_STYLES } from './styles.js';
@@ -12,7 +13,7 @@ const LINE_HEIGHT_RATIO = 1.45;
 
 function measureText(pdf, text, { size, isBold }) {
   const measureRun = (run) => pdf.font(run.fontBytes, size).widthOfString(run.text);
-  return splitIntoFontRuns(text, isBold).reduce((width, run) => width + measureRun(run), 0);
+  return sumBy(splitIntoFontRuns(text, isBold), measureRun);
 }
 
 /** Yields the parts of `text` between which a line may break. A word wider than `maxWidth` yields its characters. */

@@ -1,12 +1,7 @@
 import { z } from '@hono/zod-openapi';
-import {
-  AI_DOC_TYPES,
-  isPromptRequired,
-  isValidReportPeriod,
-  MAX_PROMPT_LENGTH,
-  MAX_REPORT_DAY_COUNT,
-} from '@truckside/domain/aiDrafts';
+import { AI_DOC_TYPES, isPromptRequired, MAX_PROMPT_LENGTH } from '@truckside/domain/aiDrafts';
 import { MAX_LINE_COUNT } from '@truckside/domain/financialDocs';
+import { isValidReportPeriod, MAX_REPORT_DAYS } from '@truckside/domain/reports';
 import { pdfQuerySchema } from '../../http/pdfResponse.js';
 import {
   createTextSchema,
@@ -44,7 +39,7 @@ export const aiDraftSchema = editableFieldsSchema
 
 const periodSchema = z
   .object({ firstDate: dateSchema, lastDate: dateSchema })
-  .refine(isValidReportPeriod, `Expected 1 to ${MAX_REPORT_DAY_COUNT} days from firstDate to lastDate`);
+  .refine(isValidReportPeriod, `Expected 1 to ${MAX_REPORT_DAYS} days from firstDate to lastDate`);
 
 export const createAiDraftSchema = z
   .object({

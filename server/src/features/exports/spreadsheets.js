@@ -1,5 +1,6 @@
 import { getDateTimeInZone } from '@truckside/domain/dates';
-import { subtractAmounts, sumAmounts } from '@truckside/domain/money';
+import { sumPayments } from '@truckside/domain/financialDocs';
+import { subtractAmounts } from '@truckside/domain/money';
 import { sql } from 'drizzle-orm';
 import { scopeToCompany } from '../../db/records.js';
 import { clients } from '../clients/tables.js';
@@ -23,7 +24,7 @@ export async function buildInvoiceTables(context, { company, texts, ...period })
   const extraColumns = { status: financialDocs.status, payments: financialDocEntity.columns.payments };
   const rows = (await selectInvoices(context, period, extraColumns)).map((invoice) => {
     const { number, clientName, title, issueDate, dueDate, status, subtotal, discount, tax, total } = invoice;
-    const paidAmount = sumAmounts(invoice.payments.map((payment) => payment.amount));
+    const paidAmount = sumPayments(invoice.payments);
     const amounts = [subtotal, discount, tax, total, paidAmount, subtractAmounts(total, paidAmount)];
     return [number, clientName, title, issueDate, dueDate, texts.invoiceStatuses[status], ...amounts, company.currency];
   });

@@ -1,5 +1,6 @@
 import { groupByKey } from '@truckside/domain/collections';
-import { defineColumnRules, getComparisonKey } from './columns.js';
+import { getComparisonKey } from '@truckside/domain/search';
+import { defineColumnRules } from './columns.js';
 
 // In order of preference for the client's main address, which is where the work is done.
 const ADDRESS_PREFIXES = [

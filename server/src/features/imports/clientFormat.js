@@ -1,10 +1,9 @@
 import { normalizePhoneNumber } from '@truckside/domain/phoneNumbers';
-import { getSearchTerms } from '@truckside/domain/search';
+import { getComparisonKey, getSearchTerms } from '@truckside/domain/search';
 import { emailSchema } from '../../http/schemas.js';
 import { createClientSchema } from '../clients/schemas.js';
 import { ADDRESS_FIELDS, CLIENT_COLUMN_RULES, groupAddressColumns } from './clientColumns.js';
 import { createClientIndex } from './clientIndex.js';
-import { getComparisonKey } from './columns.js';
 import { assertWithinLimits, convertRows, createRowReader, parseName, RowError } from './rows.js';
 
 const VALUE_SEPARATOR = ':::';

@@ -1,4 +1,4 @@
-import { getComparisonKey } from './columns.js';
+import { getComparisonKey } from '@truckside/domain/search';
 
 /** @typedef {{ name: string, details: string[] }} ClientIdentity `details` holds phones, emails, addresses and ids. */
 

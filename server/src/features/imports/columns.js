@@ -1,15 +1,10 @@
-import { normalizeSearchText } from '@truckside/domain/search';
+import { getComparisonKey } from '@truckside/domain/search';
 import { createValidationError } from '../../errors.js';
 
 /**
  * @typedef {{ field: string, pattern: RegExp, cellPattern?: RegExp, rank: number }} ColumnRule A lower rank is preferred.
  * @typedef {{ index: number, header: string, field: string | null, rank: number }} Column
  */
-
-/** Reduces `text` to lowercase letters and digits, so that case, accents, spacing and punctuation do not matter. */
-export function getComparisonKey(text) {
-  return normalizeSearchText(text).replace(/[^\p{L}\p{N}]/gu, '');
-}
 
 /**
  * Each entry is a field, a pattern for the whole comparison key of a header, and optionally a pattern that one of the

@@ -1,4 +1,5 @@
 // These functions run inside a mutation, whose company lock keeps storageUsedBytes exact. They check no permission.
+import { sumBy } from '@truckside/domain/collections';
 import { and, eq, inArray } from 'drizzle-orm';
 import { insertRecord, scopeToCompany, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
@@ -50,7 +51,7 @@ export async function attachFile(context, storedFile, fields) {
 async function deleteMediaWhere(context, condition) {
   const rows = await updateRows(context, media, condition, { deletedAt: context.now.toISOString() }).returning();
   if (rows.length === 0) return 0;
-  await changeStorageUsage(context, -rows.reduce((totalBytes, row) => totalBytes + row.sizeBytes, 0));
+  await changeStorageUsage(context, -sumBy(rows, (row) => row.sizeBytes));
   const keys = rows.map((row) => row.key);
   await scheduleFileCleanup(context, keys);
   context.runAfterCommit(() => runFileCleanup(context.dependencies, keys));

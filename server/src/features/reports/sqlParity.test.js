@@ -1,5 +1,6 @@
 import { convertToHours, sumWorkedMilliseconds } from '@truckside/domain/hours';
 import { allocateAmount } from '@truckside/domain/reports';
+import { millisecondsInDay } from 'date-fns/constants';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { createSentInvoice } from '../../../test/financialDocFixtures.js';
@@ -7,7 +8,6 @@ import { createOwner } from '../../../test/fixtures.js';
 import { createTestApp } from '../../../test/testApp.js';
 
 const PERIOD_QUERY = 'firstDate=2026-10-01&lastDate=2027-03-31';
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 async function exportColumn(owner, exportType, columnName) {
   const csv = (await owner.get(`/exports/${exportType}?${PERIOD_QUERY}`)).toString().trim();
@@ -17,9 +17,9 @@ async function exportColumn(owner, exportType, columnName) {
 
 /** Returns entries of up to two days, with two breaks each, that span the end of daylight saving time. */
 function sampleTimeEntries() {
-  const offsetsArbitrary = fc.array(fc.nat(2 * MILLISECONDS_PER_DAY), { minLength: 6, maxLength: 6 });
+  const offsetsArbitrary = fc.array(fc.nat(2 * millisecondsInDay), { minLength: 6, maxLength: 6 });
   return fc.sample(offsetsArbitrary, { seed: 1, numRuns: 30 }).map((offsets, index) => {
-    const baseTime = Date.parse('2026-10-15T00:00:00Z') + index * 2 * MILLISECONDS_PER_DAY;
+    const baseTime = Date.parse('2026-10-15T00:00:00Z') + index * 2 * millisecondsInDay;
     const instants = offsets.map((offset) => new Date(baseTime + offset).toISOString()).sort();
     const breaks = [1, 3].map((startIndex) => ({ start: instants[startIndex], end: instants[startIndex + 1] }));
     return { clockIn: instants[0], breaks, clockOut: instants[5] };

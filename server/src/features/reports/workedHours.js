@@ -1,4 +1,4 @@
-import { groupByKey } from '@truckside/domain/collections';
+import { groupByKey, sumBy } from '@truckside/domain/collections';
 import { getDateRangeInterval } from '@truckside/domain/dates';
 import { convertToHours } from '@truckside/domain/hours';
 import { eq, isNotNull, sql } from 'drizzle-orm';
@@ -17,7 +17,7 @@ export const workedInterval = sql`${clockOut} - ${clockIn} - case when jsonb_arr
 ) end`;
 
 function sumHours(totals) {
-  return convertToHours(totals.reduce((sum, total) => sum + total.milliseconds, 0));
+  return convertToHours(sumBy(totals, (total) => total.milliseconds));
 }
 
 /** Sums the closed time entries that satisfy `conditions` and that the context's member may see. */

@@ -1,3 +1,4 @@
+import { sumBy } from '@truckside/domain/collections';
 import { and, eq, sum } from 'drizzle-orm';
 import { scopeToCompany, updateRows } from '../../db/records.js';
 import { getCompany } from '../companies/service.js';
@@ -20,7 +21,7 @@ async function getUnopenedPhotoBytes(context) {
 
 export async function hasStorageForPhotos(context, storedFiles) {
   if (storedFiles.length === 0) return true;
-  const addedBytes = storedFiles.reduce((totalBytes, file) => totalBytes + file.sizeBytes, 0);
+  const addedBytes = sumBy(storedFiles, (file) => file.sizeBytes);
   const { storageUsedBytes, storageQuotaBytes } = await getCompany(context);
   return (
     storageUsedBytes + addedBytes <= storageQuotaBytes &&

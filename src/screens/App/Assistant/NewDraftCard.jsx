@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { getAllowedDocTypes, getDefaultReportPeriod, isValidReportPeriod } from '@truckside/domain/aiDrafts';
+import { getAllowedDocTypes, getDefaultReportPeriod } from '@truckside/domain/aiDrafts';
+import { isValidReportPeriod } from '@truckside/domain/reports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import SectionCard from '@components/molecules/SectionCard';

@@ -1,4 +1,4 @@
-import { isValidReportPeriod } from '@truckside/domain/aiDrafts';
+import { isValidReportPeriod } from '@truckside/domain/reports';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateRangePicker from '@components/molecules/DateRangePicker';

@@ -1,5 +1,5 @@
+import { getYear } from '@truckside/domain/dates';
 import { parseDecimalInput } from '@truckside/domain/decimalInput';
-import { getYear } from '@truckside/domain/paychecks';
 import { MAX_DEDUCTION_PERCENT_PLACES } from '@truckside/domain/payProfiles';
 import { array, lazy, object, string } from 'yup';
 import { createMoneySchema, createParsedSchema, createRequiredTextSchema, deferTranslation } from '@utils/fieldSchemas';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { MILLISECONDS_PER_HOUR } from '@truckside/domain/hours';
 import { isGreaterAmount } from '@truckside/domain/money';
+import { millisecondsInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
 import IconLabel from '@components/molecules/IconLabel';
@@ -29,7 +29,7 @@ function JobCostCard({ jobCost }) {
   const { formatDuration, formatInstantDate, formatMoney } = useFormatter();
   const { id, clientId, start, revenue, laborHours, laborCost, margin } = jobCost;
   const { tone, labelKey } = getBadge(jobCost);
-  const duration = formatDuration(laborHours * MILLISECONDS_PER_HOUR);
+  const duration = formatDuration(laborHours * millisecondsInHour);
   return (
     <StripedCard
       title={getWorkOrderHeading(jobCost)}

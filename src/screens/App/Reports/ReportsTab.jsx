@@ -1,4 +1,4 @@
-import { MILLISECONDS_PER_HOUR } from '@truckside/domain/hours';
+import { millisecondsInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
 import ValueRow from '@components/molecules/ValueRow';
@@ -31,7 +31,7 @@ function AgingReport({ buckets, total }) {
 function HoursReport({ total, byMember }) {
   const { t } = useTranslation('reports');
   const { formatDuration } = useFormatter();
-  const formatHours = (hours) => formatDuration(hours * MILLISECONDS_PER_HOUR);
+  const formatHours = (hours) => formatDuration(hours * millisecondsInHour);
   return (
     <>
       <ValueRow isBold color="text" label={t('hours.total')} value={formatHours(total)} />
