@@ -1,5 +1,4 @@
 import { DEFAULT_PAGE_SIZE } from '@truckside/domain/limits';
-import { getSearchTerms } from '@truckside/domain/search';
 import { and, asc, desc, isNull, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { createValidationError } from '../errors.js';
@@ -9,19 +8,6 @@ import { definePreparedQueryVariants } from './preparedQuery.js';
 
 const { placeholder } = sql;
 const DATA_EXCEPTION_CLASS = '22';
-
-const likePatternEncoder = {
-  mapToDriverValue: (query) => getSearchTerms(query).map((term) => `%${term.replace(/[\\%_]/g, '\\$&')}%`),
-};
-
-/** Matches rows whose `searchText` contains every term of `query`, which may be a placeholder. */
-export function matchesSearchQuery(searchText, query) {
-  return sql`${searchText} like all (${sql.param(query, likePatternEncoder)}::text[])`;
-}
-
-export function matchesAnySearchTerm(searchText, query) {
-  return sql`${searchText} like any (${sql.param(query, likePatternEncoder)}::text[])`;
-}
 
 function createCursorError() {
   return createValidationError({ cursor: 'Expected a nextCursor value from this list' });

@@ -128,6 +128,15 @@ export function updateRows(context, table, condition, changes) {
     .where(scopeToCompany(context, table, condition));
 }
 
+/** Stamps the matching rows without changing them, so that the next pull sends them with their computed columns. */
+export function restampRows(context, table, condition) {
+  return updateRows(context, table, condition, {});
+}
+
+export function softDeleteRows(context, table, condition) {
+  return updateRows(context, table, condition, { deletedAt: context.now.toISOString() });
+}
+
 export async function updateRecord(context, entity, id, changes) {
   const [row] = await updateRows(context, entity.table, eq(entity.table.id, id), changes).returning(entity.columns);
   if (!row) throw createNotFoundError(entity, id);

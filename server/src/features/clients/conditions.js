@@ -1,11 +1,10 @@
 import { and, eq, or, sql } from 'drizzle-orm';
-import { matchesAnySearchTerm, matchesSearchQuery } from '../../db/listQuery.js';
+import { isReferencedBy, matchesAnySearchTerm, matchesSearchQuery } from '../../db/conditions.js';
 import { clients } from './tables.js';
 
 /** A `defineListQuery` filter: a row's `searchText`, joined with its client's, contains every term of `query`. */
 export function matchesRowOrClient(table, query) {
-  const isClientOfRow = and(eq(clients.companyId, table.companyId), eq(clients.id, table.clientId));
-  const clientSearchText = sql`(select ${clients.searchText} from ${clients} where ${isClientOfRow})`;
+  const clientSearchText = sql`(select ${clients.searchText} from ${clients} where ${isReferencedBy(clients, table.clientId)})`;
 
   function hasClientWhere(condition) {
     const isCompanyClient = eq(clients.companyId, sql.placeholder('companyId'));

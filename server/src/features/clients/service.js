@@ -1,7 +1,8 @@
+import { matchesSearchQuery } from '../../db/conditions.js';
 import { workOrderSeries } from '../workOrderSeries/tables.js';
 import { eq } from 'drizzle-orm';
-import { defineListQuery, matchesSearchQuery } from '../../db/listQuery.js';
-import { hasRows, insertRecord, softDeleteRecord, updateRecord, updateRows } from '../../db/records.js';
+import { defineListQuery } from '../../db/listQuery.js';
+import { hasRows, insertRecord, softDeleteRecord, softDeleteRows, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
 import { financialDocs } from '../financialDocs/tables.js';
@@ -32,7 +33,6 @@ export async function deleteClient(context, clientId) {
     }
   }
   await deleteClientRequests(context, clientId);
-  const deletedAt = context.now.toISOString();
-  await updateRows(context, workOrderSeries, eq(workOrderSeries.clientId, clientId), { deletedAt });
+  await softDeleteRows(context, workOrderSeries, eq(workOrderSeries.clientId, clientId));
   return softDeleteRecord(context, clientEntity, clientId);
 }

@@ -1,13 +1,12 @@
 import { buffer } from 'node:stream/consumers';
-import { and, eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { selectRecords } from '../../db/records.js';
 import { mediaEntity } from '../media/entity.js';
-import { media } from '../media/tables.js';
+import { isMediaOfOwner } from '../media/ownerColumns.js';
 import { getCompany } from './service.js';
 
 async function readLogo(context) {
-  const isLogo = and(eq(media.ownerId, context.companyId), eq(media.ownerType, 'companyLogo'));
+  const isLogo = isMediaOfOwner({ ownerType: 'companyLogo', ownerId: context.companyId });
   const [logo] = await selectRecords(context, mediaEntity, isLogo);
   const file = logo && (await context.dependencies.mediaStorage.openFile(logo.key));
   // PDFKit decodes a PNG to split its alpha channel, but embeds an opaque PNG without decoding it.

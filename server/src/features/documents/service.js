@@ -2,8 +2,7 @@ import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { deleteOwnerMedia } from '../media/attachments.js';
-import { members } from '../members/tables.js';
-import { invalidateCaches } from '../members/visibility.js';
+import { invalidateAllEmployeeCaches } from '../members/visibility.js';
 import { documentEntity } from './entity.js';
 import { documents } from './tables.js';
 
@@ -16,8 +15,7 @@ export const listDocuments = defineListQuery({
 export async function updateDocument(context, documentId, changes) {
   const previous = await getRecord(context, documentEntity, documentId);
   const document = await updateRecord(context, documentEntity, documentId, changes);
-  if (document.sharedWithCrew !== previous.sharedWithCrew)
-    await invalidateCaches(context, eq(members.role, 'employee'));
+  if (document.sharedWithCrew !== previous.sharedWithCrew) await invalidateAllEmployeeCaches(context);
   return document;
 }
 

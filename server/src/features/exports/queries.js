@@ -1,9 +1,10 @@
 import { getDateRangeInterval } from '@truckside/domain/dates';
+import { isInInterval, isReferencedBy } from '../../db/conditions.js';
 import { scopeToCompany } from '../../db/records.js';
 import { clients } from '../clients/tables.js';
 import { financialDocs } from '../financialDocs/tables.js';
 import { members } from '../members/tables.js';
-import { isInInterval, isInvoicedInPeriod, isReferencedBy } from '../reports/conditions.js';
+import { isInvoicedInPeriod } from '../reports/conditions.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { workOrders } from '../workOrders/tables.js';
 

@@ -2,7 +2,7 @@ import { getDateInZone } from '@truckside/domain/dates';
 import { canReceivePayment } from '@truckside/domain/financialDocs';
 import { isGreaterAmount, isPositiveAmount, normalizeAmount } from '@truckside/domain/money';
 import { and, eq } from 'drizzle-orm';
-import { buildNewRow, updateRows } from '../../db/records.js';
+import { buildNewRow, softDeleteRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { releaseLinkedRecords } from './links.js';
 import { createStatusError, getFinancialDocOfType, saveFinancialDocChanges } from './records.js';
@@ -54,7 +54,7 @@ export async function markInvoicePaid(context, invoiceId, { expectedBalanceDue, 
 export async function reversePayment(context, invoiceId, paymentId) {
   const invoice = await getInvoice(context, invoiceId);
   const isPayment = and(eq(payments.id, paymentId), eq(payments.invoiceId, invoiceId));
-  const { rowCount } = await updateRows(context, payments, isPayment, { deletedAt: context.now.toISOString() });
+  const { rowCount } = await softDeleteRows(context, payments, isPayment);
   if (rowCount === 0) throw new ApiError(404, 'not_found', `invoiceId ${invoiceId} has no paymentId ${paymentId}`);
   const changes = invoice.status === 'paid' ? { status: 'sent', closedAt: null } : {};
   return saveFinancialDocChanges(context, invoiceId, changes, 'payment_reversed');

@@ -1,7 +1,7 @@
 import { insertRows } from '../../db/bulkWrites.js';
 import { FINANCIAL_DOC_TYPES } from '@truckside/domain/financialDocs';
 import { and, eq, inArray } from 'drizzle-orm';
-import { hasRows, selectRecords, updateRows } from '../../db/records.js';
+import { hasRows, restampRows, selectRecords, softDeleteRows, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { workOrders } from '../workOrders/tables.js';
@@ -49,13 +49,11 @@ export async function linkWorkOrders(context, financialDoc, workOrderIds) {
   if (newIds.length === 0) return;
   await assertLinkable(context, financialDoc, newIds);
   await insertWorkOrderLinks(context, [{ ...financialDoc, workOrderIds: newIds }]);
-  await updateRows(context, financialDocs, eq(financialDocs.id, financialDoc.id), {});
+  await restampRows(context, financialDocs, eq(financialDocs.id, financialDoc.id));
 }
 
 async function deleteLinks(context, condition) {
-  const links = await updateRows(context, workOrderLinks, condition, {
-    deletedAt: context.now.toISOString(),
-  }).returning();
+  const links = await softDeleteRows(context, workOrderLinks, condition).returning();
   await setHasInvoice(context, links, false);
   return links;
 }
@@ -74,5 +72,5 @@ export async function unlinkWorkOrders(context, workOrderIds, types = FINANCIAL_
   );
   const links = await deleteLinks(context, isLink);
   const financialDocIds = links.map((link) => link.financialDocId);
-  await updateRows(context, financialDocs, inArray(financialDocs.id, financialDocIds), {});
+  await restampRows(context, financialDocs, inArray(financialDocs.id, financialDocIds));
 }

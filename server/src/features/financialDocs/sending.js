@@ -1,11 +1,9 @@
-import { randomBytes } from 'node:crypto';
 import { addDaysToDate, getDateInZone } from '@truckside/domain/dates';
 import { getDocumentPath } from '@truckside/domain/portalLinks';
 import { getRecord } from '../../db/records.js';
+import { createLinkToken } from '../../linkToken.js';
 import { financialDocEntity } from './entity.js';
 import { assertHasLines, assertRevision, createStatusError, saveFinancialDocChanges } from './records.js';
-
-const PORTAL_TOKEN_BYTES = 16;
 
 /** Returns the due date of a document that has an `issueDate`. It is never earlier, and an estimate has none. */
 export function resolveDueDate({ type, issueDate, dueDate, termsDays }) {
@@ -21,7 +19,7 @@ export async function issueFinancialDoc(context, financialDoc) {
   const issueDate = getDateInZone(context.now, context.timeZone);
   const changes = {
     status: financialDoc.status === 'draft' ? 'sent' : financialDoc.status,
-    portalToken: randomBytes(PORTAL_TOKEN_BYTES).toString('hex'),
+    portalToken: createLinkToken(),
     lines: financialDoc.lines.map(({ needsReview, ...line }) => line),
     issueDate,
     dueDate: resolveDueDate({ ...financialDoc, issueDate }),

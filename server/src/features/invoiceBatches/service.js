@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { getDateInZone, getDateRangeInterval } from '@truckside/domain/dates';
 import { sumAmounts } from '@truckside/domain/money';
-import { and, eq, gte, inArray, isNotNull, lt, ne, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lt, ne, not, sql } from 'drizzle-orm';
+import { isInInterval, isReferencedBy } from '../../db/conditions.js';
 import { scopeToCompany } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { getCompany } from '../companies/service.js';
@@ -13,10 +14,7 @@ import { hasChildRowWhere } from '../workOrders/conditions.js';
 import { workOrders } from '../workOrders/tables.js';
 import { buildInvoices } from './invoices.js';
 
-const isLinkedDocument = and(
-  eq(financialDocs.companyId, workOrderLinks.companyId),
-  eq(financialDocs.id, workOrderLinks.financialDocId),
-);
+const isLinkedDocument = isReferencedBy(financialDocs, workOrderLinks.financialDocId);
 // A scalar subquery, so that the planner cannot join every link and document after a large batch.
 const linkedStatus = sql`(select ${financialDocs.status} from ${financialDocs} where ${isLinkedDocument})`;
 // An estimate has its own discount and tax rate, so its work is billed by converting it.
@@ -36,11 +34,13 @@ function selectUnbilledWorkOrders(context, ...conditions) {
 
 export async function previewInvoiceBatch(context, { firstDate, lastDate }) {
   const { timeZone } = await getCompany(context);
-  const period = getDateRangeInterval(firstDate, lastDate, timeZone);
-  const isInPeriod = and(gte(workOrders.start, period.start), lt(workOrders.start, period.end));
-  const invoices = await buildInvoices(context, await selectUnbilledWorkOrders(context, isInPeriod, isBillable));
-  const excludedRows = await selectUnbilledWorkOrders(context, isInPeriod, not(isBillable));
-  const [earlierRow] = await selectUnbilledWorkOrders(context, lt(workOrders.start, period.start), isBillable).limit(1);
+  const interval = getDateRangeInterval(firstDate, lastDate, timeZone);
+  const startsInPeriod = isInInterval(workOrders.start, interval);
+  const invoices = await buildInvoices(context, await selectUnbilledWorkOrders(context, startsInPeriod, isBillable));
+  const excludedRows = await selectUnbilledWorkOrders(context, startsInPeriod, not(isBillable));
+  const [earlierRow] = await selectUnbilledWorkOrders(context, lt(workOrders.start, interval.start), isBillable).limit(
+    1,
+  );
 
   return {
     invoices: invoices.map(({ clientId, workOrderIds, total }) => ({ clientId, workOrderIds, total })),

@@ -2,6 +2,7 @@ import { buffer } from 'node:stream/consumers';
 import { eq } from 'drizzle-orm';
 import sharp from 'sharp';
 import { scopeToCompany } from '../../db/records.js';
+import { isMediaOfOwner } from '../media/ownerColumns.js';
 import { media } from '../media/tables.js';
 
 // About 300 dpi at the printed size, which keeps a report small enough to email.
@@ -9,11 +10,11 @@ const MAX_PHOTO_PIXELS = 700;
 
 /** Returns the work order's photos of `phase` as small JPEGs, oldest first. */
 export async function readReportPhotos(context, workOrderId, phase) {
-  const conditions = [eq(media.ownerType, 'workOrder'), eq(media.ownerId, workOrderId), eq(media.phase, phase)];
+  const isWorkOrderMedia = isMediaOfOwner({ ownerType: 'workOrder', ownerId: workOrderId });
   const rows = await context.db
     .select({ key: media.key })
     .from(media)
-    .where(scopeToCompany(context, media, ...conditions))
+    .where(scopeToCompany(context, media, isWorkOrderMedia, eq(media.phase, phase)))
     .orderBy(media.addedAt, media.sequenceNumber);
   const photos = [];
   for (const { key } of rows) {

@@ -1,17 +1,14 @@
 // These functions run inside a mutation, whose company lock keeps storageUsedBytes exact. They check no permission.
 import { sumBy } from '@truckside/domain/collections';
 import { and, eq, inArray } from 'drizzle-orm';
-import { insertRecord, scopeToCompany, updateRows } from '../../db/records.js';
+import { insertRecord, scopeToCompany, softDeleteRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { getCompany, updateCompanyRow } from '../companies/service.js';
 import { runFileCleanup, scheduleFileCleanup } from './cleanup.js';
 import { mediaEntity } from './entity.js';
+import { isMediaOfOwner } from './ownerColumns.js';
 import { mediaOwnerTypes } from './ownerTypes.js';
 import { media } from './tables.js';
-
-function hasOwner({ ownerType, ownerId }) {
-  return and(eq(media.ownerType, ownerType), eq(media.ownerId, ownerId));
-}
 
 async function changeStorageUsage(context, deltaBytes) {
   const { storageUsedBytes, storageQuotaBytes } = await getCompany(context);
@@ -23,8 +20,7 @@ async function changeStorageUsage(context, deltaBytes) {
 }
 
 /**
- * Makes `storedFile` a media record of its owner. It throws `storage_quota_exceeded` or `too_many_files` before it
- * writes anything, so a caller may catch those and continue the mutation.
+ * Makes `storedFile` a media record of its owner. Throws `storage_quota_exceeded` or `too_many_files`.
  *
  * @param {import('./files.js').StoredFile} storedFile
  * @param {{ ownerType: string, ownerId: string, id?: string, phase?: string, addedAt?: string }} fields
@@ -32,7 +28,7 @@ async function changeStorageUsage(context, deltaBytes) {
 export async function attachFile(context, storedFile, fields) {
   const { ownerType, ownerId } = fields;
   const { maxFileCount, defaultPhase, stampOwner } = mediaOwnerTypes[ownerType];
-  if ((await context.db.$count(media, scopeToCompany(context, media, hasOwner(fields)))) >= maxFileCount) {
+  if ((await context.db.$count(media, scopeToCompany(context, media, isMediaOfOwner(fields)))) >= maxFileCount) {
     throw new ApiError(409, 'too_many_files', `${ownerType} ${ownerId} already has ${maxFileCount} files`);
   }
   await changeStorageUsage(context, storedFile.sizeBytes);
@@ -49,7 +45,7 @@ export async function attachFile(context, storedFile, fields) {
 
 /** Deletes the media that satisfy `condition`, frees their quota, and returns their count. */
 async function deleteMediaWhere(context, condition) {
-  const rows = await updateRows(context, media, condition, { deletedAt: context.now.toISOString() }).returning();
+  const rows = await softDeleteRows(context, media, condition).returning();
   if (rows.length === 0) return 0;
   await changeStorageUsage(context, -sumBy(rows, (row) => row.sizeBytes));
   const keys = rows.map((row) => row.key);
@@ -64,7 +60,7 @@ async function deleteMediaWhere(context, condition) {
  * @param {{ ownerType: string, ownerId: string }} owner
  */
 export async function deleteOwnerMedia(context, owner, condition) {
-  const deletedCount = await deleteMediaWhere(context, and(hasOwner(owner), condition));
+  const deletedCount = await deleteMediaWhere(context, and(isMediaOfOwner(owner), condition));
   if (deletedCount > 0) await mediaOwnerTypes[owner.ownerType].stampOwner(context, owner.ownerId);
 }
 

@@ -1,6 +1,10 @@
 import { and, asc, eq, isNull, sql } from 'drizzle-orm';
 import { media } from './tables.js';
 
+export function isMediaOfOwner({ ownerType, ownerId }) {
+  return and(eq(media.ownerType, ownerType), eq(media.ownerId, ownerId));
+}
+
 /** Matches, in a subquery, the undeleted media of the enclosing query's row of `ownerTable`. */
 export function isMediaOfOwnerRow(ownerType, ownerTable) {
   return and(

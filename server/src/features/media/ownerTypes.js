@@ -3,7 +3,7 @@ import { isAdmin } from '@truckside/domain/members';
 import { MAX_MESSAGE_PHOTO_COUNT } from '@truckside/domain/messages';
 import { MAX_REQUEST_PHOTO_COUNT } from '@truckside/domain/requests';
 import { and, eq, sql } from 'drizzle-orm';
-import { getRecord, updateRows } from '../../db/records.js';
+import { getRecord, restampRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { documentEntity } from '../documents/entity.js';
 import { messageEntity } from '../messages/entity.js';
@@ -40,7 +40,7 @@ function defineEntityOwner(entity, overrides) {
   return {
     fileKind: 'photo',
     getOwner: (context, ownerId) => getRecord(context, entity, ownerId),
-    stampOwner: (context, ownerId) => updateRows(context, table, eq(table.id, ownerId), {}),
+    stampOwner: (context, ownerId) => restampRows(context, table, eq(table.id, ownerId)),
     canAdd: () => true,
     canDelete: isUploaderOrAdmin,
     getEmployeeCondition: (memberId, companyId) =>

@@ -59,12 +59,12 @@ export async function deleteMedia(context, mediaId) {
 }
 
 /**
- * Opens a file that the context's member may see. `node:stream/consumers` turns the stream into a Buffer.
+ * Opens a file that the context's member may see.
  *
- * @param {'full' | 'thumbnail'} [size]
+ * @param {'full' | 'thumbnail'} size
  * @returns {Promise<{ stream: import('node:stream').Readable, mime: string, sizeBytes: number }>}
  */
-export async function openMediaFile(context, mediaId, size = 'full') {
+export async function openMediaFile(context, mediaId, size) {
   const { key, mime } = await getRecord(context, mediaEntity, mediaId);
   const isThumbnail = size === 'thumbnail';
   const file = await context.dependencies.mediaStorage.openFile(isThumbnail ? getThumbnailKey(key) : key);

@@ -16,9 +16,9 @@ import { ApiError } from '../../errors.js';
 import { createAlreadyMemberError, getMembership, lockActiveMembership } from '../auth/memberships.js';
 import { bindSessionsToMember } from '../auth/sessions.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
+import { recordMemberActivity } from './activity.js';
 import { memberEntity } from './entity.js';
 import { assertSeatAvailable } from './seats.js';
-import { recordMemberActivity } from './service.js';
 import { members } from './tables.js';
 
 const consumeInviteAttempt = defineRateLimit({ name: 'invite_attempts', maxCount: 10, windowSeconds: 15 * 60 });

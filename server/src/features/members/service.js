@@ -3,11 +3,11 @@ import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, hasRows, insertRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { recordActivity } from '../activity/service.js';
 import { assertAccess } from '../auth/access.js';
 import { lockActiveMembership } from '../auth/memberships.js';
 import { getUser } from '../auth/users.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
+import { recordMemberActivity } from './activity.js';
 import { memberEntity } from './entity.js';
 import { assertSeatAvailable } from './seats.js';
 import { members } from './tables.js';
@@ -16,10 +16,6 @@ import { invalidateCaches } from './visibility.js';
 const DEACTIVATED_FIELDS = { active: false, inviteCode: null, inviteExpiresAt: null };
 
 export const listMembers = defineListQuery({ entity: memberEntity, sortField: 'name' });
-
-export async function recordMemberActivity(context, eventName, member) {
-  await recordActivity(context, { type: `member.${eventName}`, targetId: member.id, summary: member.name });
-}
 
 export async function createOwner(context) {
   const { id: userId, name } = await getUser(context);

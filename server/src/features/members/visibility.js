@@ -1,6 +1,8 @@
-import { inArray, sql } from 'drizzle-orm';
+import { eq, inArray, sql } from 'drizzle-orm';
 import { scopeToCompany } from '../../db/records.js';
 import { members } from './tables.js';
+
+const isEmployee = eq(members.role, 'employee');
 
 /**
  * Makes the next pull of the members that satisfy `conditions` a reset. Call it when unchanged records become visible
@@ -16,5 +18,9 @@ export async function invalidateCaches(context, ...conditions) {
 /** Like `invalidateCaches`, for the employees among `memberIds`. Admins see every record already. */
 export async function invalidateEmployeeCaches(context, memberIds) {
   if (memberIds.length === 0) return;
-  await invalidateCaches(context, inArray(members.id, memberIds), sql`${members.role} = 'employee'`);
+  await invalidateCaches(context, inArray(members.id, memberIds), isEmployee);
+}
+
+export function invalidateAllEmployeeCaches(context) {
+  return invalidateCaches(context, isEmployee);
 }

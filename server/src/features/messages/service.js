@@ -1,7 +1,8 @@
 import { isAdmin } from '@truckside/domain/members';
 import { getThreadWorkOrderId } from '@truckside/domain/messages';
 import { isOnCrew } from '@truckside/domain/workOrders';
-import { and, eq, lt, sql } from 'drizzle-orm';
+import { eq, lt, sql } from 'drizzle-orm';
+import { isReferencedBy } from '../../db/conditions.js';
 import { defineListQuery } from '../../db/listQuery.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { findRecord, insertRecord, scopeToCompany } from '../../db/records.js';
@@ -55,7 +56,7 @@ const selectMessagesWithCrew = definePreparedQuery((db) =>
   db
     .select({ message: messageEntity.columns, crew: { leadId: workOrders.leadId, helperIds: workOrders.helperIds } })
     .from(messages)
-    .leftJoin(workOrders, and(eq(workOrders.companyId, messages.companyId), eq(workOrders.id, messages.workOrderId)))
+    .leftJoin(workOrders, isReferencedBy(workOrders, messages.workOrderId))
     .where(
       scopeToCompany(
         { companyId: placeholder('companyId') },

@@ -1,6 +1,6 @@
 import { getThreadWorkOrderId } from '@truckside/domain/messages';
 import { inArray, sql } from 'drizzle-orm';
-import { buildNewRow, getRecord, selectRecords, updateRows } from '../../db/records.js';
+import { buildNewRow, getRecord, selectRecords, softDeleteRows } from '../../db/records.js';
 import { deleteMediaOfOwners } from '../media/attachments.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { messageEntity, readMarkerEntity } from './entity.js';
@@ -42,7 +42,6 @@ export async function deleteThreads(context, threadIds) {
   const threadMessages = await selectRecords(context, messageEntity, isThreadMessage);
   const photoMessageIds = threadMessages.filter(({ photoIds }) => photoIds.length > 0).map(({ id }) => id);
   await deleteMediaOfOwners(context, 'message', photoMessageIds);
-  const deletedAt = context.now.toISOString();
-  await updateRows(context, messages, isThreadMessage, { deletedAt });
-  await updateRows(context, readMarkers, inArray(readMarkers.threadId, threadIds), { deletedAt });
+  await softDeleteRows(context, messages, isThreadMessage);
+  await softDeleteRows(context, readMarkers, inArray(readMarkers.threadId, threadIds));
 }

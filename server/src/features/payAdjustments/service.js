@@ -2,7 +2,7 @@ import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, insertRecord, softDeleteRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { recordActivityForMember } from '../members/activity.js';
+import { recordActivityWithMemberName } from '../members/activity.js';
 import { memberEntity } from '../members/entity.js';
 import { payAdjustmentEntity } from './entity.js';
 import { payAdjustments } from './tables.js';
@@ -16,7 +16,7 @@ export const listPayAdjustments = defineListQuery({
 
 // The target is the member, because an adjustment is shown only with its member's pay.
 function recordAdjustmentActivity(context, eventName, { memberId }) {
-  return recordActivityForMember(context, `pay_adjustment.${eventName}`, { id: memberId, memberId });
+  return recordActivityWithMemberName(context, `pay_adjustment.${eventName}`, { id: memberId, memberId });
 }
 
 export async function createPayAdjustment(context, fields) {

@@ -2,8 +2,8 @@ import { getDateInZone } from '@truckside/domain/dates';
 import { normalizeAmount } from '@truckside/domain/money';
 import { EMPTY_PAY_PROFILE, setRateFromDate } from '@truckside/domain/payProfiles';
 import { findRecord, getRecord, updateRecord, upsertRecord } from '../../db/records.js';
-import { recordActivity } from '../activity/service.js';
 import { assertAccess } from '../auth/access.js';
+import { recordMemberActivity } from '../members/activity.js';
 import { memberEntity } from '../members/entity.js';
 import { recalculateYearToDate } from '../paychecks/service.js';
 import { payProfileEntity } from './entity.js';
@@ -28,14 +28,13 @@ function normalizeRates(rates) {
 }
 
 export async function updatePayProfile(context, memberId, changes) {
-  const { name, role } = await getRecord(context, memberEntity, memberId);
-  if (role === 'owner') assertAccess(context, 'owner');
+  const member = await getRecord(context, memberEntity, memberId);
+  if (member.role === 'owner') assertAccess(context, 'owner');
   const fields = { ...(await getPayProfile(context, memberId)), ...changes };
   const payProfile = await upsertRecord(context, payProfileEntity, { ...fields, rates: normalizeRates(fields.rates) });
 
   await updateRecord(context, memberEntity, memberId, { hourlyRate: payProfile.rates.at(-1)?.hourlyRate ?? null });
   if ('openingBalance' in changes) await recalculateYearToDate(context, memberId, payProfile.openingBalance);
-  const type = changes.rates ? 'member.rate_changed' : 'member.updated';
-  await recordActivity(context, { type, targetId: memberId, summary: name });
+  await recordMemberActivity(context, changes.rates ? 'rate_changed' : 'updated', member);
   return payProfile;
 }

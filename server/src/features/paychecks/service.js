@@ -1,9 +1,9 @@
 import { calculateYearToDate } from '@truckside/domain/paychecks';
 import { and, eq, gt } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
-import { getRecord, hasRows, selectRecords, updateRecord, updateRows } from '../../db/records.js';
+import { getRecord, hasRows, selectRecords, softDeleteRows, updateRecord, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { recordActivityForMember } from '../members/activity.js';
+import { recordActivityWithMemberName } from '../members/activity.js';
 import { payAdjustments } from '../payAdjustments/tables.js';
 import { payrollRuns } from '../payrollRuns/tables.js';
 import { timeEntries } from '../timeEntries/tables.js';
@@ -27,7 +27,7 @@ function isIssuedTo(memberId) {
 // Otherwise the entries of a period that was run by mistake would count as late, and join every later run.
 async function deleteFullyVoidedRun(context, payrollRunId) {
   if (await hasRows(context, paychecks, isIssuedPaycheck, eq(paychecks.payrollRunId, payrollRunId))) return;
-  await updateRows(context, payrollRuns, eq(payrollRuns.id, payrollRunId), { deletedAt: context.now.toISOString() });
+  await softDeleteRows(context, payrollRuns, eq(payrollRuns.id, payrollRunId));
 }
 
 /** Voids a member's latest paycheck, which makes its entries and adjustments unpaid again. */
@@ -48,7 +48,7 @@ export async function voidPaycheck(context, paycheckId) {
   }
   const [row] = await updateRows(context, paychecks, eq(paychecks.id, paycheckId), { status: 'void' }).returning();
   await deleteFullyVoidedRun(context, row.payrollRunId);
-  await recordActivityForMember(context, 'paycheck.voided', paycheck);
+  await recordActivityWithMemberName(context, 'paycheck.voided', paycheck);
   return { ...paycheck, status: row.status };
 }
 
@@ -60,7 +60,7 @@ export async function recalculateYearToDate(context, memberId, openingBalance) {
     const totals = calculateYearToDate(paycheck, previousPaycheck, openingBalance);
     if (totals.ytdGross !== paycheck.ytdGross || totals.ytdNet !== paycheck.ytdNet) {
       await updateRecord(context, paycheckEntity, paycheck.id, totals);
-      await recordActivityForMember(context, 'paycheck.updated', paycheck);
+      await recordActivityWithMemberName(context, 'paycheck.updated', paycheck);
     }
     previousPaycheck = { ...paycheck, ...totals };
   }

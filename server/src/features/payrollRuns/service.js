@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { and, eq, sql } from 'drizzle-orm';
+import { updateRowsById } from '../../db/bulkWrites.js';
 import { buildNewRow, selectRecords } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { recordActivity } from '../activity/service.js';
+import { recordActivities } from '../activity/service.js';
 import { memberEntity } from '../members/entity.js';
 import { payAdjustments } from '../payAdjustments/tables.js';
 import { paychecks } from '../paychecks/tables.js';
@@ -21,15 +21,11 @@ function assertRunnable({ openTimeEntries, checksum }, expectedChecksum) {
 }
 
 /** Sets `paycheckId`, in one statement, on the rows of `table` whose ids `listRowIds(paycheck)` returns. */
-async function markRowsPaid({ db, companyId, syncVersion }, table, issuedPaychecks, listRowIds) {
-  const links = issuedPaychecks.flatMap((paycheck) =>
-    listRowIds(paycheck).map((id) => ({ id, paycheck_id: paycheck.id })),
+async function markRowsPaid(context, table, issuedPaychecks, listRowIds) {
+  const rows = issuedPaychecks.flatMap((paycheck) =>
+    listRowIds(paycheck).map((id) => ({ id, paycheckId: paycheck.id })),
   );
-  await db
-    .update(table)
-    .set({ paycheckId: sql`links.paycheck_id`, syncVersion })
-    .from(sql`jsonb_to_recordset(${JSON.stringify(links)}::jsonb) as links(id uuid, paycheck_id uuid)`)
-    .where(and(eq(table.companyId, companyId), eq(table.id, sql`links.id`)));
+  await updateRowsById(context, table, rows, ['paycheckId']);
 }
 
 function listTimeEntryIds({ entries }) {
@@ -49,9 +45,12 @@ async function issuePaychecks(context, payrollRunId, drafts) {
   await markRowsPaid(context, payAdjustments, issuedPaychecks, listAdjustmentIds);
 
   const namesById = new Map((await selectRecords(context, memberEntity)).map(({ id, name }) => [id, name]));
-  for (const { id, memberId } of issuedPaychecks) {
-    await recordActivity(context, { type: 'paycheck.created', targetId: id, summary: namesById.get(memberId) });
-  }
+  const events = issuedPaychecks.map(({ id, memberId }) => ({
+    type: 'paycheck.created',
+    targetId: id,
+    summary: namesById.get(memberId),
+  }));
+  await recordActivities(context, events);
   return issuedPaychecks;
 }
 

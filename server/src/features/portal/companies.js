@@ -1,5 +1,5 @@
 import { and, avg, count, eq, gt, isNull, not, sql } from 'drizzle-orm';
-import { matchesSearchQuery } from '../../db/listQuery.js';
+import { matchesSearchQuery } from '../../db/conditions.js';
 import { ApiError } from '../../errors.js';
 import { companies } from '../companies/tables.js';
 import { listReviews } from '../reviews/service.js';

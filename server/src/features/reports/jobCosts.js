@@ -4,6 +4,7 @@ import { buildPaycheckEntry, calculateEarnings } from '@truckside/domain/earning
 import { subtractAmounts, sumAmounts } from '@truckside/domain/money';
 import { allocateAmount } from '@truckside/domain/reports';
 import { eq, gte, inArray, isNotNull, lt } from 'drizzle-orm';
+import { isReferencedBy } from '../../db/conditions.js';
 import { defineListQuery } from '../../db/listQuery.js';
 import { scopeToCompany, selectRecords } from '../../db/records.js';
 import { financialDocEntity } from '../financialDocs/entity.js';
@@ -13,7 +14,6 @@ import { getPayrollRules } from '../payrollSettings/service.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { workOrders } from '../workOrders/tables.js';
-import { isReferencedBy } from './conditions.js';
 
 const listWorkOrdersByStart = defineListQuery({
   entity: workOrderEntity,

@@ -1,6 +1,7 @@
 import { getDateRangeInterval } from '@truckside/domain/dates';
 import { normalizeAmount } from '@truckside/domain/money';
 import { count, eq, ne, sql } from 'drizzle-orm';
+import { isInInterval, isInPeriod } from '../../db/conditions.js';
 import { isRestrictedMember } from '../../db/entity.js';
 import { scopeToCompany, scopeToViewer } from '../../db/records.js';
 import { financialDocs, payments } from '../financialDocs/tables.js';
@@ -8,7 +9,7 @@ import { requests } from '../requests/tables.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { workOrders } from '../workOrders/tables.js';
-import { isInInterval, isInPeriod, isInvoicedInPeriod } from './conditions.js';
+import { isInvoicedInPeriod } from './conditions.js';
 import { getWorkedHours } from './workedHours.js';
 
 async function sumColumn(context, column, ...conditions) {

@@ -3,9 +3,10 @@ import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 import { sql, sum } from 'drizzle-orm';
+import { isInPeriod, isReferencedBy } from '../../db/conditions.js';
 import { scopeToCompany } from '../../db/records.js';
 import { financialDocs, payments } from '../financialDocs/tables.js';
-import { isInPeriod, isInvoicedInPeriod, isReferencedBy } from './conditions.js';
+import { isInvoicedInPeriod } from './conditions.js';
 
 const ZERO_AMOUNTS = { invoiced: '0.00', collected: '0.00', taxInvoiced: '0.00', taxCollected: '0.00' };
 

@@ -2,12 +2,12 @@ import { groupByKey, sumBy } from '@truckside/domain/collections';
 import { getDateRangeInterval } from '@truckside/domain/dates';
 import { convertToHours } from '@truckside/domain/hours';
 import { eq, isNotNull, sql } from 'drizzle-orm';
+import { isInInterval } from '../../db/conditions.js';
 import { scopeToCompany, scopeToViewer } from '../../db/records.js';
 import { getCompany } from '../companies/service.js';
 import { members } from '../members/tables.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
 import { timeEntries } from '../timeEntries/tables.js';
-import { isInInterval } from './conditions.js';
 
 const { memberId, entryType, clockIn, clockOut, breaks } = timeEntries;
 

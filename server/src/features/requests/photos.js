@@ -1,13 +1,13 @@
 import { sumBy } from '@truckside/domain/collections';
-import { and, eq, sum } from 'drizzle-orm';
-import { scopeToCompany, updateRows } from '../../db/records.js';
+import { eq, sum } from 'drizzle-orm';
+import { restampRows, scopeToCompany } from '../../db/records.js';
 import { getCompany } from '../companies/service.js';
 import { attachFile, deleteOwnerMedia } from '../media/attachments.js';
-import { isMediaOfOwnerRow } from '../media/ownerColumns.js';
+import { isMediaOfOwner, isMediaOfOwnerRow } from '../media/ownerColumns.js';
 import { media } from '../media/tables.js';
 import { requests } from './tables.js';
 
-// Anyone can send photos, so those that nobody has looked at must leave the crew most of the quota.
+// Portal uploads are unauthenticated, so requests with status "new" may use only this fraction of the storage quota.
 const MAX_UNOPENED_QUOTA_FRACTION = 1 / 5;
 
 async function getUnopenedPhotoBytes(context) {
@@ -40,5 +40,5 @@ export function deleteRequestPhotos(context, requestId) {
 
 /** Makes the next pull send the photos to phones that lack them: a new work order's crew, or all after a reopening. */
 export function restampRequestPhotos(context, requestId) {
-  return updateRows(context, media, and(eq(media.ownerType, 'request'), eq(media.ownerId, requestId)), {});
+  return restampRows(context, media, isMediaOfOwner({ ownerType: 'request', ownerId: requestId }));
 }

@@ -1,17 +1,16 @@
-import { randomBytes } from 'node:crypto';
 import { canDeleteRequest } from '@truckside/domain/requests';
 import { eq } from 'drizzle-orm';
-import { defineListQuery, matchesSearchQuery } from '../../db/listQuery.js';
+import { matchesSearchQuery } from '../../db/conditions.js';
+import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, insertRecord, selectRecords, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
+import { createLinkToken } from '../../linkToken.js';
 import { clientEntity } from '../clients/entity.js';
 import { changeRequestClient } from './clientChange.js';
 import { requestEntity } from './entity.js';
 import { deleteRequestPhotos } from './photos.js';
 import { createRequestHasWorkError, recordRequestActivity } from './status.js';
 import { requests } from './tables.js';
-
-const STATUS_TOKEN_BYTES = 16;
 
 export const listRequests = defineListQuery({
   entity: requestEntity,
@@ -24,7 +23,7 @@ export const listRequests = defineListQuery({
 });
 
 export async function insertRequest(context, fields) {
-  const statusToken = randomBytes(STATUS_TOKEN_BYTES).toString('hex');
+  const statusToken = createLinkToken();
   const request = await insertRecord(context, requestEntity, { ...fields, status: 'new', statusToken });
   await recordRequestActivity(context, 'created', request);
   return request;

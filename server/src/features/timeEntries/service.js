@@ -6,7 +6,7 @@ import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, hasRows, insertRecord, softDeleteRecord, upsertRecord } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
 import { deleteOwnerMedia } from '../media/attachments.js';
-import { recordActivityForMember } from '../members/activity.js';
+import { recordActivityWithMemberName } from '../members/activity.js';
 import { memberEntity } from '../members/entity.js';
 import { timeEntryRemovalEntity } from '../timeEntryRemovals/entity.js';
 import { workOrderEntity } from '../workOrders/entity.js';
@@ -89,7 +89,7 @@ export async function saveTimeEntry(context, timeEntry, { previous, reason }) {
 
   // A corrected entry may have been clocked at another site, so its location is not given to the work order.
   if (timeEntry.entryType === 'job') await applyClockInToWorkOrder(context, workOrder, null);
-  await recordActivityForMember(context, previous ? 'time_entry.corrected' : 'time_entry.created', timeEntry);
+  await recordActivityWithMemberName(context, previous ? 'time_entry.corrected' : 'time_entry.created', timeEntry);
   const corrections = appendCorrection(context, previous, reason);
   return upsertRecord(context, timeEntryEntity, { ...timeEntry, corrections });
 }
@@ -117,6 +117,6 @@ export async function removeTimeEntry(context, timeEntryId, { reason }) {
   const removal = { memberId, clockIn, clockOut, removedBy: context.member.id, reason };
   await insertRecord(context, timeEntryRemovalEntity, removal);
   await deleteOwnerMedia(context, { ownerType: 'timeEntry', ownerId: timeEntryId });
-  await recordActivityForMember(context, 'time_entry.deleted', timeEntry);
+  await recordActivityWithMemberName(context, 'time_entry.deleted', timeEntry);
   return softDeleteRecord(context, timeEntryEntity, timeEntryId);
 }

@@ -4,7 +4,7 @@ import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { findRecord, getRecord, insertRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { recordActivityForMember } from '../members/activity.js';
+import { recordActivityWithMemberName } from '../members/activity.js';
 import { timeEntryEntity } from '../timeEntries/entity.js';
 import { mergeTimeEntryChanges, saveTimeEntry } from '../timeEntries/service.js';
 import { workOrderEntity } from '../workOrders/entity.js';
@@ -57,7 +57,7 @@ async function resolveReview(context, reviewId, { status, expectedActionCount })
     const message = `reviewId ${reviewId} has ${actionCount} actions; expected ${expectedActionCount}`;
     throw new ApiError(409, 'review_changed', message);
   }
-  await recordActivityForMember(context, `time_entry_review.${status}`, review);
+  await recordActivityWithMemberName(context, `time_entry_review.${status}`, review);
   const changes = { status, resolvedActionCount: actionCount, resolvedAt: context.now.toISOString() };
   if (status === 'accepted') changes.acceptedActionCount = actionCount;
   return { review, resolvedReview: await updateRecord(context, timeEntryReviewEntity, reviewId, changes) };
@@ -91,7 +91,7 @@ export async function reopenTimeEntryReview(context, reviewId) {
   const review = await getRecord(context, timeEntryReviewEntity, reviewId);
   if (review.status === 'open') return review;
   assertStatus(review, 'dismissed');
-  await recordActivityForMember(context, 'time_entry_review.reopened', review);
+  await recordActivityWithMemberName(context, 'time_entry_review.reopened', review);
   const changes = { status: 'open', resolvedActionCount: timeEntryReviews.acceptedActionCount, resolvedAt: null };
   return updateRecord(context, timeEntryReviewEntity, reviewId, changes);
 }

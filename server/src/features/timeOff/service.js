@@ -2,8 +2,7 @@ import { eq, gte, lte } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, insertRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
-import { members } from '../members/tables.js';
-import { invalidateCaches } from '../members/visibility.js';
+import { invalidateAllEmployeeCaches } from '../members/visibility.js';
 import { timeOffRequestEntity } from './entity.js';
 import { timeOffRequests } from './tables.js';
 
@@ -71,6 +70,6 @@ export async function decideTimeOffRequest(context, requestId, status, expectedD
 export async function reopenTimeOffRequest(context, requestId) {
   const request = await getRecord(context, timeOffRequestEntity, requestId);
   // Other employees hold the approved request, and may not see a pending one.
-  if (request.status === 'approved') await invalidateCaches(context, eq(members.role, 'employee'));
+  if (request.status === 'approved') await invalidateAllEmployeeCaches(context);
   return updateRecord(context, timeOffRequestEntity, requestId, { status: 'pending' });
 }

@@ -1,6 +1,6 @@
 import { inArray } from 'drizzle-orm';
 import { insertRows } from '../../db/bulkWrites.js';
-import { updateRecord, updateRows } from '../../db/records.js';
+import { softDeleteRows, updateRecord } from '../../db/records.js';
 import { checklistItems } from '../checklists/tables.js';
 import { workOrderSeriesEntity } from './entity.js';
 import { selectPlannedVisits } from './visits.js';
@@ -20,8 +20,7 @@ export async function replaceSeriesChecklist(context, seriesId, { fromDate, chec
     ({ isLocked, occurrenceDate }) => !isLocked && occurrenceDate >= fromDate,
   );
   const visitIds = visits.map((visit) => visit.id);
-  const deletedAt = context.now.toISOString();
-  await updateRows(context, checklistItems, inArray(checklistItems.workOrderId, visitIds), { deletedAt });
+  await softDeleteRows(context, checklistItems, inArray(checklistItems.workOrderId, visitIds));
   await insertVisitChecklists(context, [series], visits);
   return series;
 }

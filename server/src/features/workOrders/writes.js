@@ -2,7 +2,7 @@
 import { getCrewIds, isOnCrew, normalizeHelperIds } from '@truckside/domain/workOrders';
 import { and, eq, inArray, not } from 'drizzle-orm';
 import { insertRows, updateRowsById } from '../../db/bulkWrites.js';
-import { hasRows, selectRecords, updateRows } from '../../db/records.js';
+import { hasRows, restampRows, selectRecords, softDeleteRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { recordActivities } from '../activity/service.js';
 import { upsertWorkOrderEvents } from '../calendarEvents/workOrderEvents.js';
@@ -37,7 +37,7 @@ export function recordWorkOrderActivities(context, eventName, records) {
 /** Stamps the clients, so that the crews' next pull brings them with the work orders. Throws a 404 if one is missing. */
 async function restampClients(context, records) {
   const clientIds = listDistinct(records, (workOrder) => workOrder.clientId);
-  const rows = await updateRows(context, clients, inArray(clients.id, clientIds), {}).returning({ id: clients.id });
+  const rows = await restampRows(context, clients, inArray(clients.id, clientIds)).returning({ id: clients.id });
   if (rows.length < clientIds.length) throw new ApiError(404, 'not_found', `One of clientIds ${clientIds} is missing`);
 }
 
@@ -119,15 +119,14 @@ export async function updateWorkOrders(context, edits, condition) {
 export async function deleteWorkOrders(context, workOrderIds) {
   if (workOrderIds.length === 0) return;
   const isDeleted = inArray(workOrders.id, workOrderIds);
-  const tombstone = { deletedAt: context.now.toISOString() };
   for (const table of CHILD_TABLES) {
-    await updateRows(context, table, inArray(table.workOrderId, workOrderIds), tombstone);
+    await softDeleteRows(context, table, inArray(table.workOrderId, workOrderIds));
   }
   await deleteMediaOfOwners(context, 'workOrder', workOrderIds);
   await unlinkWorkOrders(context, workOrderIds);
   await deleteThreads(context, workOrderIds);
 
-  const rows = await updateRows(context, workOrders, isDeleted, tombstone).returning(workOrderEntity.columns);
+  const rows = await softDeleteRows(context, workOrders, isDeleted).returning(workOrderEntity.columns);
   await invalidateEmployeeCaches(context, listDistinct(rows, getCrewIds));
   await upsertWorkOrderEvents(context, isDeleted);
   await recordWorkOrderActivities(context, 'deleted', rows);
