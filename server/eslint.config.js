@@ -2,7 +2,10 @@ import js from '@eslint/js';
 import globals from 'globals';
 
 const devImports = { group: ['**/dev/**', '**/test/**'], message: 'Production code must not import dev or test code.' };
-const honoImports = { group: ['hono', 'hono/*', '**/routes.js'], message: 'Services must not depend on HTTP.' };
+const httpImports = {
+  group: ['hono', 'hono/*', '**/routes.js', '**/middleware/*', '**/http/*', '!**/http/schemas.js'],
+  message: 'Services must not depend on HTTP.',
+};
 const featureImports = {
   regex: 'features/.*(?<!tables\\.js)$',
   message: 'db/ may import only the tables of features.',
@@ -25,8 +28,8 @@ export default [
   },
   { files: ['src/portalPages/assets/*.js'], languageOptions: { globals: globals.browser } },
   restrictImports(['src/**', 'scripts/**'], [], [devImports]),
-  restrictImports(['src/features/**'], ['**/routes.js', '**/*Routes.js'], [devImports, honoImports]),
-  restrictImports(['src/db/**'], [], [devImports, honoImports, featureImports]),
+  restrictImports(['src/features/**'], ['**/routes.js'], [devImports, httpImports]),
+  restrictImports(['src/db/**'], [], [devImports, httpImports, featureImports]),
   restrictImports(['domain/**'], [], [{ group: ['../*', 'node:*'], message: 'domain/ also runs on the phone.' }]),
   {
     files: ['domain/**'],

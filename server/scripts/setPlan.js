@@ -11,8 +11,8 @@ import { companies } from '../src/features/companies/tables.js';
 import { addTopups, setPlan } from '../src/features/plans/service.js';
 import { dateSchema, idSchema } from '../src/http/schemas.js';
 import { createLogger } from '../src/logger.js';
-import { parseInput } from '../src/middleware/errorHandlers.js';
 import { createRequestContext } from '../src/requestContext.js';
+import { parseInput } from '../src/validation.js';
 
 const USAGE =
   'Usage: npm run set-plan -- --company <slug or id> [--plan free|team] [--expires YYYY-MM-DD] [--topups N]';

@@ -1,9 +1,10 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { apiRoutes } from './features/routes.js';
 import { registerRoute } from './http/registerRoute.js';
-import { createErrorHandler, handleNotFound, rejectInvalidRequest } from './middleware/errorHandlers.js';
+import { createErrorHandler, handleNotFound } from './middleware/errorHandlers.js';
 import { createRequestLogger } from './middleware/requestLogger.js';
 import { createPortalPagesApp } from './portalPages/app.js';
+import { assertParseSucceeded } from './validation.js';
 
 /**
  * @typedef {object} Dependencies
@@ -21,7 +22,7 @@ import { createPortalPagesApp } from './portalPages/app.js';
 
 /** @param {Dependencies} dependencies */
 export function createApp(dependencies) {
-  const app = new OpenAPIHono({ defaultHook: rejectInvalidRequest });
+  const app = new OpenAPIHono({ defaultHook: assertParseSucceeded });
   app.openAPIRegistry.registerComponent('securitySchemes', 'sessionToken', { type: 'http', scheme: 'bearer' });
 
   app.use(createRequestLogger(dependencies.logger), ...(dependencies.middleware ?? []));

@@ -1,8 +1,5 @@
-import { z } from '@hono/zod-openapi';
 import { PDF_MIME_TYPE } from '@truckside/domain/media';
 import { create as createContentDisposition } from 'content-disposition';
-
-export const pdfQuerySchema = z.object({ language: z.enum(['en', 'es']).default('en') });
 
 export function createPdfResponse({ title, bytes }) {
   return new Response(bytes, {

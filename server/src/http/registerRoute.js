@@ -4,7 +4,7 @@ import { executeMutation } from '../db/executeMutation.js';
 import { createValidationError } from '../errors.js';
 import { createAuthorizer } from '../middleware/authorize.js';
 import { createBodyLimiter } from '../middleware/bodyLimit.js';
-import { parseInput } from '../middleware/errorHandlers.js';
+import { parseInput } from '../validation.js';
 import { describeMultipartContent, readMultipartForm } from './multipart.js';
 import { errorSchema } from './schemas.js';
 

@@ -29,6 +29,8 @@ export const addressSchema = createTextSchema(MAX_ADDRESS_LENGTH);
 export const longTextSchema = createTextSchema(MAX_TEXT_LENGTH);
 export const emailSchema = shortTextSchema.regex(z.regexes.html5Email, 'Expected an email address');
 export const phoneInputSchema = createTextSchema(50).describe('National or international form; stored as E.164');
+export const languageSchema = z.enum(['en', 'es']).default('en');
+
 export const dateSchema = z.iso.date().refine(hasSupportedYear, YEAR_RANGE_MESSAGE);
 
 /** An instant with any offset, normalized to UTC with milliseconds, so that instants compare as strings. */
@@ -48,6 +50,8 @@ export const moneySchema = z
 export const idParamsSchema = z.object({ id: idSchema });
 export const deletedRecordSchema = z.object({ id: idSchema, deleted: z.literal(true) }).openapi('DeletedRecord');
 export const successSchema = z.object({ ok: z.literal(true) }).openapi('Success');
+
+export const pdfQuerySchema = z.object({ language: languageSchema });
 
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2_000).optional(),

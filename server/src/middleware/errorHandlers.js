@@ -1,8 +1,6 @@
 import { HTTPException } from 'hono/http-exception';
 import { isDatabaseUnavailable } from '../db/database.js';
-import { ApiError, createValidationError } from '../errors.js';
-
-const MAX_REPORTED_ISSUES = 50;
+import { ApiError } from '../errors.js';
 
 export function convertToApiError(error) {
   if (error instanceof ApiError) return error;
@@ -32,19 +30,4 @@ export function createErrorHandler(logger) {
 export function handleNotFound(honoContext) {
   const { method, path } = honoContext.req;
   return honoContext.json({ error: { code: 'route_not_found', message: `No route matches ${method} ${path}` } }, 404);
-}
-
-export function rejectInvalidRequest(result) {
-  if (result.success) return;
-  const issues = result.error.issues.slice(0, MAX_REPORTED_ISSUES);
-  throw createValidationError(
-    Object.fromEntries(issues.map((issue) => [issue.path.join('.') || 'body', issue.message])),
-  );
-}
-
-/** Returns `input` as parsed by `schema`, or throws a 422. */
-export function parseInput(schema, input) {
-  const result = schema.safeParse(input);
-  rejectInvalidRequest(result);
-  return result.data;
 }

@@ -13,7 +13,7 @@ import {
   REQUEST_PHOTO_LIMITS,
   reviewPageQuerySchema,
 } from '../features/portal/schemas.js';
-import { parseInput } from '../middleware/errorHandlers.js';
+import { parseInput } from '../validation.js';
 import { renderCompanyPage } from './views/companyPage.js';
 import { renderDocumentPage } from './views/documentPage.js';
 import { renderRequestStatusPage } from './views/requestStatusPage.js';

@@ -4,20 +4,15 @@ import { ApiError } from '../errors.js';
 import { createMessageSchema, threadIdSchema } from '../features/messages/schemas.js';
 import { sendMessage } from '../features/messages/service.js';
 import { assertThreadAccess } from '../features/messages/threads.js';
-import { convertToApiError, rejectInvalidRequest } from '../middleware/errorHandlers.js';
+import { convertToApiError } from '../middleware/errorHandlers.js';
 import { createRequestContext } from '../requestContext.js';
+import { parseInput } from '../validation.js';
 import { authorizeConnections, sendFrame } from './connection.js';
 
 export const FRAME_TYPES = ['ping', 'join', 'message'];
 
 const envelopeSchema = z.looseObject({ type: z.enum(FRAME_TYPES), id: z.string().optional() });
 const joinSchema = z.object({ threadId: threadIdSchema });
-
-function validateFrame(frame, schema) {
-  const result = schema.safeParse(frame);
-  rejectInvalidRequest(result);
-  return result.data;
-}
 
 function parseJson(data) {
   try {
@@ -39,7 +34,7 @@ function handlePing(dependencies, connection) {
 }
 
 async function handleJoin(dependencies, connection, frame) {
-  const { threadId } = validateFrame(frame, joinSchema);
+  const { threadId } = parseInput(joinSchema, frame);
   // Joining first loses no message that is sent during the check. It leaks none, because delivery checks access too.
   connection.threadIds.add(threadId);
   try {
@@ -51,7 +46,7 @@ async function handleJoin(dependencies, connection, frame) {
 }
 
 async function handleMessage(dependencies, connection, frame) {
-  const fields = validateFrame(frame, createMessageSchema);
+  const fields = parseInput(createMessageSchema, frame);
   await runAsMember(dependencies, connection, async (context) => {
     const message = await executeMutation(context, (mutationContext) =>
       sendMessage(mutationContext, fields, connection.id),
@@ -65,7 +60,7 @@ const handlersByFrameType = { ping: handlePing, join: handleJoin, message: handl
 async function handleFrame(dependencies, connection, data) {
   let frame;
   try {
-    frame = validateFrame(parseJson(data), envelopeSchema);
+    frame = parseInput(envelopeSchema, parseJson(data));
     await handlersByFrameType[frame.type](dependencies, connection, frame);
   } catch (error) {
     const { status, code, message } = convertToApiError(error);

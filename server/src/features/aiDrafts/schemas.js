@@ -2,12 +2,12 @@ import { z } from '@hono/zod-openapi';
 import { AI_DOC_TYPES, isPromptRequired, MAX_PROMPT_LENGTH } from '@truckside/domain/aiDrafts';
 import { MAX_LINE_COUNT } from '@truckside/domain/financialDocs';
 import { isValidReportPeriod, MAX_REPORT_DAYS } from '@truckside/domain/reports';
-import { pdfQuerySchema } from '../../http/pdfResponse.js';
 import {
   createTextSchema,
   dateSchema,
   idSchema,
   instantSchema,
+  languageSchema,
   longTextSchema,
   nameSchema,
 } from '../../http/schemas.js';
@@ -45,7 +45,7 @@ export const createAiDraftSchema = z
   .object({
     docType: docTypeSchema,
     prompt: createTextSchema(MAX_PROMPT_LENGTH).default(''),
-    language: pdfQuerySchema.shape.language,
+    language: languageSchema,
     clientId: idSchema.nullish(),
     requestId: idSchema.nullish(),
     workOrderId: idSchema.nullish(),

@@ -1,7 +1,7 @@
 import { defineListQuery } from '../../db/listQuery.js';
 import { insertRecord, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { createPageSchema, deletedRecordSchema, idParamsSchema, pageQuerySchema } from '../../http/schemas.js';
-import { defineChildListRoute } from '../workOrders/childRecords.js';
+import { defineChildListRoute } from '../workOrders/childListRoute.js';
 import { checklistItemEntity, checklistTemplateEntity } from './entity.js';
 import {
   addChecklistItemsSchema,

@@ -3,7 +3,7 @@ import { eq } from 'drizzle-orm';
 import { insertRows } from '../../db/bulkWrites.js';
 import { getRecord, selectRecords, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { getWorkOrderAsLead } from '../workOrders/childRecords.js';
+import { getWorkOrderAsLead } from '../workOrders/access.js';
 import { checklistItemEntity } from './entity.js';
 import { checklistItems } from './tables.js';
 

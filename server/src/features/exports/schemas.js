@@ -1,13 +1,12 @@
 import { z } from '@hono/zod-openapi';
 import { EXPORT_TYPES, FILE_COUNT_HEADER } from '@truckside/domain/reports';
-import { pdfQuerySchema } from '../../http/pdfResponse.js';
-import { nameSchema } from '../../http/schemas.js';
+import { languageSchema, nameSchema } from '../../http/schemas.js';
 import { createPeriodQuerySchema } from '../reports/schemas.js';
 
 export const exportParamsSchema = z.object({ exportType: z.enum(EXPORT_TYPES) });
 
 export const exportQuerySchema = createPeriodQuerySchema({
-  language: pdfQuerySchema.shape.language,
+  language: languageSchema,
   fileNumber: z.coerce
     .number()
     .int()

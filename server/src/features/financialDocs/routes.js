@@ -1,7 +1,7 @@
 import { PDF_MIME_TYPE } from '@truckside/domain/media';
 import { getRecord } from '../../db/records.js';
-import { createPdfResponse, pdfQuerySchema } from '../../http/pdfResponse.js';
-import { createPageSchema, deletedRecordSchema, idParamsSchema } from '../../http/schemas.js';
+import { createPdfResponse } from '../../http/pdfResponse.js';
+import { createPageSchema, deletedRecordSchema, idParamsSchema, pdfQuerySchema } from '../../http/schemas.js';
 import { financialDocEntity } from './entity.js';
 import { addEstimateWorkOrder, recordOfficeAnswer } from './estimates.js';
 import { markInvoicePaid, recordPayment, reversePayment, voidInvoice } from './invoices.js';

@@ -1,6 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { pdfQuerySchema } from '../../http/pdfResponse.js';
-import { dateSchema, idSchema, instantSchema } from '../../http/schemas.js';
+import { dateSchema, idSchema, instantSchema, languageSchema } from '../../http/schemas.js';
 
 const MAX_WORK_ORDER_COUNT = 20_000;
 
@@ -33,7 +32,7 @@ export const invoiceBatchPreviewSchema = z
 export const createInvoiceBatchSchema = z.object({
   workOrderIds: z.array(idSchema).min(1).max(MAX_WORK_ORDER_COUNT),
   expectedTotal: totalSchema.describe('The batch is refused when its invoices add up to another amount'),
-  language: pdfQuerySchema.shape.language.describe('Of the dates in the lines'),
+  language: languageSchema.describe('Of the dates in the lines'),
 });
 
 export const invoiceBatchSchema = z.object({ invoiceIds: z.array(idSchema) }).openapi('InvoiceBatch');

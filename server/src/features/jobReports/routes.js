@@ -1,6 +1,6 @@
 import { PDF_MIME_TYPE } from '@truckside/domain/media';
-import { createPdfResponse, pdfQuerySchema } from '../../http/pdfResponse.js';
-import { idParamsSchema } from '../../http/schemas.js';
+import { createPdfResponse } from '../../http/pdfResponse.js';
+import { idParamsSchema, pdfQuerySchema } from '../../http/schemas.js';
 import { renderJobReportPdf } from './pdf.js';
 
 export const jobReportRoutes = [

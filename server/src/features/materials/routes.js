@@ -1,5 +1,5 @@
 import { deletedRecordSchema, idParamsSchema } from '../../http/schemas.js';
-import { defineChildListRoute } from '../workOrders/childRecords.js';
+import { defineChildListRoute } from '../workOrders/childListRoute.js';
 import { materialEntity } from './entity.js';
 import { createMaterialSchema, materialSchema, updateMaterialSchema } from './schemas.js';
 import { createMaterial, deleteMaterial, updateMaterial } from './service.js';

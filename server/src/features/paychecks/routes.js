@@ -1,7 +1,7 @@
 import { PDF_MIME_TYPE } from '@truckside/domain/media';
 import { getRecord } from '../../db/records.js';
-import { createPdfResponse, pdfQuerySchema } from '../../http/pdfResponse.js';
-import { createPageSchema, idParamsSchema } from '../../http/schemas.js';
+import { createPdfResponse } from '../../http/pdfResponse.js';
+import { createPageSchema, idParamsSchema, pdfQuerySchema } from '../../http/schemas.js';
 import { paycheckEntity } from './entity.js';
 import { renderPayStubPdf } from './pdf.js';
 import { paycheckQuerySchema, paycheckSchema } from './schemas.js';

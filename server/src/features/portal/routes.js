@@ -1,6 +1,6 @@
 import { PDF_MIME_TYPE } from '@truckside/domain/media';
-import { createPdfResponse, pdfQuerySchema } from '../../http/pdfResponse.js';
-import { createPageSchema } from '../../http/schemas.js';
+import { createPdfResponse } from '../../http/pdfResponse.js';
+import { createPageSchema, pdfQuerySchema } from '../../http/schemas.js';
 import { protectPrivateLink } from '../../middleware/privateLink.js';
 import { reviewSchema } from '../reviews/schemas.js';
 import { getCompanyProfile, searchCompanies } from './companies.js';

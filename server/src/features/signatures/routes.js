@@ -1,4 +1,4 @@
-import { defineChildListRoute } from '../workOrders/childRecords.js';
+import { defineChildListRoute } from '../workOrders/childListRoute.js';
 import { signatureEntity } from './entity.js';
 import { createSignatureSchema, signatureSchema } from './schemas.js';
 import { createSignature } from './service.js';

@@ -1,5 +1,5 @@
 import { insertRecord } from '../../db/records.js';
-import { getWorkOrderAsLead } from '../workOrders/childRecords.js';
+import { getWorkOrderAsLead } from '../workOrders/access.js';
 import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { signatureEntity } from './entity.js';
 

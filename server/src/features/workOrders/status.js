@@ -2,7 +2,7 @@ import { getClockInChanges, getReopenedStatus, isWorkOrderOpen } from '@trucksid
 import { getRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
-import { getWorkOrderAsLead } from './childRecords.js';
+import { getWorkOrderAsLead } from './access.js';
 import { workOrderEntity } from './entity.js';
 import { hasTimeEntries } from './service.js';
 import { recordWorkOrderActivities, saveWorkOrders } from './writes.js';
