@@ -65,6 +65,15 @@ export function drawDivider(pdf) {
   pdf.rect(margins.left, pdf.y, contentWidth, 0.5).fill(COLORS.border);
 }
 
+/** Returns a cell's paragraphs for `text` under `label`, or none when `text` is empty. */
+export function buildLabeledText(label, text, style) {
+  if (!text) return [];
+  return [
+    { text: label, style: TEXT_STYLES.label },
+    { text, style },
+  ];
+}
+
 /** Draws `paragraphs` under `label`, unless all of them are empty. */
 export function drawSection(pdf, label, paragraphs) {
   if (!paragraphs.some(({ text }) => text)) return;

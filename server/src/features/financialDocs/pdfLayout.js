@@ -3,7 +3,15 @@ import { canReceivePayment, formatTotalRows } from '@truckside/domain/financialD
 import { calculateLineAmount, isPositiveAmount } from '@truckside/domain/money';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
-import { CELL_PADDING, drawRow, drawSection, drawTable, reserveHeight, SECTION_GAP } from '../../pdf/rows.js';
+import {
+  buildLabeledText,
+  CELL_PADDING,
+  drawRow,
+  drawSection,
+  drawTable,
+  reserveHeight,
+  SECTION_GAP,
+} from '../../pdf/rows.js';
 import { COLORS, TEXT_STYLES } from '../../pdf/styles.js';
 
 const MAX_TOTAL_ROW_HEIGHT = 24;
@@ -13,30 +21,21 @@ function buildStatusParagraph({ financialDoc: { status }, texts }) {
   return { text: texts.statuses[status], style: { ...TEXT_STYLES.heading, color } };
 }
 
-function buildLabelledValue(label, value, style) {
-  return value
-    ? [
-        { text: label, style: TEXT_STYLES.label },
-        { text: value, style },
-      ]
-    : [];
-}
-
 function drawSummary(pdf, { financialDoc, client, texts, formatter }) {
   const { type, title, address } = financialDoc;
   const clientParagraphs = [
-    ...buildLabelledValue(texts.recipients[type], client.name, TEXT_STYLES.bold),
+    ...buildLabeledText(texts.recipients[type], client.name, TEXT_STYLES.bold),
     { text: client.address },
   ];
   const buildDateCell = (field) => ({
     widthRatio: 0.17,
     align: 'right',
-    paragraphs: buildLabelledValue(texts[field], formatter.formatDate(financialDoc[field])),
+    paragraphs: buildLabeledText(texts[field], formatter.formatDate(financialDoc[field])),
   });
   const dateCells = ['issueDate', 'dueDate'].filter((field) => financialDoc[field]).map(buildDateCell);
   const addressCell = {
     widthRatio: 0.64 - 0.17 * dateCells.length,
-    paragraphs: buildLabelledValue(texts.address, address !== client.address && address),
+    paragraphs: buildLabeledText(texts.address, address !== client.address && address),
   };
   drawRow(pdf, [{ widthRatio: 0.36, paragraphs: clientParagraphs }, addressCell, ...dateCells]);
   pdf.y += SECTION_GAP;

@@ -1,17 +1,13 @@
+import enPortalTexts from '@truckside/domain/portalTexts/en';
+import esPortalTexts from '@truckside/domain/portalTexts/es';
+
 export const PDF_TEXTS = {
   en: {
     types: { estimate: 'Estimate', invoice: 'Invoice' },
     statuses: { draft: 'DRAFT', accepted: 'ACCEPTED', declined: 'DECLINED', paid: 'PAID', void: 'VOID' },
     recipients: { estimate: 'Prepared for', invoice: 'Bill to' },
     answers: { accepted: 'Accepted by', declined: 'Declined by' },
-    totals: {
-      subtotal: 'Subtotal',
-      discount: 'Discount',
-      tax: 'Tax',
-      total: 'Total',
-      amountPaid: 'Paid',
-      balanceDue: 'Balance due',
-    },
+    totals: enPortalTexts.document.totals,
     paymentMethods: { cash: 'Cash', check: 'Check', card: 'Card', transfer: 'Bank transfer', other: 'Other' },
     address: 'Service address',
     issueDate: 'Issued',
@@ -30,14 +26,7 @@ export const PDF_TEXTS = {
     statuses: { draft: 'BORRADOR', accepted: 'ACEPTADO', declined: 'RECHAZADO', paid: 'PAGADA', void: 'ANULADA' },
     recipients: { estimate: 'Preparado para', invoice: 'Facturar a' },
     answers: { accepted: 'Aceptado por', declined: 'Rechazado por' },
-    totals: {
-      subtotal: 'Subtotal',
-      discount: 'Descuento',
-      tax: 'Impuesto',
-      total: 'Total',
-      amountPaid: 'Pagado',
-      balanceDue: 'Saldo pendiente',
-    },
+    totals: esPortalTexts.document.totals,
     paymentMethods: { cash: 'Efectivo', check: 'Cheque', card: 'Tarjeta', transfer: 'Transferencia', other: 'Otro' },
     address: 'Dirección del servicio',
     issueDate: 'Emisión',

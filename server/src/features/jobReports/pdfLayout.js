@@ -2,7 +2,7 @@ import { SIGNATURE_BOX } from '@truckside/domain/proofOfWork';
 import { createFormatter } from '../../formatter.js';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
-import { CELL_PADDING, drawRow, drawTable, reserveHeight, SECTION_GAP } from '../../pdf/rows.js';
+import { buildLabeledText, CELL_PADDING, drawRow, drawTable, reserveHeight, SECTION_GAP } from '../../pdf/rows.js';
 import { COLORS, TEXT_STYLES } from '../../pdf/styles.js';
 
 const PHOTO_COLUMN_COUNT = 3;
@@ -14,14 +14,13 @@ const SIGNATURE_SECTION_HEIGHT = 135;
 const CHECKED_STYLE = { ...TEXT_STYLES.bold, color: COLORS.success };
 
 function drawSummary(pdf, { workOrder, client, texts, formatter }) {
-  const buildParagraphs = (label, text) => [{ text: label, style: TEXT_STYLES.label }, { text }];
   drawRow(pdf, [
-    { widthRatio: 0.36, paragraphs: buildParagraphs(texts.client, client.name) },
-    { widthRatio: 0.44, paragraphs: workOrder.address ? buildParagraphs(texts.address, workOrder.address) : [] },
+    { widthRatio: 0.36, paragraphs: buildLabeledText(texts.client, client.name) },
+    { widthRatio: 0.44, paragraphs: buildLabeledText(texts.address, workOrder.address) },
     {
       widthRatio: 0.2,
       align: 'right',
-      paragraphs: buildParagraphs(texts.date, formatter.formatInstantDate(workOrder.start)),
+      paragraphs: buildLabeledText(texts.date, formatter.formatInstantDate(workOrder.start)),
     },
   ]);
   pdf.y += SECTION_GAP;

@@ -4,17 +4,14 @@ import { convertToHours } from '@truckside/domain/hours';
 import { subtractAmounts } from '@truckside/domain/money';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
-import { drawRow, drawTable, reserveHeight, SECTION_GAP } from '../../pdf/rows.js';
+import { buildLabeledText, drawRow, drawTable, reserveHeight, SECTION_GAP } from '../../pdf/rows.js';
 import { COLORS, TEXT_STYLES } from '../../pdf/styles.js';
 
 const VALUE_COLUMN_RATIO = 0.2;
 const MIN_TABLE_HEIGHT = 60;
 
 function drawHeading(pdf, { paycheck, member, texts, formatter: { formatDate } }) {
-  const buildCell = (widthRatio, label, text) => ({
-    widthRatio,
-    paragraphs: [{ text: label, style: TEXT_STYLES.label }, { text }],
-  });
+  const buildCell = (widthRatio, label, text) => ({ widthRatio, paragraphs: buildLabeledText(label, text) });
   drawRow(pdf, [
     buildCell(0.4, texts.employee, member.name),
     buildCell(0.4, texts.period, `${formatDate(paycheck.periodStart)} – ${formatDate(paycheck.periodEnd)}`),
