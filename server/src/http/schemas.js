@@ -53,6 +53,9 @@ export const successSchema = z.object({ ok: z.literal(true) }).openapi('Success'
 
 export const pdfQuerySchema = z.object({ language: languageSchema });
 
+// Strict, so that a misspelled dryRun is refused instead of causing the write.
+export const dryRunQuerySchema = z.strictObject({ dryRun: z.enum(['true', 'false']).default('false') });
+
 export const pageQuerySchema = z.object({
   cursor: z.string().max(2_000).optional(),
   limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),

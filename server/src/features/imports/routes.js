@@ -1,9 +1,10 @@
 import { MAX_IMPORT_FILE_BYTES } from '@truckside/domain/imports';
+import { dryRunQuerySchema } from '../../http/schemas.js';
 import { clientEntity } from '../clients/entity.js';
 import { updateClientSchema } from '../clients/schemas.js';
 import { priceListItemEntity } from '../priceListItems/entity.js';
 import { updatePriceListItemSchema } from '../priceListItems/schemas.js';
-import { createImportFormSchema, createImportReportSchema, importQuerySchema } from './schemas.js';
+import { createImportFormSchema, createImportReportSchema } from './schemas.js';
 import { importFile } from './service.js';
 
 function defineImportRoute({ importType, entity, fieldsSchema, ...route }) {
@@ -12,7 +13,7 @@ function defineImportRoute({ importType, entity, fieldsSchema, ...route }) {
     method: 'post',
     path: `/imports/${importType}`,
     access: 'admin',
-    query: importQuerySchema,
+    query: dryRunQuerySchema,
     multipart: { fileField: 'file', maxFileBytes: MAX_IMPORT_FILE_BYTES },
     body: createImportFormSchema(importType),
     response: createImportReportSchema(importType, fieldsSchema),

@@ -30,8 +30,6 @@ function createRowListSchema(rowSchema) {
   return z.object({ count: z.int(), rows: z.array(rowSchema).describe(`The first ${MAX_LISTED_ROW_COUNT}`) });
 }
 
-export const importQuerySchema = z.strictObject({ dryRun: z.enum(['true', 'false']).default('false') });
-
 export function createImportFormSchema(importType) {
   return z.object({
     sheetName: z.string().describe('By default, the sheet with the most known column names').optional(),

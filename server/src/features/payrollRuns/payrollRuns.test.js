@@ -32,6 +32,12 @@ describe('a preview', () => {
     expect(await runPayroll(owner, { ...FIRST_PERIOD, expectedChecksum: checksum })).toMatchObject(paychecks);
   });
 
+  test('with a misspelled dryRun is refused', async () => {
+    const { owner } = await createTeam();
+
+    expectApiError(await owner.send('POST', '/payroll-runs?dryrun=true', FIRST_PERIOD), 422, 'invalid_input');
+  });
+
   test('that is out of date refuses the run', async () => {
     const { owner, addHours, previewRun } = await createTeam();
     const { checksum } = await previewRun(FIRST_PERIOD);

@@ -1,6 +1,7 @@
 import { executeMutation } from '../../db/executeMutation.js';
+import { dryRunQuerySchema } from '../../http/schemas.js';
 import { previewPayrollRun } from './preview.js';
-import { createPayrollRunSchema, payrollRunQuerySchema, payrollRunSchema } from './schemas.js';
+import { createPayrollRunSchema, payrollRunSchema } from './schemas.js';
 import { createPayrollRun } from './service.js';
 
 export const payrollRunRoutes = [
@@ -10,7 +11,7 @@ export const payrollRunRoutes = [
     operationId: 'createPayrollRun',
     summary: "Issues paychecks for a period's unpaid entries, late entries and adjustments; dryRun previews them",
     access: 'admin',
-    query: payrollRunQuerySchema,
+    query: dryRunQuerySchema,
     body: createPayrollRunSchema,
     response: payrollRunSchema,
     handle: (context, { query, body: { expectedChecksum, ...period } }) =>

@@ -2,8 +2,6 @@ import { z } from '@hono/zod-openapi';
 import { dateSchema, idSchema, instantSchema, shortTextSchema } from '../../http/schemas.js';
 import { paycheckSchema } from '../paychecks/schemas.js';
 
-export const payrollRunQuerySchema = z.object({ dryRun: z.enum(['true', 'false']).default('false') });
-
 export const createPayrollRunSchema = z
   .object({
     periodStart: dateSchema,
