@@ -24,7 +24,7 @@ export function createApiSession(fetchPath, token) {
     return { status: response.status, headers: response.headers, body: responseBody };
   }
 
-  async function requestBody(method, path, body, headers) {
+  async function fetchResponseBody(method, path, body, headers) {
     const response = await sendRequest(method, path, body, headers);
     if (response.status >= 400) {
       throw new Error(`${method} ${path} returned status ${response.status}: ${JSON.stringify(response.body)}`);
@@ -36,10 +36,10 @@ export function createApiSession(fetchPath, token) {
     token,
     fetchPath,
     send: sendRequest,
-    get: (path) => requestBody('GET', path),
-    post: (path, body, headers) => requestBody('POST', path, body, headers),
-    patch: (path, body, headers) => requestBody('PATCH', path, body, headers),
-    delete: (path) => requestBody('DELETE', path),
+    get: (path) => fetchResponseBody('GET', path),
+    post: (path, body, headers) => fetchResponseBody('POST', path, body, headers),
+    patch: (path, body, headers) => fetchResponseBody('PATCH', path, body, headers),
+    delete: (path) => fetchResponseBody('DELETE', path),
   };
 }
 

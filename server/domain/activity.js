@@ -1,12 +1,12 @@
-function listTypes(targetType, eventNames) {
+function listEventTypes(targetType, eventNames) {
   return eventNames.map((eventName) => `${targetType}.${eventName}`);
 }
 
 const WRITE_EVENTS = ['created', 'updated', 'deleted'];
 
 const EVENT_TYPES_BY_CATEGORY = {
-  requests: listTypes('request', [...WRITE_EVENTS, 'opened', 'estimated', 'scheduled', 'completed', 'declined']),
-  work_orders: listTypes('work_order', [
+  requests: listEventTypes('request', [...WRITE_EVENTS, 'opened', 'estimated', 'scheduled', 'completed', 'declined']),
+  work_orders: listEventTypes('work_order', [
     ...WRITE_EVENTS,
     'started',
     'note_added',
@@ -16,19 +16,19 @@ const EVENT_TYPES_BY_CATEGORY = {
   ]),
   // Generated visits have their own category, because they would outnumber the changes that people make.
   visits: ['work_order.generated'],
-  estimates: listTypes('estimate', [...WRITE_EVENTS, 'sent', 'accepted', 'declined', 'scheduled', 'converted']),
-  invoices: listTypes('invoice', [...WRITE_EVENTS, 'sent', 'voided']),
-  payments: listTypes('invoice', ['partly_paid', 'paid', 'payment_reversed']),
+  estimates: listEventTypes('estimate', [...WRITE_EVENTS, 'sent', 'accepted', 'declined', 'scheduled', 'converted']),
+  invoices: listEventTypes('invoice', [...WRITE_EVENTS, 'sent', 'voided']),
+  payments: listEventTypes('invoice', ['partly_paid', 'paid', 'payment_reversed']),
   time: [
-    ...listTypes('time_entry', ['created', 'corrected', 'deleted']),
-    ...listTypes('time_entry_review', ['accepted', 'dismissed', 'reopened']),
+    ...listEventTypes('time_entry', ['created', 'corrected', 'deleted']),
+    ...listEventTypes('time_entry_review', ['accepted', 'dismissed', 'reopened']),
   ],
   payroll: [
-    ...listTypes('paycheck', ['created', 'updated', 'voided']),
-    ...listTypes('pay_adjustment', ['created', 'deleted']),
+    ...listEventTypes('paycheck', ['created', 'updated', 'voided']),
+    ...listEventTypes('pay_adjustment', ['created', 'deleted']),
     'member.rate_changed',
   ],
-  team: listTypes('member', [
+  team: listEventTypes('member', [
     'invited',
     'joined',
     'updated',
@@ -37,7 +37,7 @@ const EVENT_TYPES_BY_CATEGORY = {
     'became_owner',
     'account_deleted',
   ]),
-  reviews: listTypes('review', ['created', 'hidden', 'shown']),
+  reviews: listEventTypes('review', ['created', 'hidden', 'shown']),
   company: ['company.updated'],
 };
 

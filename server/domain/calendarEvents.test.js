@@ -85,13 +85,15 @@ describe('for any series and time zone', () => {
     })
     .map(({ date, time, repeat, timeZone }) => {
       const [start, end] = [time, '23:45'].map((wallTime) => getInstantInZone(date, wallTime, timeZone));
-      const listAll = (event) => listOccurrencesBetween(event, date, addDaysToDate(date, 200), timeZone);
-      return { series: buildSeries({ start, end, repeat }), time, timeZone, listAll };
+      const listAllOccurrences = (event) => listOccurrencesBetween(event, date, addDaysToDate(date, 200), timeZone);
+      return { series: buildSeries({ start, end, repeat }), time, timeZone, listAllOccurrences };
     });
 
   test('every occurrence has the same wall-clock time', () => {
-    const property = fc.property(seriesArbitrary, ({ series, time, timeZone, listAll }) => {
-      expect(new Set(listAll(series).map(({ start }) => getTimeInZone(start, timeZone)))).toEqual(new Set([time]));
+    const property = fc.property(seriesArbitrary, ({ series, time, timeZone, listAllOccurrences }) => {
+      expect(new Set(listAllOccurrences(series).map(({ start }) => getTimeInZone(start, timeZone)))).toEqual(
+        new Set([time]),
+      );
     });
 
     fc.assert(property, { seed: 1 });
@@ -100,14 +102,16 @@ describe('for any series and time zone', () => {
   test('a split neither loses, adds nor moves an occurrence', () => {
     const scopeArbitrary = fc.constantFrom(...OCCURRENCE_SCOPES);
     const property = fc.property(seriesArbitrary, fc.nat(5), scopeArbitrary, (sample, occurrenceIndex, scope) => {
-      const { series, timeZone, listAll } = sample;
-      const selection = { date: listAll(series)[occurrenceIndex].date, scope };
+      const { series, timeZone, listAllOccurrences } = sample;
+      const selection = { date: listAllOccurrences(series)[occurrenceIndex].date, scope };
 
       const changes = getRemovalChanges(series, selection, timeZone);
       const events = [changes && { ...series, ...changes }, copyOccurrences(series, selection, timeZone)];
 
-      const occurrences = events.filter(Boolean).flatMap(listAll);
-      expect(occurrences.sort((first, second) => first.date.localeCompare(second.date))).toEqual(listAll(series));
+      const occurrences = events.filter(Boolean).flatMap(listAllOccurrences);
+      expect(occurrences.sort((first, second) => first.date.localeCompare(second.date))).toEqual(
+        listAllOccurrences(series),
+      );
     });
 
     fc.assert(property, { seed: 1 });

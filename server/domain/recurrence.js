@@ -3,7 +3,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { addDaysToDate, addMonthsToDate, countDaysBetween, getDateInZone } from './dates.js';
 
 /**
- * A repeat rule on plain dates, so it knows nothing of times or time zones.
+ * A repeat rule on plain dates, with no times or time zone.
  *
  * @typedef {object} Recurrence
  * @property {string} startDate The first occurrence.

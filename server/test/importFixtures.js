@@ -1,4 +1,4 @@
-import { buildUploadForm } from '../dev/uploadForm.js';
+import { buildUploadForm } from '../dev/forms.js';
 
 /** Sends `content`, which is text or bytes, to an import route, and returns the response. */
 export function sendImport(session, content, { importType = 'clients', isDryRun = false, headers, ...fields } = {}) {

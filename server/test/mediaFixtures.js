@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { buildUploadForm } from '../dev/uploadForm.js';
+import { buildUploadForm } from '../dev/forms.js';
 
 export const PDF_BYTES = Buffer.from('%PDF-1.4\n1 0 obj <</Type /Catalog>> endobj\ntrailer <</Root 1 0 R>>\n%%EOF\n');
 export const EXECUTABLE_BYTES = Buffer.concat([Buffer.from('MZ'), Buffer.alloc(500)]);

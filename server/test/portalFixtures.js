@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { createApiSession } from '../dev/apiSession.js';
-import { buildPortalForm } from '../dev/portalForm.js';
+import { buildPortalForm } from '../dev/forms.js';
 
 /** The limit per phone spans companies, and tests share a database, so each test needs its own number. */
 export function createPhoneNumber() {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, onTestFinished, vi } from 'vitest';
-import { buildUploadForm } from '../dev/uploadForm.js';
+import { buildUploadForm } from '../dev/forms.js';
 import { createWorkOrder, runConcurrently } from './fixtures.js';
 import { createJpeg, getStorageUsedBytes } from './mediaFixtures.js';
 import { createSyncReplica } from './syncReplica.js';

@@ -1,5 +1,5 @@
 import sharp from 'sharp';
-import { buildUploadForm } from '../uploadForm.js';
+import { buildUploadForm } from '../forms.js';
 
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="320" height="320" viewBox="0 0 80 80">
   <circle cx="40" cy="40" r="40" fill="#1F5D3A"/>

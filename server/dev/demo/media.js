@@ -1,6 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
-import { buildUploadForm } from '../uploadForm.js';
+import { buildUploadForm } from '../forms.js';
 import { drawYardPhoto } from './drawings.js';
 
 // Luis leads each of these work orders.
@@ -19,7 +19,7 @@ const DOCUMENTS = [
   ['', 'Banerjee planting plan', true],
 ];
 
-function renderPdf(title, text) {
+function renderSamplePdf(title, text) {
   const pdf = new PDFDocument();
   pdf.fontSize(24).text(title).moveDown().fontSize(12).text(text).end();
   return buffer(pdf);
@@ -42,7 +42,7 @@ export async function seedDocuments({ team, getInstant, setTime }) {
   for (const [index, [folder, name, sharedWithCrew, text]] of DOCUMENTS.entries()) {
     setTime(getInstant(index * 3 - 18, '17:00'));
     const { id } = await team.maya.post('/documents', { folder, name, sharedWithCrew });
-    const bytes = text ? await renderPdf(name, text) : await drawYardPhoto('after', index);
+    const bytes = text ? await renderSamplePdf(name, text) : await drawYardPhoto('after', index);
     await team.maya.post('/media', buildUploadForm({ ownerType: 'document', ownerId: id }, bytes, name));
   }
 }

@@ -1,5 +1,5 @@
 import { createApiSession } from '../apiSession.js';
-import { buildPortalForm } from '../portalForm.js';
+import { buildPortalForm } from '../forms.js';
 import { drawYardPhoto } from './drawings.js';
 
 const REQUESTS = [

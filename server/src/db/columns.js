@@ -8,16 +8,16 @@ export function convertTimestampToInstant(timestamp) {
 }
 
 /** A timestamp that is read and written as an ISO 8601 UTC string. */
-export const instantColumn = customType({
+export const defineInstantColumn = customType({
   dataType: () => 'timestamp (3) with time zone',
   fromDriver: convertTimestampToInstant,
 });
 
-export const counterColumn = () => bigint({ mode: 'number' });
-export const moneyColumn = () => numeric({ precision: 14, scale: 2 });
+export const defineCounterColumn = () => bigint({ mode: 'number' });
+export const defineMoneyColumn = () => numeric({ precision: 14, scale: 2 });
 
 /** Normalizes the SQL `expression` as `normalizeSearchText` does. */
 export const normalizeSearchSql = (expression) =>
   sql.raw(`lower(regexp_replace(normalize(${expression}, NFD), '[\\u0300-\\u036f]', '', 'g'))`);
 
-export const searchTextColumn = (expression) => text().generatedAlwaysAs(normalizeSearchSql(expression));
+export const defineSearchTextColumn = (expression) => text().generatedAlwaysAs(normalizeSearchSql(expression));

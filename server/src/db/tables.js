@@ -1,13 +1,13 @@
 import { integer, json, pgTable, primaryKey, text, uniqueIndex, uuid, varchar } from 'drizzle-orm/pg-core';
-import { counterColumn } from './columns.js';
-import { companyIdColumn } from './tenantTable.js';
+import { defineCounterColumn } from './columns.js';
+import { defineCompanyIdColumn } from './tenantTable.js';
 
 /** One row for each value of a company's `syncVersion`. Rows never expire: a phone can return after months. */
 export const mutations = pgTable(
   'mutations',
   {
-    companyId: companyIdColumn(),
-    syncVersion: counterColumn().notNull(),
+    companyId: defineCompanyIdColumn(),
+    syncVersion: defineCounterColumn().notNull(),
     syncNonce: uuid().notNull(),
     memberId: uuid(),
     idempotencyKey: text(),
@@ -24,5 +24,5 @@ export const mutations = pgTable(
 export const rateLimits = pgTable('rate_limits', {
   key: varchar({ length: 255 }).primaryKey(),
   points: integer().notNull().default(0),
-  expire: counterColumn(),
+  expire: defineCounterColumn(),
 });

@@ -1,8 +1,8 @@
 import { foreignKey, index, pgTable, primaryKey, uuid } from 'drizzle-orm/pg-core';
 import { companies } from '../features/companies/tables.js';
-import { counterColumn, instantColumn } from './columns.js';
+import { defineCounterColumn, defineInstantColumn } from './columns.js';
 
-export const companyIdColumn = () =>
+export const defineCompanyIdColumn = () =>
   uuid()
     .notNull()
     .references(() => companies.id, { onDelete: 'cascade' });
@@ -12,12 +12,12 @@ export function defineTenantTable(name, columns, getConstraints = () => []) {
   return pgTable(
     name,
     {
-      companyId: companyIdColumn(),
+      companyId: defineCompanyIdColumn(),
       id: uuid().notNull(),
       ...columns,
-      createdAt: instantColumn().notNull(),
-      deletedAt: instantColumn(),
-      syncVersion: counterColumn().notNull(),
+      createdAt: defineInstantColumn().notNull(),
+      deletedAt: defineInstantColumn(),
+      syncVersion: defineCounterColumn().notNull(),
     },
     (table) => [
       primaryKey({ columns: [table.companyId, table.id] }),

@@ -1,8 +1,8 @@
 import { normalizePhoneNumber } from '@truckside/domain/phoneNumbers';
 import { getCompanyPath, getDocumentPath, getRequestStatusPath } from '@truckside/domain/portalLinks';
 import { z } from 'zod';
-import { getCompanyProfile, openPortalBySlug, searchCompanies } from '../features/portal/companies.js';
-import { answerEstimate, getPortalDoc, openDocumentLink } from '../features/portal/documents.js';
+import { getCompanyProfile, loadPortalBySlug, searchCompanies } from '../features/portal/companies.js';
+import { answerEstimate, getPortalDoc, loadPortalByDocumentToken } from '../features/portal/documents.js';
 import { getPortalRequest, submitRequest } from '../features/portal/requests.js';
 import { submitReview } from '../features/portal/reviews.js';
 import {
@@ -36,8 +36,8 @@ async function submitRequestForm(context, { profile, source }, { fields, files }
   // The service checks the phone too, but only the schema can report it together with the other fields.
   const phone = portalRequestFieldsSchema.shape.phone.refine((text) => normalizePhoneNumber(text, profile.country));
   const input = { ...fields, id: fields.submissionId, companySlug: profile.slug, source };
-  const receipt = await submitRequest(context, parseInput(portalRequestFieldsSchema.extend({ phone }), input), files);
-  return { path: getRequestStatusPath(receipt.statusToken) };
+  const request = await submitRequest(context, parseInput(portalRequestFieldsSchema.extend({ phone }), input), files);
+  return { path: getRequestStatusPath(request.statusToken) };
 }
 
 async function submitReviewForm(context, { company, portalToken }, { fields }) {
@@ -73,7 +73,7 @@ export const portalPages = [
   },
   {
     path: '/c/:key/review',
-    load: (context, { key }) => openPortalBySlug(context, key),
+    load: (context, { key }) => loadPortalBySlug(context, key),
     render: renderReviewPage,
     submit: submitReviewForm,
   },
@@ -93,7 +93,7 @@ export const portalPages = [
   {
     path: '/d/:key/review',
     isPrivate: true,
-    load: async (context, { key }) => ({ ...(await openDocumentLink(context, key)), portalToken: key }),
+    load: async (context, { key }) => ({ ...(await loadPortalByDocumentToken(context, key)), portalToken: key }),
     render: renderReviewPage,
     submit: submitReviewForm,
   },

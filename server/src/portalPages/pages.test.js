@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { buildPortalForm } from '../../dev/portalForm.js';
+import { buildPortalForm } from '../../dev/forms.js';
 import { buildLine, createSentEstimate, createSentInvoice } from '../../test/financialDocFixtures.js';
 import { createClient, createOwner, runConcurrently } from '../../test/fixtures.js';
 import { createJpeg } from '../../test/mediaFixtures.js';

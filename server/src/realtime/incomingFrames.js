@@ -35,7 +35,7 @@ function handlePing(dependencies, connection) {
 
 async function handleJoin(dependencies, connection, frame) {
   const { threadId } = parseInput(joinSchema, frame);
-  // Joining first loses no message that is sent during the check. It leaks none, because delivery checks access too.
+  // Subscribing before the access check loses no concurrent message. It leaks none, because delivery checks access too.
   connection.threadIds.add(threadId);
   try {
     await runAsMember(dependencies, connection, (context) => assertThreadAccess(context, threadId));

@@ -9,7 +9,7 @@ import { createTestApp, queryRows } from '../testApp.js';
 import { expectWritesStoredOnce, startWriteLoad } from '../writeLoad.js';
 
 const KILL_COUNT = 2;
-const CUT_COUNT = 8;
+const DISCONNECT_COUNT = 8;
 const TIMEOUT_MILLISECONDS = 120_000;
 
 const createCurrentOwner = () => createOwner(createTestApp({ getCurrentTime: () => new Date() }));
@@ -26,7 +26,7 @@ async function startDatabaseProxy() {
   await once(proxy, 'listening');
   onTestFinished(() => proxy.close());
   url.host = `127.0.0.1:${proxy.address().port}`;
-  return { url: url.href, cutConnections: () => sockets.splice(0).forEach((socket) => socket.destroy()) };
+  return { url: url.href, destroyConnections: () => sockets.splice(0).forEach((socket) => socket.destroy()) };
 }
 
 test(
@@ -58,9 +58,9 @@ test('the server recovers from cut database connections', { timeout: TIMEOUT_MIL
   const proxy = await startDatabaseProxy();
   const load = await startWriteLoad(connectSession(owner, await startProductionServer({ DATABASE_URL: proxy.url })));
 
-  for (let cutCount = 0; cutCount < CUT_COUNT; cutCount += 1) {
+  for (let disconnectCount = 0; disconnectCount < DISCONNECT_COUNT; disconnectCount += 1) {
     await load.waitForProgress();
-    proxy.cutConnections();
+    proxy.destroyConnections();
   }
 
   await expectWritesStoredOnce(owner, await load.stopWriters());

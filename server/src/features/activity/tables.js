@@ -1,5 +1,5 @@
 import { index, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 
@@ -11,7 +11,7 @@ export const activityEvents = defineTenantTable(
     category: text().notNull(),
     targetId: uuid().notNull(),
     summary: text().notNull(),
-    at: instantColumn().notNull(),
+    at: defineInstantColumn().notNull(),
   },
   (table) => [
     defineTenantReference('activity_events_actor_fk', table, 'actorId', members),

@@ -23,6 +23,7 @@ export async function getAccount(context) {
 export async function deleteAccount(context, companyName = '') {
   let membership = await findLatestMembership(context);
   while (membership) {
+    // One request can write to several companies, so no result is stored under its idempotency key.
     const memberContext = { ...context, ...membership, idempotency: undefined };
     if (membership.member.role === 'owner') await deleteCompany(memberContext, companyName, assertSoleMember);
     else await executeMutation(memberContext, detachMemberFromUser);

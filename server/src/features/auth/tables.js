@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 
 export const users = pgTable('users', {
   id: uuid().primaryKey().defaultRandom(),
@@ -17,7 +17,7 @@ export const sessions = pgTable(
       .references(() => users.id, { onDelete: 'cascade' }),
     // A session stays bound to its member after deactivation, so that it can still deliver clock actions for review.
     memberId: uuid(),
-    lastUsedAt: instantColumn().notNull(),
+    lastUsedAt: defineInstantColumn().notNull(),
   },
   (table) => [index('sessions_user_index').on(table.userId)],
 );

@@ -31,7 +31,8 @@ async function applyTransaction(context, productId, { transactionId, expiresAt }
 
   const [purchase] = await db.select().from(purchases).where(eq(purchases.transactionId, transactionId));
   if (purchase.companyId !== companyId || purchase.productId !== productId) {
-    throw new ApiError(409, 'receipt_already_used', 'receipt is recorded for another companyId or productId');
+    const message = `receipt is already recorded, but not for companyId ${companyId} and productId "${productId}"`;
+    throw new ApiError(409, 'receipt_already_used', message);
   }
   return getCompany(context);
 }

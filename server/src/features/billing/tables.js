@@ -1,5 +1,5 @@
 import { index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { companies } from '../companies/tables.js';
 
 /** The key spans all companies, and a row outlives its company, so that a store transaction counts once. */
@@ -9,7 +9,7 @@ export const purchases = pgTable(
     transactionId: text().primaryKey(),
     companyId: uuid().references(() => companies.id, { onDelete: 'set null' }),
     productId: text().notNull(),
-    createdAt: instantColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
   },
   (table) => [index('purchases_company_index').on(table.companyId)],
 );

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { date, index, jsonb, smallint, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { workOrders } from '../workOrders/tables.js';
 
@@ -12,8 +12,8 @@ export const calendarEvents = defineTenantTable(
   'calendar_events',
   {
     title: text().notNull(),
-    start: instantColumn().notNull(),
-    end: instantColumn().notNull(),
+    start: defineInstantColumn().notNull(),
+    end: defineInstantColumn().notNull(),
     repeat: text().notNull(),
     repeatUntil: date(),
     dayOfMonth: smallint(),
@@ -23,7 +23,7 @@ export const calendarEvents = defineTenantTable(
     memberIds: jsonb().notNull(),
     notes: text().notNull(),
     workOrderId: uuid(),
-    latestEnd: instantColumn().generatedAlwaysAs(latestEndSql),
+    latestEnd: defineInstantColumn().generatedAlwaysAs(latestEndSql),
   },
   (table) => [
     defineTenantReference('calendar_events_work_order_fk', table, 'workOrderId', workOrders),

@@ -27,7 +27,7 @@ export async function addChecklistItems(context, { workOrderId, items }) {
 
 export async function updateChecklistItem(context, itemId, { checkedAt }) {
   const item = await getRecord(context, checklistItemEntity, itemId);
-  // Two phones can check the same item offline; the first check stands.
+  // Two phones can check the same item offline; the first checkedAt and checkedBy are kept.
   if (checkedAt && item.checkedAt) return item;
   return updateRecord(context, checklistItemEntity, itemId, { checkedAt, checkedBy: checkedAt && context.member.id });
 }

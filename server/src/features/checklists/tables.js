@@ -1,5 +1,5 @@
 import { index, integer, jsonb, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 import { workOrders } from '../workOrders/tables.js';
@@ -11,7 +11,7 @@ export const checklistItems = defineTenantTable(
     workOrderId: uuid().notNull(),
     text: text().notNull(),
     position: integer().notNull(),
-    checkedAt: instantColumn(),
+    checkedAt: defineInstantColumn(),
     checkedBy: uuid(),
   },
   (table) => [

@@ -1,5 +1,5 @@
 import { index, jsonb, text } from 'drizzle-orm/pg-core';
-import { searchTextColumn } from '../../db/columns.js';
+import { defineSearchTextColumn } from '../../db/columns.js';
 import { defineTenantTable } from '../../db/tenantTable.js';
 
 export const clients = defineTenantTable(
@@ -11,7 +11,7 @@ export const clients = defineTenantTable(
     address: text().notNull().default(''),
     additionalAddresses: jsonb().notNull().default([]),
     notes: text().notNull().default(''),
-    searchText: searchTextColumn(
+    searchText: defineSearchTextColumn(
       `name || ' ' || coalesce(phone, '') || ' ' || coalesce(email, '') || ' ' || address || additional_addresses::text`,
     ),
   },

@@ -68,7 +68,7 @@ async function findDuplicateAction(context, { memberId, timeEntryId, type, occur
   return duplicate;
 }
 
-async function getOutcome(context, action) {
+async function attemptClockAction(context, action) {
   try {
     return { timeEntry: await applyToTimeEntry(context, action) };
   } catch (error) {
@@ -85,7 +85,7 @@ async function storeClockAction(context, fields) {
 
   if (action.type === 'clock_in' && action.workOrderId) await restoreRemovedVisit(context, action.workOrderId);
   const isClockSkewed = action.deviceTime !== undefined && hasClockSkew(action, context.now);
-  const outcome = await getOutcome(context, { ...action, isClockSkewed });
+  const outcome = await attemptClockAction(context, { ...action, isClockSkewed });
   await context.db.insert(clockActions).values(buildNewRow(context, { ...action, rejection: outcome.rejection }));
   if (outcome.rejection) await addRejectedAction(context, { ...action, isClockSkewed }, outcome.rejection.code);
   return outcome;

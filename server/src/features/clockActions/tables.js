@@ -1,5 +1,5 @@
 import { index, jsonb, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 
@@ -12,8 +12,8 @@ export const clockActions = defineTenantTable(
     workOrderId: uuid(),
     entryType: text().notNull(),
     type: text().notNull(),
-    occurredAt: instantColumn().notNull(),
-    deviceTime: instantColumn(),
+    occurredAt: defineInstantColumn().notNull(),
+    deviceTime: defineInstantColumn(),
     location: jsonb(),
     note: text(),
     // { status, code, message } of the refusal; null when the action was applied.

@@ -6,7 +6,7 @@ import { executeMutationInTransaction } from '../../db/executeMutation.js';
 import { ApiError } from '../../errors.js';
 import { createAlreadyMemberError, getMembership, lockActiveMembership } from '../auth/memberships.js';
 import { bindSessionsToMember } from '../auth/sessions.js';
-import { createOwner } from '../members/service.js';
+import { insertOwner } from '../members/service.js';
 import { normalizePhoneField } from './phoneField.js';
 import { companies } from './tables.js';
 
@@ -48,7 +48,7 @@ export function createCompany(requestContext, { id: companyId = randomUUID(), ..
     if (activeMembership) throw createAlreadyMemberError(context.userId);
 
     await insertCompany(context, { ...profile, id: companyId });
-    const member = await executeMutationInTransaction(context, createOwner);
+    const member = await executeMutationInTransaction(context, insertOwner);
     await bindSessionsToMember(context, member.id);
     return getMembership({ ...context, member });
   });

@@ -1,6 +1,6 @@
 import { isNull, sql } from 'drizzle-orm';
 import { boolean, date, index, integer, jsonb, numeric, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn, moneyColumn, searchTextColumn } from '../../db/columns.js';
+import { defineInstantColumn, defineMoneyColumn, defineSearchTextColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { clients } from '../clients/tables.js';
 import { requests } from '../requests/tables.js';
@@ -18,11 +18,11 @@ export const financialDocs = defineTenantTable(
     address: text().notNull().default(''),
     lines: jsonb().notNull(),
     taxRate: numeric().notNull(),
-    discount: moneyColumn().notNull(),
+    discount: defineMoneyColumn().notNull(),
     discountRate: numeric(),
-    subtotal: moneyColumn().notNull(),
-    tax: moneyColumn().notNull(),
-    total: moneyColumn().notNull(),
+    subtotal: defineMoneyColumn().notNull(),
+    tax: defineMoneyColumn().notNull(),
+    total: defineMoneyColumn().notNull(),
     notes: text().notNull().default(''),
     termsDays: integer().notNull(),
     issueDate: date(),
@@ -32,10 +32,10 @@ export const financialDocs = defineTenantTable(
     revisionId: uuid(),
     portalToken: text().unique(),
     answeredBy: text(),
-    answeredAt: instantColumn(),
-    closedAt: instantColumn(),
+    answeredAt: defineInstantColumn(),
+    closedAt: defineInstantColumn(),
     aiDrafted: boolean().notNull().default(false),
-    searchText: searchTextColumn(`'#' || number::text || ' ' || title || ' ' || address`),
+    searchText: defineSearchTextColumn(`'#' || number::text || ' ' || title || ' ' || address`),
   },
   (table) => [
     defineTenantReference('financial_docs_client_fk', table, 'clientId', clients),
@@ -59,7 +59,7 @@ export const payments = defineTenantTable(
   'payments',
   {
     invoiceId: uuid().notNull(),
-    amount: moneyColumn().notNull(),
+    amount: defineMoneyColumn().notNull(),
     paidOn: date().notNull(),
     paymentMethod: text().notNull(),
   },

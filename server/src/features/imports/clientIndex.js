@@ -18,7 +18,7 @@ export function createClientIndex() {
       const isNewName = !valuesByKey.has(nameKey);
       for (const key of [nameKey, ...detailKeys]) valuesByKey.set(key, value);
       if (detailKeys.length === 0 && isNewName) valuesByKey.set(noDetailsKey, value);
-      // Once a name has details, it no longer matches every namesake.
+      // Once a name has details, it no longer matches every identity with that name.
       if (detailKeys.length > 0) valuesByKey.delete(noDetailsKey);
     },
     /** @param {ClientIdentity} identity */

@@ -24,6 +24,7 @@ function assertSupportedType(extension) {
 /** The reader unpacks each entry into a buffer of its declared size, so the declared sizes bound its memory. */
 function assertUnpackedSize(bytes) {
   let unpackedBytes = 0;
+  // Returning false skips the entry, so nothing is decompressed.
   function addEntrySize({ originalSize, size }) {
     unpackedBytes += Math.max(originalSize, size);
     return false;

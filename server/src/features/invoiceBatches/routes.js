@@ -1,8 +1,8 @@
 import {
   createInvoiceBatchSchema,
   invoiceBatchPreviewSchema,
+  invoiceBatchQuerySchema,
   invoiceBatchSchema,
-  periodQuerySchema,
 } from './schemas.js';
 import { createInvoiceBatch, previewInvoiceBatch } from './service.js';
 
@@ -13,7 +13,7 @@ export const invoiceBatchRoutes = [
     operationId: 'previewInvoiceBatch',
     summary: "Returns the invoices that would bill a period's done, uninvoiced work orders",
     access: 'admin',
-    query: periodQuerySchema,
+    query: invoiceBatchQuerySchema,
     response: invoiceBatchPreviewSchema,
     handle: (context, { query }) => previewInvoiceBatch(context, query),
   },

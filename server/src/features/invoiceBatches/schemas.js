@@ -6,7 +6,7 @@ const MAX_WORK_ORDER_COUNT = 20_000;
 // A sum of invoices may have more digits than moneySchema allows.
 const totalSchema = z.string().regex(/^\d{1,20}\.\d{2}$/, 'Expected a decimal string with 2 places');
 
-export const periodQuerySchema = z
+export const invoiceBatchQuerySchema = z
   .object({ firstDate: dateSchema, lastDate: dateSchema })
   .refine(({ firstDate, lastDate }) => lastDate >= firstDate, {
     path: ['lastDate'],

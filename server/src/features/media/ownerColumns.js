@@ -16,7 +16,7 @@ export function isMediaOfOwnerRow(ownerType, ownerTable) {
 }
 
 /** The `photoIds` of an owner's entity, for its `computedColumns`. */
-export function photoIdsColumn(ownerType, ownerTable) {
+export function definePhotoIdsColumn(ownerType, ownerTable) {
   const order = sql`${asc(media.addedAt)}, ${asc(media.sequenceNumber)}`;
   return sql`array(select ${media.id}::text from ${media} where ${isMediaOfOwnerRow(ownerType, ownerTable)} order by ${order})`;
 }

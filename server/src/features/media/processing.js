@@ -103,6 +103,7 @@ export async function processFile({ sizeBytes, readBytes }, fileKind) {
     throw new ApiError(422, 'unsupported_file_type', `The file has type "${mime}"; expected ${mimeTypes.join(', ')}`);
   }
   if (mime !== PDF_MIME_TYPE) return processImage(bytes, mime, convertImage);
+  // A truncated PDF still has a valid signature.
   if (bytes.lastIndexOf('%%EOF') === -1) rejectCorruptFile(new Error('the PDF has no %%EOF marker'));
   return { bytes, mime };
 }

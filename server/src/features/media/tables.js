@@ -1,5 +1,5 @@
 import { index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { counterColumn, instantColumn } from '../../db/columns.js';
+import { defineCounterColumn, defineInstantColumn } from '../../db/columns.js';
 import { defineTenantTable } from '../../db/tenantTable.js';
 
 export const media = defineTenantTable(
@@ -14,9 +14,9 @@ export const media = defineTenantTable(
     width: integer(),
     height: integer(),
     uploadedBy: text().notNull(),
-    addedAt: instantColumn().notNull(),
+    addedAt: defineInstantColumn().notNull(),
     // Orders the files of one mutation, which share addedAt.
-    sequenceNumber: counterColumn().generatedAlwaysAsIdentity(),
+    sequenceNumber: defineCounterColumn().generatedAlwaysAsIdentity(),
   },
   (table) => [index('media_owner_index').on(table.companyId, table.ownerId, table.addedAt)],
 );
@@ -24,5 +24,5 @@ export const media = defineTenantTable(
 /** Storage keys whose files must be deleted at `dueAt` unless a media row references them. Rows outlive their company. */
 export const fileCleanups = pgTable('file_cleanups', {
   key: text().primaryKey(),
-  dueAt: instantColumn().notNull(),
+  dueAt: defineInstantColumn().notNull(),
 });

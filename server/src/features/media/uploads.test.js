@@ -5,7 +5,7 @@ import sharp from 'sharp';
 import { describe, expect, inject, onTestFinished, test } from 'vitest';
 import { createApiSession } from '../../../dev/apiSession.js';
 import { getMediaDirectory } from '../../../dev/database.js';
-import { buildUploadForm } from '../../../dev/uploadForm.js';
+import { buildUploadForm } from '../../../dev/forms.js';
 import { createOwner, createWorkOrder, runConcurrently } from '../../../test/fixtures.js';
 import {
   createImage,

@@ -21,7 +21,7 @@ import { memberEntity } from './entity.js';
 import { assertSeatAvailable } from './seats.js';
 import { members } from './tables.js';
 
-const consumeInviteAttempt = defineRateLimit({ name: 'invite_attempts', maxCount: 10, windowSeconds: 15 * 60 });
+const consumeInviteLimit = defineRateLimit({ name: 'invite_attempts', maxCount: 10, windowSeconds: 15 * 60 });
 
 function createInviteFields(now) {
   const pickCharacter = () => INVITE_CODE_ALPHABET[randomInt(INVITE_CODE_ALPHABET.length)];
@@ -78,7 +78,7 @@ async function redeemInvite(context, inviteCode) {
 }
 
 export async function acceptInvite(context, typedInviteCode) {
-  await consumeInviteAttempt(context, context.userId);
+  await consumeInviteLimit(context, context.userId);
   const inviteCode = normalizeInviteCode(typedInviteCode);
   if (context.member?.active) {
     const isOwnInvite = and(eq(members.id, context.member.id), eq(members.acceptedInviteCode, inviteCode));

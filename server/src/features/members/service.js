@@ -17,7 +17,7 @@ const DEACTIVATED_FIELDS = { active: false, inviteCode: null, inviteExpiresAt: n
 
 export const listMembers = defineListQuery({ entity: memberEntity, sortField: 'name' });
 
-export async function createOwner(context) {
+export async function insertOwner(context) {
   const { id: userId, name } = await getUser(context);
   const owner = await insertRecord(context, memberEntity, { userId, name, role: 'owner' });
   await recordMemberActivity({ ...context, member: owner }, 'joined', owner);

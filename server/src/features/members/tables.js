@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { boolean, index, integer, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn, moneyColumn } from '../../db/columns.js';
+import { defineInstantColumn, defineMoneyColumn } from '../../db/columns.js';
 import { defineTenantTable } from '../../db/tenantTable.js';
 import { users } from '../auth/tables.js';
 
@@ -11,10 +11,10 @@ export const members = defineTenantTable(
     name: text().notNull(),
     phone: text(),
     role: text().notNull(),
-    hourlyRate: moneyColumn(),
+    hourlyRate: defineMoneyColumn(),
     active: boolean().notNull().default(true),
     inviteCode: text().unique('members_invite_code_unique'),
-    inviteExpiresAt: instantColumn(),
+    inviteExpiresAt: defineInstantColumn(),
     // Lets the user who accepted the invite repeat that request after a lost response.
     acceptedInviteCode: text(),
     visibilityVersion: integer().notNull().default(0),

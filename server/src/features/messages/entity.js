@@ -1,6 +1,6 @@
 import { and, eq, gte, isNull, or, sql } from 'drizzle-orm';
 import { defineEntity } from '../../db/entity.js';
-import { photoIdsColumn } from '../media/ownerColumns.js';
+import { definePhotoIdsColumn } from '../media/ownerColumns.js';
 import { media } from '../media/tables.js';
 import { hasCrewMember, hasParentWorkOrderWhere, isWorkOrderInWorkingSet } from '../workOrders/conditions.js';
 import { messageSchema, readMarkerSchema } from './schemas.js';
@@ -24,7 +24,7 @@ export const messageEntity = defineEntity({
   table: messages,
   schema: messageSchema,
   computedColumns: {
-    photoIds: photoIdsColumn('message', messages),
+    photoIds: definePhotoIdsColumn('message', messages),
     pendingPhotoCount: sql`greatest(${messages.expectedPhotoCount} - ${uploadCount}, 0)`,
   },
   ...defineThreadConditions(messages, messages.createdAt),

@@ -1,12 +1,12 @@
 import { COMPANY_THREAD_ID } from '@truckside/domain/messages';
 import { sql } from 'drizzle-orm';
 import { index, integer, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { counterColumn, instantColumn } from '../../db/columns.js';
+import { defineCounterColumn, defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 import { workOrders } from '../workOrders/tables.js';
 
-const threadColumns = () => ({
+const defineThreadColumns = () => ({
   workOrderId: uuid(),
   threadId: text()
     .notNull()
@@ -16,13 +16,13 @@ const threadColumns = () => ({
 export const messages = defineTenantTable(
   'messages',
   {
-    ...threadColumns(),
+    ...defineThreadColumns(),
     senderId: uuid().notNull(),
     text: text().notNull(),
     expectedPhotoCount: integer().notNull(),
-    sentAt: instantColumn().notNull(),
+    sentAt: defineInstantColumn().notNull(),
     // The syncVersion of the insert, which orders a company's messages by commit.
-    sequence: counterColumn().notNull(),
+    sequence: defineCounterColumn().notNull(),
   },
   (table) => [
     defineTenantReference('messages_work_order_fk', table, 'workOrderId', workOrders),
@@ -35,10 +35,10 @@ export const messages = defineTenantTable(
 export const readMarkers = defineTenantTable(
   'read_markers',
   {
-    ...threadColumns(),
+    ...defineThreadColumns(),
     memberId: uuid().notNull(),
-    lastReadSequence: counterColumn().notNull(),
-    readAt: instantColumn().notNull(),
+    lastReadSequence: defineCounterColumn().notNull(),
+    readAt: defineInstantColumn().notNull(),
   },
   (table) => [
     defineTenantReference('read_markers_work_order_fk', table, 'workOrderId', workOrders),

@@ -12,7 +12,7 @@ export async function assertThreadAccess(context, threadId) {
   if (workOrderId) await getRecord(context, workOrderEntity, workOrderId);
 }
 
-/** A marker never moves back, so a phone that was offline cannot make read messages unread. */
+/** `lastReadSequence` never decreases, so a phone that was offline cannot make read messages unread. */
 export async function saveReadMarker(context, { threadId, lastReadSequence }) {
   await assertThreadAccess(context, threadId);
   const row = buildNewRow(context, {

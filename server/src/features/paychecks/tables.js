@@ -1,6 +1,6 @@
 import { date, index, integer, jsonb, numeric, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { sql } from 'drizzle-orm';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 import { payrollRuns } from '../payrollRuns/tables.js';
@@ -26,7 +26,7 @@ export const paychecks = defineTenantTable(
     earningLines: jsonb().notNull(),
     deductionLines: jsonb().notNull(),
     entries: jsonb().notNull(),
-    issuedAt: instantColumn().notNull(),
+    issuedAt: defineInstantColumn().notNull(),
   },
   (table) => [
     defineTenantReference('paychecks_member_fk', table, 'memberId', members),

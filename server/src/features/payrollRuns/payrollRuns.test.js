@@ -170,9 +170,9 @@ describe('any mix of runs, late entries and voids', () => {
     );
   }
 
-  function getExpectedYearToDate(paychecksSoFar) {
-    const year = paychecksSoFar.at(-1).payDate.slice(0, 4);
-    const balances = paychecksSoFar.filter(({ payDate }) => payDate.startsWith(year));
+  function getExpectedYearToDate(paychecksToDate) {
+    const year = paychecksToDate.at(-1).payDate.slice(0, 4);
+    const balances = paychecksToDate.filter(({ payDate }) => payDate.startsWith(year));
     if (Number(year) === openingBalance.year) balances.push(openingBalance);
     return {
       ytdGross: sumAmounts(balances.map(({ gross }) => gross)),

@@ -6,7 +6,7 @@ import { listReviews } from '../reviews/service.js';
 import { reviews } from '../reviews/tables.js';
 import { portalCompanySchema } from './schemas.js';
 
-/** Every refusal is the same, so that a link reveals nothing about what it once opened. */
+/** Every cause has the same error, so that a response does not reveal whether the slug or token ever existed. */
 export function createUnavailableLinkError() {
   return new ApiError(404, 'link_unavailable', 'The slug or token matches nothing in an enabled portal');
 }
@@ -45,30 +45,30 @@ export async function searchCompanies({ db }, { query, cursor, limit }) {
   return { items, nextCursor: rows.length > limit ? items.at(-1).slug : null };
 }
 
-async function openPortal(publicContext, condition) {
+async function loadPortal(publicContext, condition) {
   const [row] = await selectEnabledCompanies(publicContext.db, condition);
   if (!row) throw createUnavailableLinkError();
   return { company: convertToPortalCompany(row), context: { ...publicContext, companyId: row.companies.id } };
 }
 
 /** Returns the public `company` and a `context` scoped to it. Throws a 404 unless its portal is enabled. */
-export function openPortalBySlug(publicContext, slug) {
-  return openPortal(publicContext, eq(companies.slug, slug));
+export function loadPortalBySlug(publicContext, slug) {
+  return loadPortal(publicContext, eq(companies.slug, slug));
 }
 
-/** Like `openPortalBySlug`, for the company of the undeleted `record` of `entity` that satisfies `tokenCondition`. */
-export async function openPortalByToken(publicContext, entity, tokenCondition) {
+/** Like `loadPortalBySlug`, for the company of the undeleted `record` of `entity` that satisfies `tokenCondition`. */
+export async function loadPortalByToken(publicContext, entity, tokenCondition) {
   const { table, columns, toRecord } = entity;
   const [row] = await publicContext.db
     .select(columns)
     .from(table)
     .where(and(tokenCondition, isNull(table.deletedAt)));
   if (!row) throw createUnavailableLinkError();
-  return { ...(await openPortal(publicContext, eq(companies.id, row.companyId))), record: toRecord(row, null) };
+  return { ...(await loadPortal(publicContext, eq(companies.id, row.companyId))), record: toRecord(row, null) };
 }
 
 export async function getCompanyProfile(publicContext, slug, pageQuery) {
-  const { company, context } = await openPortalBySlug(publicContext, slug);
+  const { company, context } = await loadPortalBySlug(publicContext, slug);
   const { items, nextCursor } = await listReviews(context, { ...pageQuery, hidden: false });
   return { ...company, reviews: items, nextCursor };
 }

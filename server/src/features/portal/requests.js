@@ -14,9 +14,9 @@ import { requestEntity } from '../requests/entity.js';
 import { attachRequestPhotos, hasStorageForPhotos } from '../requests/photos.js';
 import { insertRequest } from '../requests/service.js';
 import { requests } from '../requests/tables.js';
-import { openPortalBySlug, openPortalByToken } from './companies.js';
+import { loadPortalBySlug, loadPortalByToken } from './companies.js';
 import { consumePublicWriteLimit } from './rateLimits.js';
-import { portalRequestSchema, requestReceiptSchema } from './schemas.js';
+import { portalRequestSchema, submittedRequestSchema } from './schemas.js';
 
 const MAX_REQUESTS_PER_PHONE = 5;
 const PHONE_WINDOW_HOURS = 24;
@@ -70,7 +70,7 @@ async function saveRequest(context, { id, ...fields }, storedFiles) {
 }
 
 export async function submitRequest(publicContext, { companySlug, ...fields }, uploadedFiles) {
-  const { company, context } = await openPortalBySlug(publicContext, companySlug);
+  const { company, context } = await loadPortalBySlug(publicContext, companySlug);
   const phone = normalizePhoneField(fields.phone, company.country);
   await consumePublicWriteLimit(context);
 
@@ -80,11 +80,11 @@ export async function submitRequest(publicContext, { companySlug, ...fields }, u
   const request = await executeMutationWithFiles(context, processedFiles, (mutationContext, storedFiles) =>
     saveRequest(mutationContext, { ...fields, phone }, storedFiles),
   );
-  return requestReceiptSchema.parse(request);
+  return submittedRequestSchema.parse(request);
 }
 
 export async function getPortalRequest(publicContext, statusToken) {
-  const { company, record } = await openPortalByToken(
+  const { company, record } = await loadPortalByToken(
     publicContext,
     requestEntity,
     eq(requests.statusToken, statusToken),

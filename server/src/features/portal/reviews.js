@@ -2,18 +2,18 @@ import { executeMutation } from '../../db/executeMutation.js';
 import { findRecord } from '../../db/records.js';
 import { reviewEntity } from '../reviews/entity.js';
 import { createReview } from '../reviews/service.js';
-import { createUnavailableLinkError, openPortalBySlug } from './companies.js';
-import { openDocumentLink } from './documents.js';
+import { createUnavailableLinkError, loadPortalBySlug } from './companies.js';
+import { loadPortalByDocumentToken } from './documents.js';
 import { consumePublicWriteLimit, consumeUnverifiedReviewLimit } from './rateLimits.js';
 
 async function getInvoiceId(context, portalToken) {
-  const { record } = await openDocumentLink(context, portalToken);
+  const { record } = await loadPortalByDocumentToken(context, portalToken);
   if (record.type !== 'invoice' || record.companyId !== context.companyId) throw createUnavailableLinkError();
   return record.id;
 }
 
 export async function submitReview(publicContext, { companySlug, portalToken, ...fields }) {
-  const { context } = await openPortalBySlug(publicContext, companySlug);
+  const { context } = await loadPortalBySlug(publicContext, companySlug);
   const invoiceId = portalToken ? await getInvoiceId(context, portalToken) : null;
   await consumePublicWriteLimit(context);
   if (!invoiceId) await consumeUnverifiedReviewLimit(context);

@@ -17,9 +17,9 @@ import {
   portalRequestSchema,
   portalReviewFieldsSchema,
   REQUEST_PHOTO_LIMITS,
-  requestReceiptSchema,
   reviewPageQuerySchema,
   slugParamsSchema,
+  submittedRequestSchema,
   tokenParamsSchema,
 } from './schemas.js';
 
@@ -69,7 +69,7 @@ export const portalRoutes = [
     body: portalRequestFieldsSchema,
     multipart: REQUEST_PHOTO_LIMITS,
     status: 201,
-    response: requestReceiptSchema,
+    response: submittedRequestSchema,
     handle: (context, { body, files }) => submitRequest(context, body, files),
   },
   {

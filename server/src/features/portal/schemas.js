@@ -73,7 +73,7 @@ export const REQUEST_PHOTO_LIMITS = {
   maxTotalBytes: 100_000_000,
 };
 
-export const requestReceiptSchema = requestSchema.pick({
+export const submittedRequestSchema = requestSchema.pick({
   id: true,
   status: true,
   statusToken: true,

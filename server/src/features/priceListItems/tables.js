@@ -1,5 +1,5 @@
 import { boolean, index, text } from 'drizzle-orm/pg-core';
-import { moneyColumn } from '../../db/columns.js';
+import { defineMoneyColumn } from '../../db/columns.js';
 import { defineTenantTable } from '../../db/tenantTable.js';
 
 export const priceListItems = defineTenantTable(
@@ -7,7 +7,7 @@ export const priceListItems = defineTenantTable(
   {
     name: text().notNull(),
     description: text().notNull().default(''),
-    unitPrice: moneyColumn().notNull(),
+    unitPrice: defineMoneyColumn().notNull(),
     taxable: boolean().notNull().default(true),
   },
   (table) => [index('price_list_items_name_index').on(table.companyId, table.name, table.id)],

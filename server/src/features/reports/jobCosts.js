@@ -27,11 +27,11 @@ const listWorkOrdersByStart = defineListQuery({
 });
 
 /** An invoice that bills several work orders is split equally among them. */
-async function getRevenueByWorkOrder(context, pageIds) {
-  const { subtotal, discount, workOrderIds, type, issueDate } = financialDocEntity.columns;
-  const isPageLink = inArray(workOrderLinks.workOrderId, pageIds);
+async function getRevenueByWorkOrder(context, workOrderIds) {
+  const { subtotal, discount, type, issueDate } = financialDocEntity.columns;
+  const isPageLink = inArray(workOrderLinks.workOrderId, workOrderIds);
   const invoices = await context.db
-    .select({ subtotal, discount, workOrderIds })
+    .select({ subtotal, discount, workOrderIds: financialDocEntity.columns.workOrderIds })
     .from(workOrderLinks)
     .innerJoin(financialDocs, isReferencedBy(financialDocs, workOrderLinks.financialDocId))
     .where(scopeToCompany(context, workOrderLinks, isPageLink, eq(type, 'invoice'), isNotNull(issueDate)));
@@ -45,14 +45,14 @@ async function getRevenueByWorkOrder(context, pageIds) {
   );
 }
 
-async function getRatedEntriesByWorkOrder(context, pageIds, rules) {
+async function getRatedEntriesByWorkOrder(context, workOrderIds, rules) {
   const payProfiles = await selectRecords(context, payProfileEntity);
   const ratesByMember = new Map(payProfiles.map(({ id, rates }) => [id, rates]));
   const { workOrderId, memberId, clockIn, clockOut, breaks } = timeEntries;
   const rows = await context.db
     .select({ workOrderId, memberId, clockIn, clockOut, breaks })
     .from(timeEntries)
-    .where(scopeToCompany(context, timeEntries, inArray(workOrderId, pageIds), isNotNull(clockOut)));
+    .where(scopeToCompany(context, timeEntries, inArray(workOrderId, workOrderIds), isNotNull(clockOut)));
   const ratedEntries = rows.map((row) => ({
     workOrderId: row.workOrderId,
     ...buildPaycheckEntry(row, ratesByMember.get(row.memberId) ?? [], rules),
@@ -76,9 +76,9 @@ export async function listJobCosts(context, { firstDate, lastDate, ...pageQuery 
   const interval = getDateRangeInterval(firstDate, lastDate, rules.timeZone);
   const filterValues = { status: 'done', startFrom: interval.start, startBefore: interval.end };
   const page = await listWorkOrdersByStart(context, { ...pageQuery, ...filterValues });
-  const pageIds = page.items.map((workOrder) => workOrder.id);
-  const revenueByWorkOrder = await getRevenueByWorkOrder(context, pageIds);
-  const entriesByWorkOrder = await getRatedEntriesByWorkOrder(context, pageIds, rules);
+  const workOrderIds = page.items.map((workOrder) => workOrder.id);
+  const revenueByWorkOrder = await getRevenueByWorkOrder(context, workOrderIds);
+  const entriesByWorkOrder = await getRatedEntriesByWorkOrder(context, workOrderIds, rules);
 
   const items = page.items.map(({ id, number, title, clientId, start, billable }) => {
     const revenue = revenueByWorkOrder.get(id) ?? (billable ? null : '0.00');

@@ -1,6 +1,6 @@
 import { gte, isNull, or } from 'drizzle-orm';
 import { defineEntity } from '../../db/entity.js';
-import { photoIdsColumn } from '../media/ownerColumns.js';
+import { definePhotoIdsColumn } from '../media/ownerColumns.js';
 import { requestSchema } from './schemas.js';
 import { requests } from './tables.js';
 
@@ -8,6 +8,6 @@ export const requestEntity = defineEntity({
   name: 'requests',
   table: requests,
   schema: requestSchema,
-  computedColumns: { photoIds: photoIdsColumn('request', requests) },
+  computedColumns: { photoIds: definePhotoIdsColumn('request', requests) },
   getWorkingSetCondition: (cutoff) => or(isNull(requests.closedAt), gte(requests.closedAt, cutoff)),
 });

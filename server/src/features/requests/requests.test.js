@@ -170,11 +170,11 @@ describe('changing the client', () => {
 });
 
 test('a request from a phone that two clients share joins the one with its name', async () => {
-  const namesake = await createClient(owner, { name: 'José Núñez', phone: request.phone });
+  const expectedClient = await createClient(owner, { name: 'José Núñez', phone: request.phone });
 
   const { clientId } = await createPortalRequest(owner, { name: 'jose nunez', phone: request.phone });
 
-  expect(clientId).toBe(namesake.id);
+  expect(clientId).toBe(expectedClient.id);
 });
 
 describe('deletion', () => {

@@ -1,5 +1,5 @@
 import { index, smallint, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn, searchTextColumn } from '../../db/columns.js';
+import { defineInstantColumn, defineSearchTextColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { clients } from '../clients/tables.js';
 
@@ -15,8 +15,8 @@ export const requests = defineTenantTable(
     source: text().notNull(),
     statusToken: text().notNull(),
     unsavedPhotoCount: smallint().notNull().default(0),
-    closedAt: instantColumn(),
-    searchText: searchTextColumn(`name || ' ' || coalesce(phone, '') || ' ' || address || ' ' || details`),
+    closedAt: defineInstantColumn(),
+    searchText: defineSearchTextColumn(`name || ' ' || coalesce(phone, '') || ' ' || address || ' ' || details`),
   },
   (table) => [
     defineTenantReference('requests_client_fk', table, 'clientId', clients),

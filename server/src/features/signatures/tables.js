@@ -1,5 +1,5 @@
 import { index, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 import { workOrders } from '../workOrders/tables.js';
@@ -11,7 +11,7 @@ export const signatures = defineTenantTable(
     workOrderId: uuid().notNull(),
     signerName: text().notNull(),
     path: text().notNull(),
-    signedAt: instantColumn().notNull(),
+    signedAt: defineInstantColumn().notNull(),
     collectedBy: uuid().notNull(),
   },
   (table) => [

@@ -34,7 +34,7 @@ async function readPage(requestContext, cursor) {
 }
 
 export async function getSyncPage(context, cursor) {
-  // Most pulls find nothing, and one query without a transaction is enough to tell.
+  // Most pulls have no changes, which one query without a transaction detects.
   const head = await getSyncHead(context);
   const hasRunTasks = await runDueTasks(context, head.dueTaskFields);
   const position = await findResumablePosition(context, cursor, head);

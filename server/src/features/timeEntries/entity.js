@@ -1,7 +1,7 @@
 import { convertToHours, getWorkedMilliseconds } from '@truckside/domain/hours';
 import { eq, gte, isNull, or } from 'drizzle-orm';
 import { defineEntity } from '../../db/entity.js';
-import { photoIdsColumn } from '../media/ownerColumns.js';
+import { definePhotoIdsColumn } from '../media/ownerColumns.js';
 import { hasParentWorkOrderWhere, isWorkOrderInWorkingSet } from '../workOrders/conditions.js';
 import { timeEntrySchema } from './schemas.js';
 import { timeEntries } from './tables.js';
@@ -23,7 +23,7 @@ export const timeEntryEntity = defineEntity({
   name: 'timeEntries',
   table: timeEntries,
   schema: timeEntrySchema,
-  computedColumns: { photoIds: photoIdsColumn('timeEntry', timeEntries) },
+  computedColumns: { photoIds: definePhotoIdsColumn('timeEntry', timeEntries) },
   getEmployeeCondition: (memberId) => eq(timeEntries.memberId, memberId),
   getWorkingSetCondition: (cutoff, companyId) =>
     or(

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { check, index, jsonb, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 import { paychecks } from '../paychecks/tables.js';
@@ -12,9 +12,9 @@ export const timeEntries = defineTenantTable(
     entryType: text().notNull().default('job'),
     workOrderId: uuid(),
     memberId: uuid().notNull(),
-    clockIn: instantColumn().notNull(),
+    clockIn: defineInstantColumn().notNull(),
     clockInLoc: jsonb(),
-    clockOut: instantColumn(),
+    clockOut: defineInstantColumn(),
     clockOutLoc: jsonb(),
     breaks: jsonb().notNull(),
     note: text().notNull(),

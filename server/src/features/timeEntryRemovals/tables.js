@@ -1,5 +1,5 @@
 import { text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 
@@ -8,8 +8,8 @@ export const timeEntryRemovals = defineTenantTable(
   'time_entry_removals',
   {
     memberId: uuid().notNull(),
-    clockIn: instantColumn().notNull(),
-    clockOut: instantColumn(),
+    clockIn: defineInstantColumn().notNull(),
+    clockOut: defineInstantColumn(),
     removedBy: uuid().notNull(),
     reason: text().notNull(),
   },

@@ -19,12 +19,13 @@ export const listTimeEntryReviews = defineListQuery({
 
 /** Appends a rejected clock action to its entry's review, which it creates or reopens. */
 export async function addRejectedAction(memberContext, action, rejectionCode) {
+  // Read without the member's restrictions, so that another member's entry is found.
   const context = { ...memberContext, member: null };
   const { timeEntryId: id, memberId, type, occurredAt, location, note = null, isClockSkewed, isManualTime } = action;
   const review = await findRecord(context, timeEntryReviewEntity, id);
-  const subject = review ?? (await findRecord(context, timeEntryEntity, id)) ?? action;
+  const sourceRecord = review ?? (await findRecord(context, timeEntryEntity, id)) ?? action;
   // An action that names another member's entry must not become a proposed change to that member's hours.
-  if (subject.memberId !== memberId) return;
+  if (sourceRecord.memberId !== memberId) return;
 
   const rejectedAction = { type, occurredAt, location, note, isClockSkewed, isManualTime, rejectionCode };
   const fields = { status: 'open', actions: [...(review?.actions ?? []), rejectedAction] };
@@ -32,7 +33,7 @@ export async function addRejectedAction(memberContext, action, rejectionCode) {
     await updateRecord(context, timeEntryReviewEntity, id, fields);
     return;
   }
-  const { workOrderId, entryType } = subject;
+  const { workOrderId, entryType } = sourceRecord;
   await insertRecord(context, timeEntryReviewEntity, {
     ...fields,
     id,

@@ -1,5 +1,5 @@
 import { integer, jsonb, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from '../../db/columns.js';
+import { defineInstantColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { members } from '../members/tables.js';
 
@@ -11,12 +11,12 @@ export const timeEntryReviews = defineTenantTable(
     workOrderId: uuid(),
     entryType: text().notNull(),
     status: text().notNull(),
-    startedAt: instantColumn().notNull(),
+    startedAt: defineInstantColumn().notNull(),
     actions: jsonb().notNull(),
     resolvedActionCount: integer().notNull().default(0),
     // The resolvedActionCount of the last acceptance, which reopening restores.
     acceptedActionCount: integer().notNull().default(0),
-    resolvedAt: instantColumn(),
+    resolvedAt: defineInstantColumn(),
   },
   (table) => [defineTenantReference('time_entry_reviews_member_fk', table, 'memberId', members)],
 );

@@ -3,7 +3,7 @@ import { MAX_CHECKLIST_ITEM_COUNT } from '@truckside/domain/proofOfWork';
 import { REPEAT_RULES } from '@truckside/domain/recurrence';
 import { dateSchema, idSchema, nameSchema } from '../../http/schemas.js';
 import { wallClockTimeFields } from '../calendarEvents/schemas.js';
-import { editableFieldsSchema } from '../workOrders/schemas.js';
+import { editableWorkOrderFieldsSchema } from '../workOrders/schemas.js';
 
 const MAX_BULK_SERIES_COUNT = 2_000;
 
@@ -12,7 +12,7 @@ const repeatFields = {
   repeatUntil: dateSchema.nullable().describe('The last date on which a visit may start'),
 };
 
-export const workOrderSeriesSchema = editableFieldsSchema
+export const workOrderSeriesSchema = editableWorkOrderFieldsSchema
   .extend({
     ...repeatFields,
     ...wallClockTimeFields,
@@ -32,7 +32,7 @@ export const createSeriesSchema = z.object({
   billable: z.boolean().optional().describe("Applies to the later visits; defaults to the first visit's value"),
 });
 
-export const updateSeriesSchema = editableFieldsSchema
+export const updateSeriesSchema = editableWorkOrderFieldsSchema
   .extend(repeatFields)
   .partial()
   .extend({

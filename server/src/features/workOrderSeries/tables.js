@@ -2,12 +2,12 @@ import { date, index, jsonb, text } from 'drizzle-orm/pg-core';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { clients } from '../clients/tables.js';
 import { members } from '../members/tables.js';
-import { templateColumns } from '../workOrders/templateColumns.js';
+import { defineTemplateColumns } from '../workOrders/templateColumns.js';
 
 export const workOrderSeries = defineTenantTable(
   'work_order_series',
   {
-    ...templateColumns(),
+    ...defineTemplateColumns(),
     checklistTexts: jsonb().notNull(),
     repeat: text().notNull(),
     repeatUntil: date(),

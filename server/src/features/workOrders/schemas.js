@@ -15,7 +15,7 @@ import {
 
 const MAX_DISPATCH_COUNT = 2_000;
 
-export const editableFieldsSchema = z.object({
+export const editableWorkOrderFieldsSchema = z.object({
   title: nameSchema,
   clientId: idSchema,
   address: addressSchema,
@@ -29,7 +29,7 @@ export const editableFieldsSchema = z.object({
   billable: z.boolean().describe('False for work that needs no invoice, such as warranty or prepaid work'),
 });
 
-export const workOrderSchema = editableFieldsSchema
+export const workOrderSchema = editableWorkOrderFieldsSchema
   .extend({
     id: idSchema,
     companyId: idSchema,
@@ -44,28 +44,29 @@ export const workOrderSchema = editableFieldsSchema
   })
   .openapi('WorkOrder');
 
-export const createWorkOrderSchema = editableFieldsSchema
+export const createWorkOrderSchema = editableWorkOrderFieldsSchema
   .partial({ notes: true, taxable: true, billable: true })
   .extend({
     id: idSchema.optional(),
     requestId: idSchema.nullish(),
     address: addressSchema.optional().describe("Defaults to the client's address"),
-    helperIds: editableFieldsSchema.shape.helperIds.default([]),
+    helperIds: editableWorkOrderFieldsSchema.shape.helperIds.default([]),
   });
 
-export const updateWorkOrderSchema = editableFieldsSchema.partial();
+export const updateWorkOrderSchema = editableWorkOrderFieldsSchema.partial();
 
 /** Reports one issue for the list. One for each id of each edit would block the event loop for seconds. */
 function checkHelperIds(helperIds, parseContext) {
-  if (!z.validate(editableFieldsSchema.shape.helperIds, helperIds)) {
+  if (!z.validate(editableWorkOrderFieldsSchema.shape.helperIds, helperIds)) {
     parseContext.addIssue(`Expected an array of at most ${MAX_HELPER_COUNT} UUIDs`);
   }
   return helperIds;
 }
 
-const dispatchEditSchema = updateWorkOrderSchema
-  .pick({ start: true, end: true, leadId: true })
-  .extend({ helperIds: z.preprocess(checkHelperIds, editableFieldsSchema.shape.helperIds).optional(), id: idSchema });
+const dispatchEditSchema = updateWorkOrderSchema.pick({ start: true, end: true, leadId: true }).extend({
+  helperIds: z.preprocess(checkHelperIds, editableWorkOrderFieldsSchema.shape.helperIds).optional(),
+  id: idSchema,
+});
 
 export const dispatchSchema = z.object({ items: z.array(dispatchEditSchema).min(1).max(MAX_DISPATCH_COUNT) });
 export const dispatchResultSchema = z.object({ updatedIds: z.array(idSchema) });

@@ -45,7 +45,7 @@ export async function updateWorkOrder(context, workOrderId, changes) {
   return workOrder;
 }
 
-/** A work order that was closed or deleted while the edit waited on a phone is left out, so that the rest still move. */
+/** Skips the work orders that were closed or deleted while `edits` were queued, so that the other edits apply. */
 export async function dispatchWorkOrders(context, edits) {
   const records = await updateWorkOrders(context, edits, inArray(workOrders.status, OPEN_WORK_ORDER_STATUSES));
   return { updatedIds: records.map((workOrder) => workOrder.id) };

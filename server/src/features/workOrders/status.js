@@ -13,7 +13,7 @@ async function saveStatus(context, workOrder, changes, eventName) {
 }
 
 async function closeWorkOrder(context, workOrder, { status, eventName }) {
-  // Two phones can queue the same change offline; the second one has nothing left to do.
+  // Two phones can queue the same transition offline, so a repeat is a no-op.
   if (workOrder.status === status) return workOrder;
   if (!isWorkOrderOpen(workOrder)) {
     const message = `workOrderId ${workOrder.id} has status "${workOrder.status}"; expected an open status`;

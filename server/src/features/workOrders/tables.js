@@ -1,17 +1,17 @@
 import { sql } from 'drizzle-orm';
 import { boolean, date, doublePrecision, index, integer, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn, searchTextColumn } from '../../db/columns.js';
+import { defineInstantColumn, defineSearchTextColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
 import { clients } from '../clients/tables.js';
 import { members } from '../members/tables.js';
 import { requests } from '../requests/tables.js';
 import { workOrderSeries } from '../workOrderSeries/tables.js';
-import { templateColumns } from './templateColumns.js';
+import { defineTemplateColumns } from './templateColumns.js';
 
 export const workOrders = defineTenantTable(
   'work_orders',
   {
-    ...templateColumns(),
+    ...defineTemplateColumns(),
     number: integer().notNull(),
     requestId: uuid(),
     seriesId: uuid(),
@@ -19,10 +19,10 @@ export const workOrders = defineTenantTable(
     lat: doublePrecision(),
     lng: doublePrecision(),
     status: text().notNull().default('scheduled'),
-    closedAt: instantColumn(),
+    closedAt: defineInstantColumn(),
     // Derived from work_order_links by financialDocs/links.js, so that an index can find the uninvoiced work.
     hasInvoice: boolean().notNull().default(false),
-    searchText: searchTextColumn(`number::text || ' ' || title || ' ' || address`),
+    searchText: defineSearchTextColumn(`number::text || ' ' || title || ' ' || address`),
   },
   (table) => [
     defineTenantReference('work_orders_client_fk', table, 'clientId', clients),
@@ -51,7 +51,7 @@ export const workOrderNotes = defineTenantTable(
     workOrderId: uuid().notNull(),
     authorId: uuid().notNull(),
     text: text().notNull(),
-    writtenAt: instantColumn().notNull(),
+    writtenAt: defineInstantColumn().notNull(),
   },
   (table) => [
     defineTenantReference('work_order_notes_work_order_fk', table, 'workOrderId', workOrders),

@@ -26,7 +26,7 @@ const CHILD_TABLES = [workOrderNotes, checklistItems, materials, signatures];
 
 const listIds = (records) => records.map((record) => record.id);
 const listDistinct = (items, getValues) => [...new Set(items.flatMap(getValues))];
-const isAmong = (records) => inArray(workOrders.id, listIds(records));
+const matchesRecordIds = (records) => inArray(workOrders.id, listIds(records));
 
 export function recordWorkOrderActivities(context, eventName, records) {
   const type = `work_order.${eventName}`;
@@ -53,7 +53,7 @@ export async function insertWorkOrders(context, valuesList, eventName = 'created
   const firstNumber = await allocateNumbers(context, 'nextWorkOrderNumber', valuesList.length);
   const numberedValues = valuesList.map((values, index) => ({ ...values, number: firstNumber + index }));
   const rows = await insertRows(context, workOrders, numberedValues, workOrderEntity.columns);
-  await upsertWorkOrderEvents(context, isAmong(rows));
+  await upsertWorkOrderEvents(context, matchesRecordIds(rows));
   await recordWorkOrderActivities(context, eventName, rows);
   await refreshRequestStatuses(context, rows, { addsWork: true });
   return rows.map((row) => workOrderEntity.toRecord(row, context.member));
@@ -62,16 +62,16 @@ export async function insertWorkOrders(context, valuesList, eventName = 'created
 /** Writes the `fields` of each of `records`, and the activity event `eventName`. Returns the saved records. */
 export async function saveWorkOrders(context, records, fields, eventName) {
   const isInWorkingSet = isWorkOrderInWorkingSet(getWorkingSetCutoff(context));
-  const oldRecords = await selectRecords(context, workOrderEntity, and(isAmong(records), not(isInWorkingSet)));
+  const oldRecords = await selectRecords(context, workOrderEntity, and(matchesRecordIds(records), not(isInWorkingSet)));
   await updateRowsById(context, workOrders, records, fields);
   // Phones have dropped an old work order's child records, and only a reset sends unchanged rows.
-  if (oldRecords.length > 0 && (await hasRows(context, workOrders, isAmong(oldRecords), isInWorkingSet))) {
+  if (oldRecords.length > 0 && (await hasRows(context, workOrders, matchesRecordIds(oldRecords), isInWorkingSet))) {
     await invalidateCaches(context);
   }
-  await upsertWorkOrderEvents(context, isAmong(records));
+  await upsertWorkOrderEvents(context, matchesRecordIds(records));
   await recordWorkOrderActivities(context, eventName, records);
   if (fields.includes('status')) await refreshRequestStatuses(context, records);
-  return selectRecords(context, workOrderEntity, isAmong(records));
+  return selectRecords(context, workOrderEntity, matchesRecordIds(records));
 }
 
 async function applyCrewChanges(context, revisions) {
@@ -101,7 +101,7 @@ function applyEdit(previous, edit) {
 /** Each of `edits` is an `id` with changed fields. Work orders that are missing or fail `condition` are left out. */
 export async function updateWorkOrders(context, edits, condition) {
   const editsById = new Map(edits.map((edit) => [edit.id, edit]));
-  const previousRecords = await selectRecords(context, workOrderEntity, and(isAmong(edits), condition));
+  const previousRecords = await selectRecords(context, workOrderEntity, and(matchesRecordIds(edits), condition));
   if (previousRecords.length === 0) return [];
   const revisions = previousRecords.map((previous) => ({
     previous,
@@ -118,7 +118,7 @@ export async function updateWorkOrders(context, edits, condition) {
 /** The caller has checked that none of `workOrderIds` has time entries. */
 export async function deleteWorkOrders(context, workOrderIds) {
   if (workOrderIds.length === 0) return;
-  const isDeleted = inArray(workOrders.id, workOrderIds);
+  const hasListedId = inArray(workOrders.id, workOrderIds);
   for (const table of CHILD_TABLES) {
     await softDeleteRows(context, table, inArray(table.workOrderId, workOrderIds));
   }
@@ -126,9 +126,9 @@ export async function deleteWorkOrders(context, workOrderIds) {
   await unlinkWorkOrders(context, workOrderIds);
   await deleteThreads(context, workOrderIds);
 
-  const rows = await softDeleteRows(context, workOrders, isDeleted).returning(workOrderEntity.columns);
+  const rows = await softDeleteRows(context, workOrders, hasListedId).returning(workOrderEntity.columns);
   await invalidateEmployeeCaches(context, listDistinct(rows, getCrewIds));
-  await upsertWorkOrderEvents(context, isDeleted);
+  await upsertWorkOrderEvents(context, hasListedId);
   await recordWorkOrderActivities(context, 'deleted', rows);
   await refreshRequestStatuses(context, rows);
 }
@@ -146,7 +146,7 @@ export async function restoreWorkOrder(context, { id, deletedAt }) {
 
   const records = await selectRecords(context, workOrderEntity, eq(workOrders.id, id));
   await restampClients(context, records);
-  await upsertWorkOrderEvents(context, isAmong(records));
+  await upsertWorkOrderEvents(context, matchesRecordIds(records));
   await recordWorkOrderActivities(context, 'reopened', records);
   await refreshRequestStatuses(context, records, { addsWork: true });
 }
