@@ -30,6 +30,6 @@ test.each([
   ['after a change', '2027-03-14', '03:00', 'America/New_York', '2027-03-14T07:00:00.000Z'],
   ['that is repeated', '2027-11-07', '01:30', 'America/New_York', '2027-11-07T05:30:00.000Z'],
   ['that is repeated east of UTC', '2027-04-04', '02:30', 'Pacific/Auckland', '2027-04-03T13:30:00.000Z'],
-])('the instant of a wall-clock time %s', (_description, date, time, timeZone, expectedInstant) => {
+])('the instant of a wall-clock time %s', (description, date, time, timeZone, expectedInstant) => {
   expect(getInstantInZone(date, time, timeZone)).toBe(expectedInstant);
 });

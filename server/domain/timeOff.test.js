@@ -20,7 +20,7 @@ test.each([
   ['that ends at the midnight before', { start: '2027-03-08T01:00:00.000Z', end: '2027-03-08T05:00:00.000Z' }, 0],
   ['of another crew', { helperIds: [] }, 0],
   ['that is cancelled', { status: 'cancelled' }, 0],
-])('conflicts with a work order %s', (_description, fields, expectedCount) => {
+])('conflicts with a work order %s', (description, fields, expectedCount) => {
   const conflicts = findConflictingWorkOrders(request, [{ ...workOrder, ...fields }], 'America/New_York');
 
   expect(conflicts).toHaveLength(expectedCount);

@@ -3,7 +3,7 @@ import { createApiSession } from '../dev/apiSession.js';
 import { lockCompany } from './companyLock.js';
 import { createOwner } from './fixtures.js';
 import { connectSession, spawnNodeProcess, startProductionServer } from './serverProcess.js';
-import { createTestApp, expectApiError, testDatabase } from './testApp.js';
+import { createRealTimeTestApp, expectApiError, testDatabase } from './testApp.js';
 
 describe('production entry', () => {
   test('answers /health', async () => {
@@ -35,7 +35,7 @@ describe('production entry', () => {
   });
 
   test('answers the request in progress before exiting on SIGTERM', async () => {
-    const owner = await createOwner(createTestApp({ getCurrentTime: () => new Date() }));
+    const owner = await createOwner(createRealTimeTestApp());
     const server = await startProductionServer();
     const lock = await lockCompany(owner);
     const responsePromise = connectSession(owner, server).send('POST', '/clients', { name: 'Elm' });

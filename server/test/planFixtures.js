@@ -12,3 +12,7 @@ export function setAiUsage(queryRows, { company }, { aiUsedThisMonth, aiTopupBal
 export function fillStorage(queryRows, { company }) {
   return queryRows('update companies set storage_used_bytes = storage_quota_bytes where id = $1', [company.id]);
 }
+
+export function setStorageQuota(queryRows, { company }, quotaBytes) {
+  return queryRows('update companies set storage_quota_bytes = $2 where id = $1', [company.id, quotaBytes]);
+}

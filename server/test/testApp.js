@@ -42,10 +42,19 @@ export function createTestApp(dependencyOverrides) {
   };
 }
 
+/** For tests with a server process, whose real clock must accept the sessions and dates that this app creates. */
+export function createRealTimeTestApp(dependencyOverrides) {
+  return createTestApp({ getCurrentTime: () => new Date(), ...dependencyOverrides });
+}
+
 export async function queryRows(text, values) {
   return (await testDatabase.pool.query(text, values)).rows;
 }
 
 export function expectApiError(response, status, code) {
   expect({ status: response.status, code: response.body.error?.code }).toEqual({ status, code });
+}
+
+export function countResponses(responses, status) {
+  return responses.filter((response) => response.status === status).length;
 }

@@ -53,7 +53,7 @@ test.each([
   ['a missing field', 503, 'ai_reply_invalid', createReplySender({ title: 'Gate code' })],
   ['text with a NUL', 503, 'ai_reply_invalid', createReplySender({ ...TEXT_REPLY, text: 'a\0b' })],
   ['a body with no choices', 503, 'ai_reply_invalid', (response) => sendJson(response, 200, {})],
-])('%s is a %i %s and spends nothing', async (_, status, code, respond) => {
+])('%s is a %i %s and spends nothing', async (description, status, code, respond) => {
   const { response, counts } = await requestDraft(respond);
 
   expectApiError(response, status, code);
@@ -63,7 +63,7 @@ test.each([
 test.each([
   ['before the headers', () => {}],
   ['in the body', (response) => response.writeHead(200, { 'Content-Type': 'application/json' }).write('{')],
-])('a timeout %s spends nothing', async (_, respond) => {
+])('a timeout %s spends nothing', async (description, respond) => {
   const { response, counts } = await requestDraft(respond, { timeoutMilliseconds: 200 });
 
   expectApiError(response, 503, 'ai_timeout');

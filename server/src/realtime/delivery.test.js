@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { createCrew, createOwner, createWorkOrder } from '../../test/fixtures.js';
 import { startProductionServer } from '../../test/serverProcess.js';
-import { createTestApp, queryRows } from '../../test/testApp.js';
+import { createRealTimeTestApp, createTestApp, queryRows } from '../../test/testApp.js';
 import { openTestSocket, startLoopbackServer } from '../../test/testSocket.js';
 
 /** Connects the lead and the helper, each joined to the company thread and the work order's. */
@@ -37,7 +37,7 @@ describe('a message frame', () => {
   });
 
   test('reaches a socket on another server process', async () => {
-    const { owner, leadPeer } = await connectCrew(createTestApp({ getCurrentTime: () => new Date() }));
+    const { owner, leadPeer } = await connectCrew(createRealTimeTestApp());
     const remotePeer = await openTestSocket(await startProductionServer(), owner);
     await remotePeer.joinThreads('company');
 

@@ -7,7 +7,7 @@ import { createClient, createOwner, createWorkOrder } from '../fixtures.js';
 import { sendUpload } from '../mediaFixtures.js';
 import { connectSession, startProductionServer } from '../serverProcess.js';
 import { createSyncReplica } from '../syncReplica.js';
-import { createTestApp } from '../testApp.js';
+import { createRealTimeTestApp } from '../testApp.js';
 import { openTestSocket } from '../testSocket.js';
 import { expectWritesStoredOnce, startWriteLoad } from '../writeLoad.js';
 import { startTemporaryCluster } from './temporaryCluster.js';
@@ -20,7 +20,7 @@ async function startDeployment() {
   const mediaDirectory = join(cluster.dataDirectory, 'media');
   const server = await startProductionServer({ DATABASE_URL: databaseUrl, MEDIA_DIRECTORY: mediaDirectory });
   const database = openDatabase(databaseUrl, createLogger('silent'));
-  const owner = await createOwner(createTestApp({ database, getCurrentTime: () => new Date() }));
+  const owner = await createOwner(createRealTimeTestApp({ database }));
   await database.close();
   return { cluster, mediaDirectory, server, owner: connectSession(owner, server) };
 }

@@ -2,10 +2,10 @@ import { expect, test } from 'vitest';
 import { lockCompany } from '../companyLock.js';
 import { createOwner } from '../fixtures.js';
 import { connectSession, startProductionServer } from '../serverProcess.js';
-import { createTestApp } from '../testApp.js';
+import { createRealTimeTestApp } from '../testApp.js';
 
 test("a server that freezes during a write releases the company's lock", async () => {
-  const owner = await createOwner(createTestApp({ getCurrentTime: () => new Date() }));
+  const owner = await createOwner(createRealTimeTestApp());
   const server = await startProductionServer();
   const lock = await lockCompany(owner);
   connectSession(owner, server)

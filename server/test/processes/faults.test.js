@@ -5,14 +5,14 @@ import { expect, inject, onTestFinished, test } from 'vitest';
 import { createOwner } from '../fixtures.js';
 import { connectSession, startProductionServer } from '../serverProcess.js';
 import { listStoredKeys, makeFileCleanupsDue } from '../storedFiles.js';
-import { createTestApp, queryRows } from '../testApp.js';
+import { createRealTimeTestApp, queryRows } from '../testApp.js';
 import { expectWritesStoredOnce, startWriteLoad } from '../writeLoad.js';
 
 const KILL_COUNT = 2;
 const DISCONNECT_COUNT = 8;
 const TIMEOUT_MILLISECONDS = 120_000;
 
-const createCurrentOwner = () => createOwner(createTestApp({ getCurrentTime: () => new Date() }));
+const createCurrentOwner = () => createOwner(createRealTimeTestApp());
 
 async function startDatabaseProxy() {
   const url = new URL(inject('databaseUrl'));

@@ -3,27 +3,21 @@ import { ACCESS_ENDED_CLOSE_CODE } from '@truckside/domain/socketProtocol';
 import { addHours } from 'date-fns/addHours';
 import { subDays } from 'date-fns/subDays';
 import pg from 'pg';
-import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
+import { afterAll, expect, onTestFinished, test } from 'vitest';
 import { dropDatabase } from '../../dev/database.js';
 import { createOwner, createUser, createWorkOrder, runConcurrently } from '../fixtures.js';
 import { sendUpload } from '../mediaFixtures.js';
+import { setStorageQuota } from '../planFixtures.js';
 import { createSeries, listVisits } from '../seriesFixtures.js';
 import { connectSession, startProductionServer } from '../serverProcess.js';
-import { createTestApp, expectApiError, queryRows } from '../testApp.js';
+import { countResponses, createRealTimeTestApp, createTestApp, expectApiError, queryRows } from '../testApp.js';
 import { createTestDatabase } from '../testDatabase.js';
 import { openTestSocket } from '../testSocket.js';
 
-const app = createTestApp({ getCurrentTime: () => new Date() });
-const cleanupCallbacks = [];
-let servers;
-
-beforeAll(async () => {
-  servers = await runConcurrently(2, () => startProductionServer({}, (callback) => cleanupCallbacks.push(callback)));
-});
-afterAll(() => cleanupCallbacks.forEach((callback) => callback()));
+const app = createRealTimeTestApp();
+const servers = await runConcurrently(2, () => startProductionServer({}, afterAll));
 
 const connectToBoth = (session) => servers.map((server) => connectSession(session, server));
-const countStatus = (responses, status) => responses.filter((response) => response.status === status).length;
 
 async function uploadPhoto(owner) {
   const fields = { ownerType: 'workOrder', ownerId: (await createWorkOrder(owner)).id };
@@ -71,21 +65,18 @@ test('a rate limit counts the requests to both servers', async () => {
     sessions[index % 2].send('POST', '/invites/accept', { inviteCode: 'AAAAAAAA' }),
   );
 
-  expect([countStatus(responses, 404), countStatus(responses, 429)]).toEqual([10, 6]);
+  expect([countResponses(responses, 404), countResponses(responses, 429)]).toEqual([10, 6]);
 });
 
 test('parallel uploads to both servers fill the quota exactly', async () => {
   const owner = await createOwner(app);
   const sessions = connectToBoth(owner);
   const { fields, photo } = await uploadPhoto(owner);
-  await queryRows('update companies set storage_quota_bytes = $2 where id = $1', [
-    owner.company.id,
-    photo.sizeBytes * 4,
-  ]);
+  await setStorageQuota(queryRows, owner, photo.sizeBytes * 4);
 
   const responses = await runConcurrently(8, (index) => sendUpload(sessions[index % 2], fields));
 
-  expect([countStatus(responses, 201), countStatus(responses, 413)]).toEqual([3, 5]);
+  expect([countResponses(responses, 201), countResponses(responses, 413)]).toEqual([3, 5]);
 });
 
 test('a file uploaded to one server is served by the other', async () => {

@@ -3,7 +3,7 @@ import { createApiSession } from '../../../dev/apiSession.js';
 import { createEmployee, createOwner, runConcurrently } from '../../../test/fixtures.js';
 import { buildPurchase } from '../../../test/planFixtures.js';
 import { spawnNodeProcess, startProductionServer } from '../../../test/serverProcess.js';
-import { createTestApp, expectApiError } from '../../../test/testApp.js';
+import { createRealTimeTestApp, createTestApp, expectApiError } from '../../../test/testApp.js';
 
 const sendPurchase = (session, purchase) => session.send('POST', '/billing/purchases', purchase);
 const sendInvite = (owner) => owner.send('POST', '/members', { name: 'Sam Baker' });
@@ -58,7 +58,7 @@ describe('purchases', () => {
   });
 
   test('the production entry refuses a dev: receipt', async () => {
-    const { token } = await createOwner(createTestApp({ getCurrentTime: () => new Date() }));
+    const { token } = await createOwner(createRealTimeTestApp());
     const owner = createApiSession((await startProductionServer()).fetchPath, token);
 
     expectApiError(await sendPurchase(owner, buildPurchase('ai_topup')), 503, 'billing_unavailable');

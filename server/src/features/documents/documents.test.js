@@ -34,7 +34,7 @@ test("a document has its file's key, size and type", async () => {
 test.each([
   ['PDF', () => PDF_BYTES],
   ['large image with no metadata', () => createImage(3000, 100).png().toBuffer()],
-])('a %s comes back byte for byte', async (_description, createBytes) => {
+])('a %s comes back byte for byte', async (description, createBytes) => {
   const bytes = await createBytes();
   const { owner, filePath } = await createDocument({ bytes });
 
@@ -58,7 +58,7 @@ test.each(['jpeg', 'png', 'webp'])('a %s photo comes back upright, at full size,
 test.each([
   ['a renamed executable', EXECUTABLE_BYTES, 'unsupported_file_type'],
   ['a truncated PDF', PDF_BYTES.subarray(0, 40), 'corrupt_file'],
-])('%s is refused', async (_description, bytes, code) => {
+])('%s is refused', async (description, bytes, code) => {
   expectApiError((await createDocument({ bytes })).uploadResponse, 422, code);
 });
 

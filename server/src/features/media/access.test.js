@@ -36,7 +36,7 @@ describe("a work order's photo", () => {
   test.each([
     ['an employee outside the crew', ({ owner }) => createEmployee(owner)],
     ["another company's owner", ({ app }) => createOwner(app)],
-  ])('does not exist for %s', async (_description, createOutsider) => {
+  ])('does not exist for %s', async (description, createOutsider) => {
     const fixture = await createWorkOrderPhoto();
     const { photoPath, target } = fixture;
     const outsider = await createOutsider(fixture);

@@ -1,10 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
-import { readdir } from 'node:fs/promises';
-import { join } from 'node:path';
 import sharp from 'sharp';
-import { describe, expect, inject, onTestFinished, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { createApiSession } from '../../../dev/apiSession.js';
-import { getMediaDirectory } from '../../../dev/database.js';
 import { buildUploadForm } from '../../../dev/forms.js';
 import { createOwner, createWorkOrder, runConcurrently } from '../../../test/fixtures.js';
 import {
@@ -15,8 +12,10 @@ import {
   PDF_BYTES,
   sendUpload,
 } from '../../../test/mediaFixtures.js';
+import { setStorageQuota } from '../../../test/planFixtures.js';
+import { listStoredKeys } from '../../../test/storedFiles.js';
 import { createTestApp, expectApiError, queryRows } from '../../../test/testApp.js';
-import { startServer } from '../../server.js';
+import { startLoopbackServer } from '../../../test/testSocket.js';
 
 async function createUploadTarget() {
   const app = createTestApp();
@@ -24,13 +23,8 @@ async function createUploadTarget() {
   return { app, owner, target: { ownerType: 'workOrder', ownerId: (await createWorkOrder(owner)).id } };
 }
 
-function setStorageQuota(owner, quotaBytes) {
-  return queryRows('update companies set storage_quota_bytes = $1 where id = $2', [quotaBytes, owner.company.id]);
-}
-
 async function listStoredPhotos(owner) {
-  const fileNames = await readdir(join(getMediaDirectory(inject('databaseUrl')), owner.company.id));
-  return fileNames.filter((fileName) => !fileName.endsWith('-thumbnail'));
+  return (await listStoredKeys(owner)).filter((key) => !key.endsWith('-thumbnail'));
 }
 
 async function createTruncatedImage(format) {
@@ -96,7 +90,7 @@ describe('refusals', () => {
     ['a photo over 25 MB', () => createPaddedJpeg(25_000_001), 413, 'payload_too_large'],
     ['a file over 50 MB', () => createPaddedJpeg(50_000_001), 413, 'payload_too_large'],
     ['an image over 100 megapixels', () => createJpeg(10_001, 10_000), 413, 'payload_too_large'],
-  ])('%s is refused and costs no quota', async (_description, createBytes, status, code) => {
+  ])('%s is refused and costs no quota', async (description, createBytes, status, code) => {
     const { owner, target } = await createUploadTarget();
 
     expectApiError(await sendUpload(owner, target, await createBytes()), status, code);
@@ -105,8 +99,7 @@ describe('refusals', () => {
 
   test('a refusal in the middle of the body reaches the caller over a socket', async () => {
     const { app, owner, target } = await createUploadTarget();
-    const server = await startServer(app.dependencies, { port: 0, hostname: '127.0.0.1' });
-    onTestFinished(server.close);
+    const server = await startLoopbackServer(app);
     const session = createApiSession(
       (path, init) => fetch(`http://127.0.0.1:${server.port}${path}`, init),
       owner.token,
@@ -156,7 +149,7 @@ describe('quota', () => {
   test('parallel uploads fill the quota exactly, and the refused ones leave no file', async () => {
     const { owner, target } = await createUploadTarget();
     const { sizeBytes } = (await sendUpload(owner, target)).body;
-    await setStorageQuota(owner, sizeBytes * 4);
+    await setStorageQuota(queryRows, owner, sizeBytes * 4);
 
     const responses = await runConcurrently(8, () => sendUpload(owner, target));
 
@@ -171,7 +164,7 @@ describe('quota', () => {
   test.each([
     ['id', { id: randomUUID() }, {}],
     ['Idempotency-Key', {}, { 'Idempotency-Key': 'upload-1' }],
-  ])('parallel retries with one %s count once', async (_description, fields, headers) => {
+  ])('parallel retries with one %s count once', async (description, fields, headers) => {
     const { owner, target } = await createUploadTarget();
 
     const responses = await runConcurrently(4, () => sendUpload(owner, { ...target, ...fields }, undefined, headers));
@@ -194,7 +187,7 @@ describe('quota', () => {
   test('a company over its quota can still delete', async () => {
     const { owner, target } = await createUploadTarget();
     const [{ body }] = await runConcurrently(2, () => sendUpload(owner, target));
-    await setStorageQuota(owner, 1);
+    await setStorageQuota(queryRows, owner, 1);
 
     await owner.delete(`/media/${body.id}`);
 

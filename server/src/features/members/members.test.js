@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { listActivityTypes } from '../../../test/activityFixtures.js';
 import { COMPANY_FIELDS, createAdmin, createEmployee, createOwner } from '../../../test/fixtures.js';
-import { createTestApp, expectApiError, queryRows } from '../../../test/testApp.js';
+import { createTestApp, expectApiError } from '../../../test/testApp.js';
 
 async function createTeam() {
   const owner = await createOwner(createTestApp());
@@ -116,11 +117,7 @@ test('each change to a member writes an activity event', async () => {
   await owner.patch(employeePath, { hourlyRate: '22.00' });
   await owner.patch(employeePath, { active: false });
 
-  const rows = await queryRows('select type from activity_events where target_id = $1 order by sync_version', [
-    employee.member.id,
-  ]);
-
-  expect(rows.map((row) => row.type)).toEqual([
+  expect(await listActivityTypes(owner, employee.member.id)).toEqual([
     'member.invited',
     'member.joined',
     'member.updated',

@@ -1,9 +1,10 @@
 import { describe, expect, test } from 'vitest';
+import { listActivityTypes } from '../../../test/activityFixtures.js';
 import { createAdmin, createCrew } from '../../../test/fixtures.js';
 import { addShopTime, FIRST_PERIOD, runPayroll, SECOND_PERIOD } from '../../../test/payrollFixtures.js';
 import { extractPageTexts } from '../../../test/pdfText.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
-import { createTestApp, expectApiError, queryRows } from '../../../test/testApp.js';
+import { createTestApp, expectApiError } from '../../../test/testApp.js';
 
 /** Pays the helper 8 hours at $20 and a $15 adjustment. */
 async function createPaycheck() {
@@ -96,10 +97,7 @@ describe('voiding', () => {
     await owner.post(`${path}/void`);
     await owner.post(`${path}/void`);
 
-    const rows = await queryRows('select type from activity_events where target_id = $1 order by sync_version', [
-      paycheck.id,
-    ]);
-    expect(rows.map((row) => row.type)).toEqual(['paycheck.created', 'paycheck.voided']);
+    expect(await listActivityTypes(owner, paycheck.id)).toEqual(['paycheck.created', 'paycheck.voided']);
   });
 });
 

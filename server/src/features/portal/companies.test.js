@@ -110,7 +110,7 @@ describe('reviews', () => {
   test.each([
     ['an estimate', () => createSentEstimate(owner)],
     ["another company's invoice", async () => createSentInvoice(await createOwner(owner))],
-  ])('the link of %s verifies no review', async (_description, createDocument) => {
+  ])('the link of %s verifies no review', async (description, createDocument) => {
     const { portalToken } = await createDocument();
 
     expectApiError(await sendReview(owner, { portalToken }), 404, 'link_unavailable');

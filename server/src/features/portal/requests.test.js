@@ -3,13 +3,14 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { createSentEstimate } from '../../../test/financialDocFixtures.js';
 import { createClient, createOwner, runConcurrently } from '../../../test/fixtures.js';
 import { createJpeg, EXECUTABLE_BYTES, getStorageUsedBytes } from '../../../test/mediaFixtures.js';
+import { fillStorage, setStorageQuota } from '../../../test/planFixtures.js';
 import {
   createPhoneNumber,
   createPortalRequest,
   createVisitor,
   sendPortalRequest,
 } from '../../../test/portalFixtures.js';
-import { createTestApp, expectApiError, queryRows } from '../../../test/testApp.js';
+import { countResponses, createTestApp, expectApiError, queryRows } from '../../../test/testApp.js';
 
 let app;
 let owner;
@@ -20,10 +21,6 @@ beforeEach(async () => {
   owner = await createOwner(app);
   phone = createPhoneNumber();
 });
-
-function countStatus(responses, status) {
-  return responses.filter((response) => response.status === status).length;
-}
 
 describe('clients', () => {
   test('an unknown phone creates a client', async () => {
@@ -79,7 +76,7 @@ describe('rate limits', () => {
     await runConcurrently(4, () => sendPortalRequest(owner, { phone }));
     app.setCurrentTime('2027-03-02T18:00:00Z');
 
-    expect(countStatus(await runConcurrently(2, () => sendPortalRequest(owner, { phone })), 201)).toBe(1);
+    expect(countResponses(await runConcurrently(2, () => sendPortalRequest(owner, { phone })), 201)).toBe(1);
   });
 
   test('concurrent requests to two companies share the limit', async () => {
@@ -87,7 +84,7 @@ describe('rate limits', () => {
 
     const responses = await runConcurrently(8, (index) => sendPortalRequest(owners[index % 2], { phone }));
 
-    expect(countStatus(responses, 201)).toBe(5);
+    expect(countResponses(responses, 201)).toBe(5);
   });
 
   test('an IP address that has used its limit is refused with any phone', async () => {
@@ -124,7 +121,7 @@ describe('photos', () => {
   async function fillUnopenedQuota() {
     const request = await createPortalRequest(owner, {}, [await createJpeg()]);
     const quotaBytes = 5 * (await getStorageUsedBytes(owner));
-    await queryRows('update companies set storage_quota_bytes = $2 where id = $1', [owner.company.id, quotaBytes]);
+    await setStorageQuota(queryRows, owner, quotaBytes);
     return request;
   }
 
@@ -150,7 +147,7 @@ describe('photos', () => {
   });
 
   test('full storage saves the request without photos, and tells both sides', async () => {
-    await queryRows('update companies set storage_used_bytes = storage_quota_bytes where id = $1', [owner.company.id]);
+    await fillStorage(queryRows, owner);
 
     const { body: receipt } = await sendPortalRequest(owner, {}, [await createJpeg()]);
 

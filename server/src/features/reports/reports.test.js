@@ -1,7 +1,8 @@
 import { addDaysToDate } from '@truckside/domain/dates';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildLine, createInvoice, createSentEstimate, createSentInvoice } from '../../../test/financialDocFixtures.js';
-import { createEmployee, createOwner, createWorkOrder } from '../../../test/fixtures.js';
+import { createEmployee, createOwner } from '../../../test/fixtures.js';
+import { createDoneWorkOrder } from '../../../test/seriesFixtures.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
 
 const PERIOD_QUERY = 'firstDate=2027-02-01&lastDate=2027-04-30';
@@ -108,10 +109,6 @@ describe('hours', () => {
 });
 
 describe('job costs', () => {
-  async function createDoneWorkOrder(fields) {
-    return owner.post(`/work-orders/${(await createWorkOrder(owner, fields)).id}/complete`);
-  }
-
   function addJobTime(session, { id }, date, fields) {
     return addTimeEntry(session, `${date}T13:00:00Z`, `${date}T17:00:00Z`, {
       entryType: 'job',
@@ -127,7 +124,7 @@ describe('job costs', () => {
       { effectiveFrom: '2027-02-11', hourlyRate: '25.00' },
     ];
     await owner.patch(`/pay-profiles/${employee.member.id}`, { rates });
-    const workOrder = await createDoneWorkOrder();
+    const workOrder = await createDoneWorkOrder(owner);
     await addJobTime(employee, workOrder, '2027-02-10', {
       breaks: [{ start: '2027-02-10T14:00:00Z', end: '2027-02-10T14:15:00Z' }],
     });
@@ -146,8 +143,8 @@ describe('job costs', () => {
   });
 
   test('an invoice for three work orders is split to the cent', async () => {
-    const { id, clientId } = await createDoneWorkOrder();
-    const others = [await createDoneWorkOrder({ clientId }), await createDoneWorkOrder({ clientId })];
+    const { id, clientId } = await createDoneWorkOrder(owner);
+    const others = [await createDoneWorkOrder(owner, { clientId }), await createDoneWorkOrder(owner, { clientId })];
     await createSentInvoice(owner, { clientId, workOrderIds: [id, ...others.map((other) => other.id)] });
 
     const { items } = await getReport('job-costs');
@@ -156,20 +153,20 @@ describe('job costs', () => {
   });
 
   test('a draft invoice is not revenue', async () => {
-    const { id, clientId } = await createDoneWorkOrder();
+    const { id, clientId } = await createDoneWorkOrder(owner);
     await createInvoice(owner, { clientId, workOrderIds: [id] });
 
     expect((await getReport('job-costs')).items).toMatchObject([{ revenue: null, margin: null }]);
   });
 
   test('a work order that is not billable has zero revenue', async () => {
-    await createDoneWorkOrder({ billable: false });
+    await createDoneWorkOrder(owner, { billable: false });
 
     expect((await getReport('job-costs')).items).toMatchObject([{ revenue: '0.00' }]);
   });
 
   test('hours of a member with no rate are flagged', async () => {
-    await addJobTime(owner, await createDoneWorkOrder(), '2027-02-10');
+    await addJobTime(owner, await createDoneWorkOrder(owner), '2027-02-10');
 
     expect((await getReport('job-costs')).items).toMatchObject([
       { laborHours: '4.00', laborCost: '0.00', hasUnratedHours: true },

@@ -1,9 +1,10 @@
 import { beforeEach, describe, expect, test } from 'vitest';
+import { listActivityTypes } from '../../../test/activityFixtures.js';
 import { createEstimate, createSentEstimate } from '../../../test/financialDocFixtures.js';
 import { createClient, createEmployee, createOwner, createWorkOrder } from '../../../test/fixtures.js';
 import { createJpeg, getStorageUsedBytes } from '../../../test/mediaFixtures.js';
 import { createPortalRequest } from '../../../test/portalFixtures.js';
-import { createTestApp, expectApiError, queryRows } from '../../../test/testApp.js';
+import { createTestApp, expectApiError } from '../../../test/testApp.js';
 
 let owner;
 let request;
@@ -72,10 +73,7 @@ describe('status', () => {
     await owner.patch(requestPath, { address: '94 Orchard Ln' });
     await owner.delete(requestPath);
 
-    const rows = await queryRows('select type from activity_events where target_id = $1 order by sync_version', [
-      request.id,
-    ]);
-    expect(rows.map((row) => row.type)).toEqual([
+    expect(await listActivityTypes(owner, request.id)).toEqual([
       'request.created',
       'request.opened',
       'request.updated',

@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { createInvoice } from '../../../test/financialDocFixtures.js';
 import { createClockActionSender, createEmployee, createOwner, runConcurrently } from '../../../test/fixtures.js';
 import { createJpeg, sendUpload } from '../../../test/mediaFixtures.js';
-import { buildSignature } from '../../../test/proofOfWorkFixtures.js';
+import { addMaterial, buildSignature, createValveItem } from '../../../test/proofOfWorkFixtures.js';
 import { buildMorningInterval, createSeries, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
@@ -160,16 +160,11 @@ describe('changing a visit and the later ones', () => {
   });
 });
 
-async function addMaterial(owner, visit) {
-  const item = await owner.post('/price-list-items', { name: 'Mulch', unitPrice: '6.25' });
-  await owner.post('/materials', { workOrderId: visit.id, priceListItemId: item.id, qty: '2' });
-}
-
 describe.each([
   ['hours', (owner, visit) => createClockActionSender(owner, visit.id)('clock_in', '2026-04-03T14:00:00Z')],
   ['a photo', async (owner, { id }) => sendUpload(owner, { ownerType: 'workOrder', ownerId: id }, await createJpeg())],
   ['a signature', (owner, visit) => owner.post('/signatures', buildSignature(visit))],
-  ['a material', addMaterial],
+  ['a material', async (owner, visit) => addMaterial(owner, visit, await createValveItem(owner))],
   [
     'hours to review',
     async (owner, { id }) =>

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createClockActionSender, createEmployee, createOwner } from '../../../test/fixtures.js';
 import { sendUpload } from '../../../test/mediaFixtures.js';
-import { buildSignature } from '../../../test/proofOfWorkFixtures.js';
+import { addMaterial, buildSignature, createValveItem } from '../../../test/proofOfWorkFixtures.js';
 import { createSeries, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
@@ -43,14 +43,9 @@ test("a photo restores the visit to the crew's phones, with its client, notes an
   expect(ids).toEqual([visit.id, visit.clientId, note.id, visit.id]);
 });
 
-async function addMaterial({ owner, lead, visit }) {
-  const { id: priceListItemId } = await owner.post('/price-list-items', { name: 'Mulch', unitPrice: '6.25' });
-  await lead.post('/materials', { workOrderId: visit.id, priceListItemId, qty: '2' });
-}
-
 test.each([
   ['a completion', ({ lead, visit }) => lead.post(`/work-orders/${visit.id}/complete`)],
-  ['a material', addMaterial],
+  ['a material', async ({ owner, lead, visit }) => addMaterial(lead, visit, await createValveItem(owner))],
   ['a signature', ({ lead, visit }) => lead.post('/signatures', buildSignature(visit))],
 ])('%s restores the visit without a clock-in', async (description, sendWork) => {
   const crewSeries = await createCrewSeries();
