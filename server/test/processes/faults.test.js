@@ -53,7 +53,7 @@ test(
   },
 );
 
-test('the server recovers from cut database connections', { timeout: TIMEOUT_MILLISECONDS }, async () => {
+test('the server recovers from destroyed database connections', { timeout: TIMEOUT_MILLISECONDS }, async () => {
   const owner = await createCurrentOwner();
   const proxy = await startDatabaseProxy();
   const load = await startWriteLoad(connectSession(owner, await startProductionServer({ DATABASE_URL: proxy.url })));

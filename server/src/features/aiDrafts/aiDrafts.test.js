@@ -12,7 +12,7 @@ async function createNoteDraft() {
   return { owner, path: `/ai/drafts/${id}` };
 }
 
-test('a server with no AI client says so', async () => {
+test('a server with no AI client reports ai_not_configured', async () => {
   const owner = await createOwner(createTestApp({ aiClient: null }));
 
   expect(owner.company.aiEnabled).toBe(false);

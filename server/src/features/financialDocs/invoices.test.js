@@ -99,17 +99,21 @@ describe('payments', () => {
     expectApiError(await sendPayment(invoice, '10'), 409, 'document_status_changed');
   });
 
-  test('an invoice with a payment can be voided, but not edited or deleted', async () => {
+  test.each([
+    ['PATCH', 'document_locked'],
+    ['DELETE', 'invoice_has_payments'],
+  ])('%s of an invoice with a payment is refused as %s', async (method, expectedCode) => {
     const { body: invoice } = await sendPayment(await createSentInvoice(owner), '70');
-    const path = `/financial-docs/${invoice.id}`;
 
-    expectApiError(await owner.send('PATCH', path, { discount: '5' }), 409, 'document_locked');
-    expectApiError(await owner.send('DELETE', path), 409, 'invoice_has_payments');
-    expect(await owner.post(`${path}/void`)).toMatchObject({
-      status: 'void',
-      balanceDue: '0.00',
-      payments: invoice.payments,
-    });
+    expectApiError(await owner.send(method, `/financial-docs/${invoice.id}`, { discount: '5' }), 409, expectedCode);
+  });
+
+  test('a void invoice keeps its payments and has no balance', async () => {
+    const { body: invoice } = await sendPayment(await createSentInvoice(owner), '70');
+
+    const voidInvoice = await owner.post(`/financial-docs/${invoice.id}/void`);
+
+    expect(voidInvoice).toMatchObject({ status: 'void', balanceDue: '0.00', payments: invoice.payments });
   });
 });
 

@@ -115,15 +115,18 @@ test('the preview leaves out open and invoiced work orders', async () => {
   expect(await previewMarch(owner)).toMatchObject({ invoices: [], excludedWorkOrders: [] });
 });
 
-test("the period follows the company's time zone, and the preview points to earlier work", async () => {
+test("the period follows the company's time zone", async () => {
   const owner = await createOwner(createTestApp(), { timeZone: 'America/Los_Angeles' });
-  await createDoneWorkOrder(owner, { start: '2027-03-01T02:00:00Z' });
   const { id } = await createDoneWorkOrder(owner, { start: '2027-04-01T02:00:00Z', end: '2027-04-01T03:00:00Z' });
 
-  expect(await previewMarch(owner)).toMatchObject({
-    invoices: [{ workOrderIds: [id] }],
-    earlierUnbilledDate: '2027-02-28',
-  });
+  expect((await previewMarch(owner)).invoices).toMatchObject([{ workOrderIds: [id] }]);
+});
+
+test('the preview has the local date of unbilled work before the period', async () => {
+  const owner = await createOwner(createTestApp(), { timeZone: 'America/Los_Angeles' });
+  await createDoneWorkOrder(owner, { start: '2027-03-01T02:00:00Z' });
+
+  expect(await previewMarch(owner)).toMatchObject({ invoices: [], earlierUnbilledDate: '2027-02-28' });
 });
 
 test('the preview says why a done work order cannot be billed', async () => {

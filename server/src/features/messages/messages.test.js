@@ -111,7 +111,7 @@ describe('a read marker', () => {
     expect((await createSyncReplica(owner).pull()).readMarkers).toBeUndefined();
   });
 
-  test('never moves back', async () => {
+  test('never decreases', async () => {
     const { owner, helper } = await createCrew(createTestApp());
     const { sequence } = await postMessage(owner, 'One');
     await postReadMarker(helper, sequence);

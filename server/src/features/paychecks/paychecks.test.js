@@ -32,12 +32,17 @@ describe('a paycheck', () => {
     expectApiError(await owner.send('DELETE', `/pay-adjustments/${adjustment.id}`), 409, 'adjustment_paid');
   });
 
-  test('is visible to its member, and to no other employee', async () => {
-    const { helper, lead, paycheck, path } = await createPaycheck();
+  test('is visible to its member', async () => {
+    const { helper, paycheck, path } = await createPaycheck();
+
+    expect(await helper.get(path)).toEqual(paycheck);
+  });
+
+  test('is hidden from other employees, with its adjustments and pay profile', async () => {
+    const { lead, path } = await createPaycheck();
 
     const { paychecks, payAdjustments, payProfiles } = await createSyncReplica(lead).pull();
 
-    expect(await helper.get(path)).toEqual(paycheck);
     expectApiError(await lead.send('GET', `${path}/pdf`), 404, 'not_found');
     expect([paychecks, payAdjustments, Object.keys(payProfiles)]).toEqual([undefined, undefined, [lead.member.id]]);
   });

@@ -48,19 +48,26 @@ describe('a preview', () => {
     expectApiError(response, 409, 'preview_changed');
   });
 
-  test('lists hours to review, members with no rate and earlier unpaid hours', async () => {
-    const { owner, employee, memberId, addHours, previewRun } = await createTeam();
-    await addHours('2027-02-01', 8);
-    await addShopTime(owner, owner.member.id, '2027-02-15', 8);
+  test('lists hours to review', async () => {
+    const { owner, employee, memberId, previewRun } = await createTeam();
     await owner.patch(`/members/${memberId}`, { active: false });
     await createClockActionSender(employee, null)('clock_in', '2027-02-16T08:00:00Z', { entryType: 'shop' });
 
-    expect(await previewRun(FIRST_PERIOD)).toMatchObject({
-      paychecks: [],
-      timeEntryReviews: [{ memberId }],
-      unratedMemberIds: [owner.member.id],
-      earliestExcludedDate: '2027-02-01',
-    });
+    expect(await previewRun(FIRST_PERIOD)).toMatchObject({ paychecks: [], timeEntryReviews: [{ memberId }] });
+  });
+
+  test('lists members who have hours and no rate', async () => {
+    const { owner, previewRun } = await createTeam();
+    await addShopTime(owner, owner.member.id, '2027-02-15', 8);
+
+    expect(await previewRun(FIRST_PERIOD)).toMatchObject({ paychecks: [], unratedMemberIds: [owner.member.id] });
+  });
+
+  test('has the date of earlier hours that no run has covered', async () => {
+    const { addHours, previewRun } = await createTeam();
+    await addHours('2027-02-01', 8);
+
+    expect(await previewRun(FIRST_PERIOD)).toMatchObject({ paychecks: [], earliestExcludedDate: '2027-02-01' });
   });
 });
 

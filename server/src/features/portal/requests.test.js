@@ -146,7 +146,7 @@ describe('photos', () => {
     expectApiError(await sendPortalRequest(owner, {}, [EXECUTABLE_BYTES]), 422, 'unsupported_file_type');
   });
 
-  test('full storage saves the request without photos, and tells both sides', async () => {
+  test('full storage saves the request with an unsavedPhotoCount instead of photos', async () => {
     await fillStorage(queryRows, owner);
 
     const { body: receipt } = await sendPortalRequest(owner, {}, [await createJpeg()]);
@@ -161,7 +161,7 @@ describe('photos', () => {
     expect((await createPortalRequest(owner, {}, [await createJpeg()])).photoIds).toEqual([]);
   });
 
-  test('opening a request makes room for more', async () => {
+  test("an opened request's photos do not count toward that fraction", async () => {
     const { id } = await fillUnopenedQuota();
     await owner.post(`/requests/${id}/open`);
 

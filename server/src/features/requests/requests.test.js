@@ -224,10 +224,15 @@ test("a request taken by phone copies the client's details", async () => {
   expect(officeRequest).toMatchObject({ source: 'admin', status: 'new', name, phone, address });
 });
 
-test('the list filters by status and searches the details', async () => {
-  const hedgeRequest = await createPortalRequest(owner, { details: 'Trim the hedge' });
+test('the list filters by status', async () => {
+  await createPortalRequest(owner);
   await owner.post(`${requestPath}/open`);
 
   expect((await owner.get('/requests?status=reviewing')).items).toMatchObject([{ id: request.id }]);
-  expect((await owner.get('/requests?query=HEDGE')).items).toMatchObject([{ id: hedgeRequest.id }]);
+});
+
+test('the list searches the details', async () => {
+  const { id } = await createPortalRequest(owner, { details: 'Trim the hedge' });
+
+  expect((await owner.get('/requests?query=HEDGE')).items).toMatchObject([{ id }]);
 });

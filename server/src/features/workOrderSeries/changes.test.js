@@ -1,59 +1,12 @@
 import { describe, expect, test } from 'vitest';
+import { createAprilSeries } from '../../../test/aprilSeries.js';
 import { createInvoice } from '../../../test/financialDocFixtures.js';
-import { createClockActionSender, createEmployee, createOwner, runConcurrently } from '../../../test/fixtures.js';
+import { createClockActionSender, createEmployee } from '../../../test/fixtures.js';
 import { createJpeg, sendUpload } from '../../../test/mediaFixtures.js';
 import { addMaterial, buildSignature, createValveItem } from '../../../test/proofOfWorkFixtures.js';
-import { buildMorningInterval, createSeries, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
+import { buildMorningInterval, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
-import { createTestApp, expectApiError } from '../../../test/testApp.js';
-
-/** Creates a series with visits on the Mondays April 6, 13, 20 and 27 of 2026. */
-async function createAprilSeries(fields) {
-  const app = createTestApp();
-  app.setCurrentTime('2026-04-03T15:00:00Z');
-  const owner = await createOwner(app);
-  const series = await createSeries(owner, {
-    ...buildMorningInterval('2026-04-06'),
-    repeatUntil: '2026-04-30',
-    ...fields,
-  });
-  return { app, owner, path: `/work-order-series/${series.id}`, visits: await listVisits(owner) };
-}
-
-describe('ending', () => {
-  test('moving the 27th to the 28th, then ending from the 20th, leaves the 6th and 13th', async () => {
-    const { owner, path, visits } = await createAprilSeries();
-    await owner.patch(`/work-orders/${visits[3].id}`, buildMorningInterval('2026-04-28'));
-
-    await owner.post(`${path}/end`, { fromDate: '2026-04-20' });
-
-    expect(await listVisitDays(owner)).toEqual(['04-06', '04-13']);
-  });
-
-  test('also removes visits that were moved with all later ones, and creates no more', async () => {
-    const { app, owner, path } = await createAprilSeries({ repeatUntil: null });
-    await owner.patch(path, { fromDate: '2026-04-27', ...buildMorningInterval('2026-04-28') });
-
-    await owner.post(`${path}/end`, { fromDate: '2026-04-20' });
-    app.setCurrentTime('2026-04-25T08:00:00Z');
-    await owner.get('/sync');
-
-    expect(await listVisitDays(owner)).toEqual(['04-06', '04-13']);
-  });
-
-  test('takes the removed visits, their events and their notes off the phones', async () => {
-    const { owner, path, visits } = await createAprilSeries();
-    await owner.post(`/work-orders/${visits[1].id}/notes`, { text: 'Bring the edger.' });
-    const replicas = [owner, await createEmployee(owner)].map(createSyncReplica);
-    const pullReplicas = () => Promise.all(replicas.map((replica) => replica.pull()));
-    await pullReplicas();
-
-    await owner.post(`${path}/end`, { fromDate: '2026-04-07' });
-
-    const [{ workOrders, workOrderNotes = {} }, { calendarEvents }] = await pullReplicas();
-    expect([workOrders, calendarEvents, workOrderNotes].map(Object.keys)).toEqual([[visits[0].id], [visits[0].id], []]);
-  });
-});
+import { expectApiError } from '../../../test/testApp.js';
 
 describe('changing a visit and the later ones', () => {
   test("changes only the given fields, so that one visit's own edits survive", async () => {
@@ -185,58 +138,6 @@ describe.each([
   });
 });
 
-describe('pausing', () => {
-  test('a later resume date removes the visits before it', async () => {
-    const { owner, path } = await createAprilSeries();
-    await owner.post(`${path}/pause`, { fromDate: '2026-04-10' });
-    await owner.post(`${path}/resume`, { fromDate: '2026-04-15' });
-
-    await owner.post(`${path}/resume`, { fromDate: '2026-04-25' });
-
-    expect(await listVisitDays(owner)).toEqual(['04-06', '04-27']);
-  });
-
-  test('a second pause keeps the first one', async () => {
-    const { owner, path } = await createAprilSeries();
-    await owner.post(`${path}/pause`, { fromDate: '2026-04-10' });
-    await owner.post(`${path}/resume`, { fromDate: '2026-04-15' });
-    await owner.post(`${path}/pause`, { fromDate: '2026-04-27' });
-
-    await owner.patch(path, { fromDate: '2026-04-06', price: '50' });
-
-    expect(await listVisitDays(owner)).toEqual(['04-06', '04-20']);
-  });
-
-  test('resuming before a pause begins undoes it', async () => {
-    const { owner, path } = await createAprilSeries();
-    await owner.post(`${path}/pause`, { fromDate: '2026-04-10' });
-
-    const { pauses } = await owner.post(`${path}/resume`, { fromDate: '2026-04-03' });
-
-    expect(pauses).toEqual([]);
-    expect(await listVisitDays(owner)).toEqual(['04-06', '04-13', '04-20', '04-27']);
-  });
-
-  test('no visits are created during a pause', async () => {
-    const { app, owner, path } = await createAprilSeries({ repeatUntil: null });
-
-    await owner.post(`${path}/pause`, { fromDate: '2026-04-10' });
-    app.setCurrentTime('2026-04-25T08:00:00Z');
-    await owner.get('/sync');
-
-    expect(await listVisitDays(owner)).toEqual(['04-06']);
-  });
-
-  test('visits resume on their usual weekday', async () => {
-    const { owner, path } = await createAprilSeries();
-    await owner.post(`${path}/pause`, { fromDate: '2026-04-10' });
-
-    await owner.post(`${path}/resume`, { fromDate: '2026-04-15' });
-
-    expect(await listVisitDays(owner)).toEqual(['04-06', '04-20', '04-27']);
-  });
-});
-
 describe('a change that derives a date outside the supported years is refused', () => {
   test.each([
     ['ending from the first date', 'POST', '/end', { fromDate: '1970-01-01' }, 'repeatUntil'],
@@ -254,33 +155,5 @@ describe('a change that derives a date outside the supported years is refused', 
 
     expectApiError(response, 422, 'invalid_input');
     expect(Object.keys(response.body.error.fields)).toEqual([expectedField]);
-  });
-});
-
-describe('bulk transitions', () => {
-  async function createThreeSeries() {
-    const owner = await createOwner(createTestApp());
-    const seriesList = await runConcurrently(3, () => createSeries(owner, { repeatUntil: '2027-03-15' }));
-    const seriesIds = seriesList.slice(0, 2).map((series) => series.id);
-    const transitionFirstTwo = (operation, fromDate) =>
-      owner.patch('/work-order-series', { operation, seriesIds, fromDate });
-    return { owner, transitionFirstTwo };
-  }
-
-  test('a pause removes the later visits of the listed series only', async () => {
-    const { owner, transitionFirstTwo } = await createThreeSeries();
-
-    await transitionFirstTwo('pause', '2027-03-02');
-
-    expect(await listVisitDays(owner)).toEqual(['03-01', '03-01', '03-01', '03-08', '03-15']);
-  });
-
-  test('a resume creates the visits from fromDate on', async () => {
-    const { owner, transitionFirstTwo } = await createThreeSeries();
-    await transitionFirstTwo('pause', '2027-03-01');
-
-    await transitionFirstTwo('resume', '2027-03-09');
-
-    expect(await listVisitDays(owner)).toEqual(['03-01', '03-08', '03-15', '03-15', '03-15']);
   });
 });
