@@ -1,7 +1,13 @@
 import { expect, test } from 'vitest';
 import { createClockActionSender, createEmployee, createOwner } from '../../../test/fixtures.js';
 import { sendUpload } from '../../../test/mediaFixtures.js';
-import { addMaterial, buildSignature, createValveItem } from '../../../test/proofOfWorkFixtures.js';
+import {
+  addChecklistItems,
+  addMaterial,
+  buildSignature,
+  CHECKED_AT,
+  createValveItem,
+} from '../../../test/proofOfWorkFixtures.js';
 import { createSeries, listVisitDays, listVisits } from '../../../test/seriesFixtures.js';
 import { createSyncReplica } from '../../../test/syncReplica.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
@@ -54,6 +60,16 @@ test.each([
   await sendWork(crewSeries);
 
   expect(await listVisitDays(crewSeries.owner)).toEqual(['03-01']);
+});
+
+test('a checked checklist item restores the visit without a clock-in', async () => {
+  const { owner, lead, visit, endSeries } = await createCrewSeries();
+  const [item] = await addChecklistItems(owner, visit, ['Mow']);
+  await endSeries();
+
+  await lead.patch(`/checklist-items/${item.id}`, { checkedAt: CHECKED_AT });
+
+  expect(await listVisitDays(owner)).toEqual(['03-01']);
 });
 
 test('a visit that an admin deleted is not restored', async () => {
