@@ -1,19 +1,18 @@
 import { convertToZonedTime } from '@truckside/domain/dates';
-import { normalizeSearchText } from '@truckside/domain/search';
 import { getCountry } from 'countries-and-timezones';
 import { format } from 'date-fns/format';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 import spanishCountries from 'i18n-iso-countries/langs/es.json';
 import { isSupportedCountry } from 'libphonenumber-js';
-import { sortByKey } from '@utils/collections';
 import { joinDetails } from '@utils/text';
 import { DATE_LOCALES } from './formatter';
 import { i18n } from './translations';
+import { sortByText } from '@utils/search';
 
 const COUNTRY_NAMES = { en: englishCountries.countries, es: spanishCountries.countries };
 
 function sortOptions(options) {
-  return sortByKey(options, (option) => normalizeSearchText(option.label));
+  return sortByText(options, (option) => option.label);
 }
 
 export function getCountryOptions(language) {

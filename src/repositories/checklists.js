@@ -1,5 +1,5 @@
-import { sortByKey } from '@utils/collections';
 import { defineRecordMutations } from './recordMutations';
+import { sortByText } from '@utils/search';
 
 const itemMutations = defineRecordMutations({
   entityName: 'checklistItems',
@@ -68,5 +68,5 @@ export function getChecklistProgress(items) {
 }
 
 export function sortChecklistTemplates(templates) {
-  return sortByKey(templates, (template) => template.name.toLowerCase());
+  return sortByText(templates, (template) => template.name);
 }

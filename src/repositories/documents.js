@@ -1,8 +1,7 @@
 import { MAX_NAME_LENGTH } from '@truckside/domain/limits';
 import { DOCUMENT_MIME_TYPES, MAX_DOCUMENT_BYTES } from '@truckside/domain/media';
-import { normalizeSearchText } from '@truckside/domain/search';
 import { groupByKey, sortByKey } from '@utils/collections';
-import { defineSearchText } from '@utils/search';
+import { defineSearchText, sortByText } from '@utils/search';
 import { attachFiles, discardUploads } from './media';
 import { defineRecordMutations } from './recordMutations';
 
@@ -30,7 +29,7 @@ export function listFolders(documents) {
   const folders = [...groupByKey(documents, (document) => document.folder)]
     .filter(([folder]) => folder !== '')
     .map(([folder, folderDocuments]) => ({ folder, documentCount: folderDocuments.length }));
-  return sortByKey(folders, ({ folder }) => normalizeSearchText(folder));
+  return sortByText(folders, ({ folder }) => folder);
 }
 
 /** Returns the error code of a picked file that the server would refuse, which spares the user a futile upload. */

@@ -1,13 +1,10 @@
-import { sortByKey } from '@utils/collections';
-import { defineSearchText } from '@utils/search';
+import { sortByText } from '@utils/search';
 
 /** @typedef {import('@services/api/apiClient').ApiSchemas['Member']} Member */
 
-const getMemberSortKey = defineSearchText((member) => [member.name]);
-
 /** @param {Member[]} members */
 export function sortMembers(members) {
-  return sortByKey(members, getMemberSortKey);
+  return sortByText(members, (member) => member.name);
 }
 
 /** Returns picker options for the active members, and for any inactive ones in `selectedIds`. */

@@ -1,5 +1,5 @@
 import { getSearchTerms, normalizeSearchText } from '@truckside/domain/search';
-import { memoizeByReference } from './collections';
+import { memoizeByReference, sortByKey } from './collections';
 
 /** Returns `getSearchText(record)`, the normalized text of the values that `getValues(record)` lists. */
 export function defineSearchText(getValues) {
@@ -13,4 +13,9 @@ export function filterByQuery(items, query, getSearchText) {
     const searchText = getSearchText(item);
     return terms.every((term) => searchText.includes(term));
   });
+}
+
+/** Returns a copy of `items` in alphabetical order of `getText(item)`, ignoring case and accents. */
+export function sortByText(items, getText) {
+  return sortByKey(items, (item) => normalizeSearchText(getText(item) ?? ''));
 }

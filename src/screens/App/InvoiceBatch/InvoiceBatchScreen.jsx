@@ -14,11 +14,11 @@ import { useSelection } from '@hooks/useSelection';
 import { useToday } from '@hooks/useToday';
 import { createInvoiceBatch, fetchInvoiceBatchPreview } from '@repositories/invoiceBatches';
 import { spacing } from '@themes/metrics';
-import { sortByKey } from '@utils/collections';
 import { showSuccessToast } from '@utils/toasts';
 import ExcludedWorkOrderRow from './ExcludedWorkOrderRow';
 import InvoiceBatchHeader from './InvoiceBatchHeader';
 import InvoicePreviewRow from './InvoicePreviewRow';
+import { sortByText } from '@utils/search';
 
 export default function InvoiceBatchScreen({ navigation }) {
   const { t } = useTranslation('invoiceBatch');
@@ -29,7 +29,7 @@ export default function InvoiceBatchScreen({ navigation }) {
   const { preview, error, retry } = usePeriodPreview(fetchInvoiceBatchPreview, period);
   const { selectedIds: omittedClientIds, toggleIds: toggleClientIds } = useSelection();
 
-  const invoices = sortByKey(preview?.invoices ?? [], ({ clientId }) => clientsById.get(clientId)?.name.toLowerCase());
+  const invoices = sortByText(preview?.invoices ?? [], ({ clientId }) => clientsById.get(clientId)?.name);
   const selectedInvoices = invoices.filter(({ clientId }) => !omittedClientIds.has(clientId));
 
   const [createInvoices, isCreating] = useAsyncAction(async () => {

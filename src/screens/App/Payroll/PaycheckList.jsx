@@ -17,9 +17,10 @@ import { useRecords, useRecordsById } from '@hooks/useRecords';
 import { selectIssuedPaychecks } from '@repositories/payroll';
 import { sortByKey } from '@utils/collections';
 import { joinDetails } from '@utils/text';
+import { sortByText } from '@utils/search';
 
 function buildRows(paychecks, membersById) {
-  const paychecksByName = sortByKey(paychecks, (paycheck) => membersById.get(paycheck.memberId)?.name);
+  const paychecksByName = sortByText(paychecks, (paycheck) => membersById.get(paycheck.memberId)?.name);
   const sortedPaychecks = sortByKey(paychecksByName, (paycheck) => paycheck.payDate, { isDescending: true });
   return [...groupByKey(sortedPaychecks, (paycheck) => paycheck.payDate)].flatMap(([payDate, datePaychecks]) => [
     { id: payDate, payDate, totalNet: sumAmounts(selectIssuedPaychecks(datePaychecks).map(({ net }) => net)) },

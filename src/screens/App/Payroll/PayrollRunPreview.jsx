@@ -8,9 +8,9 @@ import SectionCard from '@components/molecules/SectionCard';
 import ValueRow from '@components/molecules/ValueRow';
 import { useFormatter } from '@context/FormatterContext';
 import { useRecordsById } from '@hooks/useRecords';
-import { sortByKey } from '@utils/collections';
 import { joinDetails } from '@utils/text';
 import PaycheckBreakdown from './PaycheckBreakdown';
+import { sortByText } from '@utils/search';
 
 function PaycheckPreview({ member, paycheck }) {
   const { t } = useTranslation('payroll');
@@ -45,7 +45,7 @@ export default function PayrollRunPreview({ paychecks }) {
 
   return (
     <>
-      {sortByKey(paychecks, ({ memberId }) => membersById.get(memberId)?.name).map((paycheck) => (
+      {sortByText(paychecks, ({ memberId }) => membersById.get(memberId)?.name).map((paycheck) => (
         <PaycheckPreview key={paycheck.memberId} member={membersById.get(paycheck.memberId)} paycheck={paycheck} />
       ))}
       <SectionCard>
