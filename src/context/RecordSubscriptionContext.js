@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, use } from 'react';
 import { useWorkspace } from './SessionContext';
 
 export const RecordSubscriptionContext = createContext(null);
@@ -6,5 +6,5 @@ export const RecordSubscriptionContext = createContext(null);
 /** Returns the `subscribe(listener)` function for changes to the records. */
 export function useRecordSubscription() {
   const { view } = useWorkspace();
-  return useContext(RecordSubscriptionContext) ?? view.subscribe;
+  return use(RecordSubscriptionContext) ?? view.subscribe;
 }

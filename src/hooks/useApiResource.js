@@ -20,9 +20,9 @@ export function useApiResource(api, url, { debounceMilliseconds = 0 } = {}) {
 
   useFocusEffect(
     useCallback(() => {
-      const timer = setTimeout(reload, debounceMilliseconds);
+      const timeoutId = setTimeout(reload, debounceMilliseconds);
       return () => {
-        clearTimeout(timer);
+        clearTimeout(timeoutId);
         abortControllerRef.current?.abort();
       };
     }, [reload, debounceMilliseconds]),

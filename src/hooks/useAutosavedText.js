@@ -4,7 +4,7 @@ import { showErrorToast } from '@utils/toasts';
 
 const AUTOSAVE_DELAY_MILLISECONDS = 3_000;
 
-/** Returns text input props that call `saveText` after a pause, on blur, on unmount and when the app is left. */
+/** Returns text input props that call `saveText` after a delay, on blur, on unmount and on an AppState change. */
 export function useAutosavedText(savedText, saveText) {
   const [draftText, setDraftText] = useState(null);
   const unsavedTextRef = useRef(null);

@@ -44,7 +44,7 @@ export function usePhotoPicker({
     if (await requestConfirmation(confirmation)) openSettings();
   }
 
-  const [pickFrom, isPicking] = useAsyncAction(async (pickPhotos) => {
+  const [pickFromSource, isPicking] = useAsyncAction(async (pickPhotos) => {
     const photos = await runPicker(pickPhotos);
     if (photos.length > 0) await onPick(photos);
   }, handlePickerError);
@@ -55,7 +55,7 @@ export function usePhotoPicker({
     { icon: 'camera-outline', label: t('takePhoto'), pickFiles: photoPicker.takePhoto },
     { icon: 'image-multiple-outline', label: t('chooseFromLibrary'), pickFiles: choosePhotos },
   ];
-  const items = sources.map(({ pickFiles, ...item }) => ({ ...item, onPress: () => pickFrom(pickFiles) }));
+  const items = sources.map(({ pickFiles, ...item }) => ({ ...item, onPress: () => pickFromSource(pickFiles) }));
   const pickerSheet = isSheetOpen && <ActionSheet items={items} onDismiss={() => setIsSheetOpen(false)} />;
   return { openPicker: () => setIsSheetOpen(true), isPicking, pickerSheet };
 }

@@ -4,7 +4,7 @@ import { useMutations } from './useSyncStatus';
 
 const SLOW_THRESHOLD_MILLISECONDS = 10_000;
 
-/** Counts the pending uploads once they take a while, so that a quick one does not flash a banner and shift the screen. */
+/** Counts the pending uploads after SLOW_THRESHOLD_MILLISECONDS, so that a fast upload causes no layout shift. */
 export function useSlowUploadCount() {
   const uploadCount = useMutations('pending').filter(isUploadMutation).length;
   const hasUploads = uploadCount > 0;

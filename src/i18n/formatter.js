@@ -15,6 +15,7 @@ const NO_BREAK_SPACE = '\u00A0';
 export function createFormatter({ language, country, timeZone, currency, uses24HourClock }) {
   const t = i18n.getFixedT(language);
   const locale = DATE_LOCALES[language];
+  const numberLocale = `${language}-${country}`;
   const timePattern = uses24HourClock ? 'HH:mm' : `h:mm${NO_BREAK_SPACE}a`;
   const moneyOptions = {
     style: 'currency',
@@ -24,15 +25,15 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     minimumFractionDigits: 2,
     maximumFractionDigits: 2,
   };
-  const moneyFormat = new Intl.NumberFormat(`${language}-${country}`, moneyOptions);
-  const roundedMoneyFormat = new Intl.NumberFormat(`${language}-${country}`, {
+  const moneyFormat = new Intl.NumberFormat(numberLocale, moneyOptions);
+  const roundedMoneyFormat = new Intl.NumberFormat(numberLocale, {
     ...moneyOptions,
     minimumFractionDigits: 0,
     maximumFractionDigits: 0,
   });
-  const rateFormat = new Intl.NumberFormat(`${language}-${country}`, { ...moneyOptions, maximumFractionDigits: 4 });
-  const decimalFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 6 });
-  const fileSizeFormat = new Intl.NumberFormat(`${language}-${country}`, { maximumFractionDigits: 1 });
+  const rateFormat = new Intl.NumberFormat(numberLocale, { ...moneyOptions, maximumFractionDigits: 4 });
+  const decimalFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 6 });
+  const fileSizeFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 1 });
 
   const getDate = (instant) => getDateInZone(instant, timeZone);
   /** Formats a wall-clock time given as HH:mm. */

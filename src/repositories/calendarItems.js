@@ -29,7 +29,6 @@ function listEventItems(events, range, timeZone) {
   return events.flatMap((record) => {
     const { id, start, end, memberIds } = record;
     const item = { id, type: record.workOrderId ? 'workOrderEvent' : 'event', record, start, end, memberIds };
-    // Time zone conversion is too slow to run on every record, and only a series needs it.
     if (record.repeat === 'none') return doIntervalsOverlap(item, range) ? [item] : [];
     return listOccurrences(record, range, timeZone).map((occurrence) => ({
       ...item,

@@ -32,6 +32,7 @@ function applyClockMutation(draft, mutation) {
   if (findClockActionConflict(timeEntry, action)) return;
 
   const nextTimeEntry = { corrections: [], ...applyClockAction(timeEntry, action), isUnderReview };
+  // A held action has no location yet, which must not add the flag no_location.
   if (mutation.isHeld) Object.assign(nextTimeEntry, { isLocating: true, flags: timeEntry?.flags ?? [] });
 
   if (isUnderReview && nextTimeEntry.clockOut) draft.removeRecord('timeEntries', action.timeEntryId);
@@ -104,7 +105,7 @@ export function saveTimeEntryNote(workspace, timeEntry, note) {
   return enqueueClockAction(workspace, { ...buildEntryAction(timeEntry, 'set_note', new Date().toISOString()), note });
 }
 
-/** Removes the rejected actions that the office has accepted. A kept clock-in could restart its clock later. */
+/** Removes the rejected actions that the office has accepted. A clock-in left in the queue could reopen its entry. */
 export function discardAcceptedClockActions({ queue, view }) {
   function isAccepted({ recordId, payload }) {
     const review = view.getRecord('timeEntryReviews', recordId);

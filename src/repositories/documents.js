@@ -32,7 +32,7 @@ export function listFolders(documents) {
   return sortByText(folders, ({ folder }) => folder);
 }
 
-/** Returns the error code of a picked file that the server would refuse, which spares the user a futile upload. */
+/** Returns the error code of a picked file that the server would refuse, so that it is not uploaded. */
 export function findDocumentFileErrorCode({ mime, sizeBytes }) {
   if (!DOCUMENT_MIME_TYPES.includes(mime)) return 'unsupported_file_type';
   return sizeBytes > MAX_DOCUMENT_BYTES ? 'document_too_large' : undefined;

@@ -11,7 +11,7 @@ function getGroupKey(mutation) {
   return mutation.id;
 }
 
-/** Groups the clock actions of each time entry, and the uploads of each owner. Other mutations stand alone. */
+/** Groups the clock actions of each time entry, and the uploads of each owner. Any other mutation is its own group. */
 export function groupMutations(mutations) {
   return [...groupByKey(mutations, getGroupKey).values()];
 }
@@ -40,7 +40,7 @@ export async function discardMutations(workspace, mutations) {
   const mutationIds = mutations.map((mutation) => mutation.id);
   await workspace.queue.removeMutations(mutationIds);
   await discardUploads(workspace, ({ id }) => mutationIds.includes(id));
-  // A document is useless without its file.
+  // A document whose only upload is discarded would never get a mediaId.
   for (const { payload } of mutations.filter(isUploadMutation)) {
     const document = workspace.view.getRecord('documents', payload.ownerId);
     if (document && !document.mediaId) await deleteDocument(workspace, document);

@@ -25,7 +25,7 @@ export const getFinancialDocSearchText = defineSearchText(({ number, title, addr
   address,
 ]);
 
-export function sortNewestFirst(financialDocs) {
+export function sortDocsNewestFirst(financialDocs) {
   return sortByKey(financialDocs, ({ createdAt, id }) => createdAt + id, { isDescending: true });
 }
 

@@ -1,6 +1,6 @@
 import { filterByQuery } from '@utils/search';
 import { getClientSearchText, getSearchTextWithClient, sortClients } from './clients';
-import { getFinancialDocSearchText, sortNewestFirst } from './financialDocs';
+import { getFinancialDocSearchText, sortDocsNewestFirst } from './financialDocs';
 import { getWorkOrderSearchText, sortWorkOrders } from './workOrders';
 
 /** Groups and sorts the records with their search texts, so that a keystroke only filters them. */
@@ -8,7 +8,10 @@ export function buildSearchIndex({ clientsById, workOrders, financialDocs }) {
   const indexWithClients = (records, getSearchText) =>
     records.map((record) => ({ record, text: getSearchTextWithClient(record, getSearchText, clientsById) }));
   const indexDocs = (docType) =>
-    indexWithClients(sortNewestFirst(financialDocs.filter(({ type }) => type === docType)), getFinancialDocSearchText);
+    indexWithClients(
+      sortDocsNewestFirst(financialDocs.filter(({ type }) => type === docType)),
+      getFinancialDocSearchText,
+    );
 
   return {
     clients: sortClients([...clientsById.values()]).map((record) => ({ record, text: getClientSearchText(record) })),

@@ -7,7 +7,7 @@
  * @param {string} options.path The entity's REST collection.
  * @param {string} [options.namespace]
  * @param {object} [options.defaults] Fields that the server adds to a new record.
- * @param {string[]} options.contentFields
+ * @param {string[]} [options.contentFields]
  * @param {(record: object) => string} options.getLabel
  */
 export function defineRecordMutations({ entityName, path, namespace = entityName, defaults, contentFields, getLabel }) {

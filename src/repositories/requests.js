@@ -5,7 +5,7 @@ import { defineSearchText } from '@utils/search';
 import { defineRecordMutations } from './recordMutations';
 
 const MAX_TITLE_LENGTH = 60;
-// A stop within the first 12 characters usually ends a greeting or an abbreviation.
+// Punctuation within the first 12 characters usually ends a greeting or an abbreviation.
 const FIRST_SENTENCE_PATTERN = /^.{12,}?(?=[.!?](\s|$))|^.*/;
 
 const recordMutations = defineRecordMutations({

@@ -94,7 +94,7 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
     createCompany: (fields) => requestMembership('/companies', fields),
     acceptInvite: (inviteCode) => requestMembership('/invites/accept', { inviteCode }),
 
-    /** Picks up a company that the user joined on another phone, or in a request whose response was lost. */
+    /** Loads a company that the user joined on another phone, or in a request whose response was lost. */
     async refreshMembership() {
       const { session } = getValue();
       const account = await sendAuthenticatedRequest({ url: '/me' });

@@ -15,9 +15,10 @@ import { createObservable } from '@utils/observable';
  * @property {string} createdAt
  * @property {'pending' | 'sent' | 'failed'} status
  * @property {{ status?: number, code: string }} [failure]
+ * @property {boolean} [isHeld] In memory only; see `addMutation`.
  */
 
-/** Tells whether the user set `mutation` aside after repeated 500s, so the server neither applied nor refused it. */
+/** Tells whether the user skipped `mutation` after repeated 500s, so the server neither applied nor refused it. */
 export function isSkippedMutation(mutation) {
   return mutation.failure?.status === 500;
 }

@@ -1,4 +1,4 @@
-export { groupByKey } from '@truckside/domain/collections';
+export { groupByKey, sumBy } from '@truckside/domain/collections';
 
 /** Returns a sorted copy of `items`. `getKey` returns a string or a number, and is called once per item. */
 export function sortByKey(items, getKey, { isDescending = false } = {}) {

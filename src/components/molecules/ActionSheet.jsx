@@ -9,7 +9,7 @@ import { useStyles } from '@hooks/useStyles';
 import { radii, spacing } from '@themes/metrics';
 import Overlay, { useMaxOverlayHeight } from './Overlay';
 
-/** Shown while mounted, within thumb reach. `items` are `{ icon, label, isDestructive, onPress }`. */
+/** A bottom sheet, shown while mounted. `items` are `{ icon, label, isDestructive, onPress }`. */
 export default function ActionSheet({ title, items, onDismiss }) {
   const { t } = useTranslation();
   const styles = useStyles(buildStyles);

@@ -6,7 +6,7 @@ import { spacing } from '@themes/metrics';
 import { isRefusal } from '@utils/errors';
 import EmptyState from './EmptyState';
 
-/** Stands in for content that has not arrived: a spinner, or `error` with a retry button. */
+/** The placeholder of content that is not loaded: a spinner, or `error` with a retry button. */
 export default function LoadState({ error, onRetry }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();

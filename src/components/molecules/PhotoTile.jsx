@@ -10,7 +10,7 @@ import { radii, spacing } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
 
 /** A square tile that shows a `Photo` and the state of its upload. */
-export default function PhotoTile({ photo, label, style, onPress }) {
+export default function PhotoTile({ photo, label, onPress }) {
   const { t } = useTranslation('sync');
   const { colors } = useAppearance();
   const styles = useStyles(buildStyles);
@@ -20,7 +20,7 @@ export default function PhotoTile({ photo, label, style, onPress }) {
   return (
     <Touchable
       aria-label={joinDetails(label, isPending && t('waiting'), uploadFailure && t('title'))}
-      style={[styles.tile, style]}
+      style={styles.tile}
       onPress={onPress}
     >
       <AppIcon name="image-outline" />

@@ -6,7 +6,7 @@ import { useStyles } from '@hooks/useStyles';
 import { spacing } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
 
-/** `accessory` stands at the right of the title. */
+/** `accessory` is rendered at the right of the title. */
 export default function SectionCard({ title, accessory, style, children }) {
   const styles = useStyles(buildStyles);
   return (

@@ -9,7 +9,7 @@ import { useSyncStatus } from '@hooks/useSyncStatus';
 import { spacing } from '@themes/metrics';
 import OlderRecordsFooter from './OlderRecordsFooter';
 
-const FLOATING_BUTTON_CLEARANCE = 88;
+const FLOATING_BUTTON_PADDING = 88;
 // In screen heights. FlatList's default of 21 renders about 100 rows when a list opens.
 const WINDOW_SIZE = 7;
 
@@ -35,7 +35,7 @@ export default function RecordList({ emptyState, query, olderRecords, ...listPro
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={useRefreshControl()}
-      contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() + FLOATING_BUTTON_CLEARANCE }]}
+      contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() + FLOATING_BUTTON_PADDING }]}
       ListEmptyComponent={renderPlaceholder()}
       ListFooterComponent={olderRecords && hasPulled ? <OlderRecordsFooter {...olderRecords} /> : null}
       {...listProps}

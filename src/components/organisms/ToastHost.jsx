@@ -9,7 +9,7 @@ import Row from '@components/atoms/Row';
 import { useStyles } from '@hooks/useStyles';
 import { radii, spacing } from '@themes/metrics';
 
-const ACTION_BAR_CLEARANCE = 100;
+const ACTION_BAR_OFFSET = 100;
 
 function ToastMessage({ icon, text, isVisible }) {
   const styles = useStyles(buildStyles);
@@ -39,12 +39,7 @@ export default function ToastHost() {
   // Toast's own `avoidKeyboard` works only on iOS.
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={styles.layer}>
-      <Toast
-        position="bottom"
-        avoidKeyboard={false}
-        bottomOffset={bottom + ACTION_BAR_CLEARANCE}
-        config={toastConfig}
-      />
+      <Toast position="bottom" avoidKeyboard={false} bottomOffset={bottom + ACTION_BAR_OFFSET} config={toastConfig} />
     </KeyboardStickyView>
   );
 }

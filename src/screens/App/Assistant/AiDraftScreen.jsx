@@ -18,7 +18,7 @@ import { useIsAdmin } from '@hooks/useMembership';
 import { useUpgradePrompt } from '@hooks/useUpgradePrompt';
 import { deleteAiDraft, saveAiDraftAsDocument, updateAiDraft } from '@repositories/aiDrafts';
 import { showErrorToast, showSuccessToast } from '@utils/toasts';
-import ReviewBanner from './ReviewBanner';
+import AiDraftBanner from './AiDraftBanner';
 
 function TextDraftEditor({ aiDraft, onDeleted }) {
   const { t } = useTranslation('assistant');
@@ -81,7 +81,7 @@ function TextDraftEditor({ aiDraft, onDeleted }) {
 
   return (
     <WorkspaceScreen title={docTypeName} menuItems={[deleteItem]}>
-      <ReviewBanner />
+      <AiDraftBanner />
       <ScrollContent footer={footer}>
         <SectionCard>
           <OutlinedInput label={t('common:fields.title')} maxLength={MAX_NAME_LENGTH} {...titleInput} />

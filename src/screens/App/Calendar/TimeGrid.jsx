@@ -1,3 +1,4 @@
+import { sumBy } from '@utils/collections';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
@@ -15,7 +16,7 @@ const HOURS = Array.from({ length: 24 }, (_, hour) => hour);
 const DEFAULT_FIRST_MINUTE = 7 * 60;
 const MIN_BLOCK_WIDTHS = { week: 84, day: 104 };
 
-const sumWidths = (days) => days.reduce((sum, day) => sum + day.width, 0);
+const sumWidths = (days) => sumBy(days, (day) => day.width);
 
 /** Blocks never get too narrow to read: busy days grow, and the grid scrolls sideways. */
 function assignWidths(days, minBlockWidth, availableWidth) {

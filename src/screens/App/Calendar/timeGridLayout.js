@@ -1,5 +1,4 @@
-import { convertToZonedTime, MINUTES_PER_DAY } from '@truckside/domain/dates';
-import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { getTimeInZone, MINUTES_PER_DAY } from '@truckside/domain/dates';
 import { sortByKey } from '@utils/collections';
 
 /** Shorter items are drawn this long, so that they can be read and tapped. */
@@ -9,10 +8,8 @@ const MIN_BLOCK_MINUTES = 30;
 export function getMinuteOfDay(instant, day, timeZone) {
   if (instant <= day.start) return 0;
   if (instant >= day.end) return MINUTES_PER_DAY;
-  // Time zone conversion is slow, and only a day with a daylight saving change needs it.
-  if (differenceInMinutes(day.end, day.start) === MINUTES_PER_DAY) return differenceInMinutes(instant, day.start);
-  const time = convertToZonedTime(instant, timeZone);
-  return time.getHours() * 60 + time.getMinutes();
+  const [hours, minutes] = getTimeInZone(instant, timeZone).split(':').map(Number);
+  return hours * 60 + minutes;
 }
 
 function buildBlock(item, day, timeZone) {

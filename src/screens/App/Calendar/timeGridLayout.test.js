@@ -12,7 +12,7 @@ function layOutTimes(...timeRanges) {
     .map((block) => [block.columnIndex, block.columnCount]);
 }
 
-test('overlapping items stand side by side, and a free column is reused', () => {
+test('overlapping items get separate columns, and a free column is reused', () => {
   expect(layOutTimes(['08:00', '10:00'], ['09:00', '12:00'], ['10:00', '11:00'])).toEqual([
     [0, 2],
     [1, 2],
@@ -24,7 +24,7 @@ test('an item that starts as the others end has the full width', () => {
   expect(layOutTimes(['08:00', '10:00'], ['09:00', '10:00'], ['10:00', '11:00']).at(-1)).toEqual([0, 1]);
 });
 
-test('an item stands at its wall-clock time on the day that daylight saving starts', () => {
+test('an item is positioned at its wall-clock time on the day that daylight saving starts', () => {
   const items = [{ start: '2027-03-14T13:00:00.000Z', end: '2027-03-14T14:00:00.000Z' }];
 
   const { blocks } = layOutDay({ ...getDayInterval('2027-03-14', 'America/New_York'), items }, 'America/New_York');

@@ -31,7 +31,7 @@ export default function RunningClockCard({ timeEntry, children }) {
 
   return (
     <SectionCard>
-      <View style={styles.face}>
+      <View style={styles.summary}>
         <StatusBadge tone={CLOCK_STATE_TONES[clockState]} label={joinDetails(t(`states.${clockState}`), typeLabel)} />
         <ElapsedTime
           adjustsFontSizeToFit
@@ -57,7 +57,7 @@ export default function RunningClockCard({ timeEntry, children }) {
 }
 
 const styles = StyleSheet.create({
-  face: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
+  summary: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
   digits: { fontSize: 56, lineHeight: 66 },
   details: { justifyContent: 'center' },
 });

@@ -11,7 +11,7 @@ import { useToday } from '@hooks/useToday';
 import { DATE_LOCALES } from '@i18n/formatter';
 import { useTimesheetWeek } from '@screens/App/Timesheets/useTimesheetWeek';
 import { spacing } from '@themes/metrics';
-import Tile from './Tile';
+import DashboardTile from './DashboardTile';
 import { useListOpener } from './useListOpener';
 
 function WorkOrdersTile({ workOrders }) {
@@ -19,7 +19,7 @@ function WorkOrdersTile({ workOrders }) {
   const navigation = useNavigation();
   const inProgressCount = workOrders.filter(({ status }) => status === 'in_progress').length;
   return (
-    <Tile
+    <DashboardTile
       color="workOrders"
       icon="clipboard-text-outline"
       value={workOrders.length}
@@ -38,7 +38,7 @@ function RequestsTile() {
   const [oldestInstant] = newRequests.map((request) => request.createdAt).sort();
   const age = oldestInstant && formatDistanceStrict(oldestInstant, now, { locale: DATE_LOCALES[i18n.language] });
   return (
-    <Tile
+    <DashboardTile
       color="requests"
       icon="inbox-arrow-down"
       value={newRequests.length}
@@ -57,7 +57,7 @@ function InvoicesTile() {
   const invoices = useRecords('financialDocs').filter(isUnpaidInvoice);
   const overdueCount = invoices.filter((invoice) => isOverdueInvoice(invoice, today)).length;
   return (
-    <Tile
+    <DashboardTile
       color="invoices"
       icon="cash-clock"
       value={formatRoundedMoney(sumUnpaidBalances(invoices))}
@@ -74,7 +74,7 @@ function HoursTile({ onClockCount }) {
   const { formatDecimal } = useFormatter();
   const milliseconds = sumWorkedMilliseconds(useTimesheetWeek().timeEntries, useCurrentTime());
   return (
-    <Tile
+    <DashboardTile
       color="hours"
       icon="timer-outline"
       value={formatDecimal(convertToHours(milliseconds))}

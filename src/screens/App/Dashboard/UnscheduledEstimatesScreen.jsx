@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
-import { sortNewestFirst } from '@repositories/financialDocs';
+import { sortDocsNewestFirst } from '@repositories/financialDocs';
 import FinancialDocCard from '@screens/App/FinancialDocs/FinancialDocCard';
 import { useUnscheduledEstimates } from './useUnscheduledEstimates';
 
 export default function UnscheduledEstimatesScreen() {
   const { t } = useTranslation('dashboard', { keyPrefix: 'views.unscheduledEstimates' });
-  const estimates = sortNewestFirst(useUnscheduledEstimates());
+  const estimates = sortDocsNewestFirst(useUnscheduledEstimates());
   return (
     <WorkspaceScreen title={t('title')}>
       <RecordList

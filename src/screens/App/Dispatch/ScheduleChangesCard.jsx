@@ -8,7 +8,7 @@ import { spacing } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
 import ScheduleChangeLabel from './ScheduleChangeLabel';
 
-// Few, so that the first job's Clock in button stays on the screen.
+// More rows would push the first work order's Clock in button off the screen.
 const COLLAPSED_COUNT = 2;
 
 export default function ScheduleChangesCard({ changes, onAcknowledge }) {

@@ -30,6 +30,7 @@ export function useScheduleChanges(dayStart) {
   );
 
   const isLoaded = hasPulled && seenSnapshot !== undefined;
+  // With no change to acknowledge, the snapshot follows the schedule, so that its `end` advances each day.
   if (isLoaded && changes.length === 0 && !isSameJson(seenSnapshot, currentSnapshot)) setSeenSnapshot(currentSnapshot);
 
   useEffect(() => {

@@ -13,7 +13,7 @@ import { useOlderRecords } from '@hooks/useOlderRecords';
 import { useRecords, useRecordsById } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { searchWithClients } from '@repositories/clients';
-import { getFinancialDocSearchText, sortNewestFirst } from '@repositories/financialDocs';
+import { getFinancialDocSearchText, sortDocsNewestFirst } from '@repositories/financialDocs';
 import { spacing } from '@themes/metrics';
 import { sortByKey } from '@utils/collections';
 import FinancialDocCard from './FinancialDocCard';
@@ -59,7 +59,7 @@ export default function FinancialDocList({ tab, query }) {
     );
     return isUnpaidInvoice({ type, status })
       ? sortByKey(tabDocs, ({ dueDate, createdAt }) => dueDate + createdAt)
-      : sortNewestFirst(tabDocs);
+      : sortDocsNewestFirst(tabDocs);
   }, [allDocs, name, type, status, today]);
   const listedDocs = searchWithClients(sortedDocs, query, getFinancialDocSearchText, useRecordsById('clients'));
 

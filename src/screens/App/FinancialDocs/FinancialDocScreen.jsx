@@ -10,7 +10,7 @@ import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { getFinancialDocName } from '@repositories/financialDocs';
 import PaymentsCard from './PaymentsCard';
-import SummaryCard from './SummaryCard';
+import FinancialDocSummaryCard from './FinancialDocSummaryCard';
 import { useFinancialDocActions } from './useFinancialDocActions';
 
 // The actions in the bottom bar, by type and status, with the main one last. The rest are in the menu.
@@ -52,7 +52,7 @@ function FinancialDocDetails({ financialDoc }) {
   return (
     <WorkspaceScreen title={getFinancialDocName(financialDoc)} actions={[actions.edit]} menuItems={menuItems}>
       <ScrollContent refreshControl={useRefreshControl()} footer={footer}>
-        <SummaryCard financialDoc={financialDoc} />
+        <FinancialDocSummaryCard financialDoc={financialDoc} />
         <FinancialDocLinesCard financialDoc={financialDoc} />
         {payments.length > 0 && <PaymentsCard invoice={financialDoc} />}
         {notes !== '' && (

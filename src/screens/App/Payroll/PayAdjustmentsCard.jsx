@@ -21,7 +21,7 @@ export default function PayAdjustmentsCard({ memberId }) {
     (adjustment) => adjustment.memberId === memberId && !adjustment.paycheckId,
   );
 
-  const confirmDelete = ({ id, reason }) =>
+  const confirmDeletion = ({ id, reason }) =>
     runAction({
       confirmation: {
         title: t('adjustment.deleteTitle'),
@@ -40,7 +40,7 @@ export default function PayAdjustmentsCard({ memberId }) {
           icon="plus-minus-variant"
           label={adjustment.reason}
           value={formatMoney(adjustment.amount)}
-          action={{ icon: 'delete-outline', label: t('common:delete'), onPress: () => confirmDelete(adjustment) }}
+          action={{ icon: 'delete-outline', label: t('common:delete'), onPress: () => confirmDeletion(adjustment) }}
         />
       ))}
       <AppButton

@@ -7,9 +7,9 @@ import { useWorkspace } from '@context/SessionContext';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { addChecklistItems } from '@repositories/checklists';
 import { showSuccessToast } from '@utils/toasts';
-import { itemLinesSchema } from './itemLines';
+import { itemTextsSchema } from './itemTextsSchema';
 
-const schema = object({ itemTexts: itemLinesSchema });
+const schema = object({ itemTexts: itemTextsSchema });
 
 export default function ChecklistItemsFormScreen({ navigation, route }) {
   const { t } = useTranslation('checklists');

@@ -11,9 +11,9 @@ import { useWorkOrderRecords } from '@hooks/useWorkOrderRecords';
 import { createChecklistTemplate, deleteChecklistTemplate, updateChecklistTemplate } from '@repositories/checklists';
 import { createRequiredTextSchema } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
-import { itemLinesSchema } from './itemLines';
+import { itemTextsSchema } from './itemTextsSchema';
 
-const schema = object({ name: createRequiredTextSchema(), itemTexts: itemLinesSchema });
+const schema = object({ name: createRequiredTextSchema(), itemTexts: itemTextsSchema });
 
 /** Edits `templateId`, or starts a new template, from the checklist of `workOrderId` if the route names one. */
 export default function ChecklistTemplateFormScreen({ navigation, route }) {

@@ -16,6 +16,7 @@ import { createTextSchema } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
 
 const timeOffSchema = object({
+  // DateRangePicker shows this error, so the test has no message.
   end: string().test((end, { parent }) => end >= parent.start),
   reason: createTextSchema(MAX_TEXT_LENGTH),
 });

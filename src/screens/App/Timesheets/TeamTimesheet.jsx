@@ -33,7 +33,7 @@ function MemberHoursRow({ member, timeEntries, onPress }) {
   );
 }
 
-// Such an entry may be years ahead, where nobody would page to, and it sends its member's clock-ins to review.
+// A future-dated entry may be years past the selected week, and it sends its member's clock-ins to review.
 function FutureEntryNotices() {
   const { t } = useTranslation('timesheets');
   const navigation = useNavigation();

@@ -4,7 +4,7 @@ import { useCurrentMember, useIsAdmin } from '@hooks/useMembership';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import WorkOrderBillingCard from '@screens/App/FinancialDocs/WorkOrderBillingCard';
 import CrewCard from './CrewCard';
-import JobCard from './JobCard';
+import WorkOrderSummaryCard from './WorkOrderSummaryCard';
 import NotesCard from './NotesCard';
 import StatusActionBar from './StatusActionBar';
 
@@ -18,7 +18,7 @@ export default function DetailsTab({ workOrder }) {
       refreshControl={useRefreshControl()}
       footer={canChangeStatus && <StatusActionBar workOrder={workOrder} />}
     >
-      <JobCard workOrder={workOrder} />
+      <WorkOrderSummaryCard workOrder={workOrder} />
       {isAdmin && <WorkOrderBillingCard workOrder={workOrder} />}
       <CrewCard workOrder={workOrder} />
       <NotesCard workOrder={workOrder} />

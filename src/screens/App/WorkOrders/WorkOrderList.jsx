@@ -38,7 +38,6 @@ export default function WorkOrderList({ status, query, memberId }) {
     loadsAutomatically: isClosedStatus && query !== '',
   });
 
-  // Dates are converted per rendered row, because time zone conversion is too slow to run on every record.
   function renderWorkOrder({ item, index }) {
     const date = getDateInZone(item.start, timeZone);
     const isFirstOfDay = index === 0 || getDateInZone(workOrders[index - 1].start, timeZone) !== date;

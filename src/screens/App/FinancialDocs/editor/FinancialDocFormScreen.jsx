@@ -12,7 +12,7 @@ import { useInitialRecord } from '@hooks/useInitialRecord';
 import { updateAiDraft } from '@repositories/aiDrafts';
 import { createFinancialDoc, updateFinancialDoc } from '@repositories/financialDocMutations';
 import { getFinancialDocName } from '@repositories/financialDocs';
-import ReviewBanner from '@screens/App/Assistant/ReviewBanner';
+import AiDraftBanner from '@screens/App/Assistant/AiDraftBanner';
 import { getNewDocFields } from '@screens/App/FinancialDocs/prefill';
 import { useFinancialDocSender } from '@screens/App/FinancialDocs/useFinancialDocSender';
 import { AppError } from '@utils/errors';
@@ -116,7 +116,7 @@ export default function FinancialDocFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={savedDoc ? getFinancialDocName(savedDoc) : t(`${type}.new`)}
-      banner={isDraft && isAiDrafted && <ReviewBanner />}
+      banner={isDraft && isAiDrafted && <AiDraftBanner />}
       initialValues={getFormValues(initialFields)}
       schema={financialDocSchema}
       validateValues={validateFormValues}

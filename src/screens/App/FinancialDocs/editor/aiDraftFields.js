@@ -7,11 +7,13 @@ import { isSameJson } from '@utils/collections';
  */
 export function mergeAiDraft(fields, aiDraft, initialLines = fields.lines) {
   const replaceableLines = [EMPTY_LINE, ...initialLines.filter((line) => line.unitPrice === '')];
-  const keptLines = fields.lines.filter((line) => !replaceableLines.some((candidate) => isSameJson(candidate, line)));
+  const retainedLines = fields.lines.filter(
+    (line) => !replaceableLines.some((candidate) => isSameJson(candidate, line)),
+  );
   return {
     ...fields,
     title: fields.title || aiDraft.title,
     notes: fields.notes || aiDraft.output,
-    lines: aiDraft.lines.length === 0 ? fields.lines : [...keptLines, ...aiDraft.lines],
+    lines: aiDraft.lines.length === 0 ? fields.lines : [...retainedLines, ...aiDraft.lines],
   };
 }

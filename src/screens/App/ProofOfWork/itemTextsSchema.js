@@ -11,7 +11,7 @@ function splitIntoLines(text = '') {
     .filter(Boolean);
 }
 
-export const itemLinesSchema = array()
+export const itemTextsSchema = array()
   .transform((value, input) => (Array.isArray(input) ? input : splitIntoLines(input)))
   .default([])
   .min(1, deferTranslation('validation.required'))

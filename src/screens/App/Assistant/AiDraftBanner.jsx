@@ -5,7 +5,7 @@ import NoticeBanner from '@components/molecules/NoticeBanner';
 import { useAppearance } from '@context/AppearanceContext';
 import { useCompany } from '@hooks/useMembership';
 
-export default function ReviewBanner() {
+export default function AiDraftBanner() {
   const { t } = useTranslation('assistant');
   const count = countRemainingAiMessages(useCompany());
   const textProps = { variant: 'label', color: useAppearance().colors.tones.warning.text };

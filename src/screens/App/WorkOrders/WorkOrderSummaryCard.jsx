@@ -13,7 +13,7 @@ import { useIsAdmin } from '@hooks/useMembership';
 import { useRecord } from '@hooks/useRecords';
 import SeriesRow from '@screens/App/Series/SeriesRow';
 
-export default function JobCard({ workOrder }) {
+export default function WorkOrderSummaryCard({ workOrder }) {
   const { t } = useTranslation('workOrders');
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();

@@ -36,7 +36,7 @@ function WorkOrderRow({ workOrderId }) {
   );
 }
 
-export default function SummaryCard({ financialDoc }) {
+export default function FinancialDocSummaryCard({ financialDoc }) {
   const { t } = useTranslation('financialDocs');
   const navigation = useNavigation();
   const { formatDate, formatDateTime, formatMoney } = useFormatter();

@@ -11,7 +11,7 @@ const MAX_HEADLINE_LENGTH = 6;
 const MAX_TITLE_LENGTH = 7;
 
 /** `color` is a key of the theme's `tiles`. */
-export default function Tile({ color, icon, value, label, detail, onPress }) {
+export default function DashboardTile({ color, icon, value, label, detail, onPress }) {
   const backgroundColor = useAppearance().colors.tiles[color];
   const valueLength = String(value).length;
   const variant = valueLength > MAX_HEADLINE_LENGTH ? 'title' : 'headline';
