@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createCalendarEvent } from '../../server/test/calendarFixtures';
-import { createCrew, createWorkOrder } from '../../server/test/fixtures';
+import { createWorkOrder } from '../../server/test/fixtures';
 import {
   expectNoText,
   expectServerItems,
@@ -15,17 +15,13 @@ import {
   typeText,
   waitForScreen,
 } from '../support/interactions';
-import { launchSignedIn } from '../support/testPhone';
-import { startTestServer } from '../support/testServer';
+import { launchAsCrewMember } from '../support/crew';
 
 /** The company is in New York, and has the work order "Irrigation repair" on Monday 2027-03-01. */
-async function openCalendar(viewerKey, prepareCrew) {
-  const server = await startTestServer();
-  const crew = await createCrew(server, { timeZone: 'America/New_York' });
-  await prepareCrew?.({ server, ...crew });
-  const phone = await launchSignedIn(server, crew[viewerKey]);
+async function openCalendar(memberKey, seedCompany) {
+  const setup = await launchAsCrewMember(memberKey, { companyFields: { timeZone: 'America/New_York' }, seedCompany });
   await openDrawerScreen('Calendar');
-  return { phone, ...crew };
+  return setup;
 }
 
 const addWeeklyMeeting = ({ owner }) => createCalendarEvent(owner, { repeat: 'weekly' });

@@ -12,12 +12,9 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
+import { launchAsCrewMember } from '../support/crew';
 
-async function launchAsHelper() {
-  const server = await startTestServer();
-  const crew = await createCrew(server);
-  return { server, ...crew, phone: await launchSignedIn(server, crew.helper) };
-}
+const launchAsHelper = () => launchAsCrewMember('helper');
 
 async function tapAtTimes(server, buttonNamesByTime) {
   for (const [time, buttonName] of Object.entries(buttonNamesByTime)) {
@@ -27,7 +24,7 @@ async function tapAtTimes(server, buttonNamesByTime) {
   }
 }
 
-function clockFullDay(server) {
+function recordFullDay(server) {
   return tapAtTimes(server, {
     '08:00': 'Clock in',
     '10:00': 'Start break',
@@ -101,7 +98,7 @@ describe('hours', () => {
   test('acceptance 6: 08:00 to 12:00 with a 30-minute break is 3.5 hours', async () => {
     const { server, owner } = await launchAsHelper();
 
-    await clockFullDay(server);
+    await recordFullDay(server);
 
     await expectText('3 h 30 min worked');
     await expectServerItems(owner, '/time-entries', [{ workedHours: '3.50' }]);
@@ -162,7 +159,7 @@ describe('offline', () => {
   test('a day clocked offline survives a restart and reaches the admin with its original times', async () => {
     const { server, owner, phone } = await launchAsHelper();
     await phone.network.setMode('offline');
-    await clockFullDay(server);
+    await recordFullDay(server);
     phone.launchApp();
     await expectText('No signal. 4 changes saved on this phone.');
 
@@ -179,7 +176,7 @@ describe('offline', () => {
     const { server, owner, workOrder, phone } = await launchAsHelper();
     await phone.network.setMode('offline');
     await owner.patch(`/work-orders/${workOrder.id}`, { helperIds: [] });
-    await clockFullDay(server);
+    await recordFullDay(server);
 
     await phone.network.setMode('online');
 
@@ -204,9 +201,7 @@ describe('offline', () => {
 });
 
 test('the lead completes a started work order from My day', async () => {
-  const server = await startTestServer();
-  const { owner, lead } = await createCrew(server);
-  await launchSignedIn(server, lead);
+  const { server, owner } = await launchAsCrewMember('lead');
   await tapAtTimes(server, { '08:00': 'Clock in', '12:00': 'Clock out' });
 
   await tapButton('Mark complete');

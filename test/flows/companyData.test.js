@@ -1,8 +1,9 @@
-import { waitFor } from '@testing-library/react-native';
 import { COMPANY_FIELDS, createAdmin, createCrew, createOwner } from '../../server/test/fixtures';
 import { expectNoText, expectText, openDrawerScreen, tapButton, typeText } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
+import { launchAsCrewMember } from '../support/crew';
+import { readSharedFile } from '../support/files';
 
 const DELETED_MESSAGE = 'The company was deleted, so its information was removed from this phone.';
 
@@ -26,10 +27,10 @@ test('the owner shares an archive of the company', async () => {
 
   await tapButton('Export everything');
 
-  await waitFor(() => expect(localFiles.shareFile).toHaveBeenCalled());
-  const [{ uri }] = localFiles.shareFile.mock.lastCall;
-  expect(uri).toContain(`/${owner.company.slug}-2027-03-01.zip`);
-  expect(localFiles.readBytes(uri).includes('spreadsheets/clients.csv')).toBe(true);
+  expect(await readSharedFile(phone)).toEqual({
+    name: 'archive-lawns-2027-03-01.zip',
+    text: expect.stringContaining('spreadsheets/clients.csv'),
+  });
 });
 
 test('a wrong name deletes nothing', async () => {
@@ -53,9 +54,7 @@ test('the owner deletes the company by typing its name', async () => {
 });
 
 test("a member's phone erases a deleted company, and can join another", async () => {
-  const server = await startTestServer();
-  const { owner, helper } = await createCrew(server);
-  const phone = await launchSignedIn(server, helper);
+  const { owner, helper, phone } = await launchAsCrewMember('helper');
   await phone.network.setMode('offline');
   await tapButton('Clock in');
   await owner.post('/company/delete', { companyName: COMPANY_FIELDS.name });

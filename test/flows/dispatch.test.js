@@ -15,18 +15,12 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
-
-async function launchCrewPhone(viewerKey, { prepareCrew, timeZone = 'UTC' } = {}) {
-  const server = await startTestServer();
-  const crew = await createCrew(server, { timeZone });
-  await prepareCrew?.(crew);
-  return { phone: await launchSignedIn(server, crew[viewerKey]), ...crew };
-}
+import { launchAsCrewMember } from '../support/crew';
 
 describe('dispatch', () => {
   test('moving 24 visits to tomorrow takes 4 taps, with a conflict', async () => {
-    const { owner } = await launchCrewPhone('owner', {
-      async prepareCrew({ owner: session, workOrder: { clientId } }) {
+    const { owner } = await launchAsCrewMember('owner', {
+      async seedCompany({ owner: session, workOrder: { clientId } }) {
         await runConcurrently(23, () => createWorkOrder(session, { clientId }));
         await createWorkOrder(session, { clientId, ...buildMorningInterval('2027-03-02') });
       },
@@ -45,8 +39,8 @@ describe('dispatch', () => {
   });
 
   test('a job that started on an earlier day shows its start date', async () => {
-    await launchCrewPhone('owner', {
-      prepareCrew: ({ owner }) =>
+    await launchAsCrewMember('owner', {
+      seedCompany: ({ owner }) =>
         createWorkOrder(owner, { start: '2027-02-28T22:00:00Z', end: '2027-03-01T06:00:00Z' }),
     });
 
@@ -56,7 +50,7 @@ describe('dispatch', () => {
   });
 
   test('a move made offline shows at once, and keeps its wall-clock time across daylight saving', async () => {
-    const { owner, phone } = await launchCrewPhone('owner', { timeZone: 'America/New_York' });
+    const { owner, phone } = await launchAsCrewMember('owner', { companyFields: { timeZone: 'America/New_York' } });
     await openDrawerScreen('Dispatch');
     await phone.network.setMode('offline');
 
@@ -70,8 +64,8 @@ describe('dispatch', () => {
   });
 
   test('replacing a helper with someone on time off warns before it saves', async () => {
-    const { owner, lead } = await launchCrewPhone('owner', {
-      async prepareCrew(crew) {
+    const { owner, lead } = await launchAsCrewMember('owner', {
+      async seedCompany(crew) {
         const request = await createTimeOffRequest(crew.owner, { start: '2027-03-01', end: '2027-03-01' });
         await crew.owner.post(`/time-off-requests/${request.id}/approve`);
       },
@@ -90,8 +84,8 @@ describe('dispatch', () => {
   });
 
   test('a reassignment can include the later visits of a series', async () => {
-    const { owner, helper } = await launchCrewPhone('owner', {
-      prepareCrew: (crew) =>
+    const { owner, helper } = await launchAsCrewMember('owner', {
+      seedCompany: (crew) =>
         createSeries(crew.owner, {
           start: '2027-03-01T14:00:00Z',
           end: '2027-03-01T15:00:00Z',
@@ -128,7 +122,7 @@ describe('dispatch', () => {
   });
 
   test('the work order form warns of a double booking', async () => {
-    await launchCrewPhone('owner', { prepareCrew: ({ owner }) => createWorkOrder(owner, { title: 'Mowing' }) });
+    await launchAsCrewMember('owner', { seedCompany: ({ owner }) => createWorkOrder(owner, { title: 'Mowing' }) });
     await openDrawerScreen('Dispatch');
     await tapButton(/Mowing/);
     await tapButton('Edit work order');
@@ -142,7 +136,7 @@ describe('dispatch', () => {
 
 describe('My day', () => {
   test('a move is marked across a restart, until it is acknowledged', async () => {
-    const { owner, workOrder, phone } = await launchCrewPhone('helper');
+    const { owner, workOrder, phone } = await launchAsCrewMember('helper');
     await expectText('Irrigation repair');
 
     await owner.patch(`/work-orders/${workOrder.id}`, buildMorningInterval('2027-03-02'));
@@ -154,7 +148,7 @@ describe('My day', () => {
   });
 
   test('a job that went to someone else is listed', async () => {
-    const { owner, workOrder } = await launchCrewPhone('helper');
+    const { owner, workOrder } = await launchAsCrewMember('helper');
     await expectText('Irrigation repair');
 
     await owner.patch(`/work-orders/${workOrder.id}`, { helperIds: [] });
@@ -163,7 +157,7 @@ describe('My day', () => {
   });
 
   test('On my way opens a prefilled text to the client', async () => {
-    const { phone } = await launchCrewPhone('lead');
+    const { phone } = await launchAsCrewMember('lead');
 
     await tapButton('On my way');
 

@@ -1,4 +1,3 @@
-import { screen } from '@testing-library/react-native';
 import { createEmployee, createOwner } from '../../server/test/fixtures';
 import {
   expectNoText,
@@ -9,10 +8,10 @@ import {
   tapControl,
   tapDialogButton,
   typeText,
-  waitForScreen,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
+import { readOpenedPdf } from '../support/files';
 
 const PDF_TEXT = '%PDF-1.4\n%%EOF\n';
 
@@ -34,13 +33,6 @@ async function uploadFile({ services }, { text = PDF_TEXT, ...fields } = {}) {
 async function tapDocumentAction(actionName) {
   await tapButton('Actions for Heat plan');
   await tapControl('menuitem', actionName);
-}
-
-function getOpenedPdfText({ pdfViewer, localFiles }) {
-  const uri = pdfViewer.PdfView
-    ? screen.UNSAFE_getByType(pdfViewer.PdfView).props.uri
-    : pdfViewer.openExternally.mock.lastCall[0];
-  return localFiles.readBytes(uri).toString();
 }
 
 test('a file is uploaded into a new folder, and follows when the folder is renamed', async () => {
@@ -82,7 +74,7 @@ test('a shared document that the crew downloaded opens offline after a restart',
   const crewPhone = await launchSignedIn(server, await createEmployee(owner));
   await openDrawerScreen('Documents');
   await tapButton(/^Heat plan/);
-  await waitForScreen(() => getOpenedPdfText(crewPhone.services));
+  await readOpenedPdf(crewPhone);
   crewPhone.services.pdfViewer.openExternally?.mockClear();
 
   await crewPhone.network.setMode('offline');
@@ -91,7 +83,7 @@ test('a shared document that the crew downloaded opens offline after a restart',
   await expectText('Saved on this phone');
   await tapButton(/^Heat plan/);
 
-  expect(await waitForScreen(() => getOpenedPdfText(crewPhone.services))).toBe(PDF_TEXT);
+  expect(await readOpenedPdf(crewPhone)).toBe(PDF_TEXT);
 });
 
 test('a deleted document leaves the list and frees its storage', async () => {

@@ -18,10 +18,10 @@ import {
 import { launchSignedIn } from '../support/testPhone';
 
 async function openSentEstimate() {
-  const { server, owner, clientId, launchOnList } = await setUpBilling();
+  const { server, owner, clientId, launchAtList } = await setUpBilling();
   const lines = [buildLine('18.50', { desc: 'Rotor head', qty: '2' })];
   const estimate = await createSentEstimate(owner, { clientId, title: 'Sprinklers', address: '9 Elm St', lines });
-  const phone = await launchOnList();
+  const phone = await launchAtList();
   await tapControl('radio', 'Estimates');
   await tapButton(/Estimate #1/);
   return { server, owner, estimate, phone };
@@ -188,9 +188,9 @@ test('a done work order with no estimate is invoiced by its hours', async () => 
 });
 
 test('a price list item is deleted without a question about its unsaved edit', async () => {
-  const { owner, launchOnList } = await setUpBilling();
+  const { owner, launchAtList } = await setUpBilling();
   await owner.post('/price-list-items', { name: 'Rotor head', unitPrice: '18.50' });
-  await launchOnList();
+  await launchAtList();
   await tapMenuItem('Price list');
   await tapButton(/Rotor head/);
   await typeText('Unit price', '20');

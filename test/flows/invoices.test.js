@@ -14,15 +14,16 @@ import {
   tapTab,
   typeText,
 } from '../support/interactions';
+import { readSharedFile } from '../support/files';
 
 test('acceptance 7: an invoice deleted on one phone stays deleted when an offline phone syncs its edit', async () => {
-  const { server, owner, clientId, launchOnList } = await setUpBilling();
+  const { server, owner, clientId, launchAtList } = await setUpBilling();
   await owner.patch('/invoice-settings', { nextInvoiceNumber: 12 });
   const { portalToken } = await createSentInvoice(owner, { clientId });
   const getPortalStatus = async () => (await server.fetchPath(`/portal/docs/${portalToken}`)).status;
   expect(await getPortalStatus()).toBe(200);
 
-  const phoneB = await launchOnList();
+  const phoneB = await launchAtList();
   await phoneB.network.setMode('offline');
   await tapButton(/Invoice #12/);
   await tapButton('Edit');
@@ -30,7 +31,7 @@ test('acceptance 7: an invoice deleted on one phone stays deleted when an offlin
   await tapButton('Save');
   await expectText('Waiting to send');
 
-  await launchOnList();
+  await launchAtList();
   await tapButton(/Invoice #12/);
   await tapMenuItem('Delete');
   await tapDialogButton('Delete');
@@ -52,8 +53,8 @@ test('acceptance 7: an invoice deleted on one phone stays deleted when an offlin
 });
 
 test('a draft of two lines of 1.5 × 33.33 totals 100.00 offline, and gets its number on reconnect', async () => {
-  const { owner, launchOnList } = await setUpBilling();
-  const phone = await launchOnList();
+  const { owner, launchAtList } = await setUpBilling();
+  const phone = await launchAtList();
   await phone.network.setMode('offline');
   await tapButton('New invoice');
   await selectOption('Client', /Harbor Dental/);
@@ -70,8 +71,8 @@ test('a draft of two lines of 1.5 × 33.33 totals 100.00 offline, and gets its n
 });
 
 test('Send by text saves a taxed invoice and opens the composer with its link', async () => {
-  const { owner, launchOnList } = await setUpBilling();
-  const { services } = await launchOnList();
+  const { owner, launchAtList } = await setUpBilling();
+  const { services } = await launchAtList();
   await tapButton('New invoice');
   await selectOption('Client', /Harbor Dental/);
   await addLine('Paver patio', '1', '8,180.00');
@@ -87,8 +88,8 @@ test('Send by text saves a taxed invoice and opens the composer with its link', 
 });
 
 test('a discount is a percentage until it is switched to an amount', async () => {
-  const { owner, launchOnList } = await setUpBilling();
-  await launchOnList();
+  const { owner, launchAtList } = await setUpBilling();
+  await launchAtList();
   await tapButton('New invoice');
   await selectOption('Client', /Harbor Dental/);
   await addLine('Mulch', '1', '250');
@@ -105,9 +106,9 @@ test('a discount is a percentage until it is switched to an amount', async () =>
 });
 
 test('a phone that cannot send texts shares the link', async () => {
-  const { owner, clientId, launchOnList } = await setUpBilling();
+  const { owner, clientId, launchAtList } = await setUpBilling();
   await createInvoice(owner, { clientId });
-  const { services } = await launchOnList();
+  const { services } = await launchAtList();
   services.sms.isAvailable.mockResolvedValue(false);
   await tapTab('Drafts');
   await tapButton(/Invoice #1/);
@@ -118,10 +119,10 @@ test('a phone that cannot send texts shares the link', async () => {
 });
 
 test('a link is not sent while the portal is off', async () => {
-  const { owner, clientId, launchOnList } = await setUpBilling();
+  const { owner, clientId, launchAtList } = await setUpBilling();
   await createSentInvoice(owner, { clientId });
   await owner.patch('/company', { portalEnabled: false });
-  const { services } = await launchOnList();
+  const { services } = await launchAtList();
   await tapButton(/Invoice #1/);
 
   await tapMenuItem('Send by text');
@@ -131,24 +132,22 @@ test('a link is not sent while the portal is off', async () => {
 });
 
 test('Share PDF issues a draft and shares its file', async () => {
-  const { owner, clientId, launchOnList } = await setUpBilling();
+  const { owner, clientId, launchAtList } = await setUpBilling();
   await createInvoice(owner, { clientId });
-  const { localFiles } = (await launchOnList()).services;
+  const phone = await launchAtList();
   await tapTab('Drafts');
   await tapButton(/Invoice #1/);
 
   await tapMenuItem('Share PDF');
 
-  await waitFor(() => expect(localFiles.shareFile).toHaveBeenCalled());
-  const [{ name, uri }] = localFiles.shareFile.mock.lastCall;
-  expect([name, localFiles.readBytes(uri).toString('latin1', 0, 4)]).toEqual(['Invoice 1.pdf', '%PDF']);
+  expect(await readSharedFile(phone)).toEqual({ name: 'Invoice 1.pdf', text: expect.stringMatching(/^%PDF/) });
   await expectServerItems(owner, '/financial-docs', [{ status: 'sent' }]);
 });
 
 test('a partial payment and Mark paid settle an invoice, and a reversal reopens it', async () => {
-  const { owner, clientId, launchOnList } = await setUpBilling();
+  const { owner, clientId, launchAtList } = await setUpBilling();
   await createSentInvoice(owner, { clientId });
-  await launchOnList();
+  await launchAtList();
   await tapButton(/Invoice #1/);
 
   await tapButton('Add payment');
@@ -167,12 +166,12 @@ test('a partial payment and Mark paid settle an invoice, and a reversal reopens 
 });
 
 test("the overdue list has only late invoices, and the client's balance has every unpaid one", async () => {
-  const { server, owner, clientId, launchOnList } = await setUpBilling();
+  const { server, owner, clientId, launchAtList } = await setUpBilling();
   await createSentInvoice(owner, { clientId, termsDays: 7, discount: '25' });
   await createSentInvoice(owner, { clientId, termsDays: 8 });
   await createInvoice(owner, { clientId });
   await server.setCurrentTime('2027-03-09T12:00:00Z');
-  await launchOnList();
+  await launchAtList();
 
   await tapButton('$75.00 is overdue');
 
@@ -183,8 +182,8 @@ test("the overdue list has only late invoices, and the client's balance has ever
 });
 
 test('invoice settings and the logo reach the server', async () => {
-  const { owner, launchOnList } = await setUpBilling();
-  await launchOnList();
+  const { owner, launchAtList } = await setUpBilling();
+  await launchAtList();
   await tapMenuItem('Invoice settings');
 
   await tapButton('Add logo');
@@ -207,10 +206,10 @@ test('invoice settings and the logo reach the server', async () => {
 });
 
 test('the text for a partly paid invoice states its balance', async () => {
-  const { owner, clientId, launchOnList } = await setUpBilling();
+  const { owner, clientId, launchAtList } = await setUpBilling();
   const { id } = await createSentInvoice(owner, { clientId });
   await owner.post(`/financial-docs/${id}/payments`, { amount: '40.00' });
-  const { services } = await launchOnList();
+  const { services } = await launchAtList();
   await tapButton(/Invoice #1/);
 
   await tapMenuItem('Send by text');

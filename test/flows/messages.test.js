@@ -1,5 +1,4 @@
 import { screen, within } from '@testing-library/react-native';
-import { createCrew } from '../../server/test/fixtures';
 import {
   expectNoText,
   expectServerItems,
@@ -12,19 +11,11 @@ import {
   waitForScreen,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
-import { startTestServer } from '../support/testServer';
+import { launchAsCrewMember } from '../support/crew';
 
 const COMPANY_THREAD_PATH = '/messages?threadId=company';
 
-async function setUpCrew() {
-  const server = await startTestServer();
-  return { server, ...(await createCrew(server)) };
-}
-
-async function launchAsHelper() {
-  const setup = await setUpCrew();
-  return { ...setup, phone: await launchSignedIn(setup.server, setup.helper) };
-}
+const launchAsHelper = (seedCompany) => launchAsCrewMember('helper', { seedCompany });
 
 const postMessage = (session, text, fields) => session.post('/messages', { threadId: 'company', text, ...fields });
 const openThreadList = () => openDrawerScreen(/^Messages/);
@@ -128,11 +119,11 @@ test('typed text survives a restart', async () => {
 });
 
 test('messages older than the working set load on request', async () => {
-  const { server, owner, helper } = await setUpCrew();
-  await postMessage(owner, 'Welcome to the team');
-  await server.setCurrentTime('2027-05-01T08:00:00Z');
-  await postMessage(owner, 'Rain after 3');
-  await launchSignedIn(server, helper);
+  await launchAsHelper(async ({ server, owner }) => {
+    await postMessage(owner, 'Welcome to the team');
+    await server.setCurrentTime('2027-05-01T08:00:00Z');
+    await postMessage(owner, 'Rain after 3');
+  });
   await openCompanyThread();
 
   await tapButton('Show older');

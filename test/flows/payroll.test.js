@@ -18,7 +18,7 @@ import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
 
 /** The helper has one paycheck, of 40 hours at $100. */
-async function startCompany() {
+async function setUpCompany() {
   const server = await startTestServer();
   const crew = await createCrew(server, { weekStartsOn: 1 });
   const memberId = crew.helper.member.id;
@@ -35,7 +35,7 @@ async function openPayrollTab(server, owner, tabLabel) {
 }
 
 test('acceptance 8: a paycheck of 1,000 after a year-to-date gross of 4,000 shows 5,000', async () => {
-  const { server, owner, memberId } = await startCompany();
+  const { server, owner, memberId } = await setUpCompany();
   await addShopTime(owner, memberId, '2027-02-22', 10);
   await openPayrollTab(server, owner, 'Paychecks');
 
@@ -49,7 +49,7 @@ test('acceptance 8: a paycheck of 1,000 after a year-to-date gross of 4,000 show
 });
 
 test('the preview leads to an open entry, and includes it once it is closed', async () => {
-  const { server, owner, helper } = await startCompany();
+  const { server, owner, helper } = await setUpCompany();
   await createClockActionSender(helper, null)('clock_in', '2027-02-28T22:00:00Z', { entryType: 'shop' });
   await openPayrollTab(server, owner, 'Paychecks');
   await tapButton('Run payroll');
@@ -66,7 +66,7 @@ test('the preview leads to an open entry, and includes it once it is closed', as
 });
 
 test('a deduction, an opening balance and an adjustment reach the next paycheck', async () => {
-  const { server, owner, memberId } = await startCompany();
+  const { server, owner, memberId } = await setUpCompany();
   await addShopTime(owner, memberId, '2027-02-22', 10);
   await openPayrollTab(server, owner, 'Employees');
   for (const name of ['Dana Cole', 'Edit pay', 'Add deduction']) await tapButton(name);
@@ -87,7 +87,7 @@ test('a deduction, an opening balance and an adjustment reach the next paycheck'
 });
 
 test('a voided period is paid again under changed settings', async () => {
-  const { server, owner } = await startCompany();
+  const { server, owner } = await setUpCompany();
   await openPayrollTab(server, owner, 'Paychecks');
 
   await tapButton('Payroll settings');
@@ -102,7 +102,7 @@ test('a voided period is paid again under changed settings', async () => {
 });
 
 test('an employee sees only their own paycheck, and shares its pay stub', async () => {
-  const { server, owner, lead } = await startCompany();
+  const { server, owner, lead } = await setUpCompany();
   await addShopTime(owner, lead.member.id, '2027-02-22', 8);
   await runPayroll(owner, SECOND_PERIOD);
   const phone = await launchSignedIn(server, lead);

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { AppError } from '@utils/errors';
-import { createCrew } from '../../server/test/fixtures';
 import {
   expectServerItems,
   expectText,
@@ -13,7 +12,7 @@ import {
   waitForScreen,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
-import { startTestServer } from '../support/testServer';
+import { launchAsCrewMember } from '../support/crew';
 
 async function openWorkOrderTab(tabName) {
   await tapButton('Irrigation repair');
@@ -21,13 +20,11 @@ async function openWorkOrderTab(tabName) {
 }
 
 async function launchAtTab(tabName) {
-  const server = await startTestServer();
-  const crew = await createCrew(server);
-  const phone = await launchSignedIn(server, crew.helper);
+  const crew = await launchAsCrewMember('helper');
   await openWorkOrderTab(tabName);
   const expectServerPhotos = (photos) =>
     expectServerItems(crew.owner, `/media?ownerType=workOrder&ownerId=${crew.workOrder.id}`, photos);
-  return { ...crew, server, phone, expectServerPhotos };
+  return { ...crew, expectServerPhotos };
 }
 
 async function pickPhotos(buttonName, sourceName = 'Take a photo') {

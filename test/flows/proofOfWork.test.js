@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createInvoice } from '../../server/test/financialDocFixtures';
 import { createCrew } from '../../server/test/fixtures';
@@ -14,10 +14,10 @@ import {
   tapDialogButton,
   tapTab,
   typeText,
-  waitForScreen,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
+import { readOpenedPdf } from '../support/files';
 
 async function launchAtChecklist(memberKey, seedCompany = () => {}) {
   const server = await startTestServer();
@@ -169,16 +169,11 @@ test('a cleared signature is not saved', async () => {
 });
 
 test('the job report opens as a PDF', async () => {
-  const { pdfViewer, localFiles } = (await launchAtChecklist('lead')).phone.services;
+  const { phone } = await launchAtChecklist('lead');
 
   await tapButton('Job report');
 
-  const uri = await waitForScreen(() =>
-    pdfViewer.PdfView
-      ? screen.UNSAFE_getByType(pdfViewer.PdfView).props.uri
-      : pdfViewer.openExternally.mock.lastCall[0],
-  );
-  expect(localFiles.readBytes(uri).toString()).toMatch(/^%PDF/);
+  expect(await readOpenedPdf(phone)).toMatch(/^%PDF/);
 });
 
 test('the job report says that it needs a connection', async () => {

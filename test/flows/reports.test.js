@@ -15,6 +15,7 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
+import { readSharedFile } from '../support/files';
 
 let server;
 let owner;
@@ -23,17 +24,11 @@ beforeEach(async () => {
   owner = await createOwner(server);
 });
 
-async function launchOnTab(tabLabel) {
+async function launchAtTab(tabLabel) {
   const phone = await launchSignedIn(server, owner);
   await openDrawerScreen('Activity & reports');
   await tapTab(tabLabel);
   return phone;
-}
-
-async function readSharedFile({ services: { localFiles } }) {
-  await waitFor(() => expect(localFiles.shareFile).toHaveBeenCalled());
-  const [{ uri, name }] = localFiles.shareFile.mock.lastCall;
-  return { name, text: localFiles.readBytes(uri).toString() };
 }
 
 test('activity is filtered by type and date, and a row opens its record', async () => {
@@ -41,7 +36,7 @@ test('activity is filtered by type and date, and a row opens its record', async 
   await server.setCurrentTime('2027-03-02T09:00:00Z');
   await createWorkOrder(owner, { title: 'Hedges', notes: 'Gate code 4411' });
   await createSentInvoice(owner);
-  await launchOnTab('Activity');
+  await launchAtTab('Activity');
   await expectText('Invoice issued');
 
   await selectOption('Type', 'Work orders');
@@ -57,7 +52,7 @@ test('a generated visit is not attributed to the client portal', async () => {
   await createSeries(owner);
   await server.setCurrentTime('2027-03-08T06:00:00Z');
 
-  await launchOnTab('Activity');
+  await launchAtTab('Activity');
 
   await expectText(/Automatic$/);
   await expectNoText(/· Client portal$/);
@@ -66,7 +61,7 @@ test('a generated visit is not attributed to the client portal', async () => {
 test('older activity is added below the first page', async () => {
   const { id } = await createWorkOrder(owner);
   for (let index = 0; index < 50; index += 1) await owner.patch(`/work-orders/${id}`, { title: `Visit ${index}` });
-  await launchOnTab('Activity');
+  await launchAtTab('Activity');
 
   await tapButton('Show older');
 
@@ -79,7 +74,7 @@ test('reports need a connection, and load on retry', async () => {
   const { id } = await createSentInvoice(owner, { taxRate: '0.08' });
   await owner.post(`/financial-docs/${id}/payments`, { amount: '27.00' });
   await addShopTime(owner, owner.member.id, '2027-02-16', 2.75);
-  const phone = await launchOnTab('Activity');
+  const phone = await launchAtTab('Activity');
   await phone.network.setMode('offline');
   await tapTab('Reports');
   await waitFor(() => expect(screen.getAllByLabelText('Try again')).toHaveLength(3));
@@ -99,7 +94,7 @@ test("job costs chart an invoiced job's revenue against its labor", async () => 
   await owner.post(`/work-orders/${id}/complete`);
   await createSentInvoice(owner, { clientId, workOrderIds: [id] });
 
-  await launchOnTab('Job costs');
+  await launchAtTab('Job costs');
 
   await expectText(/without the overtime premium/);
   expect(screen.getByTestId('report-chart', { includeHiddenElements: true })).toBeOnTheScreen();
@@ -107,7 +102,7 @@ test("job costs chart an invoiced job's revenue against its labor", async () => 
 
 test('an export opens the share sheet, and an empty period says so', async () => {
   await createSentInvoice(owner);
-  const phone = await launchOnTab('Export');
+  const phone = await launchAtTab('Export');
 
   await tapButton('Payments');
   await expectText(/nothing to export on these dates/);
@@ -121,7 +116,7 @@ test('an export opens the share sheet, and an empty period says so', async () =>
 
 test('the Xero export remembers the account code', async () => {
   await createSentInvoice(owner, { taxRate: '0.08' });
-  const phone = await launchOnTab('Export');
+  const phone = await launchAtTab('Export');
 
   await tapButton('Xero');
   await typeText('Sales account code', '400');
@@ -136,7 +131,7 @@ test('the Xero export remembers the account code', async () => {
 test("invoices past QuickBooks' limit are offered as several files", async () => {
   const { id: clientId } = await createClient(owner);
   for (let index = 0; index < 101; index += 1) await createSentInvoice(owner, { clientId });
-  const phone = await launchOnTab('Export');
+  const phone = await launchAtTab('Export');
 
   await tapButton('QuickBooks Online');
   await expectText('QuickBooks takes 100 invoices at a time, so these are in 2 files. Import each one.');

@@ -17,10 +17,10 @@ import {
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
 
-async function launchOwnerPhone(prepareCompany) {
+async function launchOwnerPhone(seedCompany) {
   const server = await startTestServer();
   const owner = await createOwner(server);
-  await prepareCompany(owner, server);
+  await seedCompany(owner, server);
   return { owner, phone: await launchSignedIn(server, owner) };
 }
 

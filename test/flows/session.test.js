@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createCrew, createEmail } from '../../server/test/fixtures';
+import { createEmail } from '../../server/test/fixtures';
 import {
   expectServerItems,
   expectText,
@@ -9,8 +9,9 @@ import {
   tapDialogButton,
   typeText,
 } from '../support/interactions';
-import { createPhone, launchSignedIn } from '../support/testPhone';
+import { createPhone } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
+import { launchAsCrewMember } from '../support/crew';
 
 async function launchSignedOut() {
   const phone = await createPhone(await startTestServer());
@@ -18,11 +19,7 @@ async function launchSignedOut() {
   return phone;
 }
 
-async function launchAsHelper() {
-  const server = await startTestServer();
-  const crew = await createCrew(server);
-  return { server, ...crew, phone: await launchSignedIn(server, crew.helper) };
-}
+const launchAsHelper = () => launchAsCrewMember('helper');
 
 async function queueClockIn(phone) {
   await phone.network.setMode('offline');

@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createClockActionSender, createCrew, createEmployee } from '../../server/test/fixtures';
+import { createClockActionSender, createEmployee } from '../../server/test/fixtures';
 import {
   expectServerItems,
   expectText,
@@ -11,16 +11,12 @@ import {
   tapDialogButton,
   typeText,
 } from '../support/interactions';
-import { launchSignedIn } from '../support/testPhone';
-import { startTestServer } from '../support/testServer';
+import { launchAsCrewMember } from '../support/crew';
 
-async function openTeamSettings(prepareCrew) {
-  const server = await startTestServer();
-  const crew = await createCrew(server);
-  await prepareCrew?.(crew);
-  const phone = await launchSignedIn(server, crew.owner);
+async function openTeamSettings(seedCompany) {
+  const setup = await launchAsCrewMember('owner', { seedCompany });
   await openDrawerScreen('Team & settings');
-  return { server, phone, ...crew };
+  return setup;
 }
 
 async function fillRemainingSeats({ owner }) {
@@ -147,8 +143,7 @@ test("times follow the company's time zone after it is changed", async () => {
 });
 
 test("an employee's drawer has no clients or settings", async () => {
-  const server = await startTestServer();
-  await launchSignedIn(server, (await createCrew(server)).helper);
+  await launchAsCrewMember('helper');
 
   await tapButton('Open menu');
 

@@ -16,12 +16,12 @@ import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
 
 /** The helper, Dana Cole, has asked for March 1 and 2, and is on "Irrigation repair" on March 1. */
-async function launchWithRequest(viewerKey, { isApproved = false } = {}) {
+async function launchWithRequest(memberKey, { isApproved = false } = {}) {
   const server = await startTestServer();
   const crew = await createCrew(server);
   const request = await createTimeOffRequest(crew.helper);
   if (isApproved) await crew.owner.post(`/time-off-requests/${request.id}/approve`);
-  return { ...crew, request, phone: await launchSignedIn(server, crew[viewerKey]) };
+  return { ...crew, request, phone: await launchSignedIn(server, crew[memberKey]) };
 }
 
 test('a request made and edited offline reaches the server', async () => {

@@ -17,7 +17,7 @@ import {
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
 
-async function startCompany() {
+async function setUpCompany() {
   const server = await startTestServer();
   async function tapAtTime(time, buttonName, expectedText) {
     await server.setCurrentTime(time);
@@ -34,7 +34,7 @@ async function openTimesheets(server, owner) {
 
 describe('the office', () => {
   test('adds hours across midnight, with a break', async () => {
-    const { server, owner } = await startCompany();
+    const { server, owner } = await setUpCompany();
     await openTimesheets(server, owner);
     await tapButton('Previous week');
 
@@ -55,7 +55,7 @@ describe('the office', () => {
   });
 
   test('sees the date of each clock event in an entry across midnight', async () => {
-    const { server, owner, helper, workOrder } = await startCompany();
+    const { server, owner, helper, workOrder } = await setUpCompany();
     const sendClockAction = createClockActionSender(helper, workOrder.id);
     await sendClockAction('clock_in', '2027-02-26T22:00:00Z');
     await sendClockAction('clock_out', '2027-02-27T02:00:00Z');
@@ -67,7 +67,7 @@ describe('the office', () => {
   });
 
   test('corrects a clock-in, and the entry shows the original', async () => {
-    const { server, owner, helper } = await startCompany();
+    const { server, owner, helper } = await setUpCompany();
     await addShopTime(owner, helper.member.id, '2027-02-22', 4);
     await openTimesheets(server, owner);
     for (const name of ['Previous week', 'Dana Cole', 'Shop time · 4 h', 'Correct hours']) await tapButton(name);
@@ -81,7 +81,7 @@ describe('the office', () => {
   });
 
   test('accepts a review that has no clock-out, with the real finish time', async () => {
-    const { server, owner, helper, workOrder } = await startCompany();
+    const { server, owner, helper, workOrder } = await setUpCompany();
     await owner.delete(`/work-orders/${workOrder.id}`);
     await createClockActionSender(helper, workOrder.id)('clock_in', '02:00');
     await openTimesheets(server, owner);
@@ -98,7 +98,7 @@ describe('the office', () => {
   });
 
   test('reopens and accepts hours that were dismissed by mistake', async () => {
-    const { server, owner, helper } = await startCompany();
+    const { server, owner, helper } = await setUpCompany();
     const sendAction = createClockActionSender(helper, (await createWorkOrder(owner)).id);
     await sendAction('clock_in', '02:00');
     await sendAction('clock_out', '05:00');
@@ -115,7 +115,7 @@ describe('the office', () => {
   });
 
   test("sees who removed a person's only entry of the week, and why", async () => {
-    const { server, owner, helper } = await startCompany();
+    const { server, owner, helper } = await setUpCompany();
     const { id } = await addShopTime(owner, helper.member.id, '2027-02-22', 4);
     await owner.post(`/time-entries/${id}/remove`, { reason: 'Wrong person' });
     await openTimesheets(server, owner);
@@ -126,7 +126,7 @@ describe('the office', () => {
   });
 
   test('finds and removes a future-dated entry', async () => {
-    const { server, owner, helper, workOrder } = await startCompany();
+    const { server, owner, helper, workOrder } = await setUpCompany();
     await createClockActionSender(helper, workOrder.id)('clock_in', '2028-03-01T08:00:00Z');
     await openTimesheets(server, owner);
 
@@ -142,7 +142,7 @@ describe('the office', () => {
 
 describe('a helper taken off the job while offline', () => {
   async function clockInAfterRemoval() {
-    const company = await startCompany();
+    const company = await setUpCompany();
     const phone = await launchSignedIn(company.server, company.helper);
     await phone.network.setMode('offline');
     await company.owner.patch(`/work-orders/${company.workOrder.id}`, { helperIds: [] });
@@ -185,7 +185,7 @@ describe('a helper taken off the job while offline', () => {
 
 describe('the crew', () => {
   test('goes from the shop to a job with no gap in the hours', async () => {
-    const { server, owner, helper, workOrder, tapAtTime } = await startCompany();
+    const { server, owner, helper, workOrder, tapAtTime } = await setUpCompany();
     const nextWorkOrder = await createWorkOrder(owner, {
       title: 'Mowing',
       leadId: helper.member.id,
@@ -207,7 +207,7 @@ describe('the crew', () => {
   });
 
   test('settles a forgotten clock-out at the next clock-in', async () => {
-    const { server, owner, helper } = await startCompany();
+    const { server, owner, helper } = await setUpCompany();
     await createClockActionSender(helper, null)('clock_in', '2027-02-28T08:00:00Z', { entryType: 'shop' });
     await launchSignedIn(server, helper);
 

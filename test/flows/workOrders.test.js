@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { createCrew, createWorkOrder } from '../../server/test/fixtures';
+import { createWorkOrder } from '../../server/test/fixtures';
 import {
   expectNoText,
   expectServerItems,
@@ -13,16 +13,12 @@ import {
   tapTab,
   typeText,
 } from '../support/interactions';
-import { launchSignedIn } from '../support/testPhone';
-import { startTestServer } from '../support/testServer';
+import { launchAsCrewMember } from '../support/crew';
 
-async function openWorkOrderList(viewerKey, prepareCrew) {
-  const server = await startTestServer();
-  const crew = await createCrew(server);
-  await prepareCrew?.({ server, ...crew });
-  const phone = await launchSignedIn(server, crew[viewerKey]);
+async function openWorkOrderList(memberKey, seedCompany) {
+  const setup = await launchAsCrewMember(memberKey, { seedCompany });
   await openDrawerScreen('Work orders');
-  return { server, phone, ...crew };
+  return setup;
 }
 
 const addOwnersJob = ({ owner }) => createWorkOrder(owner, { title: 'Mowing' });

@@ -1,12 +1,10 @@
-import { configure, render, screen, waitFor } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
 import { Animated, FlatList, Modal, ScrollView, TextInput } from 'react-native';
 import App from '../../src/App';
 import { addCleanup } from './cleanup';
 import { tapButton } from './interactions';
 import { startTestNetwork } from './testNetwork';
 import { createTestServices } from './testServices';
-
-configure({ asyncUtilTimeout: 20_000 });
 
 // React Native loads components on first use. With a cold transform cache, that would use up the first test's timeout.
 beforeAll(() => {

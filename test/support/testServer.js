@@ -1,5 +1,9 @@
+import { configure } from '@testing-library/react-native';
 import { createApiSession } from '../../server/dev/apiSession';
 import { addCleanup } from './cleanup';
+
+// Most waits include requests to the server, for which the default of 1 second is too short.
+configure({ asyncUtilTimeout: 20_000 });
 
 // Only Date is faked: the app and the server talk over real sockets, which need real timers.
 const REAL_TIMER_APIS = [

@@ -1,7 +1,9 @@
 import { mutationTypes } from '@repositories/mutationTypes';
 import { openWorkspace } from '@sync/workspace';
+import { createOwner } from '../../server/test/fixtures';
 import { addCleanup } from './cleanup';
 import { startTestNetwork } from './testNetwork';
+import { startTestServer } from './testServer';
 import { createTestServices } from './testServices';
 
 /** Opens the app's sync code, with no screens, for an API `session`. `reopenWorkspace` simulates an app restart. */
@@ -26,4 +28,11 @@ export async function openTestWorkspace(server, session) {
 
   addCleanup(() => workspace.closeWorkspace());
   return { workspace: await reopenWorkspace(), network, services, listeners, reopenWorkspace };
+}
+
+/** Starts a server, and opens the workspace of a new company's `owner`. */
+export async function openOwnerWorkspace() {
+  const server = await startTestServer();
+  const owner = await createOwner(server);
+  return { owner, ...(await openTestWorkspace(server, owner)) };
 }

@@ -3,15 +3,8 @@ import { waitFor } from '@testing-library/react-native';
 import { getDraftStore } from '@repositories/messageDrafts';
 import { enqueueMessage, markThreadRead, subscribeToThread } from '@repositories/messages';
 import { listThreadMessages } from '@repositories/threads';
-import { createClient, createOwner } from '../../server/test/fixtures';
-import { startTestServer } from '../support/testServer';
-import { openTestWorkspace } from '../support/testWorkspace';
-
-async function openOwnerWorkspace() {
-  const server = await startTestServer();
-  const owner = await createOwner(server);
-  return { owner, ...(await openTestWorkspace(server, owner)) };
-}
+import { createClient } from '../../server/test/fixtures';
+import { openOwnerWorkspace } from '../support/testWorkspace';
 
 function reconnectSocket({ socket }) {
   socket.disconnect();
@@ -32,7 +25,7 @@ test("another phone's change arrives with no poll", async () => {
 
   const client = await createClient(owner);
 
-  await waitFor(() => expect(workspace.view.getRecord('clients', client.id)).toEqual(client), { timeout: 15_000 });
+  await waitFor(() => expect(workspace.view.getRecord('clients', client.id)).toEqual(client));
 });
 
 test.each([
@@ -58,7 +51,7 @@ test('a thread is joined again after a reconnect, and its frames show with no pu
 
   await owner.post('/messages', { threadId: 'company', text: 'Rain after 3' });
 
-  await waitFor(() => expect(listTexts(workspace)).toEqual(['Rain after 3']), { timeout: 15_000 });
+  await waitFor(() => expect(listTexts(workspace)).toEqual(['Rain after 3']));
 });
 
 test('a message refused on the socket keeps its text as a failed mutation', async () => {

@@ -2,16 +2,13 @@
 import { readFileSync } from 'node:fs';
 import { getMutationContent } from '@repositories/failedMutations';
 import { mutationTypes } from '@repositories/mutationTypes';
-import { createOwner } from '../../server/test/fixtures';
-import { startTestServer } from '../support/testServer';
-import { openTestWorkspace } from '../support/testWorkspace';
+import { openOwnerWorkspace } from '../support/testWorkspace';
 
 const FIXTURE_MEMBER_ID = '00000000-0000-4000-8000-000000000021';
 const fixtureLines = readFileSync(require.resolve('./queueV1.jsonl'), 'utf8').trim().split('\n');
 
 async function storeFixtureOffline() {
-  const server = await startTestServer();
-  const phone = await openTestWorkspace(server, await createOwner(server));
+  const phone = await openOwnerWorkspace();
   const { keyValueStorage, localFiles, photoPicker } = phone.services;
   const { memberId } = phone.workspace;
   await phone.network.setMode('offline');

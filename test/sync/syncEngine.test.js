@@ -2,15 +2,10 @@ import { createClient, updateClient } from '@repositories/clients';
 import { updateCompany } from '@repositories/company';
 import { retryMutations, skipBlockedMutation } from '@repositories/failedMutations';
 import { inviteMember } from '@repositories/members';
-import { createOwner } from '../../server/test/fixtures';
-import { startTestServer } from '../support/testServer';
-import { openTestWorkspace } from '../support/testWorkspace';
+import { openOwnerWorkspace } from '../support/testWorkspace';
 
-async function openOwnerWorkspace() {
-  const server = await startTestServer();
-  const owner = await createOwner(server);
-  const listServerNames = async (path = '/clients') => (await owner.get(path)).items.map((item) => item.name);
-  return { owner, listServerNames, ...(await openTestWorkspace(server, owner)) };
+async function listServerNames(owner, path = '/clients') {
+  return (await owner.get(path)).items.map((item) => item.name);
 }
 
 function createErrorResponse(status, code) {
@@ -37,7 +32,7 @@ test.each([
 });
 
 test('mutations keep their order across a restart', async () => {
-  const { workspace, network, reopenWorkspace, listServerNames } = await openOwnerWorkspace();
+  const { owner, workspace, network, reopenWorkspace } = await openOwnerWorkspace();
   await network.setMode('offline');
   const id = await createClient(workspace, { name: 'Name 0' });
   for (let index = 1; index <= 11; index += 1) await updateClient(workspace, { id }, { name: `Name ${index}` });
@@ -46,12 +41,12 @@ test('mutations keep their order across a restart', async () => {
   await network.setMode('online');
   await restartedWorkspace.engine.runSync();
 
-  expect(await listServerNames()).toEqual(['Name 11']);
+  expect(await listServerNames(owner)).toEqual(['Name 11']);
   expect(listStatuses(restartedWorkspace)).toEqual([]);
 });
 
 test('resending a create after a lost response does not restore the deleted record', async () => {
-  const { owner, workspace, network, listServerNames } = await openOwnerWorkspace();
+  const { owner, workspace, network } = await openOwnerWorkspace();
   await network.setMode('losesResponses');
   const id = await createClient(workspace, { name: 'Elm' });
   await workspace.engine.runSync();
@@ -61,22 +56,22 @@ test('resending a create after a lost response does not restore the deleted reco
   await workspace.engine.runSync();
 
   expect(workspace.view.getRecord('clients', id)).toBeUndefined();
-  expect(await listServerNames()).toEqual([]);
+  expect(await listServerNames(owner)).toEqual([]);
 });
 
 test('a refusal does not hold back later mutations', async () => {
-  const { workspace, listServerNames } = await openOwnerWorkspace();
+  const { owner, workspace } = await openOwnerWorkspace();
 
   await createClient(workspace, { name: '' });
   await createClient(workspace, { name: 'Elm' });
   await workspace.engine.runSync();
 
   expect(listStatuses(workspace)).toEqual(['failed']);
-  expect(await listServerNames()).toEqual(['Elm']);
+  expect(await listServerNames(owner)).toEqual(['Elm']);
 });
 
 test('a mutation set aside after repeated 500s can be retried', async () => {
-  const { workspace, network, listServerNames } = await openOwnerWorkspace();
+  const { owner, workspace, network } = await openOwnerWorkspace();
   await network.setMode(createErrorResponse(500, 'internal_error'));
   await createClient(workspace, { name: 'Elm' });
   for (let attempt = 0; attempt < 3; attempt += 1) await workspace.engine.runSync();
@@ -87,18 +82,18 @@ test('a mutation set aside after repeated 500s can be retried', async () => {
   await retryMutations(workspace, workspace.queue.getValue());
   await workspace.engine.runSync();
 
-  expect(await listServerNames()).toEqual(['Elm']);
+  expect(await listServerNames(owner)).toEqual(['Elm']);
 });
 
 test('retrying an online request after a lost response applies it once', async () => {
-  const { workspace, network, listServerNames } = await openOwnerWorkspace();
+  const { owner, workspace, network } = await openOwnerWorkspace();
   await network.setMode('losesResponses');
   await expect(inviteMember(workspace, { name: 'Sam' })).rejects.toMatchObject({ code: 'unreachable' });
 
   await network.setMode('online');
   await inviteMember(workspace, { name: 'Sam' });
 
-  expect(await listServerNames('/members')).toEqual(['Maya Ortiz', 'Sam']);
+  expect(await listServerNames(owner, '/members')).toEqual(['Maya Ortiz', 'Sam']);
 });
 
 test('an online request with a lost response is applied again when repeated after another one', async () => {

@@ -1,4 +1,3 @@
-import { configure } from '@testing-library/react-native';
 import { buildClockIn, buildEntryAction, recordClockActions } from '@repositories/clockActions';
 import { addDocument } from '@repositories/documents';
 import { attachFiles, deleteMedia, fetchMediaFile, listOwnerMedia, moveMedia } from '@repositories/media';
@@ -7,8 +6,6 @@ import { createClient, createCrew } from '../../server/test/fixtures';
 import { expectServerItems } from '../support/interactions';
 import { startTestServer } from '../support/testServer';
 import { openTestWorkspace } from '../support/testWorkspace';
-
-configure({ asyncUtilTimeout: 20_000 });
 
 async function openHelperWorkspace() {
   const server = await startTestServer();
