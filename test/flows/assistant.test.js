@@ -85,7 +85,9 @@ describe('quota', () => {
     await expectText('AI top-up');
     expect((await owner.get('/ai/drafts')).items).toEqual([]);
   });
+});
 
+describe('connection', () => {
   test('offline, the screen asks for a connection and keeps the prompt through a restart', async () => {
     const phone = await typePrompt('Office note', 'Order valves');
     await phone.network.setMode('offline');
@@ -112,9 +114,15 @@ describe('quota', () => {
 });
 
 describe('text drafts', () => {
+  test('an employee is offered only reports and office notes', async () => {
+    await typePrompt('Office note', 'Order valves', crew.helper);
+
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+    expect(screen.getByRole('radio', { name: /report/i })).toBeOnTheScreen();
+  });
+
   test("an employee's edit is shared, and kept after leaving the screen", async () => {
     const phone = await typePrompt('Office note', 'Order valves', crew.helper);
-    expect(screen.queryByText('Invoice')).toBeNull();
     await requestFirstDraft();
 
     await typeText('Text', 'Order 3 valves.');

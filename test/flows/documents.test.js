@@ -35,7 +35,7 @@ async function tapDocumentAction(actionName) {
   await tapControl('menuitem', actionName);
 }
 
-test('a file is uploaded into a new folder, and follows when the folder is renamed', async () => {
+test('a file uploaded into a new folder follows when the folder is renamed', async () => {
   const { owner, phone } = await launchAtDocuments();
 
   await tapButton('New folder');

@@ -46,7 +46,7 @@ test('acceptance 7: an invoice deleted on one phone stays deleted when an offlin
 
   await expectText('Nobody owes you anything');
   await expectNoText('Invoice #12');
-  await tapButton(/not sent|wasn't sent/i);
+  await tapButton('1 change was not sent.');
   await expectText(/Rotor head · 2 × 18.50/);
   await expectServerItems(owner, '/financial-docs', []);
   expect(await getPortalStatus()).toBe(404);
@@ -144,7 +144,7 @@ test('Share PDF issues a draft and shares its file', async () => {
   await expectServerItems(owner, '/financial-docs', [{ status: 'sent' }]);
 });
 
-test('a partial payment and Mark paid settle an invoice, and a reversal reopens it', async () => {
+test('a partial payment and Mark paid settle an invoice', async () => {
   const { owner, clientId, launchAtList } = await setUpBilling();
   await createSentInvoice(owner, { clientId });
   await launchAtList();
@@ -156,13 +156,22 @@ test('a partial payment and Mark paid settle an invoice, and a reversal reopens 
   await expectText('Partly paid');
   await tapButton('Mark paid');
   await tapControl('menuitem', 'Check');
-  await expectServerItems(owner, '/financial-docs', [{ status: 'paid' }]);
+  const expectedPayments = [{ amount: '70.00' }, { amount: '30.00', paymentMethod: 'check' }];
+  await expectServerItems(owner, '/financial-docs', [{ status: 'paid', payments: expectedPayments }]);
+});
+
+test('reversing a payment reopens a paid invoice', async () => {
+  const { owner, clientId, launchAtList } = await setUpBilling();
+  const { id } = await createSentInvoice(owner, { clientId });
+  for (const amount of ['70.00', '30.00']) await owner.post(`/financial-docs/${id}/payments`, { amount });
+  await launchAtList();
+  await tapTab('Paid');
+  await tapButton(/Invoice #1/);
+
   await tapButton('Reverse the payment of $70.00');
   await tapDialogButton('Reverse');
 
-  await expectServerItems(owner, '/financial-docs', [
-    { status: 'sent', payments: [{ amount: '30.00', paymentMethod: 'check' }] },
-  ]);
+  await expectServerItems(owner, '/financial-docs', [{ status: 'sent', payments: [{ amount: '30.00' }] }]);
 });
 
 test("the overdue list has only late invoices, and the client's balance has every unpaid one", async () => {
@@ -181,14 +190,23 @@ test("the overdue list has only late invoices, and the client's balance has ever
   await expectText('$175.00');
 });
 
-test('invoice settings and the logo reach the server', async () => {
+test('a logo reaches the server', async () => {
   const { owner, launchAtList } = await setUpBilling();
   await launchAtList();
   await tapMenuItem('Invoice settings');
 
   await tapButton('Add logo');
   await tapControl('menuitem', /library/i);
+
   await expectText('Change logo');
+  await expectServerItems(owner, `/media?ownerType=companyLogo&ownerId=${owner.company.id}`, [{ mime: 'image/png' }]);
+});
+
+test('invoice settings reach the server', async () => {
+  const { owner, launchAtList } = await setUpBilling();
+  await launchAtList();
+  await tapMenuItem('Invoice settings');
+
   await typeText('Tax rate (%)', '8.25');
   await selectOption('Due', 'On receipt');
   await typeText('Payment link', 'https://pay.example/cedar');
@@ -202,7 +220,6 @@ test('invoice settings and the logo reach the server', async () => {
     paymentLink: 'https://pay.example/cedar',
     nextInvoiceNumber: 500,
   });
-  await expectServerItems(owner, `/media?ownerType=companyLogo&ownerId=${owner.company.id}`, [{ mime: 'image/png' }]);
 });
 
 test('the text for a partly paid invoice states its balance', async () => {

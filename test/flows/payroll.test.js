@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { createClockActionSender, createCrew } from '../../server/test/fixtures';
 import { addShopTime, FIRST_PERIOD, runPayroll, SECOND_PERIOD } from '../../server/test/payrollFixtures';
 import {
@@ -16,6 +15,7 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
+import { readSharedFile } from '../support/files';
 
 /** The helper has one paycheck, of 40 hours at $100. */
 async function setUpCompany() {
@@ -101,19 +101,33 @@ test('a voided period is paid again under changed settings', async () => {
   expect(await runPayroll(owner, FIRST_PERIOD)).toMatchObject([{ gross: '4125.00', ytdGross: '4125.00' }]);
 });
 
-test('an employee sees only their own paycheck, and shares its pay stub', async () => {
-  const { server, owner, lead } = await setUpCompany();
-  await addShopTime(owner, lead.member.id, '2027-02-22', 8);
-  await runPayroll(owner, SECOND_PERIOD);
-  const phone = await launchSignedIn(server, lead);
-  await openDrawerScreen('Hours & pay');
-  await tapTab('Paychecks');
-  await expectText('$160.00');
-  await expectNoText('Dana Cole');
+describe('an employee', () => {
+  async function openOwnPaychecks() {
+    const { server, owner, lead } = await setUpCompany();
+    await addShopTime(owner, lead.member.id, '2027-02-22', 8);
+    await runPayroll(owner, SECOND_PERIOD);
+    const phone = await launchSignedIn(server, lead);
+    await openDrawerScreen('Hours & pay');
+    await tapTab('Paychecks');
+    return phone;
+  }
 
-  await tapButton('$160.00');
-  await tapButton('Share pay stub');
+  test('sees only their own paycheck', async () => {
+    await openOwnPaychecks();
 
-  const expectedFile = expect.objectContaining({ name: 'Pay stub 2027-03-01.pdf' });
-  await waitFor(() => expect(phone.services.localFiles.shareFile).toHaveBeenCalledWith(expectedFile));
+    await expectText('$160.00');
+    await expectNoText('$4,000.00');
+  });
+
+  test('shares a pay stub', async () => {
+    const phone = await openOwnPaychecks();
+
+    await tapButton('$160.00');
+    await tapButton('Share pay stub');
+
+    expect(await readSharedFile(phone)).toEqual({
+      name: 'Pay stub 2027-03-01.pdf',
+      text: expect.stringMatching(/^%PDF/),
+    });
+  });
 });

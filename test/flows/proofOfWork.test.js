@@ -98,7 +98,7 @@ test('a helper records a material offline and sees no price', async () => {
   await tapButton('Save');
 
   await expectText('× 2.5');
-  expectNoText(/42\.99/);
+  await expectNoText(/42\.99/);
   await phone.network.setMode('online');
   await expectServerRecords('/materials', [{ name: 'Zone valve', qty: '2.5' }]);
 });
@@ -131,7 +131,7 @@ test("the lead completes a job offline with the client's signature", async () =>
   await expectServerItems(owner, '/work-orders', [{ status: 'done' }]);
 });
 
-test('a job closed offline survives a restart and reaches the server whole', async () => {
+test('a job closed offline survives a restart with its checklist, material and signature', async () => {
   const { phone, owner, lead, expectServerRecords } = await launchAtChecklist('lead', (crew) =>
     createValveItem(crew.owner),
   );

@@ -31,10 +31,10 @@ async function launchAtTab(tabLabel) {
   return phone;
 }
 
-test('activity is filtered by type and date, and a row opens its record', async () => {
+test('activity is filtered by type and date', async () => {
   await createWorkOrder(owner, { title: 'Mowing' });
   await server.setCurrentTime('2027-03-02T09:00:00Z');
-  await createWorkOrder(owner, { title: 'Hedges', notes: 'Gate code 4411' });
+  await createWorkOrder(owner, { title: 'Hedges' });
   await createSentInvoice(owner);
   await launchAtTab('Activity');
   await expectText('Invoice issued');
@@ -43,7 +43,13 @@ test('activity is filtered by type and date, and a row opens its record', async 
   await selectOption('Dates', /^Today/);
   await expectText('#1002 Hedges');
   await expectNoText(/Invoice issued|Mowing/);
-  await tapButton('#1002 Hedges');
+});
+
+test('an activity row opens its record', async () => {
+  await createWorkOrder(owner, { title: 'Hedges', notes: 'Gate code 4411' });
+  await launchAtTab('Activity');
+
+  await tapButton('#1001 Hedges');
 
   await expectText('Gate code 4411');
 });
@@ -100,12 +106,18 @@ test("job costs chart an invoiced job's revenue against its labor", async () => 
   expect(screen.getByTestId('report-chart', { includeHiddenElements: true })).toBeOnTheScreen();
 });
 
-test('an export opens the share sheet, and an empty period says so', async () => {
+test('an export of an empty period says so', async () => {
+  await launchAtTab('Export');
+
+  await tapButton('Payments');
+
+  await expectText(/nothing to export on these dates/);
+});
+
+test('an export opens the share sheet', async () => {
   await createSentInvoice(owner);
   const phone = await launchAtTab('Export');
 
-  await tapButton('Payments');
-  await expectText(/nothing to export on these dates/);
   await tapButton('Invoices');
 
   expect(await readSharedFile(phone)).toEqual({

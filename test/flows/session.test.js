@@ -161,7 +161,7 @@ describe('account', () => {
     await expectText(/1 change hasn't been sent/);
   });
 
-  test('a clock-in that was set aside counts as unsent work', async () => {
+  test('a skipped clock-in counts as unsent work', async () => {
     const { phone } = await launchAsHelper();
     await queueClockIn(phone);
     const body = JSON.stringify({ error: { code: 'internal_error', message: 'Test failure' } });

@@ -59,7 +59,7 @@ test('resending a create after a lost response does not restore the deleted reco
   expect(await listServerNames(owner)).toEqual([]);
 });
 
-test('a refusal does not hold back later mutations', async () => {
+test('a refusal does not block later mutations', async () => {
   const { owner, workspace } = await openOwnerWorkspace();
 
   await createClient(workspace, { name: '' });
@@ -70,7 +70,7 @@ test('a refusal does not hold back later mutations', async () => {
   expect(await listServerNames(owner)).toEqual(['Elm']);
 });
 
-test('a mutation set aside after repeated 500s can be retried', async () => {
+test('a mutation skipped after repeated 500s can be retried', async () => {
   const { owner, workspace, network } = await openOwnerWorkspace();
   await network.setMode(createErrorResponse(500, 'internal_error'));
   await createClient(workspace, { name: 'Elm' });
