@@ -13,7 +13,7 @@ const DOUBLE_TAP_MILLISECONDS = 700;
 
 // Each action replaces the button under the finger, so the second tap of a double tap would undo the first.
 function isDoubleTap({ view, memberId }, tappedAt) {
-  return [...view.getRecords('timeEntries').values()].some((timeEntry) => {
+  return view.listRecords('timeEntries').some((timeEntry) => {
     if (timeEntry.memberId !== memberId) return false;
     return Math.abs(new Date(tappedAt) - new Date(getLastActionTime(timeEntry))) < DOUBLE_TAP_MILLISECONDS;
   });

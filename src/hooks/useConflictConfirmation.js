@@ -25,8 +25,8 @@ export function useConflictConfirmation() {
 
   return async function confirmConflicts(proposedWorkOrders) {
     const schedule = {
-      workOrders: [...view.getRecords('workOrders').values()],
-      timeOffRequests: [...view.getRecords('timeOffRequests').values()],
+      workOrders: view.listRecords('workOrders'),
+      timeOffRequests: view.listRecords('timeOffRequests'),
     };
     const conflicts = findNewCrewConflicts(proposedWorkOrders, schedule, timeZone);
     if (conflicts.length === 0) return true;

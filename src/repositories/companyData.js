@@ -4,7 +4,7 @@ import { TEMPORARY_DIRECTORY } from '@constants/filePaths';
 import { removeMemberKeys } from '@services/storage/jsonStorage';
 
 export function isSoleOwner({ view, memberId }) {
-  const joinedMembers = [...view.getRecords('members').values()].filter((member) => member.active && member.userId);
+  const joinedMembers = view.listRecords('members').filter((member) => member.active && member.userId);
   return view.getRecord('members', memberId)?.role === 'owner' && joinedMembers.length === 1;
 }
 

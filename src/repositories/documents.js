@@ -62,7 +62,7 @@ export async function deleteDocument(workspace, document) {
 }
 
 export async function renameFolder(workspace, previousFolder, folder) {
-  for (const document of workspace.view.getRecords('documents').values()) {
+  for (const document of workspace.view.listRecords('documents')) {
     if (document.folder === previousFolder) await updateRecord(workspace, document, { folder });
   }
 }

@@ -31,9 +31,9 @@ export function sortDocsNewestFirst(financialDocs) {
 
 /** Returns the estimate that prices the work order, or the invoice that bills it, according to `type`. */
 export function findWorkOrderDoc(view, workOrderId, type) {
-  return [...view.getRecords('financialDocs').values()].find(
-    (financialDoc) => financialDoc.type === type && financialDoc.workOrderIds.includes(workOrderId),
-  );
+  return view
+    .listRecords('financialDocs')
+    .find((financialDoc) => financialDoc.type === type && financialDoc.workOrderIds.includes(workOrderId));
 }
 
 /** Returns the requests that the document answers, directly or through its work orders. */

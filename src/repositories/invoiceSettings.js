@@ -2,7 +2,7 @@ import { DEFAULT_INVOICE_SETTINGS } from '@truckside/domain/financialDocs';
 
 /** A company has no settings record until it changes a setting or creates a document. */
 export function getInvoiceSettings(view) {
-  const [settings = DEFAULT_INVOICE_SETTINGS] = view.getRecords('invoiceSettings').values();
+  const [settings = DEFAULT_INVOICE_SETTINGS] = view.listRecords('invoiceSettings');
   return settings;
 }
 

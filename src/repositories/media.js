@@ -1,4 +1,3 @@
-import { createJsonStorage } from '@services/storage/jsonStorage';
 import { addFileExtension } from '@sync/mediaFiles';
 import {
   DELETE_MEDIA_MUTATION_TYPE,
@@ -49,11 +48,15 @@ export function listOwnerMedia(mediaById, ownerId) {
   return sortByKey(groupMediaByOwnerId(mediaById).get(ownerId) ?? [], (media) => media.addedAt);
 }
 
+async function enqueueMediaMutation({ uploadQueue, uploadEngine }, fields) {
+  await uploadQueue.addMutation(fields);
+  uploadEngine.runUploads();
+}
+
 /** Queues the upload of a file that `mediaFiles.storeUpload` has stored. */
-export async function enqueueUpload(workspace, { label = '', ...owner }, { id, ...fileFields }) {
+export function enqueueUpload(workspace, { label = '', ...owner }, { id, ...fileFields }) {
   const payload = { ...owner, ...fileFields };
-  await workspace.uploadQueue.addMutation({ type: UPLOAD_MUTATION_TYPE, recordId: id, payload, label });
-  workspace.uploadEngine.runUploads();
+  return enqueueMediaMutation(workspace, { type: UPLOAD_MUTATION_TYPE, recordId: id, payload, label });
 }
 
 /**
@@ -77,14 +80,8 @@ export async function discardUploads({ uploadQueue, mediaFiles }, predicate) {
   for (const upload of mutations.filter(isUploadMutation)) mediaFiles.deleteUpload(getUploadedMedia(upload));
 }
 
-export async function moveMedia(workspace, media, { phase, label }) {
-  await workspace.uploadQueue.addMutation({
-    type: MOVE_MEDIA_MUTATION_TYPE,
-    recordId: media.id,
-    payload: { phase },
-    label,
-  });
-  workspace.uploadEngine.runUploads();
+export function moveMedia(workspace, { id }, { phase, label }) {
+  return enqueueMediaMutation(workspace, { type: MOVE_MEDIA_MUTATION_TYPE, recordId: id, payload: { phase }, label });
 }
 
 /** The deletion is sent even for an unsent file, whose upload may have arrived and lost only its response. */
@@ -104,28 +101,4 @@ export async function fetchMediaFile(workspace, media, name) {
     width,
     height,
   };
-}
-
-function getPickerTargetStorage({ services }) {
-  return createJsonStorage(services.keyValueStorage, 'pickerTarget/v1');
-}
-
-/** Keeps `target` stored while `pickPhotos` runs, because Android may kill the app while the camera is open. */
-export async function pickPhotosForTarget(workspace, target, pickPhotos) {
-  const storage = getPickerTargetStorage(workspace);
-  await storage.writeValue(workspace.memberId, target);
-  try {
-    return await pickPhotos();
-  } finally {
-    await storage.removeKeys([workspace.memberId]);
-  }
-}
-
-/** Attaches the photos of a `pickPhotosForTarget` call that the app did not survive. */
-export async function recoverPendingPhotos(workspace) {
-  const storage = getPickerTargetStorage(workspace);
-  const target = await storage.readValue(workspace.memberId);
-  if (!target) return;
-  await storage.removeKeys([workspace.memberId]);
-  await attachFiles(workspace, target, await workspace.services.photoPicker.getPendingPhotos());
 }

@@ -1,8 +1,8 @@
 import { addDaysToDate, getWeekStart } from '@truckside/domain/dates';
-import { PDF_MIME_TYPE } from '@truckside/domain/media';
 import { getNextPayPeriod } from '@truckside/domain/payPeriods';
 import { i18n } from '@i18n/translations';
 import { sortByKey } from '@utils/collections';
+import { downloadPdf } from './pdfFiles';
 
 /** @typedef {import('@services/api/apiClient').ApiSchemas['Paycheck']} Paycheck */
 
@@ -41,11 +41,8 @@ export function voidPaycheck(workspace, paycheckId) {
   return workspace.sendOnlineRequest({ method: 'POST', url: `/paychecks/${paycheckId}/void` });
 }
 
-/** @returns {Promise<import('./media').LocalFile>} */
-export async function downloadPayStub({ mediaFiles, services }, { id, payDate }) {
-  const file = { id: services.createId(), mime: PDF_MIME_TYPE };
-  const uri = await mediaFiles.downloadTemporaryFile(`/paychecks/${id}/pdf?language=${i18n.language}`, file);
-  return { uri, mime: file.mime, name: `${i18n.t('payroll:paycheck.stubName')} ${payDate}.pdf` };
+export function downloadPayStub(workspace, { id, payDate }) {
+  return downloadPdf(workspace, `/paychecks/${id}/pdf`, `${i18n.t('payroll:paycheck.stubName')} ${payDate}`);
 }
 
 export function updatePayProfile(workspace, memberId, data) {

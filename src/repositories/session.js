@@ -4,9 +4,9 @@ import { openWorkspace } from '@sync/workspace';
 import { createObservable } from '@utils/observable';
 import { discardAcceptedClockActions } from './clockActions';
 import { eraseMemberData } from './companyData';
-import { recoverPendingPhotos } from './media';
 import { mutationTypes } from './mutationTypes';
 import { deleteScheduleSnapshot } from './scheduleChanges';
+import { recoverPendingPhotos } from './photoPicking';
 
 const COMPANY_DELETED_CODE = 'company_deleted';
 

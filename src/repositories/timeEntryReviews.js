@@ -8,7 +8,7 @@ export function selectReviewsByStatus(reviews, status) {
 }
 
 export function countOpenReviews(view) {
-  return selectReviewsByStatus([...view.getRecords('timeEntryReviews').values()], 'open').length;
+  return selectReviewsByStatus(view.listRecords('timeEntryReviews'), 'open').length;
 }
 
 /** Returns the error code of the action that opened or reopened `review`. */

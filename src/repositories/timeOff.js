@@ -66,5 +66,5 @@ export function sortTimeOffRequests(requests, today) {
 /** Counts the requests that wait for an answer from `member`. */
 export function countUnansweredTimeOffRequests(view, member) {
   if (!isAdmin(member)) return 0;
-  return [...view.getRecords(ENTITY_NAME).values()].filter((request) => request.status === 'pending').length;
+  return view.listRecords(ENTITY_NAME).filter((request) => request.status === 'pending').length;
 }

@@ -26,8 +26,6 @@ function listPlannedVisits(listRecords, seriesIds) {
   return sortByKey(visits, (visit) => visit.occurrenceDate);
 }
 
-const createRecordLister = (view) => (entityName) => [...view.getRecords(entityName).values()];
-
 function planCachedBulkTransition(listRecords, { seriesIds, timeZone, ...transition }) {
   const seriesList = listRecords(ENTITY_NAME).filter((series) => seriesIds.includes(series.id));
   return planBulkTransition(seriesList, listPlannedVisits(listRecords, seriesIds), transition, timeZone);
@@ -130,7 +128,7 @@ export function copyChecklistToLaterVisits(workspace, series, visit, checklistIt
 
 /** Counts the visits that `changeSeries` would remove with the same arguments. */
 export function countRemovedVisits(view, series, operation, { timeZone, ...input }) {
-  const visits = listPlannedVisits(createRecordLister(view), [series.id]);
+  const visits = listPlannedVisits(view.listRecords, [series.id]);
   return SERIES_PLANNERS[operation](series, visits, input, timeZone).removedIds.length;
 }
 
@@ -147,5 +145,5 @@ export function transitionSeriesList(workspace, payload) {
 
 /** Counts the visits that `transitionSeriesList` would remove with the same `payload`. */
 export function countBulkRemovedVisits(view, payload) {
-  return planCachedBulkTransition(createRecordLister(view), payload).removedIds.length;
+  return planCachedBulkTransition(view.listRecords, payload).removedIds.length;
 }

@@ -146,7 +146,7 @@ export function selectDailySchedule(workOrders, memberId, day) {
 /** Tells whether the member is on the crew of an open work order, or on the clock. */
 export function hasFieldWork(view, memberId) {
   if (findOpenTimeEntry(view.getRecords('timeEntries'), memberId)) return true;
-  return selectOpenWorkOrders([...view.getRecords('workOrders').values()], memberId).length > 0;
+  return selectOpenWorkOrders(view.listRecords('workOrders'), memberId).length > 0;
 }
 
 export function selectOpenWorkOrders(workOrders, memberId) {

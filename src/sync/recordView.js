@@ -94,6 +94,7 @@ export function createRecordView({ cache, queue, mutationTypes, memberId }) {
   return {
     getRecords,
     getRecord: (entityName, id) => getRecords(entityName).get(id),
+    listRecords: (entityName) => [...getRecords(entityName).values()],
     subscribe: subscribeToChanges,
   };
 }

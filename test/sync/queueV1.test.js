@@ -32,7 +32,7 @@ test('a version 1 queue loads, and screens can show it', async () => {
 
   expect(allMutations.getValue()).toHaveLength(fixtureLines.length);
   expect(allMutations.getValue().map(getMutationContent)).toContain('Gate code is 4410');
-  expect([...view.getRecords('messages').values()]).toMatchObject([{ text: 'On my way' }]);
+  expect(view.listRecords('messages')).toMatchObject([{ text: 'On my way' }]);
 });
 
 test('the server understands the request of each mutation in a version 1 queue', async () => {

@@ -5,10 +5,11 @@ import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useCurrentMember } from '@hooks/useMembership';
 import { useRecordsById } from '@hooks/useRecords';
-import { attachFiles, deleteMedia, fetchMediaFile, pickPhotosForTarget } from '@repositories/media';
+import { deleteMedia, fetchMediaFile } from '@repositories/media';
 import { joinDetails } from '@utils/text';
 import MovePhotoButton from './MovePhotoButton';
 import PhotoGrid from './PhotoGrid';
+import { getAttachingPickerOptions } from '@repositories/photoPicking';
 
 /**
  * A PhotoGrid of `photos` from `useOwnerPhotos`, whose viewer shares, moves and deletes. With `target`, a MediaTarget,
@@ -48,11 +49,7 @@ export default function AttachedPhotoGrid({ photos, target, addLabel, columnCoun
     },
   ];
 
-  const addTile = target && {
-    label: addLabel,
-    runPicker: (pickPhotos) => pickPhotosForTarget(workspace, target, pickPhotos),
-    onPick: (files) => attachFiles(workspace, target, files),
-  };
+  const addTile = target && { label: addLabel, ...getAttachingPickerOptions(workspace, target) };
 
   return (
     <PhotoGrid

@@ -94,7 +94,7 @@ function buildNextClockAction({ workspace, random, uniqueTime }) {
   const occurredAt = `${uniqueTime}.000Z`;
   const timeEntry = findOpenTimeEntry(view.getRecords('timeEntries'), memberId);
   if (!timeEntry) {
-    const workOrders = selectOpenWorkOrders([...view.getRecords('workOrders').values()], memberId);
+    const workOrders = selectOpenWorkOrders(view.listRecords('workOrders'), memberId);
     return buildClockIn(workspace, workOrders[0], occurredAt, workOrders[0] ? 'job' : 'shop');
   }
   const breakType = timeEntry.breaks.some(({ end }) => !end) ? 'end_break' : 'start_break';

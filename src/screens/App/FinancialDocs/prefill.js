@@ -11,9 +11,7 @@ export const EMPTY_LINE = { desc: '', qty: '1', unitPrice: '', taxable: true };
 
 /** Returns a line, with no price yet, for the hours worked on the work order; undefined when it has none. */
 export function buildHoursLine(view, workOrderId) {
-  const timeEntries = [...view.getRecords('timeEntries').values()].filter(
-    (timeEntry) => timeEntry.workOrderId === workOrderId,
-  );
+  const timeEntries = view.listRecords('timeEntries').filter((timeEntry) => timeEntry.workOrderId === workOrderId);
   const hours = convertToHours(sumWorkedMilliseconds(timeEntries, new Date()));
   const workOrder = view.getRecord('workOrders', workOrderId);
   if (!workOrder || !isPositiveAmount(hours)) return undefined;
@@ -32,9 +30,7 @@ export function getConvertedInvoiceFields(view, estimate) {
 
 /** A job with no agreed price is billed by its hours. */
 function buildInvoiceLines(view, workOrder) {
-  const materials = [...view.getRecords('materials').values()].filter(
-    ({ workOrderId }) => workOrderId === workOrder.id,
-  );
+  const materials = view.listRecords('materials').filter(({ workOrderId }) => workOrderId === workOrder.id);
   const priceListItemsById = view.getRecords('priceListItems');
   const [jobLine, ...materialLines] = buildWorkOrderLines(workOrder, { materials, priceListItemsById });
   const hoursLine = workOrder.price ? undefined : buildHoursLine(view, workOrder.id);

@@ -13,9 +13,10 @@ import { useCompany } from '@hooks/useMembership';
 import { useOwnerPhotos } from '@hooks/useOwnerPhotos';
 import { usePhotoPicker } from '@hooks/usePhotoPicker';
 import { translateError } from '@i18n/translations';
-import { attachFiles, deleteMedia, pickPhotosForTarget } from '@repositories/media';
+import { deleteMedia } from '@repositories/media';
 import { lightPalette } from '@themes/colors';
 import { radii } from '@themes/metrics';
+import { getAttachingPickerOptions } from '@repositories/photoPicking';
 
 export default function LogoCard() {
   const { t } = useTranslation('financialDocs');
@@ -27,8 +28,7 @@ export default function LogoCard() {
   const { openPicker, isPicking, pickerSheet } = usePhotoPicker({
     maxCount: 1,
     keepsTransparency: true,
-    runPicker: (pickPhotos) => pickPhotosForTarget(workspace, target, pickPhotos),
-    onPick: (files) => attachFiles(workspace, target, files),
+    ...getAttachingPickerOptions(workspace, target),
   });
 
   const confirmRemoval = () =>
