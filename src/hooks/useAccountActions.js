@@ -6,6 +6,7 @@ import { selectVisibleMutations } from '@repositories/failedMutations';
 import { isSkippedMutation } from '@sync/mutationQueue';
 import { AppError } from '@utils/errors';
 import { useConfirmedAction } from './useConfirmedAction';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 /** Returns `confirmSignOut` and `confirmAccountDeletion`. Both work with or without a company. */
 export function useAccountActions() {
@@ -43,12 +44,7 @@ export function useAccountActions() {
   function confirmAccountDeletion() {
     if (workspace && isSoleOwner(workspace)) return navigation.navigate('DeleteCompany', { deletesAccount: true });
     return runAction({
-      confirmation: {
-        title: t('delete.title'),
-        message: t('delete.message'),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
+      confirmation: buildDeleteConfirmation(t('delete.title'), { message: t('delete.message') }),
       action: deleteAccountAfterSync,
       successMessage: t('delete.done'),
     });

@@ -10,6 +10,7 @@ import { joinDetails } from '@utils/text';
 import MovePhotoButton from './MovePhotoButton';
 import PhotoGrid from './PhotoGrid';
 import { getAttachingPickerOptions } from '@repositories/photoPicking';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 /**
  * A PhotoGrid of `photos` from `useOwnerPhotos`, whose viewer shares, moves and deletes. With `target`, a MediaTarget,
@@ -29,12 +30,7 @@ export default function AttachedPhotoGrid({ photos, target, addLabel, columnCoun
 
   function confirmDeletion(photo) {
     return runAction({
-      confirmation: {
-        title: t('delete.title'),
-        message: t('common:cannotUndo'),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
+      confirmation: buildDeleteConfirmation(t('delete.title')),
       action: () => deleteMedia(workspace, photo, target?.label),
       successMessage: t('delete.done'),
     });

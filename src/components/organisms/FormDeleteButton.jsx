@@ -3,6 +3,7 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import AppButton from '@components/atoms/AppButton';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 /** Inside a FormScreen: asks about deleting the record called `name`, calls `onDelete`, and leaves the form. */
 export default function FormDeleteButton({ name, onDelete }) {
@@ -20,7 +21,7 @@ export default function FormDeleteButton({ name, onDelete }) {
 
   const confirmDeletion = () =>
     runAction({
-      confirmation: { title: t('delete.title', { name }), confirmLabel: t('common:delete'), isDestructive: true },
+      confirmation: buildDeleteConfirmation(t('delete.title', { name }), { message: null }),
       action: deleteAndLeave,
       successMessage: t('delete.done'),
     });

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import EmptyState from '@components/molecules/EmptyState';
-import LoadState from '@components/molecules/LoadState';
-import { useWorkspace } from '@context/SessionContext';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { spacing } from '@themes/metrics';
 import OlderRecordsFooter from './OlderRecordsFooter';
+import FirstPullState from './FirstPullState';
 
 const FLOATING_BUTTON_PADDING = 88;
 // In screen heights. FlatList's default of 21 renders about 100 rows when a list opens.
@@ -19,11 +18,10 @@ const WINDOW_SIZE = 7;
  */
 export default function RecordList({ emptyState, query, olderRecords, ...listProps }) {
   const { t } = useTranslation();
-  const { engine } = useWorkspace();
-  const { hasPulled, errorCode } = useSyncStatus();
+  const { hasPulled } = useSyncStatus();
 
   function renderPlaceholder() {
-    if (!hasPulled) return <LoadState error={errorCode && { code: errorCode }} onRetry={engine.runSync} />;
+    if (!hasPulled) return <FirstPullState />;
     if (query) return <EmptyState icon="magnify" title={t('noMatches.title')} message={t('noMatches.message')} />;
     return <EmptyState {...emptyState} />;
   }

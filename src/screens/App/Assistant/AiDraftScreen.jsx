@@ -19,6 +19,7 @@ import { useUpgradePrompt } from '@hooks/useUpgradePrompt';
 import { deleteAiDraft, saveAiDraftAsDocument, updateAiDraft } from '@repositories/aiDrafts';
 import { showErrorToast, showSuccessToast } from '@utils/toasts';
 import AiDraftBanner from './AiDraftBanner';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 function TextDraftEditor({ aiDraft, onDeleted }) {
   const { t } = useTranslation('assistant');
@@ -47,12 +48,7 @@ function TextDraftEditor({ aiDraft, onDeleted }) {
 
   const confirmDeletion = () =>
     runAction({
-      confirmation: {
-        title: t('delete.title'),
-        message: t('common:cannotUndo'),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
+      confirmation: buildDeleteConfirmation(t('delete.title')),
       async action() {
         // An edit that was queued on unmount would follow the deletion, and be refused.
         await saveTypedText();

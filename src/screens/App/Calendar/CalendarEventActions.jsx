@@ -7,6 +7,7 @@ import ActionSheet from '@components/molecules/ActionSheet';
 import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { deleteCalendarEvent } from '@repositories/calendarEvents';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 const SCOPE_ICONS = { single: 'calendar-outline', following: 'calendar-arrow-right', all: 'calendar-multiple' };
 
@@ -22,12 +23,7 @@ export default function CalendarEventActions({ event, date }) {
     edit: (scope) => navigation.navigate('CalendarEventForm', { eventId: event.id, date, scope }),
     delete: (scope) =>
       runAction({
-        confirmation: {
-          title: t(`scopes.${date ? scope : 'single'}.confirmDelete`),
-          message: t('common:cannotUndo'),
-          confirmLabel: t('common:delete'),
-          isDestructive: true,
-        },
+        confirmation: buildDeleteConfirmation(t(`scopes.${date ? scope : 'single'}.confirmDelete`)),
         action: () => deleteCalendarEvent(workspace, event, { date, scope }).then(() => navigation.goBack()),
         successMessage: t('deleted'),
       }),

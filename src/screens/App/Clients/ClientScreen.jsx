@@ -15,6 +15,7 @@ import { deleteClient } from '@repositories/clients';
 import { sortWorkOrders } from '@repositories/workOrders';
 import { showErrorToast } from '@utils/toasts';
 import ClientSummary from './ClientSummary';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 function ClientDetails({ client }) {
   const { t } = useTranslation('clients');
@@ -48,12 +49,7 @@ function ClientDetails({ client }) {
     if (workOrders.length > 0 || financialDocs.length > 0) return showErrorToast({ code: 'client_in_use' });
     if (hasRequests) return showErrorToast({ code: 'client_has_requests' });
     return runAction({
-      confirmation: {
-        title: t('delete.title', { name: client.name }),
-        message: t('common:cannotUndo'),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
+      confirmation: buildDeleteConfirmation(t('delete.title', { name: client.name })),
       action: () => deleteClient(workspace, client).then(() => navigation.goBack()),
       successMessage: t('delete.done'),
     });

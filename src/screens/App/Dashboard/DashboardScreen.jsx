@@ -3,13 +3,11 @@ import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
 import Touchable from '@components/atoms/Touchable';
 import ListHeading from '@components/molecules/ListHeading';
-import LoadState from '@components/molecules/LoadState';
 import SectionCard from '@components/molecules/SectionCard';
 import ScrollContent from '@components/organisms/ScrollContent';
 import UsageBars from '@components/organisms/UsageBars';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
-import { useWorkspace } from '@context/SessionContext';
 import { useRecordsById, useRecordSelector } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { useSyncStatus } from '@hooks/useSyncStatus';
@@ -19,6 +17,7 @@ import DashboardTiles from './DashboardTiles';
 import OnboardingCard from './OnboardingCard';
 import OpenTimeEntriesCard from './OpenTimeEntriesCard';
 import { useWorkOrderViews } from './useWorkOrderViews';
+import FirstPullState from '@components/organisms/FirstPullState';
 
 const MAX_WORK_ORDER_CARDS = 3;
 const TILE_ENTITY_NAMES = ['workOrders', 'requests', 'financialDocs', 'timeEntries'];
@@ -58,16 +57,11 @@ function DashboardContent() {
 
 export default function DashboardScreen({ navigation }) {
   const { t } = useTranslation('dashboard');
-  const { engine } = useWorkspace();
-  const { hasPulled, errorCode } = useSyncStatus();
+  const { hasPulled } = useSyncStatus();
   const searchAction = { icon: 'magnify', label: t('common:search'), onPress: () => navigation.navigate('Search') };
   return (
     <WorkspaceScreen title={t('title')} actions={[searchAction]}>
-      {hasPulled ? (
-        <DashboardContent />
-      ) : (
-        <LoadState error={errorCode && { code: errorCode }} onRetry={engine.runSync} />
-      )}
+      {hasPulled ? <DashboardContent /> : <FirstPullState />}
     </WorkspaceScreen>
   );
 }

@@ -4,6 +4,7 @@ import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useIsAdmin } from '@hooks/useMembership';
 import { deleteDocument, updateDocument } from '@repositories/documents';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 /** Returns the menu items that change `document`, of which an employee has none. */
 export function useDocumentMenuItems(document) {
@@ -22,12 +23,7 @@ export function useDocumentMenuItems(document) {
 
   const confirmDeletion = () =>
     runAction({
-      confirmation: {
-        title: t('delete.title', { name: document.name }),
-        message: t('common:cannotUndo'),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
+      confirmation: buildDeleteConfirmation(t('delete.title', { name: document.name })),
       action: () => deleteDocument(workspace, document),
       successMessage: t('delete.done'),
     });

@@ -3,9 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import Fill from '@components/atoms/Fill';
 import EmptyState from '@components/molecules/EmptyState';
-import LoadState from '@components/molecules/LoadState';
 import OlderRecordsFooter from '@components/organisms/OlderRecordsFooter';
-import { useWorkspace } from '@context/SessionContext';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { spacing } from '@themes/metrics';
 import MessageComposer from './MessageComposer';
@@ -13,14 +11,14 @@ import MessageRow from './MessageRow';
 import ScrollToLatestButton from './ScrollToLatestButton';
 import { useReadMarker } from './useReadMarker';
 import { useThreadMessages } from './useThreadMessages';
+import FirstPullState from '@components/organisms/FirstPullState';
 
 // The list is inverted, so offset 0 is the last message. Within this offset, it follows new messages.
 const AUTOSCROLL_OFFSET = 80;
 
 export default function ThreadView({ threadId, title, emptyMessage, mayHaveOlderMessages }) {
   const { t } = useTranslation('messages');
-  const { engine } = useWorkspace();
-  const { hasPulled, errorCode } = useSyncStatus();
+  const { hasPulled } = useSyncStatus();
   const listRef = useRef(null);
   const [isScrolledToLatest, setIsScrolledToLatest] = useState(true);
   const { messages, olderRecords } = useThreadMessages(threadId, mayHaveOlderMessages);
@@ -50,7 +48,7 @@ export default function ThreadView({ threadId, title, emptyMessage, mayHaveOlder
         />
       );
     }
-    if (!hasPulled) return <LoadState error={errorCode && { code: errorCode }} onRetry={engine.runSync} />;
+    if (!hasPulled) return <FirstPullState />;
     return (
       <ScrollView contentContainerStyle={styles.emptyContent}>
         <EmptyState icon="message-outline" title={t('empty.title')} message={emptyMessage} />

@@ -9,6 +9,7 @@ import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useRecords } from '@hooks/useRecords';
 import { deletePayAdjustment } from '@repositories/payroll';
 import { sortByKey } from '@utils/collections';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 /** The adjustments that wait for the member's next paycheck. */
 export default function PayAdjustmentsCard({ memberId }) {
@@ -23,12 +24,7 @@ export default function PayAdjustmentsCard({ memberId }) {
 
   const confirmDeletion = ({ id, reason }) =>
     runAction({
-      confirmation: {
-        title: t('adjustment.deleteTitle'),
-        message: reason,
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
+      confirmation: buildDeleteConfirmation(t('adjustment.deleteTitle'), { message: reason }),
       action: () => deletePayAdjustment(workspace, id),
     });
 

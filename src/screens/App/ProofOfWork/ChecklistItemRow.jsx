@@ -14,6 +14,7 @@ import { useRecord } from '@hooks/useRecords';
 import { deleteChecklistItem, toggleChecklistItem } from '@repositories/checklists';
 import { spacing, targetSizes } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 export default function ChecklistItemRow({ item, isEditing }) {
   const { t } = useTranslation('checklists');
@@ -26,12 +27,7 @@ export default function ChecklistItemRow({ item, isEditing }) {
   const toggleItem = () => runAction({ action: () => toggleChecklistItem(workspace, item) });
   const confirmDeletion = () =>
     runAction({
-      confirmation: {
-        title: t('deleteItem.title'),
-        message: item.text,
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
+      confirmation: buildDeleteConfirmation(t('deleteItem.title'), { message: item.text }),
       action: () => deleteChecklistItem(workspace, item),
     });
 

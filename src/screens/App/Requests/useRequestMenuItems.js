@@ -7,6 +7,7 @@ import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useCompany } from '@hooks/useMembership';
 import { deleteRequest } from '@repositories/requests';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 export function useRequestMenuItems(request) {
   const { t } = useTranslation('requests');
@@ -20,12 +21,7 @@ export function useRequestMenuItems(request) {
     runAction({ action: () => shareText(publicUrl + getRequestStatusPath(request.statusToken)) });
   const confirmDeletion = () =>
     runAction({
-      confirmation: {
-        title: t('delete.title'),
-        message: t('common:cannotUndo'),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
+      confirmation: buildDeleteConfirmation(t('delete.title')),
       action: () => deleteRequest(workspace, request).then(() => navigation.goBack()),
       successMessage: t('delete.done'),
     });

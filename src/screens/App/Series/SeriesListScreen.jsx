@@ -12,8 +12,7 @@ import { useRecords, useRecordsById } from '@hooks/useRecords';
 import { joinDetails } from '@utils/text';
 import { useSeriesDisplay } from './useSeriesDisplay';
 import { useSeriesSearch } from './useSeriesSearch';
-
-const ICONS_BY_BULK_OPERATION = { pause: 'pause-circle-outline', resume: 'play-circle-outline' };
+import { OPERATION_ICONS } from './operationIcons';
 
 function SeriesCard({ series, client }) {
   const { t } = useTranslation('series');
@@ -43,8 +42,8 @@ export default function SeriesListScreen({ navigation }) {
   const clientsById = useRecordsById('clients');
   const hasSeries = useRecords('workOrderSeries').length > 0;
   const listedSeries = useSeriesSearch(query.trim());
-  const menuItems = Object.entries(ICONS_BY_BULK_OPERATION).map(([operation, icon]) => ({
-    icon,
+  const menuItems = ['pause', 'resume'].map((operation) => ({
+    icon: OPERATION_ICONS[operation],
     label: t(`bulk.${operation}.title`),
     onPress: () => navigation.navigate('SeriesBulkTransition', { operation }),
   }));

@@ -22,13 +22,10 @@ import { sortWorkOrders } from '@repositories/workOrders';
 import { spacing } from '@themes/metrics';
 import SeriesRow from './SeriesRow';
 import { useSeriesDisplay } from './useSeriesDisplay';
+import { OPERATION_ICONS } from './operationIcons';
 
 const OPERATIONS_BY_STATUS = { active: ['end', 'pause'], paused: ['end', 'resume'] };
-const BUTTON_PROPS = {
-  end: { variant: 'dangerText', icon: 'stop-circle-outline' },
-  pause: { variant: 'outlined', icon: 'pause-circle-outline' },
-  resume: { icon: 'play-circle-outline' },
-};
+const BUTTON_VARIANTS = { end: 'dangerText', pause: 'outlined', resume: 'primary' };
 
 function SeriesDetails({ series }) {
   const { t } = useTranslation('series');
@@ -79,7 +76,8 @@ function SeriesDetails({ series }) {
           {OPERATIONS_BY_STATUS[status].map((operation) => (
             <AppButton
               key={operation}
-              {...BUTTON_PROPS[operation]}
+              variant={BUTTON_VARIANTS[operation]}
+              icon={OPERATION_ICONS[operation]}
               label={t(`${operation}.label`)}
               onPress={() => navigation.navigate('SeriesTransition', { seriesId, operation, fromDate: today })}
             />

@@ -7,8 +7,7 @@ import { useCompany } from '@hooks/useMembership';
 import { useRecord } from '@hooks/useRecords';
 import { useWorkOrderRecords } from '@hooks/useWorkOrderRecords';
 import { copyChecklistToLaterVisits } from '@repositories/workOrderSeries';
-
-const ICONS_BY_OPERATION = { pause: 'pause-circle-outline', end: 'stop-circle-outline' };
+import { OPERATION_ICONS } from './operationIcons';
 
 /** Returns the menu items that change the series from `workOrder` on; none unless it is a visit. */
 export function useSeriesMenuItems(workOrder) {
@@ -34,8 +33,8 @@ export function useSeriesMenuItems(workOrder) {
   const hasChecklist = checklistItems.length > 0 || series.checklistTexts.length > 0;
 
   const params = { seriesId: series.id, workOrderId: workOrder.id, fromDate: getDateInZone(workOrder.start, timeZone) };
-  const transitionItems = Object.entries(ICONS_BY_OPERATION).map(([operation, icon]) => ({
-    icon,
+  const transitionItems = ['pause', 'end'].map((operation) => ({
+    icon: OPERATION_ICONS[operation],
     label: t(`${operation}.fromVisit`),
     onPress: () => navigation.navigate('SeriesTransition', { ...params, operation }),
   }));

@@ -4,6 +4,7 @@ import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useIsAdmin } from '@hooks/useMembership';
 import { deleteTimeOffRequest, transitionTimeOffRequest } from '@repositories/timeOff';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 /** Returns what the member may do with `request`. An admin's `buttons` answer it, so their own edits go in `menuItems`. */
 export function useTimeOffActions(request) {
@@ -18,7 +19,7 @@ export function useTimeOffActions(request) {
 
   const confirmDeletion = () =>
     runAction({
-      confirmation: { title: t('confirmDelete'), confirmLabel: t('common:delete'), isDestructive: true },
+      confirmation: buildDeleteConfirmation(t('confirmDelete'), { message: null }),
       action: () => deleteTimeOffRequest(workspace, request).then(() => navigation.goBack()),
       successMessage: t('mutations.delete'),
     });

@@ -6,6 +6,7 @@ import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useWorkOrderRecords } from '@hooks/useWorkOrderRecords';
 import { deleteWorkOrder, transitionWorkOrder } from '@repositories/workOrders';
 import { useSeriesMenuItems } from '@screens/App/Series/useSeriesMenuItems';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 
 /** Returns an admin's overflow menu for `workOrder`. */
 export function useWorkOrderMenuItems(workOrder) {
@@ -32,12 +33,7 @@ export function useWorkOrderMenuItems(workOrder) {
 
   const confirmDeletion = () =>
     runAction({
-      confirmation: {
-        title: t('delete.title'),
-        message: t('common:cannotUndo'),
-        confirmLabel: t('common:delete'),
-        isDestructive: true,
-      },
+      confirmation: buildDeleteConfirmation(t('delete.title')),
       action: () => deleteWorkOrder(workspace, workOrder).then(() => navigation.goBack()),
       successMessage: t('delete.done'),
     });

@@ -1,0 +1,5 @@
+export const OPERATION_ICONS = {
+  pause: 'pause-circle-outline',
+  resume: 'play-circle-outline',
+  end: 'stop-circle-outline',
+};
