@@ -2,6 +2,8 @@ import { listOccurrences } from '@truckside/domain/calendarEvents';
 import { addDaysToDate, doIntervalsOverlap, getDateRangeInterval, getInstantInZone } from '@truckside/domain/dates';
 import { getCrewIds } from '@truckside/domain/workOrders';
 import { sortByKey } from '@utils/collections';
+import { isScheduledDuring } from './workOrders';
+import { selectApprovedTimeOff } from './timeOff';
 
 /**
  * One entry of the calendar. A `workOrderEvent` stands for a work order that is not on the phone.
@@ -18,7 +20,7 @@ import { sortByKey } from '@utils/collections';
 
 function listWorkOrderItems(workOrdersById, range) {
   return [...workOrdersById.values()]
-    .filter((workOrder) => workOrder.status !== 'cancelled' && doIntervalsOverlap(workOrder, range))
+    .filter((workOrder) => isScheduledDuring(workOrder, range))
     .map((record) => {
       const { id, start, end } = record;
       return { id, type: 'workOrder', record, start, end, memberIds: getCrewIds(record) };
@@ -39,15 +41,13 @@ function listEventItems(events, range, timeZone) {
 }
 
 function listTimeOffItems(requests, range, timeZone) {
-  return requests
-    .filter(({ status, start, end }) => status === 'approved' && start <= range.lastDate && end >= range.firstDate)
-    .map((record) => ({
-      id: record.id,
-      type: 'timeOff',
-      record,
-      memberIds: [record.memberId],
-      ...getDateRangeInterval(record.start, record.end, timeZone),
-    }));
+  return selectApprovedTimeOff(requests, range.firstDate, range.lastDate).map((record) => ({
+    id: record.id,
+    type: 'timeOff',
+    record,
+    memberIds: [record.memberId],
+    ...getDateRangeInterval(record.start, record.end, timeZone),
+  }));
 }
 
 /** Passes over `items` once: a day has the previous day's unfinished items, and those that start before it ends. */

@@ -1,11 +1,13 @@
 import { groupByKey } from '@truckside/domain/collections';
-import { addDaysToDate, doIntervalsOverlap, getDayInterval } from '@truckside/domain/dates';
+import { addDaysToDate, getDateInZone, getDayInterval } from '@truckside/domain/dates';
 import { findCrewConflicts, replaceCrewMember } from '@truckside/domain/dispatch';
 import { isOnCrew } from '@truckside/domain/workOrders';
 import { getSeriesStatus } from '@truckside/domain/workOrderSeries';
 import { sortByKey } from '@utils/collections';
 import { sortMembers } from './members';
-import { sortWorkOrders } from './workOrders';
+import { isScheduledDuring, sortWorkOrders } from './workOrders';
+import { selectApprovedTimeOff } from './timeOff';
+import { moveIntervalToDate } from '@truckside/domain/intervals';
 
 /**
  * Returns `{ member, workOrders, conflicts, isOff }` for each member on `date`: first those with work orders, then the
@@ -14,12 +16,8 @@ import { sortWorkOrders } from './workOrders';
 export function selectMemberSchedules({ members, workOrders, timeOffRequests }, date, timeZone) {
   const day = getDayInterval(date, timeZone);
   const schedule = {
-    workOrders: sortWorkOrders(
-      workOrders.filter((workOrder) => workOrder.status !== 'cancelled' && doIntervalsOverlap(workOrder, day)),
-    ),
-    timeOffRequests: timeOffRequests.filter(
-      ({ status, start, end }) => status === 'approved' && start <= date && end >= date,
-    ),
+    workOrders: sortWorkOrders(workOrders.filter((workOrder) => isScheduledDuring(workOrder, day))),
+    timeOffRequests: selectApprovedTimeOff(timeOffRequests, date, date),
   };
   const conflicts = findCrewConflicts(schedule.workOrders, schedule, timeZone);
   const conflictsByMemberId = groupByKey(conflicts, (conflict) => conflict.memberId);
@@ -36,6 +34,14 @@ export function selectMemberSchedules({ members, workOrders, timeOffRequests }, 
       (memberSchedule) => memberSchedule.workOrders.length === 0 && memberSchedule.member.active,
     ),
   ];
+}
+
+/** Returns `workOrders` moved by `dayCount` days, at the same wall-clock times. */
+export function moveWorkOrdersByDays(workOrders, dayCount, timeZone) {
+  return workOrders.map((workOrder) => {
+    const startDate = addDaysToDate(getDateInZone(workOrder.start, timeZone), dayCount);
+    return { ...workOrder, ...moveIntervalToDate(workOrder, startDate, timeZone) };
+  });
 }
 
 /**

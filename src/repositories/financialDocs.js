@@ -1,4 +1,10 @@
-import { isOverdueInvoice, isUnpaidInvoice } from '@truckside/domain/financialDocs';
+import {
+  canDeleteFinancialDoc,
+  canEditFinancialDoc,
+  canReceivePayment,
+  isOverdueInvoice,
+  isUnpaidInvoice,
+} from '@truckside/domain/financialDocs';
 import { i18n } from '@i18n/translations';
 import { sortByKey } from '@utils/collections';
 import { defineSearchText } from '@utils/search';
@@ -17,6 +23,25 @@ export function getDisplayStatus(financialDoc, today) {
   if (isOverdueInvoice(financialDoc, today)) return 'overdue';
   if (isUnpaidInvoice(financialDoc)) return financialDoc.payments.length > 0 ? 'partlyPaid' : 'unpaid';
   return financialDoc.status;
+}
+
+/** Tells which actions the document's state allows. */
+export function getAllowedDocActions(financialDoc) {
+  const { type, status, invoiceId, lines } = financialDoc;
+  const hasLines = lines.length > 0;
+  const canAnswer = hasLines && type === 'estimate' && !invoiceId;
+  const canSchedule = hasLines && type === 'estimate' && status !== 'declined';
+  return {
+    canEdit: canEditFinancialDoc(financialDoc),
+    canSend: hasLines && status !== 'void',
+    canAccept: canAnswer && status !== 'accepted',
+    canDecline: canAnswer && status !== 'declined',
+    canSchedule,
+    canConvert: canSchedule && !invoiceId,
+    canPay: hasLines && canReceivePayment(financialDoc),
+    canVoid: type === 'invoice' && ['sent', 'paid'].includes(status),
+    canDelete: canDeleteFinancialDoc(financialDoc),
+  };
 }
 
 export const getFinancialDocSearchText = defineSearchText(({ number, title, address }) => [
@@ -52,4 +77,20 @@ export function getWorkOrderValuesFromEstimate({ clientId, requestId, title, add
   const linesText = lines.map(({ desc, qty }) => `${qty} × ${desc}`).join('\n');
   const notes = request ? `${linesText}\n\n${request.details}` : linesText;
   return { clientId, title, address, notes, ...(requestId && { requestId }) };
+}
+
+/** Returns the billable work orders that were completed from `cutoff` on and are on no invoice. */
+export function selectUninvoicedWorkOrders(workOrders, financialDocs, cutoff) {
+  const invoices = financialDocs.filter(({ type }) => type === 'invoice');
+  const invoicedIds = new Set(invoices.flatMap((invoice) => invoice.workOrderIds));
+  // closedAt is null while the completion is queued.
+  return workOrders.filter(
+    ({ id, status, billable, closedAt }) =>
+      status === 'done' && billable && (closedAt === null || closedAt >= cutoff) && !invoicedIds.has(id),
+  );
+}
+
+/** Tells whether the document is an accepted estimate with neither a work order nor an invoice. */
+export function isUnscheduledEstimate({ status, workOrderIds, invoiceId }) {
+  return status === 'accepted' && workOrderIds.length === 0 && !invoiceId;
 }

@@ -7,6 +7,11 @@ export function sortMembers(members) {
   return sortByText(members, (member) => member.name);
 }
 
+/** Tells whether the admin `editorId` may edit `member` and their pay. Only the owner edits the owner. */
+export function canEditMember(member, editorId) {
+  return member.role !== 'owner' || member.id === editorId;
+}
+
 /** Returns picker options for the active members, and for any inactive ones in `selectedIds`. */
 export function getMemberOptions(members, selectedIds = []) {
   const listedMembers = members.filter((member) => member.active || selectedIds.includes(member.id));

@@ -54,6 +54,11 @@ export function transitionTimeOffRequest(workspace, request, transition) {
   });
 }
 
+/** Returns the approved requests that include a date from `firstDate` to `lastDate`. */
+export function selectApprovedTimeOff(requests, firstDate, lastDate) {
+  return requests.filter(({ status, start, end }) => status === 'approved' && start <= lastDate && end >= firstDate);
+}
+
 /** Orders the current and upcoming requests soonest first, and after them the past ones latest first. */
 export function sortTimeOffRequests(requests, today) {
   const sortedRequests = sortByKey(requests, (request) => request.start + request.id);

@@ -1,6 +1,11 @@
 import { addDaysToDate, getDateInZone } from '@truckside/domain/dates';
 import { sortChecklistItems } from '@truckside/domain/proofOfWork';
-import { getTemplateFields, planBulkTransition, SERIES_PLANNERS } from '@truckside/domain/workOrderSeries';
+import {
+  getSeriesStatus,
+  getTemplateFields,
+  planBulkTransition,
+  SERIES_PLANNERS,
+} from '@truckside/domain/workOrderSeries';
 import { sortByKey } from '@utils/collections';
 import { applyWorkOrderDeletion, applyWorkOrderEdits } from './workOrders';
 
@@ -130,6 +135,14 @@ export function copyChecklistToLaterVisits(workspace, series, visit, checklistIt
 export function countRemovedVisits(view, series, operation, { timeZone, ...input }) {
   const visits = listPlannedVisits(view.listRecords, [series.id]);
   return SERIES_PLANNERS[operation](series, visits, input, timeZone).removedIds.length;
+}
+
+/** @param {'pause' | 'resume'} operation */
+export function canTransitionSeries(series, operation, today) {
+  const status = getSeriesStatus(series, today);
+  if (operation === 'resume') return status === 'paused';
+  // A series that is paused only until a set date still needs a pause for the time after it.
+  return status !== 'ended' && series.pauses.every((pause) => pause.resumesOn);
 }
 
 /** @param {{ operation: 'pause' | 'resume', seriesIds: string[], fromDate: string, timeZone: string }} payload */

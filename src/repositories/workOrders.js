@@ -131,16 +131,14 @@ export function searchWorkOrders(workOrders, query, clientsById) {
   return searchWithClients(workOrders, query, getWorkOrderSearchText, clientsById);
 }
 
-/** Splits a member's work orders around `day`, which is `{ start, end }`. Each list is in order of start. */
-export function selectDailySchedule(workOrders, memberId, day) {
-  const ownWorkOrders = sortWorkOrders(
-    workOrders.filter((workOrder) => workOrder.status !== 'cancelled' && isOnCrew(workOrder, memberId)),
-  );
-  return {
-    today: ownWorkOrders.filter((workOrder) => doIntervalsOverlap(workOrder, day)),
-    unfinished: ownWorkOrders.filter((workOrder) => workOrder.end <= day.start && isWorkOrderOpen(workOrder)),
-    upcoming: ownWorkOrders.filter((workOrder) => workOrder.start >= day.end && isWorkOrderOpen(workOrder)),
-  };
+/** Tells whether the work order overlaps `interval` and is not cancelled. */
+export function isScheduledDuring(workOrder, interval) {
+  return workOrder.status !== 'cancelled' && doIntervalsOverlap(workOrder, interval);
+}
+
+/** Tells whether the work order is still open although it was scheduled to end by `instant`. */
+export function isUnfinishedBefore(workOrder, instant) {
+  return isWorkOrderOpen(workOrder) && workOrder.end <= instant;
 }
 
 /** Tells whether the member is on the crew of an open work order, or on the clock. */

@@ -11,7 +11,6 @@ import { useCompany, useCurrentMember } from '@hooks/useMembership';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
-import { selectDailySchedule } from '@repositories/workOrders';
 import ArrivalTextButton from '@screens/App/Dispatch/ArrivalTextButton';
 import ScheduleChangeLabel from '@screens/App/Dispatch/ScheduleChangeLabel';
 import ScheduleChangesCard from '@screens/App/Dispatch/ScheduleChangesCard';
@@ -21,6 +20,7 @@ import { spacing } from '@themes/metrics';
 import ClockInButton from './ClockInButton';
 import DailySummary from './DailySummary';
 import { useDailyTimeEntries } from './useDailyTimeEntries';
+import { findNextWorkOrder, selectDailySchedule } from '@repositories/dailySchedule';
 
 const MAX_UPCOMING_COUNT = 5;
 
@@ -44,9 +44,7 @@ export default function DailyScheduleScreen() {
   const day = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
   const schedule = useMemo(() => selectDailySchedule(workOrders, member.id, day), [workOrders, member.id, day]);
   const { isVisited } = useDailyTimeEntries(day);
-  const nextWorkOrder = openTimeEntry
-    ? undefined
-    : schedule.today.find((workOrder) => isWorkOrderOpen(workOrder) && !isVisited(workOrder));
+  const nextWorkOrder = openTimeEntry ? undefined : findNextWorkOrder(schedule.today, isVisited);
   const { changes, acknowledgeChanges } = useScheduleChanges(day.start);
 
   function renderButtons(workOrder) {

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { isStaleTimeEntry } from '@truckside/domain/clock';
 import { sumWorkedMilliseconds } from '@truckside/domain/hours';
-import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -22,6 +21,7 @@ import RunningClockButtons from './RunningClockButtons';
 import RunningClockCard from './RunningClockCard';
 import TravelAndShopButtons from './TravelAndShopButtons';
 import { useDailyTimeEntries } from './useDailyTimeEntries';
+import { findNextWorkOrder } from '@repositories/dailySchedule';
 
 /** The top of My day: today's total, and the running clock with its buttons. `workOrders` are today's, in order. */
 export default function DailySummary({ today, day, workOrders }) {
@@ -34,12 +34,7 @@ export default function DailySummary({ today, day, workOrders }) {
   const { applyEntryAction } = useClockActions();
   const getTimeEntryTitle = useTimeEntryTitle();
   const { timeEntries: todaysEntries, isVisited } = useDailyTimeEntries(day);
-  const remainingWorkOrders = workOrders.filter(
-    (candidate) => isWorkOrderOpen(candidate) && candidate.id !== workOrder?.id && !isVisited(candidate),
-  );
-  // A job that was skipped earlier in the day comes last.
-  const nextWorkOrder =
-    remainingWorkOrders.find(({ start }) => !workOrder || start >= workOrder.start) ?? remainingWorkOrders[0];
+  const nextWorkOrder = findNextWorkOrder(workOrders, isVisited, workOrder);
 
   function openRunningEntry() {
     if (workOrder) navigation.navigate('WorkOrder', { workOrderId: workOrder.id, screen: 'Clock' });

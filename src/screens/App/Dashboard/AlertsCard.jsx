@@ -13,7 +13,7 @@ import { countOpenReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { useListOpener } from './useListOpener';
 import { useUninvoicedCutoff } from './useUninvoicedCutoff';
-import { useUnscheduledEstimates } from './useUnscheduledEstimates';
+import { isUnscheduledEstimate } from '@repositories/financialDocs';
 
 function useOpenEntryAlerts(openTimeEntries) {
   const { t } = useTranslation('dashboard');
@@ -57,7 +57,7 @@ function useCountAlerts(workOrderViews) {
     {
       id: 'estimates',
       icon: 'clipboard-plus-outline',
-      count: useUnscheduledEstimates().length,
+      count: financialDocs.filter(isUnscheduledEstimate).length,
       onPress: () => navigation.navigate('UnscheduledEstimates'),
     },
     {

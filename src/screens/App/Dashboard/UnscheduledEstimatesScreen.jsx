@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
-import { sortDocsNewestFirst } from '@repositories/financialDocs';
+import { isUnscheduledEstimate, sortDocsNewestFirst } from '@repositories/financialDocs';
 import FinancialDocCard from '@screens/App/FinancialDocs/FinancialDocCard';
-import { useUnscheduledEstimates } from './useUnscheduledEstimates';
 
 export default function UnscheduledEstimatesScreen() {
   const { t } = useTranslation('dashboard', { keyPrefix: 'views.unscheduledEstimates' });
-  const estimates = sortDocsNewestFirst(useUnscheduledEstimates());
+  const estimates = sortDocsNewestFirst(useRecords('financialDocs').filter(isUnscheduledEstimate));
   return (
     <WorkspaceScreen title={t('title')}>
       <RecordList

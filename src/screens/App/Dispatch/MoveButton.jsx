@@ -1,5 +1,4 @@
-import { addDaysToDate, countDaysBetween, getDateInZone } from '@truckside/domain/dates';
-import { moveIntervalToDate } from '@truckside/domain/intervals';
+import { addDaysToDate, countDaysBetween } from '@truckside/domain/dates';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import AppButton from '@components/atoms/AppButton';
@@ -13,6 +12,7 @@ import { useCompany } from '@hooks/useMembership';
 import { useToday } from '@hooks/useToday';
 import { dispatchWorkOrders } from '@repositories/workOrders';
 import { showSuccessToast } from '@utils/toasts';
+import { moveWorkOrdersByDays } from '@repositories/dispatch';
 
 const SUGGESTED_DAY_OFFSETS = [1, 2, 3];
 
@@ -33,10 +33,7 @@ export default function MoveButton({ date, workOrders, onMoved }) {
     closeOverlay();
     // A work order of several days may have started before `date`, so each moves by the same number of days.
     const dayCount = countDaysBetween(date, targetDate);
-    const movedWorkOrders = workOrders.map((workOrder) => {
-      const startDate = addDaysToDate(getDateInZone(workOrder.start, timeZone), dayCount);
-      return { ...workOrder, ...moveIntervalToDate(workOrder, startDate, timeZone) };
-    });
+    const movedWorkOrders = moveWorkOrdersByDays(workOrders, dayCount, timeZone);
     if (dayCount === 0 || !(await confirmConflicts(movedWorkOrders))) return;
     await dispatchWorkOrders(workspace, movedWorkOrders, ['start', 'end']);
     showSuccessToast(t('move.done', { count, date: formatDate(targetDate) }));

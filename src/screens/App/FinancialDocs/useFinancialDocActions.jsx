@@ -1,10 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import {
-  canDeleteFinancialDoc,
-  canEditFinancialDoc,
-  canReceivePayment,
-  PAYMENT_METHODS,
-} from '@truckside/domain/financialDocs';
+import { PAYMENT_METHODS } from '@truckside/domain/financialDocs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import ActionSheet from '@components/molecules/ActionSheet';
@@ -15,7 +10,7 @@ import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useFileViewer } from '@hooks/useFileViewer';
 import { createFinancialDoc, deleteFinancialDoc } from '@repositories/financialDocMutations';
 import { downloadFinancialDocPdf, postFinancialDocAction } from '@repositories/financialDocRequests';
-import { getFinancialDocName } from '@repositories/financialDocs';
+import { getAllowedDocActions, getFinancialDocName } from '@repositories/financialDocs';
 import { getConvertedInvoiceFields } from './prefill';
 import { useFinancialDocSender } from './useFinancialDocSender';
 
@@ -33,12 +28,9 @@ export function useFinancialDocActions(financialDoc) {
   const [runAction, isRunning] = useConfirmedAction();
   const [isMethodSheetOpen, setIsMethodSheetOpen] = useState(false);
 
-  const { id, type, status, invoiceId, issueDate, balanceDue } = financialDoc;
-  const hasLines = financialDoc.lines.length > 0;
-  const canSend = hasLines && status !== 'void';
-  const canPay = hasLines && canReceivePayment(financialDoc);
-  const canAnswer = hasLines && type === 'estimate' && !invoiceId;
-  const canSchedule = hasLines && type === 'estimate' && status !== 'declined';
+  const { id, issueDate, balanceDue } = financialDoc;
+  const { canEdit, canSend, canAccept, canDecline, canSchedule, canConvert, canPay, canVoid, canDelete } =
+    getAllowedDocActions(financialDoc);
   const postAction = (action, request) => postFinancialDocAction(workspace, id, action, request);
   const postAnswer = (action) => postAction(action, { params: { expectedRevisionId: financialDoc.revisionId } });
 
@@ -61,29 +53,27 @@ export function useFinancialDocActions(financialDoc) {
   const deleteAndLeave = () => deleteFinancialDoc(workspace, financialDoc).then(() => navigation.goBack());
 
   const actions = {
-    edit: canEditFinancialDoc(financialDoc) && defineAction('pencil-outline', 'edit', openEditor),
+    edit: canEdit && defineAction('pencil-outline', 'edit', openEditor),
     sendBySms: canSend && defineAction('message-text-outline', 'send.sms', () => sendBySms(financialDoc)),
     shareLink: canSend && defineAction('share-variant-outline', 'send.link', () => shareLink(financialDoc)),
     sharePdf: canSend && defineAction('file-send-outline', 'send.pdf', () => sharePdf(financialDoc)),
     previewPdf: defineAction('file-eye-outline', 'send.preview', previewPdf),
-    accept: canAnswer && status !== 'accepted' && defineAction('check', 'answer.accept', () => postAnswer('accept')),
-    decline: canAnswer && status !== 'declined' && defineAction('close', 'answer.decline', () => postAnswer('decline')),
+    accept: canAccept && defineAction('check', 'answer.accept', () => postAnswer('accept')),
+    decline: canDecline && defineAction('close', 'answer.decline', () => postAnswer('decline')),
     schedule: canSchedule && defineAction('clipboard-plus-outline', 'createWorkOrder', openWorkOrderForm),
     convert:
-      canSchedule &&
-      !invoiceId &&
+      canConvert &&
       defineAction('file-replace-outline', 'convert.label', convertToInvoice, { successMessage: t('convert.done') }),
     addPayment: canPay && defineAction('cash-plus', 'payments.add', openPaymentForm),
     markPaid: canPay && defineAction('check', 'markPaid.label', () => setIsMethodSheetOpen(true)),
     void:
-      type === 'invoice' &&
-      ['sent', 'paid'].includes(status) &&
+      canVoid &&
       defineAction('cancel', 'void.label', () => postAction('void'), {
         confirmation: { title: t('void.title'), message: t('void.message') },
         successMessage: t('void.done'),
       }),
     delete:
-      canDeleteFinancialDoc(financialDoc) &&
+      canDelete &&
       defineAction('delete-outline', 'common:delete', deleteAndLeave, {
         confirmation: {
           title: t('delete.title', { name: getFinancialDocName(financialDoc) }),

@@ -14,14 +14,16 @@ import { useRecord } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { joinDetails } from '@utils/text';
 import PayAdjustmentsCard from './PayAdjustmentsCard';
+import { canEditMember } from '@repositories/members';
 
 export default function PayProfileScreen({ navigation, route }) {
   const { t } = useTranslation('payroll');
   const { formatDate, formatDecimal, formatMoney } = useFormatter();
+  const workspace = useWorkspace();
   const { memberId } = route.params;
   const member = useRecord('members', memberId);
   const { rates, deductions, openingBalance, currentRate } = usePayProfile(memberId);
-  const canEdit = useWorkspace().memberId === memberId || member?.role !== 'owner';
+  const canEdit = member && canEditMember(member, workspace.memberId);
 
   const footer = canEdit && (
     <ActionBar>

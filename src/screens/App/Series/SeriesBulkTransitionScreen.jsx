@@ -1,4 +1,3 @@
-import { getSeriesStatus } from '@truckside/domain/workOrderSeries';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -17,17 +16,10 @@ import { useCompany } from '@hooks/useMembership';
 import { useRecord } from '@hooks/useRecords';
 import { useSelection } from '@hooks/useSelection';
 import { useToday } from '@hooks/useToday';
-import { countBulkRemovedVisits, transitionSeriesList } from '@repositories/workOrderSeries';
+import { canTransitionSeries, countBulkRemovedVisits, transitionSeriesList } from '@repositories/workOrderSeries';
 import { joinDetails } from '@utils/text';
 import { useSeriesDisplay } from './useSeriesDisplay';
 import { useSeriesSearch } from './useSeriesSearch';
-
-// A series that is paused only until a set date still needs a pause for the time after it.
-function canTransitionSeries(series, operation, today) {
-  const status = getSeriesStatus(series, today);
-  if (operation === 'resume') return status === 'paused';
-  return status !== 'ended' && series.pauses.every((pause) => pause.resumesOn);
-}
 
 function SeriesOption({ series, selection }) {
   const client = useRecord('clients', series.clientId);

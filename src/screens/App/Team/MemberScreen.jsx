@@ -14,6 +14,7 @@ import InviteCard from './InviteCard';
 import MemberAccessCard from './MemberAccessCard';
 import MemberStatusBadge from './MemberStatusBadge';
 import OffboardingCard from './OffboardingCard';
+import { canEditMember } from '@repositories/members';
 
 export default function MemberScreen({ navigation, route }) {
   const { t } = useTranslation('team');
@@ -41,7 +42,7 @@ export default function MemberScreen({ navigation, route }) {
   };
 
   return (
-    <WorkspaceScreen title={member.name} actions={[(isSelf || !isOwner) && editAction]}>
+    <WorkspaceScreen title={member.name} actions={[canEditMember(member, workspace.memberId) && editAction]}>
       <ScrollContent refreshControl={refreshControl}>
         {!member.active && <OffboardingCard member={member} />}
         {!member.userId && <InviteCard member={member} />}
