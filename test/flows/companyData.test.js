@@ -1,4 +1,4 @@
-import { COMPANY_FIELDS, createAdmin, createCrew, createOwner } from '../../server/test/fixtures';
+import { COMPANY_FIELDS, createAdmin, createOwner } from '../../server/test/fixtures';
 import { expectNoText, expectText, openDrawerScreen, tapButton, typeText } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
@@ -8,9 +8,7 @@ import { readSharedFile } from '../support/files';
 const DELETED_MESSAGE = 'The company was deleted, so its information was removed from this phone.';
 
 async function openCompanyData() {
-  const server = await startTestServer();
-  const { owner } = await createCrew(server);
-  const phone = await launchSignedIn(server, owner);
+  const { owner, phone } = await launchAsCrewMember('owner');
   await openDrawerScreen('Team & settings');
   await tapButton(/Your data/);
   return { owner, phone };
@@ -23,12 +21,11 @@ async function confirmDeletion(typedName) {
 
 test('the owner shares an archive of the company', async () => {
   const { owner, phone } = await openCompanyData();
-  const { localFiles } = phone.services;
 
   await tapButton('Export everything');
 
   expect(await readSharedFile(phone)).toEqual({
-    name: 'archive-lawns-2027-03-01.zip',
+    name: `${owner.company.slug}-2027-03-01.zip`,
     text: expect.stringContaining('spreadsheets/clients.csv'),
   });
 });
