@@ -4,9 +4,9 @@ import { useSession } from '@context/SessionContext';
 import { isSoleOwner } from '@repositories/companyData';
 import { selectVisibleMutations } from '@repositories/failedMutations';
 import { isSkippedMutation } from '@sync/mutationQueue';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 import { AppError } from '@utils/errors';
 import { useConfirmedAction } from './useConfirmedAction';
-import { buildDeleteConfirmation } from '@utils/confirmations';
 
 /** Returns `confirmSignOut` and `confirmAccountDeletion`. Both work with or without a company. */
 export function useAccountActions() {

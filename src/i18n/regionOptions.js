@@ -4,10 +4,10 @@ import { format } from 'date-fns/format';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 import spanishCountries from 'i18n-iso-countries/langs/es.json';
 import { isSupportedCountry } from 'libphonenumber-js';
+import { sortByText } from '@utils/search';
 import { joinDetails } from '@utils/text';
 import { DATE_LOCALES } from './formatter';
 import { i18n } from './translations';
-import { sortByText } from '@utils/search';
 
 const COUNTRY_NAMES = { en: englishCountries.countries, es: spanishCountries.countries };
 

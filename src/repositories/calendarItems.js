@@ -2,8 +2,8 @@ import { listOccurrences } from '@truckside/domain/calendarEvents';
 import { addDaysToDate, doIntervalsOverlap, getDateRangeInterval, getInstantInZone } from '@truckside/domain/dates';
 import { getCrewIds } from '@truckside/domain/workOrders';
 import { sortByKey } from '@utils/collections';
-import { isScheduledDuring } from './workOrders';
 import { selectApprovedTimeOff } from './timeOff';
+import { isScheduledDuring } from './workOrders';
 
 /**
  * One entry of the calendar. A `workOrderEvent` stands for a work order that is not on the phone.

@@ -1,5 +1,5 @@
-import { defineRecordMutations } from './recordMutations';
 import { sortByText } from '@utils/search';
+import { defineRecordMutations } from './recordMutations';
 
 const itemMutations = defineRecordMutations({
   entityName: 'checklistItems',

@@ -1,6 +1,6 @@
 import { doIntervalsOverlap } from '@truckside/domain/dates';
-import { isUnfinishedBefore, sortWorkOrders } from './workOrders';
 import { isOnCrew, isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { isUnfinishedBefore, sortWorkOrders } from './workOrders';
 
 /** Splits a member's work orders around `day`, which is `{ start, end }`. Each list is in order of start. */
 export function selectDailySchedule(workOrders, memberId, day) {

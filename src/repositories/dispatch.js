@@ -1,13 +1,13 @@
 import { groupByKey } from '@truckside/domain/collections';
 import { addDaysToDate, getDateInZone, getDayInterval } from '@truckside/domain/dates';
 import { findCrewConflicts, replaceCrewMember } from '@truckside/domain/dispatch';
+import { moveIntervalToDate } from '@truckside/domain/intervals';
 import { isOnCrew } from '@truckside/domain/workOrders';
 import { getSeriesStatus } from '@truckside/domain/workOrderSeries';
 import { sortByKey } from '@utils/collections';
 import { sortMembers } from './members';
-import { isScheduledDuring, sortWorkOrders } from './workOrders';
 import { selectApprovedTimeOff } from './timeOff';
-import { moveIntervalToDate } from '@truckside/domain/intervals';
+import { isScheduledDuring, sortWorkOrders } from './workOrders';
 
 /**
  * Returns `{ member, workOrders, conflicts, isOff }` for each member on `date`: first those with work orders, then the

@@ -1,5 +1,5 @@
-import { attachFiles } from './media';
 import { createJsonStorage } from '@services/storage/jsonStorage';
+import { attachFiles } from './media';
 
 function getPickerTargetStorage({ services }) {
   return createJsonStorage(services.keyValueStorage, 'pickerTarget/v1');

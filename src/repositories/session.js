@@ -5,8 +5,8 @@ import { createObservable } from '@utils/observable';
 import { discardAcceptedClockActions } from './clockActions';
 import { eraseMemberData } from './companyData';
 import { mutationTypes } from './mutationTypes';
-import { deleteScheduleSnapshot } from './scheduleChanges';
 import { recoverPendingPhotos } from './photoPicking';
+import { deleteScheduleSnapshot } from './scheduleChanges';
 
 const COMPANY_DELETED_CODE = 'company_deleted';
 

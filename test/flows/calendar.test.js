@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCalendarEvent } from '../../server/test/calendarFixtures';
 import { createWorkOrder } from '../../server/test/fixtures';
+import { launchAsCrewMember } from '../support/crew';
 import {
   expectNoText,
   expectServerItems,
@@ -15,7 +16,6 @@ import {
   typeText,
   waitForScreen,
 } from '../support/interactions';
-import { launchAsCrewMember } from '../support/crew';
 
 /** The company is in New York, and has the work order "Irrigation repair" on Monday 2027-03-01. */
 async function openCalendar(memberKey, seedCompany) {

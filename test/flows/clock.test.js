@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCrew, createWorkOrder, SITE_LOCATION } from '../../server/test/fixtures';
 import { addCleanup } from '../support/cleanup';
+import { launchAsCrewMember } from '../support/crew';
 import {
   expectServerItems,
   expectText,
@@ -12,7 +13,6 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
-import { launchAsCrewMember } from '../support/crew';
 
 const launchAsHelper = () => launchAsCrewMember('helper');
 

@@ -1,9 +1,9 @@
 import { COMPANY_FIELDS, createAdmin, createOwner } from '../../server/test/fixtures';
+import { launchAsCrewMember } from '../support/crew';
+import { readSharedFile } from '../support/files';
 import { expectNoText, expectText, openDrawerScreen, tapButton, typeText } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
-import { launchAsCrewMember } from '../support/crew';
-import { readSharedFile } from '../support/files';
 
 const DELETED_MESSAGE = 'The company was deleted, so its information was removed from this phone.';
 

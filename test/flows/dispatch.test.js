@@ -2,6 +2,7 @@ import { fireEvent, waitFor } from '@testing-library/react-native';
 import { createTimeOffRequest } from '../../server/test/calendarFixtures';
 import { createCrew, createWorkOrder, runConcurrently } from '../../server/test/fixtures';
 import { buildMorningInterval, createSeries } from '../../server/test/seriesFixtures';
+import { launchAsCrewMember } from '../support/crew';
 import {
   expectNoText,
   expectServerItems,
@@ -15,7 +16,6 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
-import { launchAsCrewMember } from '../support/crew';
 
 describe('dispatch', () => {
   test('moving 24 visits to tomorrow takes 4 taps, with a conflict', async () => {

@@ -1,4 +1,5 @@
 import { createEmployee, createOwner } from '../../server/test/fixtures';
+import { readOpenedPdf } from '../support/files';
 import {
   expectNoText,
   expectServerItems,
@@ -11,7 +12,6 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
-import { readOpenedPdf } from '../support/files';
 
 const PDF_TEXT = '%PDF-1.4\n%%EOF\n';
 

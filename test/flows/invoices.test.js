@@ -1,5 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { createInvoice, createSentInvoice } from '../../server/test/financialDocFixtures';
+import { readSharedFile } from '../support/files';
 import { addLine, setUpBilling } from '../support/financialDocs';
 import {
   expectNoText,
@@ -14,7 +15,6 @@ import {
   tapTab,
   typeText,
 } from '../support/interactions';
-import { readSharedFile } from '../support/files';
 
 test('acceptance 7: an invoice deleted on one phone stays deleted when an offline phone syncs its edit', async () => {
   const { server, owner, clientId, launchAtList } = await setUpBilling();

@@ -1,4 +1,5 @@
 import { screen, within } from '@testing-library/react-native';
+import { launchAsCrewMember } from '../support/crew';
 import {
   expectNoText,
   expectServerItems,
@@ -11,7 +12,6 @@ import {
   waitForScreen,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
-import { launchAsCrewMember } from '../support/crew';
 
 const COMPANY_THREAD_PATH = '/messages?threadId=company';
 

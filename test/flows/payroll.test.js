@@ -1,5 +1,6 @@
 import { createClockActionSender, createCrew } from '../../server/test/fixtures';
 import { addShopTime, FIRST_PERIOD, runPayroll, SECOND_PERIOD } from '../../server/test/payrollFixtures';
+import { readSharedFile } from '../support/files';
 import {
   expectNoText,
   expectServerItems,
@@ -15,7 +16,6 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
-import { readSharedFile } from '../support/files';
 
 /** The helper has one paycheck, of 40 hours at $100. */
 async function setUpCompany() {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { AppError } from '@utils/errors';
+import { launchAsCrewMember } from '../support/crew';
 import {
   expectServerItems,
   expectText,
@@ -12,7 +13,6 @@ import {
   waitForScreen,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
-import { launchAsCrewMember } from '../support/crew';
 
 async function openWorkOrderTab(tabName) {
   await tapButton('Irrigation repair');

@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createInvoice } from '../../server/test/financialDocFixtures';
 import { createCrew } from '../../server/test/fixtures';
 import { addChecklistItems, addMaterial, CHECKED_AT, createValveItem } from '../../server/test/proofOfWorkFixtures';
+import { readOpenedPdf } from '../support/files';
 import {
   expectNoText,
   expectServerItems,
@@ -17,7 +18,6 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
-import { readOpenedPdf } from '../support/files';
 
 async function launchAtChecklist(memberKey, seedCompany = () => {}) {
   const server = await startTestServer();

@@ -4,6 +4,7 @@ import { createSentInvoice } from '../../server/test/financialDocFixtures';
 import { createClient, createOwner, createWorkOrder } from '../../server/test/fixtures';
 import { addShopTime } from '../../server/test/payrollFixtures';
 import { createSeries } from '../../server/test/seriesFixtures';
+import { readSharedFile } from '../support/files';
 import {
   expectNoText,
   expectText,
@@ -15,7 +16,6 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
-import { readSharedFile } from '../support/files';
 
 let server;
 let owner;

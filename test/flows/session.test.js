@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createEmail } from '../../server/test/fixtures';
+import { launchAsCrewMember } from '../support/crew';
 import {
   expectServerItems,
   expectText,
@@ -11,7 +12,6 @@ import {
 } from '../support/interactions';
 import { createPhone } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
-import { launchAsCrewMember } from '../support/crew';
 
 async function launchSignedOut() {
   const phone = await createPhone(await startTestServer());

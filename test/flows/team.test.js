@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createClockActionSender, createEmployee } from '../../server/test/fixtures';
+import { launchAsCrewMember } from '../support/crew';
 import {
   expectServerItems,
   expectText,
@@ -11,7 +12,6 @@ import {
   tapDialogButton,
   typeText,
 } from '../support/interactions';
-import { launchAsCrewMember } from '../support/crew';
 
 async function openTeamSettings(seedCompany) {
   const setup = await launchAsCrewMember('owner', { seedCompany });

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createWorkOrder } from '../../server/test/fixtures';
+import { launchAsCrewMember } from '../support/crew';
 import {
   expectNoText,
   expectServerItems,
@@ -13,7 +14,6 @@ import {
   tapTab,
   typeText,
 } from '../support/interactions';
-import { launchAsCrewMember } from '../support/crew';
 
 async function openWorkOrderList(memberKey, seedCompany) {
   const setup = await launchAsCrewMember(memberKey, { seedCompany });

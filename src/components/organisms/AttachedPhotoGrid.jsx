@@ -6,11 +6,11 @@ import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useCurrentMember } from '@hooks/useMembership';
 import { useRecordsById } from '@hooks/useRecords';
 import { deleteMedia, fetchMediaFile } from '@repositories/media';
+import { getAttachingPickerOptions } from '@repositories/photoPicking';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 import { joinDetails } from '@utils/text';
 import MovePhotoButton from './MovePhotoButton';
 import PhotoGrid from './PhotoGrid';
-import { getAttachingPickerOptions } from '@repositories/photoPicking';
-import { buildDeleteConfirmation } from '@utils/confirmations';
 
 /**
  * A PhotoGrid of `photos` from `useOwnerPhotos`, whose viewer shares, moves and deletes. With `target`, a MediaTarget,

@@ -5,8 +5,8 @@ import { useBottomInset } from '@hooks/useBottomInset';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { spacing } from '@themes/metrics';
-import OlderRecordsFooter from './OlderRecordsFooter';
 import FirstPullState from './FirstPullState';
+import OlderRecordsFooter from './OlderRecordsFooter';
 
 const FLOATING_BUTTON_PADDING = 88;
 // In screen heights. FlatList's default of 21 renders about 100 rows when a list opens.

@@ -17,9 +17,9 @@ import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useIsAdmin } from '@hooks/useMembership';
 import { useUpgradePrompt } from '@hooks/useUpgradePrompt';
 import { deleteAiDraft, saveAiDraftAsDocument, updateAiDraft } from '@repositories/aiDrafts';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 import { showErrorToast, showSuccessToast } from '@utils/toasts';
 import AiDraftBanner from './AiDraftBanner';
-import { buildDeleteConfirmation } from '@utils/confirmations';
 
 function TextDraftEditor({ aiDraft, onDeleted }) {
   const { t } = useTranslation('assistant');

@@ -1,4 +1,3 @@
-import { sumBy } from '@utils/collections';
 import { useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
@@ -7,6 +6,7 @@ import { useBottomInset } from '@hooks/useBottomInset';
 import { useCompany } from '@hooks/useMembership';
 import { useStyles } from '@hooks/useStyles';
 import { maxFontScales, spacing, targetSizes } from '@themes/metrics';
+import { sumBy } from '@utils/collections';
 import { buildStyles, getMinuteOffset, HOUR_HEIGHT, HOUR_LABEL_WIDTH } from './TimeGrid.styles';
 import TimeGridColumn from './TimeGridColumn';
 import TimeGridHeader from './TimeGridHeader';

@@ -13,9 +13,9 @@ import { useOlderRecords } from '@hooks/useOlderRecords';
 import { useRecords } from '@hooks/useRecords';
 import { deleteClient } from '@repositories/clients';
 import { sortWorkOrders } from '@repositories/workOrders';
+import { buildDeleteConfirmation } from '@utils/confirmations';
 import { showErrorToast } from '@utils/toasts';
 import ClientSummary from './ClientSummary';
-import { buildDeleteConfirmation } from '@utils/confirmations';
 
 function ClientDetails({ client }) {
   const { t } = useTranslation('clients');

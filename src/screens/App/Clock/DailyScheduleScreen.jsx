@@ -11,6 +11,7 @@ import { useCompany, useCurrentMember } from '@hooks/useMembership';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
+import { findNextWorkOrder, selectDailySchedule } from '@repositories/dailySchedule';
 import ArrivalTextButton from '@screens/App/Dispatch/ArrivalTextButton';
 import ScheduleChangeLabel from '@screens/App/Dispatch/ScheduleChangeLabel';
 import ScheduleChangesCard from '@screens/App/Dispatch/ScheduleChangesCard';
@@ -20,7 +21,6 @@ import { spacing } from '@themes/metrics';
 import ClockInButton from './ClockInButton';
 import DailySummary from './DailySummary';
 import { useDailyTimeEntries } from './useDailyTimeEntries';
-import { findNextWorkOrder, selectDailySchedule } from '@repositories/dailySchedule';
 
 const MAX_UPCOMING_COUNT = 5;
 

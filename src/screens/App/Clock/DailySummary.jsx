@@ -14,6 +14,7 @@ import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRecord } from '@hooks/useRecords';
 import { useTimeEntryTitle } from '@hooks/useTimeEntryTitle';
+import { findNextWorkOrder } from '@repositories/dailySchedule';
 import ArrivalTextButton from '@screens/App/Dispatch/ArrivalTextButton';
 import { spacing } from '@themes/metrics';
 import LocationPermissionNotice from './LocationPermissionNotice';
@@ -21,7 +22,6 @@ import RunningClockButtons from './RunningClockButtons';
 import RunningClockCard from './RunningClockCard';
 import TravelAndShopButtons from './TravelAndShopButtons';
 import { useDailyTimeEntries } from './useDailyTimeEntries';
-import { findNextWorkOrder } from '@repositories/dailySchedule';
 
 /** The top of My day: today's total, and the running clock with its buttons. `workOrders` are today's, in order. */
 export default function DailySummary({ today, day, workOrders }) {

@@ -9,11 +9,11 @@ import { useApiResource } from '@hooks/useApiResource';
 import { useCompany, useCurrentMember } from '@hooks/useMembership';
 import { useRecords, useRecordsById, useRecordSelector } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
+import { isUnscheduledEstimate } from '@repositories/financialDocs';
 import { countOpenReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { useListOpener } from './useListOpener';
 import { useUninvoicedCutoff } from './useUninvoicedCutoff';
-import { isUnscheduledEstimate } from '@repositories/financialDocs';
 
 function useOpenEntryAlerts(openTimeEntries) {
   const { t } = useTranslation('dashboard');

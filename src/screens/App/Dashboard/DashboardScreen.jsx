@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import Touchable from '@components/atoms/Touchable';
 import ListHeading from '@components/molecules/ListHeading';
 import SectionCard from '@components/molecules/SectionCard';
+import FirstPullState from '@components/organisms/FirstPullState';
 import ScrollContent from '@components/organisms/ScrollContent';
 import UsageBars from '@components/organisms/UsageBars';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
@@ -17,7 +18,6 @@ import DashboardTiles from './DashboardTiles';
 import OnboardingCard from './OnboardingCard';
 import OpenTimeEntriesCard from './OpenTimeEntriesCard';
 import { useWorkOrderViews } from './useWorkOrderViews';
-import FirstPullState from '@components/organisms/FirstPullState';
 
 const MAX_WORK_ORDER_CARDS = 3;
 const TILE_ENTITY_NAMES = ['workOrders', 'requests', 'financialDocs', 'timeEntries'];

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { useRecords } from '@hooks/useRecords';
 import { isUnscheduledEstimate, sortDocsNewestFirst } from '@repositories/financialDocs';
 import FinancialDocCard from '@screens/App/FinancialDocs/FinancialDocCard';
 

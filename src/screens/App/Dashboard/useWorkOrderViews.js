@@ -3,9 +3,9 @@ import { useMemo } from 'react';
 import { useCompany } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
+import { selectUninvoicedWorkOrders } from '@repositories/financialDocs';
 import { isScheduledDuring, isUnfinishedBefore, sortWorkOrders } from '@repositories/workOrders';
 import { useUninvoicedCutoff } from './useUninvoicedCutoff';
-import { selectUninvoicedWorkOrders } from '@repositories/financialDocs';
 
 /** Returns the work orders of each view. The dashboard counts the same arrays that its lists show. */
 export function useWorkOrderViews() {

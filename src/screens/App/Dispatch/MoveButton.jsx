@@ -10,9 +10,9 @@ import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useConflictConfirmation } from '@hooks/useConflictConfirmation';
 import { useCompany } from '@hooks/useMembership';
 import { useToday } from '@hooks/useToday';
+import { moveWorkOrdersByDays } from '@repositories/dispatch';
 import { dispatchWorkOrders } from '@repositories/workOrders';
 import { showSuccessToast } from '@utils/toasts';
-import { moveWorkOrdersByDays } from '@repositories/dispatch';
 
 const SUGGESTED_DAY_OFFSETS = [1, 2, 3];
 

@@ -9,8 +9,8 @@ import ScrollContent from '@components/organisms/ScrollContent';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { getFinancialDocName } from '@repositories/financialDocs';
-import PaymentsCard from './PaymentsCard';
 import FinancialDocSummaryCard from './FinancialDocSummaryCard';
+import PaymentsCard from './PaymentsCard';
 import { useFinancialDocActions } from './useFinancialDocActions';
 
 // The actions in the bottom bar, by type and status, with the main one last. The rest are in the menu.

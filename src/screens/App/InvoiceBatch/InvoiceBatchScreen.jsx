@@ -14,11 +14,11 @@ import { useSelection } from '@hooks/useSelection';
 import { useToday } from '@hooks/useToday';
 import { createInvoiceBatch, fetchInvoiceBatchPreview } from '@repositories/invoiceBatches';
 import { spacing } from '@themes/metrics';
+import { sortByText } from '@utils/search';
 import { showSuccessToast } from '@utils/toasts';
 import ExcludedWorkOrderRow from './ExcludedWorkOrderRow';
 import InvoiceBatchHeader from './InvoiceBatchHeader';
 import InvoicePreviewRow from './InvoicePreviewRow';
-import { sortByText } from '@utils/search';
 
 export default function InvoiceBatchScreen({ navigation }) {
   const { t } = useTranslation('invoiceBatch');

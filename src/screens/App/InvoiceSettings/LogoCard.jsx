@@ -14,9 +14,9 @@ import { useOwnerPhotos } from '@hooks/useOwnerPhotos';
 import { usePhotoPicker } from '@hooks/usePhotoPicker';
 import { translateError } from '@i18n/translations';
 import { deleteMedia } from '@repositories/media';
+import { getAttachingPickerOptions } from '@repositories/photoPicking';
 import { lightPalette } from '@themes/colors';
 import { radii } from '@themes/metrics';
-import { getAttachingPickerOptions } from '@repositories/photoPicking';
 
 export default function LogoCard() {
   const { t } = useTranslation('financialDocs');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import Fill from '@components/atoms/Fill';
 import EmptyState from '@components/molecules/EmptyState';
+import FirstPullState from '@components/organisms/FirstPullState';
 import OlderRecordsFooter from '@components/organisms/OlderRecordsFooter';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { spacing } from '@themes/metrics';
@@ -11,7 +12,6 @@ import MessageRow from './MessageRow';
 import ScrollToLatestButton from './ScrollToLatestButton';
 import { useReadMarker } from './useReadMarker';
 import { useThreadMessages } from './useThreadMessages';
-import FirstPullState from '@components/organisms/FirstPullState';
 
 // The list is inverted, so offset 0 is the last message. Within this offset, it follows new messages.
 const AUTOSCROLL_OFFSET = 80;

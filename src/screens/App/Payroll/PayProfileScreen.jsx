@@ -12,9 +12,9 @@ import { useWorkspace } from '@context/SessionContext';
 import { usePayProfile } from '@hooks/usePayProfile';
 import { useRecord } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
+import { canEditMember } from '@repositories/members';
 import { joinDetails } from '@utils/text';
 import PayAdjustmentsCard from './PayAdjustmentsCard';
-import { canEditMember } from '@repositories/members';
 
 export default function PayProfileScreen({ navigation, route }) {
   const { t } = useTranslation('payroll');

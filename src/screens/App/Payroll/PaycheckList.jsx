@@ -16,8 +16,8 @@ import { useOlderRecords } from '@hooks/useOlderRecords';
 import { useRecords, useRecordsById } from '@hooks/useRecords';
 import { selectIssuedPaychecks } from '@repositories/payroll';
 import { sortByKey } from '@utils/collections';
-import { joinDetails } from '@utils/text';
 import { sortByText } from '@utils/search';
+import { joinDetails } from '@utils/text';
 
 function buildRows(paychecks, membersById) {
   const paychecksByName = sortByText(paychecks, (paycheck) => membersById.get(paycheck.memberId)?.name);

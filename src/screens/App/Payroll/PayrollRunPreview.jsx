@@ -8,9 +8,9 @@ import SectionCard from '@components/molecules/SectionCard';
 import ValueRow from '@components/molecules/ValueRow';
 import { useFormatter } from '@context/FormatterContext';
 import { useRecordsById } from '@hooks/useRecords';
+import { sortByText } from '@utils/search';
 import { joinDetails } from '@utils/text';
 import PaycheckBreakdown from './PaycheckBreakdown';
-import { sortByText } from '@utils/search';
 
 function PaycheckPreview({ member, paycheck }) {
   const { t } = useTranslation('payroll');

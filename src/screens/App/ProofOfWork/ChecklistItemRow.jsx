@@ -13,8 +13,8 @@ import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useRecord } from '@hooks/useRecords';
 import { deleteChecklistItem, toggleChecklistItem } from '@repositories/checklists';
 import { spacing, targetSizes } from '@themes/metrics';
-import { joinDetails } from '@utils/text';
 import { buildDeleteConfirmation } from '@utils/confirmations';
+import { joinDetails } from '@utils/text';
 
 export default function ChecklistItemRow({ item, isEditing }) {
   const { t } = useTranslation('checklists');

@@ -10,9 +10,9 @@ import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useFormatter } from '@context/FormatterContext';
 import { useRecords, useRecordsById } from '@hooks/useRecords';
 import { joinDetails } from '@utils/text';
+import { OPERATION_ICONS } from './operationIcons';
 import { useSeriesDisplay } from './useSeriesDisplay';
 import { useSeriesSearch } from './useSeriesSearch';
-import { OPERATION_ICONS } from './operationIcons';
 
 function SeriesCard({ series, client }) {
   const { t } = useTranslation('series');

@@ -20,9 +20,9 @@ import { useRecord, useRecords, useRecordsById } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { sortWorkOrders } from '@repositories/workOrders';
 import { spacing } from '@themes/metrics';
+import { OPERATION_ICONS } from './operationIcons';
 import SeriesRow from './SeriesRow';
 import { useSeriesDisplay } from './useSeriesDisplay';
-import { OPERATION_ICONS } from './operationIcons';
 
 const OPERATIONS_BY_STATUS = { active: ['end', 'pause'], paused: ['end', 'resume'] };
 const BUTTON_VARIANTS = { end: 'dangerText', pause: 'outlined', resume: 'primary' };

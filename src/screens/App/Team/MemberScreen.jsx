@@ -10,11 +10,11 @@ import { useWorkspace } from '@context/SessionContext';
 import { usePayProfile } from '@hooks/usePayProfile';
 import { useRecord } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
+import { canEditMember } from '@repositories/members';
 import InviteCard from './InviteCard';
 import MemberAccessCard from './MemberAccessCard';
 import MemberStatusBadge from './MemberStatusBadge';
 import OffboardingCard from './OffboardingCard';
-import { canEditMember } from '@repositories/members';
 
 export default function MemberScreen({ navigation, route }) {
   const { t } = useTranslation('team');

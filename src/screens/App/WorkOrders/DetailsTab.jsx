@@ -4,9 +4,9 @@ import { useCurrentMember, useIsAdmin } from '@hooks/useMembership';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import WorkOrderBillingCard from '@screens/App/FinancialDocs/WorkOrderBillingCard';
 import CrewCard from './CrewCard';
-import WorkOrderSummaryCard from './WorkOrderSummaryCard';
 import NotesCard from './NotesCard';
 import StatusActionBar from './StatusActionBar';
+import WorkOrderSummaryCard from './WorkOrderSummaryCard';
 
 export default function DetailsTab({ workOrder }) {
   const member = useCurrentMember();
