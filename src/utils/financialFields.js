@@ -6,13 +6,17 @@ import { createMoneySchema, createParsedSchema, deferTranslation } from './field
 
 const COMMON_TERMS_DAYS = [0, 7, 15, 30, 45, 60];
 
-function parsePercent(text) {
-  // No rate has a thousands separator, so the comma in "9,975" is a decimal one.
-  const percent = parseDecimalInput(text.replace(',', '.'), MAX_TAX_PERCENT_PLACES);
-  return Number(percent) <= 100 ? percent : null;
+export function createPercentSchema(maxPlaces, messageKey) {
+  function parsePercent(text) {
+    // No percentage has a thousands separator, so the comma in "9,975" is a decimal one.
+    const percent = parseDecimalInput(text.replace(',', '.'), maxPlaces);
+    return Number(percent) <= 100 ? percent : null;
+  }
+
+  return createParsedSchema(parsePercent, messageKey);
 }
 
-export const percentSchema = createParsedSchema(parsePercent, 'financialDocs:validation.taxPercent');
+export const percentSchema = createPercentSchema(MAX_TAX_PERCENT_PLACES, 'financialDocs:validation.taxPercent');
 export const requiredMoneySchema = createMoneySchema().required(deferTranslation('validation.required'));
 
 export function getTaxPercentText(taxRate) {

@@ -8,15 +8,18 @@ import FormScreen from '@components/organisms/FormScreen';
 import { useWorkspace } from '@context/SessionContext';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { createPayAdjustment } from '@repositories/payroll';
-import { createMoneySchema, createRequiredTextSchema, deferTranslation } from '@utils/fieldSchemas';
+import { createRequiredTextSchema, deferTranslation } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
+import { requiredMoneySchema } from '@utils/financialFields';
 
 const DIRECTIONS = ['increase', 'decrease'];
 
 const schema = object({
-  amount: createMoneySchema()
-    .required(deferTranslation('validation.required'))
-    .test('positive', deferTranslation('payroll:validation.zero'), (amount) => Number(amount) !== 0),
+  amount: requiredMoneySchema.test(
+    'positive',
+    deferTranslation('payroll:validation.zero'),
+    (amount) => Number(amount) !== 0,
+  ),
   reason: createRequiredTextSchema(),
 });
 

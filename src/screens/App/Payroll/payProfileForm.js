@@ -1,15 +1,8 @@
 import { getYear } from '@truckside/domain/dates';
-import { parseDecimalInput } from '@truckside/domain/decimalInput';
 import { MAX_DEDUCTION_PERCENT_PLACES } from '@truckside/domain/payProfiles';
 import { array, lazy, object, string } from 'yup';
-import { createMoneySchema, createParsedSchema, createRequiredTextSchema, deferTranslation } from '@utils/fieldSchemas';
-
-const requiredMoneySchema = createMoneySchema().required(deferTranslation('validation.required'));
-
-function parsePercent(text) {
-  const percent = parseDecimalInput(text, MAX_DEDUCTION_PERCENT_PLACES);
-  return Number(percent) <= 100 ? percent : null;
-}
+import { createMoneySchema, createRequiredTextSchema, deferTranslation } from '@utils/fieldSchemas';
+import { createPercentSchema, requiredMoneySchema } from '@utils/financialFields';
 
 function validateDistinctDates(rates, { createError }) {
   const dates = rates.map((rate) => rate.effectiveFrom);
@@ -18,7 +11,7 @@ function validateDistinctDates(rates, { createError }) {
   return duplicateIndex === -1 || createError({ path: `rates.${duplicateIndex}.effectiveFrom`, message });
 }
 
-const percentSchema = createParsedSchema(parsePercent, 'payroll:validation.percent').required(
+const percentSchema = createPercentSchema(MAX_DEDUCTION_PERCENT_PLACES, 'payroll:validation.percent').required(
   deferTranslation('validation.required'),
 );
 

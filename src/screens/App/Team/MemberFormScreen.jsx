@@ -12,6 +12,7 @@ import { inviteMember, updateMember } from '@repositories/members';
 import { createMoneySchema, createPhoneSchema, createRequiredTextSchema } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
 import { useSeatLimitPrompt } from './useSeatLimitPrompt';
+import { requiredMoneySchema } from '@utils/financialFields';
 
 export default function MemberFormScreen({ navigation, route }) {
   const { t } = useTranslation('team');
@@ -22,7 +23,7 @@ export default function MemberFormScreen({ navigation, route }) {
   const member = useInitialRecord('members', route.params?.memberId);
   const { currentRate } = usePayProfile(member?.id);
   // An empty field would delete the member's rate history.
-  const rateSchema = currentRate ? createMoneySchema().required(t('common:validation.required')) : createMoneySchema();
+  const rateSchema = currentRate ? requiredMoneySchema : createMoneySchema();
 
   async function saveMember(fields, changedFields) {
     if (member) {
