@@ -7,11 +7,11 @@ import { StyleSheet, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import DayHeading from '@components/molecules/DayHeading';
 import ListRow from '@components/molecules/ListRow';
+import SelectInput from '@components/organisms/SelectInput';
 import ServerList from '@components/organisms/ServerList';
 import { useFormatter } from '@context/FormatterContext';
 import { useCompany } from '@hooks/useMembership';
 import { useRecord } from '@hooks/useRecords';
-import FilterPicker from '@screens/App/Reports/FilterPicker';
 import PeriodFilter from '@screens/App/Reports/PeriodFilter';
 import { spacing } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
@@ -63,7 +63,7 @@ export default function ActivityTab() {
 
   return (
     <PeriodFilter
-      otherFilter={<FilterPicker label={t('category')} options={options} value={category} onChange={setCategory} />}
+      otherFilter={<SelectInput label={t('category')} options={options} value={category} onChange={setCategory} />}
     >
       {(period) => (
         <ServerList

@@ -7,7 +7,7 @@ import SectionCard from '@components/molecules/SectionCard';
 import { useWorkspace } from '@context/SessionContext';
 import { useCurrentMember } from '@hooks/useMembership';
 import { useToday } from '@hooks/useToday';
-import { getNewDocFields } from '@screens/App/FinancialDocs/prefill';
+import { getNewDocFields } from '@repositories/financialDocPrefill';
 import { showSuccessToast } from '@utils/toasts';
 import BalanceBadge from './BalanceBadge';
 import DocTypePicker from './DocTypePicker';

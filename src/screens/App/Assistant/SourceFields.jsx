@@ -1,4 +1,5 @@
 import { isValidReportPeriod } from '@truckside/domain/reports';
+import { CLOSED_REQUEST_STATUSES } from '@truckside/domain/requests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateRangePicker from '@components/molecules/DateRangePicker';
@@ -27,7 +28,7 @@ const SOURCES_BY_DOC_TYPE = {
     entityName: 'requests',
     getLabel: getRequestTitle,
     sortRecords: (requests) => sortByKey(requests, (request) => request.createdAt, NEWEST_FIRST),
-    isOffered: (request) => !['completed', 'declined'].includes(request.status),
+    isOffered: (request) => !CLOSED_REQUEST_STATUSES.includes(request.status),
   },
   invoice: {
     ...workOrderSource,
@@ -46,7 +47,7 @@ function SourcePicker({ source, sources, onChange }) {
   const label = t(`fields.${field}`);
 
   function listOptions() {
-    const records = [...view.getRecords(entityName).values()].filter((record) => isOffered(record, view));
+    const records = view.listRecords(entityName).filter((record) => isOffered(record, view));
     return sortRecords(records).map((record) => ({
       value: record.id,
       label: getLabel(record),

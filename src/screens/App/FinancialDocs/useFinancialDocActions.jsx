@@ -9,9 +9,9 @@ import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useFileViewer } from '@hooks/useFileViewer';
 import { createFinancialDoc, deleteFinancialDoc } from '@repositories/financialDocMutations';
+import { getConvertedInvoiceFields } from '@repositories/financialDocPrefill';
 import { downloadFinancialDocPdf, postFinancialDocAction } from '@repositories/financialDocRequests';
 import { getAllowedDocActions, getFinancialDocName } from '@repositories/financialDocs';
-import { getConvertedInvoiceFields } from './prefill';
 import { useFinancialDocSender } from './useFinancialDocSender';
 
 /**

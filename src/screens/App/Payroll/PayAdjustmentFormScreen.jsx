@@ -9,8 +9,8 @@ import { useWorkspace } from '@context/SessionContext';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { createPayAdjustment } from '@repositories/payroll';
 import { createRequiredTextSchema, deferTranslation } from '@utils/fieldSchemas';
-import { showSuccessToast } from '@utils/toasts';
 import { requiredMoneySchema } from '@utils/financialFields';
+import { showSuccessToast } from '@utils/toasts';
 
 const DIRECTIONS = ['increase', 'decrease'];
 

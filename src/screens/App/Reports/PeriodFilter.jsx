@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import Fill from '@components/atoms/Fill';
 import DateOrTimePicker from '@components/molecules/DateOrTimePicker';
 import EmptyState from '@components/molecules/EmptyState';
+import SelectInput from '@components/organisms/SelectInput';
 import { useFormatter } from '@context/FormatterContext';
 import { useCompany } from '@hooks/useMembership';
 import { useToday } from '@hooks/useToday';
 import FilterBar from './FilterBar';
-import FilterPicker from './FilterPicker';
 import { getPresetPeriods } from './periods';
 
 /**
@@ -47,7 +47,7 @@ export default function PeriodFilter({ initialPreset, otherFilter, children }) {
     <Fill>
       <FilterBar>
         {otherFilter}
-        <FilterPicker label={t('period')} options={options} value={presetName} onChange={setPresetName} />
+        <SelectInput label={t('period')} options={options} value={presetName} onChange={setPresetName} />
         {isCustom && renderDatePicker('firstDate', t('calendar:dateRange.first'))}
         {isCustom && renderDatePicker('lastDate', t('calendar:dateRange.last'))}
       </FilterBar>

@@ -10,9 +10,9 @@ import { useCompany } from '@hooks/useMembership';
 import { usePayProfile } from '@hooks/usePayProfile';
 import { inviteMember, updateMember } from '@repositories/members';
 import { createMoneySchema, createPhoneSchema, createRequiredTextSchema } from '@utils/fieldSchemas';
+import { requiredMoneySchema } from '@utils/financialFields';
 import { showSuccessToast } from '@utils/toasts';
 import { useSeatLimitPrompt } from './useSeatLimitPrompt';
-import { requiredMoneySchema } from '@utils/financialFields';
 
 export default function MemberFormScreen({ navigation, route }) {
   const { t } = useTranslation('team');

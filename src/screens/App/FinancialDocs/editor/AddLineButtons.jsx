@@ -9,8 +9,8 @@ import OptionPicker from '@components/organisms/OptionPicker';
 import { useFormatter } from '@context/FormatterContext';
 import { useWorkspace } from '@context/SessionContext';
 import { useRecords } from '@hooks/useRecords';
+import { buildHoursLine, EMPTY_LINE } from '@repositories/financialDocPrefill';
 import { sortPriceListItems } from '@repositories/priceListItems';
-import { buildHoursLine, EMPTY_LINE } from '@screens/App/FinancialDocs/prefill';
 import { spacing } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
 

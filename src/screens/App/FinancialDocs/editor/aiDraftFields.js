@@ -1,4 +1,4 @@
-import { EMPTY_LINE } from '@screens/App/FinancialDocs/prefill';
+import { EMPTY_LINE } from '@repositories/financialDocPrefill';
 import { isSameJson } from '@utils/collections';
 
 /**

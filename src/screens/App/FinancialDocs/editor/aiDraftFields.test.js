@@ -1,4 +1,4 @@
-import { EMPTY_LINE } from '@screens/App/FinancialDocs/prefill';
+import { EMPTY_LINE } from '@repositories/financialDocPrefill';
 import { mergeAiDraft } from './aiDraftFields';
 
 const HOURS_LINE = { ...EMPTY_LINE, desc: 'Labor', qty: '3.50' };

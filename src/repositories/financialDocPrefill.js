@@ -3,9 +3,9 @@ import { convertToHours, sumWorkedMilliseconds } from '@truckside/domain/hours';
 import { isPositiveAmount } from '@truckside/domain/money';
 import { buildWorkOrderLines } from '@truckside/domain/workOrderLines';
 import { i18n } from '@i18n/translations';
-import { findWorkOrderDoc } from '@repositories/financialDocs';
-import { getInvoiceSettings } from '@repositories/invoiceSettings';
-import { getRequestTitle } from '@repositories/requests';
+import { findWorkOrderDoc } from './financialDocs';
+import { getInvoiceSettings } from './invoiceSettings';
+import { getRequestTitle } from './requests';
 
 export const EMPTY_LINE = { desc: '', qty: '1', unitPrice: '', taxable: true };
 
