@@ -4,6 +4,7 @@ import { ApiError } from '../../errors.js';
 import { getCompany } from '../companies/service.js';
 import { memberEntity } from '../members/entity.js';
 import { members } from '../members/tables.js';
+import { assertAccess } from './access.js';
 import { users } from './tables.js';
 
 /** Selects the `companyId` and `member` fields of a request context. */
@@ -28,6 +29,11 @@ export async function lockActiveMembership({ db, userId }) {
   await db.select({ id: users.id }).from(users).where(eq(users.id, userId)).for('no key update');
   const membership = await findLatestMembership({ db, userId });
   return membership?.member.active ? membership : undefined;
+}
+
+/** Call it under the company's lock: `context.member` was read earlier, and a transfer may have changed its role. */
+export async function assertCurrentOwner(context) {
+  assertAccess({ member: await getRecord(context, memberEntity, context.member.id) }, 'owner');
 }
 
 export function createAlreadyMemberError(userId) {

@@ -190,13 +190,20 @@ describe('deletion', () => {
     expect((await owner.send('GET', `/media/${photo.id}`)).status).toBe(200);
   });
 
-  test("closes each member's socket and tells their phone why", async () => {
+  test("closes each member's socket", async () => {
     const { app, owner, helper } = await createCompanyWithPhoto();
     const { waitForClose } = await openTestSocket(await startLoopbackServer(app), helper);
 
     await sendDeletion(owner);
 
     expect(await waitForClose()).toBe(ACCESS_ENDED_CLOSE_CODE);
+  });
+
+  test('ends each membership', async () => {
+    const { owner, helper } = await createCrew(createTestApp());
+
+    await sendDeletion(owner);
+
     expectApiError(await helper.send('GET', '/sync'), 401, 'company_deleted');
     expect((await signInAs(helper.fetchPath, helper.email)).member).toBeNull();
   });

@@ -1,11 +1,9 @@
 import { matchesCompanyName } from '@truckside/domain/companies';
 import { eq } from 'drizzle-orm';
-import { getRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { assertAccess } from '../auth/access.js';
+import { assertCurrentOwner } from '../auth/memberships.js';
 import { companies } from '../companies/tables.js';
 import { scheduleCompanyFileCleanup, runDueFileCleanups } from '../media/cleanup.js';
-import { memberEntity } from '../members/entity.js';
 
 /**
  * Deletes the company's rows, closes its sockets, and starts to delete its files.
@@ -19,8 +17,7 @@ export async function deleteCompany(requestContext, typedName, assertPreconditio
   await dependencies.database.runTransaction(async (db) => {
     const context = { ...requestContext, db };
     const [company] = await db.select({ name: companies.name }).from(companies).where(isCompany).for('update');
-    // Ownership may have been transferred while this request waited for the lock.
-    assertAccess({ member: await getRecord(context, memberEntity, context.member.id) }, 'owner');
+    await assertCurrentOwner(context);
     await assertPrecondition?.(context);
     if (!matchesCompanyName(typedName, company.name)) {
       throw new ApiError(409, 'company_name_mismatch', `companyName is not the name of companyId ${companyId}`);

@@ -7,6 +7,9 @@ export const MAX_SHEET_COLUMN_COUNT = 16_384;
 // Titles, repeated headers and footers have values too, but do not count as imported rows.
 export const MAX_FILLED_ROW_COUNT = 2 * MAX_IMPORT_ROW_COUNT;
 const SPREADSHEET_PRECISION = 15;
+const INVISIBLE_CHARACTER_PATTERN = /(?!\s)\p{Cc}|[\u200b\u202a-\u202e\ufeff]/gu;
+// Exports write ="07601" so that Excel keeps the leading zero.
+const TEXT_FORMULA_PATTERN = /^\s*="(.*)"\s*$/s;
 
 function convertCellToText(value) {
   if (value instanceof Date) return value.toISOString().slice(0, 10);
@@ -15,8 +18,8 @@ function convertCellToText(value) {
   return String(value ?? '')
     .toWellFormed()
     .normalize()
-    .replace(/(?!\s)\p{Cc}|[\u200b\u202a-\u202e\ufeff]/gu, '')
-    .replace(/^\s*="(.*)"\s*$/s, '$1')
+    .replace(INVISIBLE_CHARACTER_PATTERN, '')
+    .replace(TEXT_FORMULA_PATTERN, '$1')
     .replace(/[^\S\n]+/g, ' ')
     .trim();
 }

@@ -6,7 +6,9 @@ import { ADDRESS_FIELDS, CLIENT_COLUMN_RULES, groupAddressColumns } from './clie
 import { createClientIndex } from './clientIndex.js';
 import { assertWithinLimits, convertRows, createRowReader, parseName, RowError } from './rows.js';
 
+// Google Contacts joins the values of one cell with this.
 const VALUE_SEPARATOR = ':::';
+// A slash with no spaces separates only two complete numbers, because it can also follow an area code.
 const PHONE_SEPARATOR =
   /:::|[;,|\n]| \/ |(?<=\d{4})\/(?=\(?\d{3}\D{0,2}\d{3}\D?\d{4})| or |\b(?:phone|mobile|cell|home|work|other):|(?=\bfax:)/i;
 const EMAIL_SEPARATOR = /:::|[;,|/\n]|\bmailto:|(?<=@\S{1,255}) (?=\S{1,64}@)/i;

@@ -3,8 +3,7 @@ import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, hasRows, insertRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
-import { assertAccess } from '../auth/access.js';
-import { lockActiveMembership } from '../auth/memberships.js';
+import { assertCurrentOwner, lockActiveMembership } from '../auth/memberships.js';
 import { getUser } from '../auth/users.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
 import { recordMemberActivity } from './activity.js';
@@ -70,8 +69,7 @@ export async function updateMember(context, memberId, changes) {
 }
 
 export async function transferOwnership(context, memberId) {
-  // context.member was read before the company lock, so a concurrent transfer may have changed its role.
-  assertAccess({ member: await getRecord(context, memberEntity, context.member.id) }, 'owner');
+  await assertCurrentOwner(context);
   const recipient = await getRecord(context, memberEntity, memberId);
   assertHasJoined(recipient);
   if (!recipient.active) throw new ApiError(409, 'member_unavailable', `memberId ${memberId} is deactivated`);
