@@ -22,6 +22,14 @@ export function getClientAddresses(client) {
   return [...new Set([client.address, ...client.additionalAddresses])].filter(Boolean);
 }
 
+/** Returns the error code with which the server would refuse the deletion, as far as the phone's records show. */
+export function findClientDeletionErrorCode(view, clientId) {
+  const listClientRecords = (entityName) =>
+    view.listRecords(entityName).filter((record) => record.clientId === clientId);
+  if (['workOrders', 'financialDocs'].flatMap(listClientRecords).length > 0) return 'client_in_use';
+  return listClientRecords('requests').some(({ status }) => status !== 'declined') ? 'client_has_requests' : undefined;
+}
+
 export const getClientSearchText = defineSearchText((client) => [
   client.name,
   client.phone,

@@ -1,14 +1,14 @@
 import { sortByKey } from '@utils/collections';
 
-export function selectReviewsByStatus(reviews, status) {
+export function selectTimeEntryReviews(reviews, status) {
   return sortByKey(
     reviews.filter((review) => review.status === status),
     (review) => review.startedAt,
   );
 }
 
-export function countOpenReviews(view) {
-  return selectReviewsByStatus(view.listRecords('timeEntryReviews'), 'open').length;
+export function countOpenTimeEntryReviews(view) {
+  return selectTimeEntryReviews(view.listRecords('timeEntryReviews'), 'open').length;
 }
 
 /** Returns the error code of the action that opened or reopened `review`. */
@@ -17,7 +17,7 @@ export function getRejectionCode({ actions, resolvedActionCount }) {
 }
 
 /** @param {'accept' | 'dismiss'} resolution */
-export function resolveReview(workspace, review, resolution, changes = {}) {
+export function resolveTimeEntryReview(workspace, review, resolution, changes = {}) {
   return workspace.sendOnlineRequest({
     method: 'POST',
     url: `/time-entry-reviews/${review.id}/${resolution}`,
@@ -26,6 +26,6 @@ export function resolveReview(workspace, review, resolution, changes = {}) {
   });
 }
 
-export function reopenReview(workspace, reviewId) {
+export function reopenTimeEntryReview(workspace, reviewId) {
   return workspace.sendOnlineRequest({ method: 'POST', url: `/time-entry-reviews/${reviewId}/reopen` });
 }

@@ -1,7 +1,7 @@
 import { ADMIN_ROLES, isAdmin } from '@truckside/domain/members';
 import { countNewRequests } from '@repositories/requests';
 import { countAllUnreadMessages } from '@repositories/threads';
-import { countOpenReviews } from '@repositories/timeEntryReviews';
+import { countOpenTimeEntryReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { hasFieldWork } from '@repositories/workOrders';
 import AccountScreen from '@screens/App/Account/AccountScreen';
@@ -127,7 +127,7 @@ export const drawerRoutes = [
     icon: 'cash-multiple',
     section: 'team',
     roles: ADMIN_ROLES,
-    getBadgeCount: countOpenReviews,
+    getBadgeCount: countOpenTimeEntryReviews,
   },
   {
     name: 'OwnPayroll',

@@ -7,11 +7,10 @@ import RecordScreen from '@components/organisms/RecordScreen';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useWorkspace } from '@context/SessionContext';
-import { useClientFinancialDocs } from '@hooks/useClientFinancialDocs';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useOlderRecords } from '@hooks/useOlderRecords';
 import { useRecords } from '@hooks/useRecords';
-import { deleteClient } from '@repositories/clients';
+import { deleteClient, findClientDeletionErrorCode } from '@repositories/clients';
 import { sortWorkOrders } from '@repositories/workOrders';
 import { buildDeleteConfirmation } from '@utils/confirmations';
 import { showErrorToast } from '@utils/toasts';
@@ -23,8 +22,6 @@ function ClientDetails({ client }) {
   const workspace = useWorkspace();
   const [runAction] = useConfirmedAction();
   const clientId = client.id;
-  const financialDocs = useClientFinancialDocs(clientId);
-
   const allWorkOrders = useRecords('workOrders');
   const workOrders = useMemo(
     () =>
@@ -41,13 +38,9 @@ function ClientDetails({ client }) {
     loadsAutomatically: true,
   });
 
-  const hasRequests = useRecords('requests').some(
-    (request) => request.clientId === clientId && request.status !== 'declined',
-  );
-
   function confirmDeletion() {
-    if (workOrders.length > 0 || financialDocs.length > 0) return showErrorToast({ code: 'client_in_use' });
-    if (hasRequests) return showErrorToast({ code: 'client_has_requests' });
+    const code = findClientDeletionErrorCode(workspace.view, clientId);
+    if (code) return showErrorToast({ code });
     return runAction({
       confirmation: buildDeleteConfirmation(t('delete.title', { name: client.name })),
       action: () => deleteClient(workspace, client).then(() => navigation.goBack()),

@@ -10,7 +10,7 @@ import { useCompany, useCurrentMember } from '@hooks/useMembership';
 import { useRecords, useRecordsById, useRecordSelector } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { isUnscheduledEstimate } from '@repositories/financialDocs';
-import { countOpenReviews } from '@repositories/timeEntryReviews';
+import { countOpenTimeEntryReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { useListOpener } from './useListOpener';
 import { useUninvoicedCutoff } from './useUninvoicedCutoff';
@@ -51,7 +51,7 @@ function useCountAlerts(workOrderViews) {
     {
       id: 'reviews',
       icon: 'timer-alert-outline',
-      count: useRecordSelector(countOpenReviews),
+      count: useRecordSelector(countOpenTimeEntryReviews),
       onPress: () => openList('TeamPayroll', 'reviews'),
     },
     {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import StatusTabs from '@components/organisms/StatusTabs';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useRecordSelector } from '@hooks/useRecords';
-import { countOpenReviews } from '@repositories/timeEntryReviews';
+import { countOpenTimeEntryReviews } from '@repositories/timeEntryReviews';
 import TeamTimesheet from '@screens/App/Timesheets/TeamTimesheet';
 import TimeEntryReviewList from '@screens/App/Timesheets/TimeEntryReviewList';
 import PaycheckList from './PaycheckList';
@@ -23,7 +23,7 @@ export default function TeamPayrollScreen({ navigation }) {
       name: 'reviews',
       label: t('tabs.reviews'),
       icon: 'clock-alert-outline',
-      badgeCount: useRecordSelector(countOpenReviews),
+      badgeCount: useRecordSelector(countOpenTimeEntryReviews),
     },
     { name: 'paychecks', label: t('tabs.paychecks'), icon: 'cash-multiple' },
     { name: 'payProfiles', label: t('tabs.payProfiles'), icon: 'account-cash-outline' },

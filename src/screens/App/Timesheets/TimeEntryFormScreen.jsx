@@ -6,7 +6,7 @@ import { useWorkspace } from '@context/SessionContext';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { useCompany } from '@hooks/useMembership';
 import { correctTimeEntry, createTimeEntry } from '@repositories/timeEntries';
-import { resolveReview } from '@repositories/timeEntryReviews';
+import { resolveTimeEntryReview } from '@repositories/timeEntryReviews';
 import { showSuccessToast } from '@utils/toasts';
 import TimeEntryFields from './TimeEntryFields';
 import {
@@ -34,7 +34,7 @@ export default function TimeEntryFormScreen({ navigation, route: { params } }) {
   });
 
   async function saveEntry(fields) {
-    if (review) await resolveReview(workspace, review, 'accept', buildTimeEntryChanges(timeEntry, fields));
+    if (review) await resolveTimeEntryReview(workspace, review, 'accept', buildTimeEntryChanges(timeEntry, fields));
     else if (timeEntry) await correctTimeEntry(workspace, timeEntry.id, buildTimeEntryChanges(timeEntry, fields));
     else await createTimeEntry(workspace, buildTimeEntryFields(fields));
     showSuccessToast(review ? t('review.statuses.accepted') : t('common:saved'));

@@ -4,7 +4,7 @@ import AppButton from '@components/atoms/AppButton';
 import ActionBar from '@components/molecules/ActionBar';
 import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
-import { resolveReview } from '@repositories/timeEntryReviews';
+import { resolveTimeEntryReview } from '@repositories/timeEntryReviews';
 
 /** The buttons of an open review. `timeEntry` is its proposed entry. */
 export default function TimeEntryReviewActions({ review, timeEntry }) {
@@ -15,7 +15,7 @@ export default function TimeEntryReviewActions({ review, timeEntry }) {
 
   function submitResolution(resolution, options) {
     async function resolveAndLeave() {
-      await resolveReview(workspace, review, resolution);
+      await resolveTimeEntryReview(workspace, review, resolution);
       navigation.goBack();
     }
     return runAction({ ...options, action: resolveAndLeave });

@@ -10,7 +10,7 @@ import RecordList from '@components/organisms/RecordList';
 import { useFormatter } from '@context/FormatterContext';
 import { useRecord, useRecords } from '@hooks/useRecords';
 import { useTimeEntryTitle } from '@hooks/useTimeEntryTitle';
-import { selectReviewsByStatus } from '@repositories/timeEntryReviews';
+import { selectTimeEntryReviews } from '@repositories/timeEntryReviews';
 import { spacing } from '@themes/metrics';
 
 function TimeEntryReviewCard({ review }) {
@@ -57,8 +57,8 @@ export default function TimeEntryReviewList() {
   const reviews = useRecords('timeEntryReviews');
   return (
     <RecordList
-      data={selectReviewsByStatus(reviews, 'open')}
-      ListFooterComponent={<DismissedReviews reviews={selectReviewsByStatus(reviews, 'dismissed')} />}
+      data={selectTimeEntryReviews(reviews, 'open')}
+      ListFooterComponent={<DismissedReviews reviews={selectTimeEntryReviews(reviews, 'dismissed')} />}
       emptyState={{ icon: 'clock-check-outline', title: t('review.emptyTitle'), message: t('review.emptyMessage') }}
       renderItem={({ item }) => <TimeEntryReviewCard review={item} />}
     />
