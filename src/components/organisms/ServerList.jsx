@@ -14,7 +14,7 @@ function mergePages(firstPage, loadedPages) {
   return { ...loadedPages, items: [...firstPage.items, ...loadedPages.items.slice(overlapIndex + 1)] };
 }
 
-function PagedList({ url, renderHeader, ...listProps }) {
+function PagedList({ url, renderHeader, actionBar, ...listProps }) {
   const { api } = useWorkspace();
   const { data: firstPage, error, reload } = useApiResource(api, url);
   const refreshControl = useRefreshControl(reload);
@@ -28,20 +28,23 @@ function PagedList({ url, renderHeader, ...listProps }) {
 
   if (!pages) return <LoadState error={error} onRetry={reload} />;
   return (
-    <RecordList
-      {...listProps}
-      data={pages.items}
-      ListHeaderComponent={renderHeader?.(pages.items)}
-      refreshControl={refreshControl}
-      olderRecords={{ hasMore: pages.nextCursor !== null, isLoading, loadMore }}
-      renderItem={({ item, index }) => listProps.renderItem(item, pages.items[index - 1])}
-    />
+    <>
+      <RecordList
+        {...listProps}
+        data={pages.items}
+        ListHeaderComponent={renderHeader?.(pages.items)}
+        refreshControl={refreshControl}
+        olderRecords={{ hasMore: pages.nextCursor !== null, isLoading, loadMore }}
+        renderItem={({ item, index }) => listProps.renderItem(item, pages.items[index - 1])}
+      />
+      {pages.items.length > 0 && actionBar}
+    </>
   );
 }
 
 /**
  * A RecordList of the pages at `url`, which the phone does not cache. It calls `renderItem(item, previousItem)`, and
- * `renderHeader(items)` if given.
+ * `renderHeader(items)` if given. `actionBar` is shown below a list that has items.
  */
 export default function ServerList(props) {
   return <PagedList key={props.url} {...props} />;

@@ -14,8 +14,8 @@ export default function OlderUninvoicedScreen() {
         url={olderListUrl}
         emptyState={{ icon: 'clipboard-check-outline', title: t('emptyTitle'), message: t('emptyMessage') }}
         renderItem={(workOrder) => <WorkOrderCard showsDate workOrder={workOrder} />}
+        actionBar={<InvoiceBatchActionBar />}
       />
-      <InvoiceBatchActionBar />
     </WorkspaceScreen>
   );
 }
