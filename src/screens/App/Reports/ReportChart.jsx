@@ -12,13 +12,14 @@ const AXIS_HEIGHT = 56;
 
 /**
  * Draws `rows` as bars, or nothing when every value is zero. Each of `series` is `{ yKey, label, tone }`. Screen
- * readers skip the chart, because its card lists the same figures.
+ * readers skip the chart, because its card lists the same figures. `unit` is "money" or "hours".
  */
-export default function ReportChart({ rows, getLabel, series, isHorizontal }) {
+export default function ReportChart({ rows, getLabel, series, isHorizontal, unit = 'money' }) {
   const { colors } = useAppearance();
   const { fontFamily } = useTheme().fonts.default;
-  const { formatDecimal } = useFormatter();
+  const { formatDecimal, formatMoney, formatRoundedMoney } = useFormatter();
   const [width, setWidth] = useState(0);
+  const formatAmount = (amount) => (Number.isInteger(amount) ? formatRoundedMoney(amount) : formatMoney(amount));
   const getValues = (row) => Object.fromEntries(series.map(({ yKey }) => [yKey, Number(row[yKey])]));
   // Bars are keyed by index, because two rows can have the same label.
   const data = rows.map((row, index) => ({ rowIndex: String(index), ...getValues(row) }));
@@ -54,7 +55,7 @@ export default function ReportChart({ rows, getLabel, series, isHorizontal }) {
           legend={series.length > 1}
           theme={theme}
           formatXLabel={(rowIndex) => getLabel(rows[rowIndex])}
-          formatYLabel={formatDecimal}
+          formatYLabel={unit === 'money' ? formatAmount : formatDecimal}
         />
       )}
     </View>

@@ -37,6 +37,7 @@ function HoursReport({ total, byMember }) {
       <ValueRow isBold color="text" label={t('hours.total')} value={formatHours(total)} />
       <ReportChart
         isHorizontal
+        unit="hours"
         rows={byMember}
         getLabel={({ name }) => name.split(' ')[0]}
         series={[{ yKey: 'hours', tone: 'success' }]}
