@@ -1,6 +1,7 @@
 import { groupByKey } from './collections.js';
-import { addDaysToDate, getDateInZone } from './dates.js';
+import { addDaysToDate, countDaysBetween, getDateInZone } from './dates.js';
 import { getWallClockTimes, moveIntervalToDate } from './intervals.js';
+import { MAX_VISIT_DAYS } from './limits.js';
 import { getOccurrenceDate, getOccurrenceIndex, getRecurrence, listOccurrenceDates } from './recurrence.js';
 import { normalizeHelperIds } from './workOrders.js';
 
@@ -20,6 +21,10 @@ const VISIT_HORIZON_DAYS = 56;
 
 export function getHorizonDate(today) {
   return addDaysToDate(today, VISIT_HORIZON_DAYS);
+}
+
+export function isVisitTooLong({ start, end }, timeZone) {
+  return countDaysBetween(getDateInZone(start, timeZone), getDateInZone(end, timeZone)) > MAX_VISIT_DAYS;
 }
 
 /** Returns the fields that a series takes from its first visit and gives to the later ones. */

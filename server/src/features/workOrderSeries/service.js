@@ -1,10 +1,11 @@
-import { countDaysBetween, getDateInZone } from '@truckside/domain/dates';
+import { getDateInZone } from '@truckside/domain/dates';
 import { moveIntervalToDate } from '@truckside/domain/intervals';
 import { MAX_VISIT_DAYS } from '@truckside/domain/limits';
 import { getCrewIds } from '@truckside/domain/workOrders';
 import {
   getHorizonDate,
   getTemplateFields,
+  isVisitTooLong,
   planBulkTransition,
   SERIES_PLANNERS,
 } from '@truckside/domain/workOrderSeries';
@@ -29,7 +30,7 @@ import { selectPlannedVisits } from './visits.js';
 function assertValidSchedule({ start, end, repeatUntil }, timeZone) {
   assertEndAfterStart({ start, end });
   const startDate = getDateInZone(start, timeZone);
-  if (countDaysBetween(startDate, getDateInZone(end, timeZone)) > MAX_VISIT_DAYS) {
+  if (isVisitTooLong({ start, end }, timeZone)) {
     throw createValidationError({ end: `Expected at most ${MAX_VISIT_DAYS} days after start ${start}` });
   }
   if (repeatUntil && repeatUntil < startDate) {

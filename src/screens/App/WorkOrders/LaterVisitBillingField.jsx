@@ -1,4 +1,5 @@
-import { convertRateToPercent, isPositiveAmount, subtractAmounts } from '@truckside/domain/money';
+import { convertRateToPercent } from '@truckside/domain/money';
+import { deriveVisitPrice } from '@truckside/domain/visitPrice';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import SelectField from '@components/organisms/SelectField';
@@ -12,9 +13,13 @@ export default function LaterVisitBillingField({ estimate }) {
   const taxPercent = useRecordSelector((view) => convertRateToPercent(getInvoiceSettings(view).taxRate));
   if (values.repeat === 'none') return null;
 
-  const price = subtractAmounts(estimate.subtotal, estimate.discount);
-  const taxable = isPositiveAmount(estimate.tax);
-  const isTaxRateChanged = taxable && taxPercent !== convertRateToPercent(estimate.taxRate);
+  const { price, taxable } = deriveVisitPrice(estimate) ?? { price: '', taxable: true };
+
+  function getPerVisitHint() {
+    if (price === '') return t('partlyTaxedHint');
+    const isTaxRateChanged = taxable && taxPercent !== convertRateToPercent(estimate.taxRate);
+    return isTaxRateChanged ? t('taxHint', { taxPercent }) : undefined;
+  }
 
   function selectBilling(laterVisitBilling) {
     setValues({ ...values, laterVisitBilling, taxable, price: laterVisitBilling === 'perVisit' ? price : '' });
@@ -24,7 +29,7 @@ export default function LaterVisitBillingField({ estimate }) {
     <SelectField
       name="laterVisitBilling"
       label={t('label')}
-      hint={values.laterVisitBilling === 'perVisit' && isTaxRateChanged ? t('taxHint', { taxPercent }) : undefined}
+      hint={values.laterVisitBilling === 'perVisit' ? getPerVisitHint() : undefined}
       options={[
         { value: 'perVisit', label: t('perVisit') },
         { value: 'included', label: t('included') },

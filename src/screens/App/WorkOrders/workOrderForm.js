@@ -1,7 +1,7 @@
 import { getDateInZone } from '@truckside/domain/dates';
 import { moveIntervalToDate } from '@truckside/domain/intervals';
-import { MAX_ADDRESS_LENGTH, MAX_TEXT_LENGTH } from '@truckside/domain/limits';
-import { getHorizonDate, getTemplateFields, listVisitDates } from '@truckside/domain/workOrderSeries';
+import { MAX_ADDRESS_LENGTH, MAX_TEXT_LENGTH, MAX_VISIT_DAYS } from '@truckside/domain/limits';
+import { getHorizonDate, getTemplateFields, isVisitTooLong, listVisitDates } from '@truckside/domain/workOrderSeries';
 import { object, string } from 'yup';
 import { getDefaultInterval } from '@utils/defaultInterval';
 import {
@@ -11,6 +11,7 @@ import {
   createRepeatUntilSchema,
   createRequiredTextSchema,
   createTextSchema,
+  deferTranslation,
 } from '@utils/fieldSchemas';
 
 const DEFAULT_DURATION_HOURS = 2;
@@ -21,14 +22,22 @@ export function createWorkOrderSchema(timeZone, { hasEstimate = false } = {}) {
     title: createRequiredTextSchema(),
     clientId: createChoiceSchema(),
     address: createTextSchema(MAX_ADDRESS_LENGTH),
-    end: createEndInstantSchema(),
+    end: createEndInstantSchema().test({
+      name: 'visitLength',
+      params: { max: MAX_VISIT_DAYS },
+      message: deferTranslation('series:validation.visitTooLong'),
+      test: (end, { parent }) => parent.repeat === 'none' || !isVisitTooLong(parent, timeZone),
+    }),
     repeatUntil: createRepeatUntilSchema(timeZone),
     laterVisitBilling: string().when('repeat', {
       is: (repeat) => hasEstimate && repeat !== 'none',
       then: createChoiceSchema,
     }),
     leadId: createChoiceSchema(),
-    price: createMoneySchema(),
+    price: createMoneySchema().when(['repeat', 'laterVisitBilling'], {
+      is: (repeat, laterVisitBilling) => repeat !== 'none' && laterVisitBilling === 'perVisit',
+      then: (schema) => schema.required(deferTranslation('validation.required')),
+    }),
     notes: createTextSchema(MAX_TEXT_LENGTH),
   });
 }
