@@ -102,8 +102,8 @@ export function getInvoiceFieldsFromEstimate(estimate) {
 }
 
 /** An edit discards an estimate's answer, because the client agreed to other content. */
-export function getFieldsAfterEdit({ portalToken }) {
-  return { status: portalToken ? 'sent' : 'draft', answeredBy: null, answeredAt: null };
+export function getFieldsAfterEdit({ issueDate }) {
+  return { status: issueDate ? 'sent' : 'draft', answeredBy: null, answeredAt: null };
 }
 
 /** Converts a price list item. */

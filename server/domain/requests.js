@@ -27,7 +27,7 @@ export function selectRequestWork(request, records) {
 export function canChangeRequestClient(request, { workOrders, financialDocs }) {
   return (
     selectRequestWork(request, workOrders).every(({ status }) => status === 'cancelled') &&
-    selectRequestWork(request, financialDocs).every(({ portalToken }) => !portalToken)
+    selectRequestWork(request, financialDocs).every(({ issueDate }) => !issueDate)
   );
 }
 

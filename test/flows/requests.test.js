@@ -124,6 +124,16 @@ describe("a request under another name with a client's phone number", () => {
     await expectServerItems(owner, '/financial-docs?query=Baker', [{ requestId }]);
   });
 
+  test('has no client picker once its estimate is sent', async () => {
+    const { id: requestId, clientId } = await openMismatchedRequest();
+    await createSentEstimate(owner, { requestId, clientId });
+    await expectText('Sent');
+
+    await tapButton('Change client');
+
+    await expectText(/^To change this request's client/);
+  });
+
   test('has its estimate sent only after a confirmation', async () => {
     const { id: requestId, clientId } = await openMismatchedRequest();
     await createEstimate(owner, { requestId, clientId });
