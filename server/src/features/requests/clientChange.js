@@ -4,6 +4,7 @@ import { getRecord, selectRecords, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { clientEntity } from '../clients/entity.js';
 import { financialDocEntity } from '../financialDocs/entity.js';
+import { unlinkWorkOrders } from '../financialDocs/links.js';
 import { saveFinancialDocChanges } from '../financialDocs/records.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { requestEntity } from './entity.js';
@@ -22,7 +23,9 @@ export async function changeRequestClient(context, requestId, clientId) {
     throw new ApiError(409, 'request_client_locked', message);
   }
 
-  for (const { id } of selectRequestWork(request, financialDocs)) {
+  for (const { id, type, workOrderIds } of selectRequestWork(request, financialDocs)) {
+    // Its work orders stay with the previous client, and a document links only to its own client's.
+    await unlinkWorkOrders(context, workOrderIds, [type]);
     await saveFinancialDocChanges(context, id, { clientId }, 'updated');
   }
   await updateRecord(context, requestEntity, requestId, getRequestClientFields(request, client));

@@ -159,6 +159,17 @@ describe('changing the client', () => {
     expectApiError(await sendClientChange(), 409, 'request_client_locked');
   });
 
+  test("unlinks a moved estimate from the previous client's cancelled work order", async () => {
+    const estimatePath = `/financial-docs/${(await createEstimate(owner, workFields)).id}`;
+    const workOrder = await createWorkOrder(owner, workFields);
+    await owner.post(`${estimatePath}/work-orders`, { workOrderId: workOrder.id });
+    await owner.post(`/work-orders/${workOrder.id}/cancel`);
+
+    await sendClientChange();
+
+    expect(await owner.get(estimatePath)).toMatchObject({ clientId: otherClient.id, workOrderIds: [] });
+  });
+
   test('is accepted once the work order has moved', async () => {
     const workOrder = await createWorkOrder(owner, workFields);
     await owner.patch(`/work-orders/${workOrder.id}`, { clientId: otherClient.id });
