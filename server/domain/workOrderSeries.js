@@ -185,3 +185,13 @@ export function planBulkTransition(seriesList, visits, { operation, fromDate }, 
     removedIds: plans.flatMap((plan) => plan.removedIds),
   };
 }
+
+/** Returns the visit edits for `seriesEdits`, each of which is `{ id, fromDate, leadId, helperIds }`. */
+export function planVisitReassignments(seriesEdits, visits) {
+  const visitsBySeriesId = groupByKey(visits, (visit) => visit.seriesId);
+  return seriesEdits.flatMap(({ id, fromDate, leadId, helperIds }) =>
+    (visitsBySeriesId.get(id) ?? [])
+      .filter(({ isLocked, occurrenceDate }) => !isLocked && occurrenceDate >= fromDate)
+      .map((visit) => ({ id: visit.id, leadId, helperIds })),
+  );
+}

@@ -4,6 +4,7 @@ import {
   getSeriesStatus,
   getTemplateFields,
   planBulkTransition,
+  planVisitReassignments,
   SERIES_PLANNERS,
 } from '@truckside/domain/workOrderSeries';
 import { sortByKey } from '@utils/collections';
@@ -92,6 +93,15 @@ export const workOrderSeriesMutationTypes = {
       for (const workOrderId of removedIds) applyWorkOrderDeletion(draft, workOrderId);
     },
   },
+  'workOrderSeries.bulkReassignment': {
+    titleKey: 'series:mutations.bulkReassignment',
+    buildRequest: ({ payload }) => ({ method: 'POST', url: `${PATH}/reassign`, data: payload }),
+    apply(draft, { payload: { items } }) {
+      const seriesIds = items.map((item) => item.id);
+      for (const { id, leadId, helperIds } of items) draft.patchRecord(ENTITY_NAME, id, { leadId, helperIds });
+      applyWorkOrderEdits(draft, planVisitReassignments(items, listPlannedVisits(draft.listRecords, seriesIds)));
+    },
+  },
   'workOrderSeries.checklist': {
     titleKey: 'series:mutations.checklist',
     contentFields: ['checklistTexts'],
@@ -145,15 +155,25 @@ export function canTransitionSeries(series, operation, today) {
   return status !== 'ended' && series.pauses.every((pause) => pause.resumesOn);
 }
 
-/** @param {{ operation: 'pause' | 'resume', seriesIds: string[], fromDate: string, timeZone: string }} payload */
-export function transitionSeriesList(workspace, payload) {
-  const titles = payload.seriesIds.map((seriesId) => workspace.view.getRecord(ENTITY_NAME, seriesId).title);
+function enqueueBulkMutation(workspace, type, seriesIds, payload) {
+  const titles = seriesIds.map((seriesId) => workspace.view.getRecord(ENTITY_NAME, seriesId).title);
   return workspace.enqueueMutation({
-    type: 'workOrderSeries.bulkTransition',
+    type,
     recordId: workspace.services.createId(),
     payload,
     label: [...new Set(titles)].join(', '),
   });
+}
+
+/** @param {{ id: string, fromDate: string, leadId: string, helperIds: string[] }[]} items */
+export function reassignSeriesList(workspace, items) {
+  const seriesIds = items.map((item) => item.id);
+  return enqueueBulkMutation(workspace, 'workOrderSeries.bulkReassignment', seriesIds, { items });
+}
+
+/** @param {{ operation: 'pause' | 'resume', seriesIds: string[], fromDate: string, timeZone: string }} payload */
+export function transitionSeriesList(workspace, payload) {
+  return enqueueBulkMutation(workspace, 'workOrderSeries.bulkTransition', payload.seriesIds, payload);
 }
 
 /** Counts the visits that `transitionSeriesList` would remove with the same `payload`. */

@@ -3,7 +3,9 @@ import { idParamsSchema } from '../../http/schemas.js';
 import { dispatchResultSchema } from '../workOrders/schemas.js';
 import { replaceSeriesChecklist } from './checklists.js';
 import { workOrderSeriesEntity } from './entity.js';
+import { reassignSeriesList } from './reassignment.js';
 import {
+  bulkReassignmentSchema,
   bulkTransitionSchema,
   createSeriesSchema,
   seriesChecklistSchema,
@@ -48,6 +50,16 @@ export const workOrderSeriesRoutes = [
     body: bulkTransitionSchema,
     response: dispatchResultSchema,
     mutate: (context, { body }) => transitionSeriesList(context, body),
+  },
+  {
+    method: 'post',
+    path: '/work-order-series/reassign',
+    operationId: 'reassignWorkOrderSeriesList',
+    summary: 'Changes the crews of many series, each from its own date; missing ones are left out',
+    access: 'admin',
+    body: bulkReassignmentSchema,
+    response: dispatchResultSchema,
+    mutate: (context, { body }) => reassignSeriesList(context, body.items),
   },
   {
     ...seriesRoute,

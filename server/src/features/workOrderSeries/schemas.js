@@ -3,7 +3,7 @@ import { MAX_CHECKLIST_ITEM_COUNT } from '@truckside/domain/proofOfWork';
 import { REPEAT_RULES } from '@truckside/domain/recurrence';
 import { dateSchema, idSchema, nameSchema } from '../../http/schemas.js';
 import { wallClockTimeFields } from '../calendarEvents/schemas.js';
-import { editableWorkOrderFieldsSchema } from '../workOrders/schemas.js';
+import { dispatchEditSchema, editableWorkOrderFieldsSchema } from '../workOrders/schemas.js';
 
 const MAX_BULK_SERIES_COUNT = 2_000;
 
@@ -45,6 +45,13 @@ export const bulkTransitionSchema = seriesTransitionSchema.extend({
   operation: z.enum(['pause', 'resume']),
   seriesIds: z.array(idSchema).min(1).max(MAX_BULK_SERIES_COUNT),
 });
+
+const crewEditSchema = dispatchEditSchema
+  .pick({ id: true, leadId: true, helperIds: true })
+  .required()
+  .extend({ fromDate: dateSchema.describe('The occurrenceDate of the first visit that gets the crew') });
+
+export const bulkReassignmentSchema = z.object({ items: z.array(crewEditSchema).min(1).max(MAX_BULK_SERIES_COUNT) });
 
 export const seriesChecklistSchema = seriesTransitionSchema.extend({
   checklistTexts: workOrderSeriesSchema.shape.checklistTexts,

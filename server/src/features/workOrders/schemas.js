@@ -63,7 +63,7 @@ function checkHelperIds(helperIds, parseContext) {
   return helperIds;
 }
 
-const dispatchEditSchema = updateWorkOrderSchema.pick({ start: true, end: true, leadId: true }).extend({
+export const dispatchEditSchema = updateWorkOrderSchema.pick({ start: true, end: true, leadId: true }).extend({
   helperIds: z.preprocess(checkHelperIds, editableWorkOrderFieldsSchema.shape.helperIds).optional(),
   id: idSchema,
 });

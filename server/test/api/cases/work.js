@@ -47,6 +47,11 @@ function buildWorkOrderCases({
     pauseWorkOrderSeries: { callers: ADMINS, params: series, body: { fromDate } },
     resumeWorkOrderSeries: { callers: ADMINS, params: series, body: { fromDate } },
     transitionWorkOrderSeriesList: { callers: ADMINS, body: { operation: 'pause', seriesIds: [series.id], fromDate } },
+    reassignWorkOrderSeriesList: {
+      callers: ADMINS,
+      body: { items: [{ id: series.id, fromDate, leadId: assignment.leadId, helperIds: assignment.helperIds }] },
+      refusalCodes: ['member_unavailable'],
+    },
     endWorkOrderSeries: { callers: ADMINS, params: series, body: { fromDate } },
   };
 }

@@ -10,13 +10,12 @@ import FormScreen from '@components/organisms/FormScreen';
 import SelectField from '@components/organisms/SelectField';
 import { useWorkspace } from '@context/SessionContext';
 import { useConflictConfirmation } from '@hooks/useConflictConfirmation';
-import { useCompany } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { planSeriesReassignments, reassignRecords, selectMemberSeries } from '@repositories/dispatch';
 import { getMemberOptions } from '@repositories/members';
 import { dispatchWorkOrders } from '@repositories/workOrders';
-import { changeSeries } from '@repositories/workOrderSeries';
+import { reassignSeriesList } from '@repositories/workOrderSeries';
 import { createChoiceSchema } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
 
@@ -65,7 +64,6 @@ function ReassignmentFields({ workOrders, memberSeries }) {
 export default function ReassignmentFormScreen({ navigation, route }) {
   const { t } = useTranslation('dispatch');
   const workspace = useWorkspace();
-  const { timeZone } = useCompany();
   const today = useToday();
   const confirmConflicts = useConflictConfirmation();
   const { workOrderIds, inactiveMemberId } = route.params;
@@ -91,9 +89,8 @@ export default function ReassignmentFormScreen({ navigation, route }) {
     if (reassignedWorkOrders.length > 0) {
       await dispatchWorkOrders(workspace, reassignedWorkOrders, ['leadId', 'helperIds']);
     }
-    for (const { series, changes } of seriesPlans) {
-      await changeSeries(workspace, series, 'update', { ...changes, timeZone });
-    }
+    const seriesEdits = seriesPlans.map(({ series, changes }) => ({ id: series.id, ...changes }));
+    if (seriesEdits.length > 0) await reassignSeriesList(workspace, seriesEdits);
     navigation.goBack();
     showSuccessToast(t('reassign.done', { count: reassignedWorkOrders.length }));
   }
