@@ -1,6 +1,6 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
 import Row from '@components/atoms/Row';
@@ -16,7 +16,7 @@ import { translateError } from '@i18n/translations';
 import { deleteMedia } from '@repositories/media';
 import { getAttachingPickerOptions } from '@repositories/photoPicking';
 import { lightPalette } from '@themes/colors';
-import { radii } from '@themes/metrics';
+import { radii, spacing } from '@themes/metrics';
 
 export default function LogoCard() {
   const { t } = useTranslation('financialDocs');
@@ -43,7 +43,9 @@ export default function LogoCard() {
         {t('logo.hint')}
       </AppText>
       {logo && (
-        <Image accessibilityLabel={t('logo.title')} source={logo.source} contentFit="contain" style={styles.logo} />
+        <View style={styles.frame}>
+          <Image accessibilityLabel={t('logo.title')} source={logo.source} contentFit="contain" style={styles.logo} />
+        </View>
       )}
       {logo?.isPending && <PendingLabel />}
       {logo?.uploadFailure && <FieldMessage error={translateError(logo.uploadFailure)} />}
@@ -64,5 +66,6 @@ export default function LogoCard() {
 
 // The logo is printed on white paper, so its preview has a light background in both themes.
 const styles = StyleSheet.create({
-  logo: { height: 96, borderRadius: radii.control, backgroundColor: lightPalette.surface },
+  logo: { height: 80 },
+  frame: { padding: spacing.md, borderRadius: radii.control, backgroundColor: lightPalette.surface },
 });
