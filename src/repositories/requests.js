@@ -47,10 +47,10 @@ function applyRequestUpdate(draft, { recordId, payload }) {
   const request = draft.getRecord('requests', recordId);
   const client = draft.getRecord('clients', payload.clientId);
   draft.patchRecord('requests', recordId, payload);
-  if (!request || !client) return;
+  if (!request || !client || client.id === request.clientId) return;
   draft.patchRecord('requests', recordId, getRequestClientFields(request, client));
   for (const { id } of selectRequestWork(request, draft.listRecords('financialDocs'))) {
-    draft.patchRecord('financialDocs', id, { clientId: client.id });
+    draft.patchRecord('financialDocs', id, { clientId: client.id, workOrderIds: [] });
   }
 }
 
