@@ -60,7 +60,7 @@ export function createTestServices(network) {
     },
     setNativeTheme: jest.fn(),
     shareText: jest.fn(),
-    sms: { isAvailable: jest.fn(async () => true), openComposer: jest.fn() },
+    sms: { isAvailable: jest.fn(async () => true), openComposer: jest.fn(async () => ({ result: 'sent' })) },
     subscribeToConnectivity: network.subscribeToConnectivity,
     subscribeToLinks: jest.fn(),
     tokenStorage: createMemoryTokenStorage(),

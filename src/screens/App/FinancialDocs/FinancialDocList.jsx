@@ -3,6 +3,7 @@ import { isOverdueInvoice, isUnpaidInvoice, sumUnpaidBalances } from '@truckside
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import AppButton from '@components/atoms/AppButton';
 import Fill from '@components/atoms/Fill';
 import FloatingAddButton from '@components/atoms/FloatingAddButton';
 import NoticeBanner from '@components/molecules/NoticeBanner';
@@ -71,7 +72,21 @@ export default function FinancialDocList({ tab, query }) {
   });
 
   const overdueInvoices = listedDocs.filter((financialDoc) => isOverdueInvoice(financialDoc, today));
-  const showsBalance = isUnpaidInvoice(tab) && listedDocs.length > 0;
+
+  function renderHeader() {
+    if (isUnpaidInvoice(tab) && listedDocs.length > 0) {
+      return <BalanceSummary invoices={listedDocs} overdueInvoices={overdueInvoices} />;
+    }
+    if (name !== 'draftInvoices' || listedDocs.length < 2) return null;
+    return (
+      <AppButton
+        variant="outlined"
+        icon="message-text-outline"
+        label={t('invoiceBatch:texting.title')}
+        onPress={() => navigation.navigate('InvoiceTexting')}
+      />
+    );
+  }
 
   return (
     <Fill>
@@ -80,9 +95,7 @@ export default function FinancialDocList({ tab, query }) {
         query={query}
         emptyState={{ icon, title: t(`views.${name}.emptyTitle`), message: t(`views.${name}.emptyMessage`) }}
         olderRecords={hasOlderRecords ? olderRecords : undefined}
-        ListHeaderComponent={
-          showsBalance ? <BalanceSummary invoices={listedDocs} overdueInvoices={overdueInvoices} /> : null
-        }
+        ListHeaderComponent={renderHeader()}
         renderItem={({ item }) => <FinancialDocCard financialDoc={item} />}
       />
       <FloatingAddButton label={t(`${type}.new`)} onPress={() => navigation.navigate('FinancialDocForm', { type })} />

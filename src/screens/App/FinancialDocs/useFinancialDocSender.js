@@ -35,15 +35,13 @@ export function useFinancialDocSender() {
   }
 
   function requireConfirmation(send) {
-    return async (financialDoc) => {
-      if (await confirmSend(financialDoc)) await send(financialDoc);
-    };
+    return async (financialDoc) => ((await confirmSend(financialDoc)) ? send(financialDoc) : 'cancelled');
   }
 
   return {
     sendBySms: requireConfirmation(async (financialDoc) => {
       const { phone, text } = await prepareMessage(financialDoc);
-      await composeText(phone, text);
+      return composeText(phone, text);
     }),
     shareLink: requireConfirmation(async (financialDoc) => {
       await shareText((await prepareMessage(financialDoc)).text);

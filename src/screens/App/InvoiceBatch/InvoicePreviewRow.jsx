@@ -6,11 +6,15 @@ import { useFormatter } from '@context/FormatterContext';
 import { useRecord } from '@hooks/useRecords';
 import { joinDetails } from '@utils/text';
 
-export default function InvoicePreviewRow({ invoice, isSelected, onPress }) {
+/** `name` is that of a saved invoice. One in a batch's preview has none, and shows its visit count. */
+export default function InvoicePreviewRow({ invoice, name, isSelected, onPress }) {
   const { t } = useTranslation('invoiceBatch');
   const { formatMoney } = useFormatter();
   const client = useRecord('clients', invoice.clientId);
-  const description = joinDetails(t('visitCount', { count: invoice.workOrderIds.length }), formatMoney(invoice.total));
+  const description = joinDetails(
+    name ?? t('visitCount', { count: invoice.workOrderIds.length }),
+    formatMoney(invoice.total),
+  );
 
   return (
     <SectionCard style={styles.card}>
