@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { parseISO } from 'date-fns/parseISO';
-import { joinDetails } from '@utils/text';
+import { capitalizeFirstLetter, joinDetails } from '@utils/text';
 import { i18n } from './translations';
 
 export const DATE_LOCALES = { en: enUS, es };
@@ -40,10 +40,9 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
   const formatWallTime = (time) => formatDateAs(`2000-01-01T${time}`, timePattern);
   const formatTime = (instant) => formatWallTime(getTimeInZone(instant, timeZone));
 
-  /** Formats `date` with a date-fns pattern. */
+  /** Formats `date` with a date-fns pattern. Spanish weekdays and months are returned in lowercase. */
   function formatDateAs(date, pattern) {
-    const text = format(parseISO(date), pattern, { locale });
-    return text.charAt(0).toUpperCase() + text.slice(1);
+    return format(parseISO(date), pattern, { locale });
   }
 
   function formatDate(date) {
@@ -68,7 +67,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
       [today]: t('today'),
       [addDaysToDate(today, 1)]: t('tomorrow'),
     };
-    return joinDetails(relativeNames[date], formatDate(date));
+    return capitalizeFirstLetter(joinDetails(relativeNames[date], formatDate(date)));
   }
 
   function formatDateTime(instant) {

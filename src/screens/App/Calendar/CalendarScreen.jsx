@@ -11,6 +11,7 @@ import { useMemberFilter } from '@hooks/useMemberFilter';
 import { useIsAdmin } from '@hooks/useMembership';
 import { useToday } from '@hooks/useToday';
 import { spacing } from '@themes/metrics';
+import { capitalizeFirstLetter } from '@utils/text';
 import CalendarAddButton from './CalendarAddButton';
 import { addPeriods, CALENDAR_PERIODS } from './calendarPeriods';
 import DateGrid from './DateGrid';
@@ -44,7 +45,7 @@ export default function CalendarScreen() {
   ];
 
   return (
-    <WorkspaceScreen title={formatDateAs(selectedDate, titlePattern)} actions={actions}>
+    <WorkspaceScreen title={capitalizeFirstLetter(formatDateAs(selectedDate, titlePattern))} actions={actions}>
       {filterElement}
       <OlderItemsLoader days={days} />
       <Row gap="xs" style={styles.controls}>

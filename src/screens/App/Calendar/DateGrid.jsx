@@ -9,6 +9,7 @@ import { useToday } from '@hooks/useToday';
 import { maxFontScales, radii, spacing, targetSizes } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
 import { groupByKey } from '@utils/collections';
+import { capitalizeFirstLetter } from '@utils/text';
 import { getItemTone } from './useCalendarItemDisplay';
 
 const DAYS_PER_WEEK = 7;
@@ -68,7 +69,7 @@ export default function DateGrid({ days, selectedDate, onSelectDate }) {
       <View aria-hidden style={styles.week}>
         {weeks[0].map(({ date }) => (
           <AppText key={date} isCentered variant="caption" color="secondaryText" style={styles.weekday}>
-            {formatDateAs(date, 'EEEEE')}
+            {capitalizeFirstLetter(formatDateAs(date, 'EEEEE'))}
           </AppText>
         ))}
       </View>

@@ -17,6 +17,7 @@ import { useTimeEntryTitle } from '@hooks/useTimeEntryTitle';
 import { findNextWorkOrder } from '@repositories/dailySchedule';
 import ArrivalTextButton from '@screens/App/Dispatch/ArrivalTextButton';
 import { spacing } from '@themes/metrics';
+import { capitalizeFirstLetter } from '@utils/text';
 import LocationPermissionNotice from './LocationPermissionNotice';
 import RunningClockButtons from './RunningClockButtons';
 import RunningClockCard from './RunningClockCard';
@@ -44,7 +45,7 @@ export default function DailySummary({ today, day, workOrders }) {
   return (
     <View style={styles.summary}>
       <Row wraps style={styles.dateRow}>
-        <AppText variant="title">{formatDate(today)}</AppText>
+        <AppText variant="title">{capitalizeFirstLetter(formatDate(today))}</AppText>
         {todaysEntries.length > 0 && (
           <AppText color="secondaryText">
             {t('myDay.worked', { duration: formatDuration(sumWorkedMilliseconds(todaysEntries, now)) })}

@@ -12,6 +12,7 @@ import { useCompany, useIsAdmin } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
 import { useTimeEntryTitle } from '@hooks/useTimeEntryTitle';
 import TimeEntryRow from '@screens/App/Clock/TimeEntryRow';
+import { capitalizeFirstLetter } from '@utils/text';
 import RemovalNotices from './RemovalNotices';
 import TimesheetList from './TimesheetList';
 import { useTimesheetWeek } from './useTimesheetWeek';
@@ -26,7 +27,7 @@ function DayCard({ date, timeEntries }) {
   const getTimeEntryTitle = useTimeEntryTitle();
   const duration = formatDuration(sumWorkedMilliseconds(timeEntries, useCurrentTime()));
   return (
-    <SectionCard title={formatDate(date)} accessory={<AppText isBold>{duration}</AppText>}>
+    <SectionCard title={capitalizeFirstLetter(formatDate(date))} accessory={<AppText isBold>{duration}</AppText>}>
       {timeEntries.map((timeEntry) => (
         <TimeEntryRow key={timeEntry.id} timeEntry={timeEntry} title={getTimeEntryTitle(timeEntry)} />
       ))}
