@@ -1,4 +1,3 @@
-import { getDayInterval } from '@truckside/domain/dates';
 import { canCompleteWorkOrder, isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,10 +6,11 @@ import ListHeading from '@components/molecules/ListHeading';
 import RecordList from '@components/organisms/RecordList';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
-import { useCompany, useCurrentMember } from '@hooks/useMembership';
+import { useCurrentMember } from '@hooks/useMembership';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRecords } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
+import { useTodayInterval } from '@hooks/useTodayInterval';
 import { findNextWorkOrder, selectDailySchedule } from '@repositories/dailySchedule';
 import ArrivalTextButton from '@screens/App/Dispatch/ArrivalTextButton';
 import ScheduleChangeLabel from '@screens/App/Dispatch/ScheduleChangeLabel';
@@ -37,11 +37,10 @@ function buildRows({ today, unfinished, upcoming }) {
 export default function DailyScheduleScreen() {
   const { t } = useTranslation('clock');
   const member = useCurrentMember();
-  const { timeZone } = useCompany();
   const today = useToday();
   const workOrders = useRecords('workOrders');
   const openTimeEntry = useOpenTimeEntry();
-  const day = useMemo(() => getDayInterval(today, timeZone), [today, timeZone]);
+  const day = useTodayInterval();
   const schedule = useMemo(() => selectDailySchedule(workOrders, member.id, day), [workOrders, member.id, day]);
   const { isVisited } = useDailyTimeEntries(day);
   const nextWorkOrder = openTimeEntry ? undefined : findNextWorkOrder(schedule.today, isVisited);

@@ -12,6 +12,7 @@ import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useRecordsById, useRecordSelector } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { useSyncStatus } from '@hooks/useSyncStatus';
+import { useTodayInterval } from '@hooks/useTodayInterval';
 import { listOpenTimeEntries } from '@repositories/timeEntries';
 import AlertsCard from './AlertsCard';
 import DashboardTiles from './DashboardTiles';
@@ -31,6 +32,7 @@ function DashboardContent() {
   const navigation = useNavigation();
   const showsTiles = useRecordSelector(hasTileRecords);
   const workOrderViews = useWorkOrderViews();
+  const day = useTodayInterval();
   const openTimeEntries = listOpenTimeEntries(useRecordsById('timeEntries'));
   const nextWorkOrders = workOrderViews.today.filter(isWorkOrderOpen).slice(0, MAX_WORK_ORDER_CARDS);
   return (
@@ -43,7 +45,7 @@ function DashboardContent() {
       <AlertsCard openTimeEntries={openTimeEntries} workOrderViews={workOrderViews} />
       {nextWorkOrders.length > 0 && <ListHeading>{t('nextWorkOrdersTitle')}</ListHeading>}
       {nextWorkOrders.map((workOrder) => (
-        <WorkOrderCard key={workOrder.id} workOrder={workOrder} />
+        <WorkOrderCard key={workOrder.id} workOrder={workOrder} showsDate={workOrder.start < day.start} />
       ))}
       {openTimeEntries.length > 0 && <OpenTimeEntriesCard timeEntries={openTimeEntries} />}
       <Touchable onPress={() => navigation.navigate('Plan')}>

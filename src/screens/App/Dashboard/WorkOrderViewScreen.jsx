@@ -4,6 +4,7 @@ import ListHeading from '@components/molecules/ListHeading';
 import RecordList from '@components/organisms/RecordList';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { useTodayInterval } from '@hooks/useTodayInterval';
 import InvoiceBatchActionBar from './InvoiceBatchActionBar';
 import { useWorkOrderViews } from './useWorkOrderViews';
 
@@ -12,6 +13,7 @@ export default function WorkOrderViewScreen({ navigation, route }) {
   const { t } = useTranslation('dashboard');
   const { viewName } = route.params;
   const workOrders = useWorkOrderViews()[viewName];
+  const day = useTodayInterval();
   const count = workOrders.length;
   const isTodayView = viewName === 'today';
   return (
@@ -24,7 +26,7 @@ export default function WorkOrderViewScreen({ navigation, route }) {
           message: t(`views.${viewName}.emptyMessage`),
         }}
         ListHeaderComponent={count > 0 ? <ListHeading>{t('counts.workOrders', { count })}</ListHeading> : null}
-        renderItem={({ item }) => <WorkOrderCard showsDate={!isTodayView} workOrder={item} />}
+        renderItem={({ item }) => <WorkOrderCard showsDate={!isTodayView || item.start < day.start} workOrder={item} />}
       />
       {isTodayView && (
         <FloatingAddButton label={t('workOrders:new')} onPress={() => navigation.navigate('WorkOrderForm')} />

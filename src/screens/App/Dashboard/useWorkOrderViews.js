@@ -1,8 +1,6 @@
-import { getDayInterval } from '@truckside/domain/dates';
 import { useMemo } from 'react';
-import { useCompany } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
-import { useToday } from '@hooks/useToday';
+import { useTodayInterval } from '@hooks/useTodayInterval';
 import { selectUninvoicedWorkOrders } from '@repositories/financialDocs';
 import { isScheduledDuring, isUnfinishedBefore, sortWorkOrders } from '@repositories/workOrders';
 import { useUninvoicedCutoff } from './useUninvoicedCutoff';
@@ -11,15 +9,13 @@ import { useUninvoicedCutoff } from './useUninvoicedCutoff';
 export function useWorkOrderViews() {
   const workOrders = useRecords('workOrders');
   const financialDocs = useRecords('financialDocs');
-  const { timeZone } = useCompany();
-  const today = useToday();
+  const day = useTodayInterval();
   const { cutoff } = useUninvoicedCutoff();
   return useMemo(() => {
-    const day = getDayInterval(today, timeZone);
     return {
       today: sortWorkOrders(workOrders.filter((workOrder) => isScheduledDuring(workOrder, day))),
       unfinished: sortWorkOrders(workOrders.filter((workOrder) => isUnfinishedBefore(workOrder, day.start))),
       uninvoiced: sortWorkOrders(selectUninvoicedWorkOrders(workOrders, financialDocs, cutoff)),
     };
-  }, [workOrders, financialDocs, today, timeZone, cutoff]);
+  }, [workOrders, financialDocs, day, cutoff]);
 }
