@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useAppearance } from '@context/AppearanceContext';
-import { radii, spacing, targetSizes } from '@themes/metrics';
+import { minWidths, radii, spacing, targetSizes } from '@themes/metrics';
 import AppIcon from './AppIcon';
 import AppText from './AppText';
 import Touchable from './Touchable';
@@ -43,7 +43,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.sm,
     minHeight: targetSizes.standard,
-    minWidth: 88,
+    minWidth: minWidths.button,
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderRadius: radii.control,

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '@hooks/useStyles';
-import { radii, spacing } from '@themes/metrics';
+import { maxFontScales, radii, spacing } from '@themes/metrics';
 import AppText from './AppText';
 
 const MAX_SHOWN_COUNT = 99;
@@ -10,7 +10,7 @@ export default function CountBadge({ count }) {
   if (!count) return null;
   return (
     <View style={styles.badge}>
-      <AppText isBold isCentered variant="caption" color="onStatus">
+      <AppText isBold isCentered variant="caption" maxFontSizeMultiplier={maxFontScales.compact} color="onStatus">
         {count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : count}
       </AppText>
     </View>

@@ -1,9 +1,8 @@
-import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Fill from '@components/atoms/Fill';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useStyles } from '@hooks/useStyles';
 import { spacing } from '@themes/metrics';
+import ButtonRow from './ButtonRow';
 
 /** Holds a screen's main buttons at the bottom, in equal widths, under an optional `summary`. */
 export default function ActionBar({ summary, children }) {
@@ -11,7 +10,7 @@ export default function ActionBar({ summary, children }) {
   return (
     <View style={[styles.bar, { paddingBottom: useBottomInset() + spacing.md }]}>
       {summary}
-      <View style={styles.buttons}>{Children.map(children, (child) => child && <Fill>{child}</Fill>)}</View>
+      <ButtonRow>{children}</ButtonRow>
     </View>
   );
 }
@@ -26,5 +25,4 @@ const buildStyles = (colors) =>
       borderTopColor: colors.border,
       backgroundColor: colors.surface,
     },
-    buttons: { flexDirection: 'row', gap: spacing.md },
   });

@@ -6,7 +6,7 @@ import Touchable from '@components/atoms/Touchable';
 import { useAppearance } from '@context/AppearanceContext';
 import { usePhotoPicker } from '@hooks/usePhotoPicker';
 import { useStyles } from '@hooks/useStyles';
-import { radii, spacing } from '@themes/metrics';
+import { maxFontScales, radii, spacing } from '@themes/metrics';
 
 /** The other props are the options of `usePhotoPicker`. */
 export default function AddPhotoTile({ label, ...pickerOptions }) {
@@ -24,7 +24,12 @@ export default function AddPhotoTile({ label, ...pickerOptions }) {
         onPress={openPicker}
       >
         {isPicking ? <ActivityIndicator color={colors.primary} /> : <AppIcon name="camera-plus-outline" />}
-        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          maxFontSizeMultiplier={maxFontScales.compact}
+          color="secondaryText"
+          numberOfLines={1}
+        >
           {t('add')}
         </AppText>
       </Touchable>

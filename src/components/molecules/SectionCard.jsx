@@ -1,23 +1,24 @@
 import { StyleSheet, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
-import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
+import { useScaledFlexStyle } from '@hooks/useScaledFlexStyle';
 import { useStyles } from '@hooks/useStyles';
-import { spacing } from '@themes/metrics';
+import { minWidths, spacing } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
 
 /** `accessory` is rendered at the right of the title. */
 export default function SectionCard({ title, accessory, style, children }) {
   const styles = useStyles(buildStyles);
+  const titleStyle = useScaledFlexStyle(minWidths.cardTitle);
   return (
     <View style={[styles.card, style]}>
       {title && (
-        <Row>
-          <Fill>
+        <Row wraps>
+          <View style={titleStyle}>
             <AppText role="heading" variant="heading">
               {title}
             </AppText>
-          </Fill>
+          </View>
           {accessory}
         </Row>
       )}

@@ -5,8 +5,9 @@ import Row from '@components/atoms/Row';
 import StatusBadge from '@components/atoms/StatusBadge';
 import Touchable from '@components/atoms/Touchable';
 import { useAppearance } from '@context/AppearanceContext';
+import { useScaledFlexStyle } from '@hooks/useScaledFlexStyle';
 import { useStyles } from '@hooks/useStyles';
-import { spacing } from '@themes/metrics';
+import { minWidths, spacing } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
 import PendingLabel from './PendingLabel';
 
@@ -14,17 +15,18 @@ import PendingLabel from './PendingLabel';
 export default function StripedCard({ title, subtitle, tone, badgeLabel, isPending, footer, onPress, children }) {
   const { colors } = useAppearance();
   const styles = useStyles(buildStyles);
+  const titleStyle = useScaledFlexStyle(minWidths.cardTitle);
   return (
     <View style={styles.card}>
       <View style={[styles.stripe, { backgroundColor: colors.tones[tone].strong }]} />
       <Fill>
         <Touchable style={styles.content} onPress={onPress}>
-          <Row style={styles.titleRow}>
-            <Fill>
+          <Row wraps style={styles.titleRow}>
+            <View style={titleStyle}>
               <AppText variant="heading" numberOfLines={3}>
                 {title}
               </AppText>
-            </Fill>
+            </View>
             {badgeLabel && <StatusBadge label={badgeLabel} tone={tone} />}
           </Row>
           {Boolean(subtitle) && (

@@ -5,11 +5,14 @@ import AppButton from '@components/atoms/AppButton';
 import Row from '@components/atoms/Row';
 import { useClockActions } from '@hooks/useClockActions';
 import { useRecord } from '@hooks/useRecords';
+import { useScaledFlexStyle } from '@hooks/useScaledFlexStyle';
+import { minWidths } from '@themes/metrics';
 
 export default function RunningClockButtons({ timeEntry }) {
   const { t } = useTranslation('clock');
   const { applyEntryAction, clockIn } = useClockActions();
   const workOrder = useRecord('workOrders', timeEntry.workOrderId);
+  const buttonStyle = useScaledFlexStyle(minWidths.clockButton);
 
   const renderButton = (type, variant, icon) => (
     <AppButton
@@ -17,7 +20,7 @@ export default function RunningClockButtons({ timeEntry }) {
       variant={variant}
       icon={icon}
       label={t(`actions.${type}`)}
-      style={styles.button}
+      style={buttonStyle}
       onPress={() => applyEntryAction(timeEntry, type)}
     />
   );
@@ -42,4 +45,4 @@ export default function RunningClockButtons({ timeEntry }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 136 }, arriveButton: { width: '100%' } });
+const styles = StyleSheet.create({ arriveButton: { width: '100%' } });

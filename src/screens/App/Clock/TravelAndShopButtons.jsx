@@ -3,20 +3,23 @@ import { StyleSheet } from 'react-native';
 import AppButton from '@components/atoms/AppButton';
 import Row from '@components/atoms/Row';
 import { useClockActions } from '@hooks/useClockActions';
+import { useScaledFlexStyle } from '@hooks/useScaledFlexStyle';
+import { minWidths } from '@themes/metrics';
 
 /** Starts travel to `nextWorkOrder`, if there is one, or shop time. Either one ends `openTimeEntry`. */
 export default function TravelAndShopButtons({ openTimeEntry, nextWorkOrder }) {
   const { t } = useTranslation('clock');
   const { clockIn } = useClockActions();
+  const buttonStyle = useScaledFlexStyle(minWidths.clockButton);
   return (
-    <Row wraps gap="md">
+    <Row wraps gap="md" style={styles.row}>
       {nextWorkOrder && openTimeEntry?.entryType !== 'travel' && (
         <AppButton
           variant={openTimeEntry ? 'primary' : 'outlined'}
           icon="truck-outline"
           label={openTimeEntry ? t('travel.nextJob') : t('travel.start')}
           accessibilityHint={nextWorkOrder.title}
-          style={styles.button}
+          style={buttonStyle}
           onPress={() => clockIn(nextWorkOrder, 'travel')}
         />
       )}
@@ -25,7 +28,7 @@ export default function TravelAndShopButtons({ openTimeEntry, nextWorkOrder }) {
           variant="outlined"
           icon="warehouse"
           label={t('entryTypes.shop')}
-          style={styles.button}
+          style={buttonStyle}
           onPress={() => clockIn(undefined, 'shop')}
         />
       )}
@@ -33,4 +36,4 @@ export default function TravelAndShopButtons({ openTimeEntry, nextWorkOrder }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1, flexBasis: 136, alignSelf: 'stretch' } });
+const styles = StyleSheet.create({ row: { alignItems: 'stretch' } });

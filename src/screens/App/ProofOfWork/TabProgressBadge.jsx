@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
 import { lightPalette } from '@themes/colors';
-import { radii, spacing } from '@themes/metrics';
+import { maxFontScales, radii, spacing } from '@themes/metrics';
 
 /** Shows a check mark on a complete tab, and `text` on any other. */
 export default function TabProgressBadge({ isComplete, text }) {
@@ -13,7 +13,7 @@ export default function TabProgressBadge({ isComplete, text }) {
       {isComplete ? (
         <AppIcon name="check-bold" size={12} color={tone.text} />
       ) : (
-        <AppText isBold variant="caption" color={tone.text}>
+        <AppText isBold variant="caption" maxFontSizeMultiplier={maxFontScales.compact} color={tone.text}>
           {text}
         </AppText>
       )}
