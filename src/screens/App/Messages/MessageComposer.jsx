@@ -61,6 +61,7 @@ export default function MessageComposer({ threadId, title, onSend }) {
         <AppIconButton
           icon="camera-outline"
           label={t('media:addPhotos')}
+          isLoading={isPicking}
           disabled={isPicking || remainingPhotoCount <= 0}
           onPress={openPicker}
         />
