@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
-import Fill from '@components/atoms/Fill';
-import Row from '@components/atoms/Row';
+import ButtonRow from '@components/molecules/ButtonRow';
 import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useRecord } from '@hooks/useRecords';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { isStoredForReview } from '@repositories/clockActions';
 import { discardMutations, retryMutations, skipBlockedMutation } from '@repositories/failedMutations';
+import { isUploadMutation } from '@sync/uploadEngine';
 
 export default function MutationGroupActions({ mutations }) {
   const { t } = useTranslation('sync');
@@ -38,28 +38,25 @@ export default function MutationGroupActions({ mutations }) {
     );
   }
 
+  const isUpload = isUploadMutation(firstMutation);
   const confirmation = {
-    title: t('discard.title'),
-    message: t('common:cannotUndo'),
+    title: isUpload ? t('discard.uploadTitle', { count: mutations.length }) : t('discard.title'),
+    message: isUpload ? t('discard.uploadMessage') : t('common:cannotUndo'),
     confirmLabel: t('discard.label'),
     isDestructive: true,
   };
   return (
-    <Row>
-      <Fill>
-        <AppButton
-          variant="dangerText"
-          label={t('discard.label')}
-          onPress={() => runAction({ confirmation, action: discardGroup })}
-        />
-      </Fill>
-      <Fill>
-        <AppButton
-          variant="outlined"
-          label={t('common:retry')}
-          onPress={() => runAction({ action: () => retryMutations(workspace, mutations) })}
-        />
-      </Fill>
-    </Row>
+    <ButtonRow>
+      <AppButton
+        variant="dangerText"
+        label={t('discard.label')}
+        onPress={() => runAction({ confirmation, action: discardGroup })}
+      />
+      <AppButton
+        variant="outlined"
+        label={t('common:retry')}
+        onPress={() => runAction({ action: () => retryMutations(workspace, mutations) })}
+      />
+    </ButtonRow>
   );
 }
