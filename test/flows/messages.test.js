@@ -177,3 +177,16 @@ test('photos sent offline show at once, and upload when the signal returns', asy
     { photoIds: [expect.any(String), expect.any(String)], pendingPhotoCount: 0 },
   ]);
 });
+
+test("photos whose upload is refused stay in the sender's message", async () => {
+  const { server, owner } = await launchAsHelper();
+  await server.queryRows('update companies set storage_quota_bytes = 10 where id = $1', [owner.company.id]);
+  await openCompanyThread();
+  await tapButton('Add photos');
+  await tapControl('menuitem', 'Choose from library');
+
+  await tapButton('Send');
+
+  await waitForLabel('Photo 2 of 2 · Not sent');
+  await expectNoText(/on their way/);
+});
