@@ -188,5 +188,5 @@ test("photos whose upload is refused stay in the sender's message", async () => 
   await tapButton('Send');
 
   await waitForLabel('Photo 2 of 2 · Not sent');
-  await expectNoText(/on their way/);
+  await expectNoText(/haven't arrived/);
 });
