@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createClient, createEmployee, createOwner } from '../../server/test/fixtures';
 import { createDoneWorkOrder, createSeries, listVisitDays } from '../../server/test/seriesFixtures';
 import {
@@ -105,6 +105,20 @@ test('a paused series resumes from the chosen date', async () => {
   await tapButton('Resume visits');
 
   await expectVisitDays(owner, ['03-15', '03-22']);
+});
+
+test('an ended series is listed after the active ones', async () => {
+  await launchOwnerPhone(async (owner, server) => {
+    const firstClient = await createClient(owner, { name: 'Alder Cafe' });
+    await createSeries(owner, { clientId: firstClient.id, repeatUntil: '2027-03-02' });
+    await createSeries(owner);
+    await server.setCurrentTime('2027-03-05T09:10:00Z');
+  });
+
+  await openDrawerScreen('Recurring jobs');
+
+  await expectText('Ended');
+  expect(screen.getAllByText(/^(Active|Ended)$/).map((badge) => badge.props.children)).toEqual(['Active', 'Ended']);
 });
 
 test('the series that match a search are paused together, offline', async () => {
