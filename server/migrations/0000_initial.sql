@@ -170,6 +170,7 @@ CREATE TABLE "companies" (
 	"currency" text NOT NULL,
 	"week_starts_on" smallint NOT NULL,
 	"portal_enabled" boolean DEFAULT true NOT NULL,
+	"onboarding_dismissed" boolean DEFAULT false NOT NULL,
 	"plan_tier" text NOT NULL,
 	"plan_expires_at" timestamp (3) with time zone,
 	"seat_limit" integer NOT NULL,

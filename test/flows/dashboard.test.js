@@ -141,6 +141,18 @@ test('a new company sees its first steps in place of the tiles', async () => {
   await expectNoText('Unpaid invoices');
 });
 
+test('first steps stay beside the tiles until they are hidden', async () => {
+  const owner = await createOwner(server);
+  await createWorkOrder(owner);
+  await launchSignedIn(server, owner);
+  await expectText('Unpaid invoices');
+  await expectText('Invite your crew');
+
+  await tapButton('Hide first steps');
+
+  await expectNoText('Invite your crew');
+});
+
 test('one search finds a client with its work orders, estimates and invoices, old ones included', async () => {
   const owner = await createOwner(server);
   const { id: workOrderId, clientId } = await createWorkOrder(owner);

@@ -16,6 +16,7 @@ export async function seedTeam({ fetchPath, timeZone }) {
     weekStartsOn: 1,
     timeZone,
   });
+  await maya.patch('/company', { onboardingDismissed: true });
   const addEmployee = (email, name, phone, hourlyRate) => signUpEmployee(maya, email, { name, phone, hourlyRate });
 
   return {

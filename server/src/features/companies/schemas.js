@@ -40,6 +40,7 @@ export const companySchema = profileSchema
     id: idSchema,
     slug: z.string(),
     portalEnabled: z.boolean(),
+    onboardingDismissed: z.boolean().describe("Whether an admin has hidden the dashboard's first steps"),
     publicUrl: z.string().describe("The origin of the portal's pages"),
     aiEnabled: z.boolean().describe('Whether the server has an AI endpoint'),
     purchasesEnabled: z.boolean().describe('Whether the server can verify store receipts'),
@@ -63,4 +64,6 @@ export const createCompanySchema = profileSchema.partial({ phone: true, email: t
   weekStartsOn: profileSchema.shape.weekStartsOn.default(0),
 });
 
-export const updateCompanySchema = profileSchema.extend({ portalEnabled: z.boolean() }).partial();
+export const updateCompanySchema = profileSchema
+  .extend({ portalEnabled: z.boolean(), onboardingDismissed: z.boolean() })
+  .partial();

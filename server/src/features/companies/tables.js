@@ -15,6 +15,7 @@ export const companies = pgTable('companies', {
   currency: text().notNull(),
   weekStartsOn: smallint().notNull(),
   portalEnabled: boolean().notNull().default(true),
+  onboardingDismissed: boolean().notNull().default(false),
   planTier: text().notNull(),
   planExpiresAt: defineInstantColumn(),
   seatLimit: integer().notNull(),

@@ -9,6 +9,7 @@ import ScrollContent from '@components/organisms/ScrollContent';
 import UsageBars from '@components/organisms/UsageBars';
 import WorkOrderCard from '@components/organisms/WorkOrderCard';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
+import { useCompany } from '@hooks/useMembership';
 import { useRecordsById, useRecordSelector } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { useSyncStatus } from '@hooks/useSyncStatus';
@@ -31,18 +32,16 @@ function DashboardContent() {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
   const showsTiles = useRecordSelector(hasTileRecords);
+  const { onboardingDismissed } = useCompany();
   const workOrderViews = useWorkOrderViews();
   const day = useTodayInterval();
   const openTimeEntries = listOpenTimeEntries(useRecordsById('timeEntries'));
   const nextWorkOrders = workOrderViews.today.filter(isWorkOrderOpen).slice(0, MAX_WORK_ORDER_CARDS);
   return (
     <ScrollContent refreshControl={useRefreshControl()}>
-      {showsTiles ? (
-        <DashboardTiles todayWorkOrders={workOrderViews.today} onClockCount={openTimeEntries.length} />
-      ) : (
-        <OnboardingCard />
-      )}
+      {showsTiles && <DashboardTiles todayWorkOrders={workOrderViews.today} onClockCount={openTimeEntries.length} />}
       <AlertsCard openTimeEntries={openTimeEntries} workOrderViews={workOrderViews} />
+      {(!showsTiles || !onboardingDismissed) && <OnboardingCard hasTiles={showsTiles} />}
       {nextWorkOrders.length > 0 && <ListHeading>{t('nextWorkOrdersTitle')}</ListHeading>}
       {nextWorkOrders.map((workOrder) => (
         <WorkOrderCard key={workOrder.id} workOrder={workOrder} showsDate={workOrder.start < day.start} />
