@@ -39,6 +39,18 @@ test("the work order tile opens today's work orders across statuses", async () =
   await expectNoText(/Patio|Mulch/);
 });
 
+test("today's work orders show the start date of one that began on an earlier day", async () => {
+  const owner = await createOwner(server);
+  await createWorkOrder(owner, { start: '2027-02-27T08:00:00Z', end: '2027-03-01T12:00:00Z' });
+  await launchSignedIn(server, owner);
+  await expectText(/^Sat, Feb 27 · 8:00/);
+
+  await tapButton(/^Today's work orders: 1/);
+
+  await expectText('1 work order');
+  await expectText(/^Sat, Feb 27 · 8:00/);
+});
+
 test('the request tile opens the new requests', async () => {
   const owner = await createOwner(server);
   const { id: clientId } = await createClient(owner);
