@@ -32,6 +32,10 @@ export function getMutationContent({ type, payload }) {
   return texts.filter(Boolean).join('\n');
 }
 
+export function canRetryMutation({ failure }) {
+  return failure.code !== 'file_missing';
+}
+
 export async function retryMutations(workspace, mutations) {
   await Promise.all(mutations.map(({ id }) => workspace.updateMutation(id, { status: 'pending', failure: undefined })));
 }

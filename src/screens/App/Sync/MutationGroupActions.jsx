@@ -7,7 +7,7 @@ import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useRecord } from '@hooks/useRecords';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { isStoredForReview } from '@repositories/clockActions';
-import { discardMutations, retryMutations, skipBlockedMutation } from '@repositories/failedMutations';
+import { canRetryMutation, discardMutations, retryMutations, skipBlockedMutation } from '@repositories/failedMutations';
 import { isUploadMutation } from '@sync/uploadEngine';
 
 export default function MutationGroupActions({ mutations }) {
@@ -52,11 +52,13 @@ export default function MutationGroupActions({ mutations }) {
         label={t('discard.label')}
         onPress={() => runAction({ confirmation, action: discardGroup })}
       />
-      <AppButton
-        variant="outlined"
-        label={t('common:retry')}
-        onPress={() => runAction({ action: () => retryMutations(workspace, mutations) })}
-      />
+      {canRetryMutation(firstMutation) && (
+        <AppButton
+          variant="outlined"
+          label={t('common:retry')}
+          onPress={() => runAction({ action: () => retryMutations(workspace, mutations) })}
+        />
+      )}
     </ButtonRow>
   );
 }
