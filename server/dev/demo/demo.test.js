@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
 import { createTestApp } from '../../test/testApp.js';
 import { signInAs } from '../apiSession.js';
-import { seedDemoCompany } from './index.js';
 import { OWNER_EMAIL } from './team.js';
+import { seedDemoCompany } from './index.js';
 
 test('a second seed run adds nothing', async () => {
   const { dependencies, fetchPath } = createTestApp();

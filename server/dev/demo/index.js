@@ -1,4 +1,3 @@
-import { seedSeries } from './series.js';
 import { addDaysToDate, getDateInZone, getInstantInZone } from '@truckside/domain/dates';
 import { createApp } from '../../src/app.js';
 import { signInAs } from '../apiSession.js';
@@ -6,11 +5,12 @@ import { seedAiDrafts } from './aiDrafts.js';
 import { seedCalendar } from './calendar.js';
 import { seedClients } from './clients.js';
 import { seedFinancialDocs } from './financialDocs.js';
+import { seedDocuments, seedPhotos } from './media.js';
 import { seedMessages } from './messages.js';
 import { seedPayroll } from './payroll.js';
-import { seedDocuments, seedPhotos } from './media.js';
 import { seedPortal } from './portal.js';
 import { seedProofOfWork } from './proofOfWork.js';
+import { seedSeries } from './series.js';
 import { OWNER_EMAIL, seedTeam } from './team.js';
 import { seedWorkOrders } from './workOrders.js';
 

@@ -1,7 +1,5 @@
-import { invoiceBatchRoutes } from './invoiceBatches/routes.js';
-import { workOrderSeriesRoutes } from './workOrderSeries/routes.js';
-import { aiDraftRoutes } from './aiDrafts/routes.js';
 import { activityRoutes } from './activity/routes.js';
+import { aiDraftRoutes } from './aiDrafts/routes.js';
 import { authRoutes } from './auth/routes.js';
 import { billingRoutes } from './billing/routes.js';
 import { calendarEventRoutes } from './calendarEvents/routes.js';
@@ -15,6 +13,7 @@ import { exportRoutes } from './exports/routes.js';
 import { financialDocRoutes } from './financialDocs/routes.js';
 import { healthRoutes } from './health/routes.js';
 import { importRoutes } from './imports/routes.js';
+import { invoiceBatchRoutes } from './invoiceBatches/routes.js';
 import { invoiceSettingsRoutes } from './invoiceSettings/routes.js';
 import { jobReportRoutes } from './jobReports/routes.js';
 import { materialRoutes } from './materials/routes.js';
@@ -37,6 +36,7 @@ import { timeEntryRoutes } from './timeEntries/routes.js';
 import { timeEntryReviewRoutes } from './timeEntryReviews/routes.js';
 import { timeOffRoutes } from './timeOff/routes.js';
 import { workOrderRoutes } from './workOrders/routes.js';
+import { workOrderSeriesRoutes } from './workOrderSeries/routes.js';
 
 /** @type {import('../http/registerRoute.js').Route[]} */
 export const apiRoutes = [

@@ -1,8 +1,8 @@
 import { getActivityCategory } from '@truckside/domain/activity';
 import { eq, gte, lt } from 'drizzle-orm';
 import { v7 as createOrderedId } from 'uuid';
-import { defineListQuery } from '../../db/listQuery.js';
 import { insertRows } from '../../db/bulkWrites.js';
+import { defineListQuery } from '../../db/listQuery.js';
 import { activityEventEntity } from './entity.js';
 import { activityEvents } from './tables.js';
 

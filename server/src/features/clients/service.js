@@ -1,6 +1,5 @@
-import { matchesSearchQuery } from '../../db/conditions.js';
-import { workOrderSeries } from '../workOrderSeries/tables.js';
 import { eq } from 'drizzle-orm';
+import { matchesSearchQuery } from '../../db/conditions.js';
 import { defineListQuery } from '../../db/listQuery.js';
 import { hasRows, insertRecord, softDeleteRecord, softDeleteRows, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
@@ -8,6 +7,7 @@ import { normalizePhoneField } from '../companies/phoneField.js';
 import { financialDocs } from '../financialDocs/tables.js';
 import { deleteClientRequests } from '../requests/service.js';
 import { workOrders } from '../workOrders/tables.js';
+import { workOrderSeries } from '../workOrderSeries/tables.js';
 import { clientEntity } from './entity.js';
 import { clients } from './tables.js';
 

@@ -1,9 +1,9 @@
-import { visitGenerationTask } from '../workOrderSeries/generation.js';
 import { eq } from 'drizzle-orm';
 import { executeMutation } from '../../db/executeMutation.js';
 import { companies } from '../companies/tables.js';
 import { quotaResetTask } from '../plans/quota.js';
 import { planExpiryTask } from '../plans/service.js';
+import { visitGenerationTask } from '../workOrderSeries/generation.js';
 
 /**
  * A write that becomes due with time. There is no scheduler: the first request that finds it due runs it.

@@ -1,6 +1,6 @@
-import { insertRows } from '../../db/bulkWrites.js';
 import { FINANCIAL_DOC_TYPES } from '@truckside/domain/financialDocs';
 import { and, eq, inArray } from 'drizzle-orm';
+import { insertRows } from '../../db/bulkWrites.js';
 import { hasRows, restampRows, selectRecords, softDeleteRows, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { workOrderEntity } from '../workOrders/entity.js';

@@ -1,6 +1,6 @@
-import { createFormatter } from '../../formatter.js';
 import { canReceivePayment, formatTotalRows } from '@truckside/domain/financialDocs';
 import { calculateLineAmount, isPositiveAmount } from '@truckside/domain/money';
+import { createFormatter } from '../../formatter.js';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
 import {

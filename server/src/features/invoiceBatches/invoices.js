@@ -1,15 +1,15 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { selectRecords } from '../../db/records.js';
-import { materialEntity } from '../materials/entity.js';
-import { materials } from '../materials/tables.js';
-import { priceListItems } from '../priceListItems/tables.js';
 import { groupByKey } from '@truckside/domain/collections';
 import { MAX_LINE_COUNT } from '@truckside/domain/financialDocs';
 import { calculateTotals } from '@truckside/domain/money';
 import { buildWorkOrderLines } from '@truckside/domain/workOrderLines';
+import { and, eq, inArray } from 'drizzle-orm';
+import { selectRecords } from '../../db/records.js';
 import { createFormatter } from '../../formatter.js';
 import { getCompany } from '../companies/service.js';
 import { getInvoiceSettings } from '../invoiceSettings/service.js';
+import { materialEntity } from '../materials/entity.js';
+import { materials } from '../materials/tables.js';
+import { priceListItems } from '../priceListItems/tables.js';
 
 /** Returns the value of `field` when all `records` have the same one, and an empty string otherwise. */
 function getCommonText(records, field) {

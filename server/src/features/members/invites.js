@@ -1,4 +1,3 @@
-import { applyMemberRate } from '../payProfiles/service.js';
 import { randomInt } from 'node:crypto';
 import {
   INVITE_CODE_ALPHABET,
@@ -16,6 +15,7 @@ import { ApiError } from '../../errors.js';
 import { createAlreadyMemberError, getMembership, lockActiveMembership } from '../auth/memberships.js';
 import { bindSessionsToMember } from '../auth/sessions.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
+import { applyMemberRate } from '../payProfiles/service.js';
 import { recordMemberActivity } from './activity.js';
 import { memberEntity } from './entity.js';
 import { assertSeatAvailable } from './seats.js';

@@ -1,4 +1,3 @@
-import { applyMemberRate } from '../payProfiles/service.js';
 import { and, eq, isNotNull, ne } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, hasRows, insertRecord, updateRecord } from '../../db/records.js';
@@ -6,6 +5,7 @@ import { ApiError } from '../../errors.js';
 import { assertCurrentOwner, lockActiveMembership } from '../auth/memberships.js';
 import { getUser } from '../auth/users.js';
 import { normalizePhoneField } from '../companies/phoneField.js';
+import { applyMemberRate } from '../payProfiles/service.js';
 import { recordMemberActivity } from './activity.js';
 import { memberEntity } from './entity.js';
 import { assertSeatAvailable } from './seats.js';

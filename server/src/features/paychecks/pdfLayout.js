@@ -1,7 +1,7 @@
 import { groupByKey, sumBy } from '@truckside/domain/collections';
-import { createFormatter } from '../../formatter.js';
 import { convertToHours } from '@truckside/domain/hours';
 import { subtractAmounts } from '@truckside/domain/money';
+import { createFormatter } from '../../formatter.js';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
 import { buildLabeledText, drawRow, drawTable, reserveHeight, SECTION_GAP } from '../../pdf/rows.js';

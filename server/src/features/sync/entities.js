@@ -1,4 +1,3 @@
-import { workOrderSeriesEntity } from '../workOrderSeries/entity.js';
 import { aiDraftEntity } from '../aiDrafts/entity.js';
 import { calendarEventEntity } from '../calendarEvents/entity.js';
 import { checklistItemEntity, checklistTemplateEntity } from '../checklists/entity.js';
@@ -23,6 +22,7 @@ import { timeEntryRemovalEntity } from '../timeEntryRemovals/entity.js';
 import { timeEntryReviewEntity } from '../timeEntryReviews/entity.js';
 import { timeOffRequestEntity } from '../timeOff/entity.js';
 import { workOrderEntity, workOrderNoteEntity } from '../workOrders/entity.js';
+import { workOrderSeriesEntity } from '../workOrderSeries/entity.js';
 
 /** The entities that phones cache. The company record is sent beside them, as `companies`. */
 export const syncedEntities = [

@@ -2,8 +2,8 @@ import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, insertRecord } from '../../db/records.js';
 import { workOrderEntity, workOrderNoteEntity } from './entity.js';
-import { recordWorkOrderActivities } from './writes.js';
 import { workOrderNotes } from './tables.js';
+import { recordWorkOrderActivities } from './writes.js';
 
 const listNotes = defineListQuery({
   entity: workOrderNoteEntity,

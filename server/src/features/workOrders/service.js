@@ -1,4 +1,3 @@
-import { requestEntity } from '../requests/entity.js';
 import { getCrewIds, normalizeHelperIds, OPEN_WORK_ORDER_STATUSES } from '@truckside/domain/workOrders';
 import { eq, inArray } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
@@ -6,6 +5,7 @@ import { getRecord, hasRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { matchesRowOrClient } from '../clients/conditions.js';
 import { clientEntity } from '../clients/entity.js';
+import { requestEntity } from '../requests/entity.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { hasCrewMember } from './conditions.js';
 import { workOrderEntity } from './entity.js';

@@ -1,7 +1,7 @@
 import { getCompanyPath } from '@truckside/domain/portalLinks';
 import { html } from 'hono/html';
-import { renderCallLink, renderCompanyLayout, renderReviewLink, renderStars } from './companyParts.js';
 import { createFormatter } from '../../formatter.js';
+import { renderCallLink, renderCompanyLayout, renderReviewLink, renderStars } from './companyParts.js';
 import { renderRequestForm } from './requestForm.js';
 
 function renderReviews(page, profile, source) {

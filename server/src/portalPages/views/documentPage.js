@@ -3,8 +3,8 @@ import { calculateLineAmount, isPositiveAmount } from '@truckside/domain/money';
 import { isAwaitingAnswer, summarizeDocument } from '@truckside/domain/portal';
 import { getDocumentPath } from '@truckside/domain/portalLinks';
 import { html } from 'hono/html';
-import { renderCompanyLayout, renderContactLinks, renderReviewLink } from './companyParts.js';
 import { createFormatter } from '../../formatter.js';
+import { renderCompanyLayout, renderContactLinks, renderReviewLink } from './companyParts.js';
 import { renderFormError, renderTextField } from './formFields.js';
 
 function renderSummary({ t }, portalDoc, formatter) {

@@ -1,7 +1,7 @@
 import { getCompanyPath } from '@truckside/domain/portalLinks';
 import { html } from 'hono/html';
-import { renderCompanyLayout, renderContactLinks, renderReviewLink } from './companyParts.js';
 import { createFormatter } from '../../formatter.js';
+import { renderCompanyLayout, renderContactLinks, renderReviewLink } from './companyParts.js';
 
 export function renderRequestStatusPage(page, { company, status, statusUrl, createdAt, unsavedPhotoCount }) {
   const { t } = page;
