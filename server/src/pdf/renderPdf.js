@@ -1,5 +1,6 @@
 import { buffer } from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
+import { isolateDirection } from './clusters.js';
 import { CELL_PADDING } from './rows.js';
 import { TEXT_STYLES } from './styles.js';
 import { drawTextLine, layOutParagraph } from './text.js';
@@ -18,8 +19,9 @@ function drawFooters(pdf, title) {
   const pageCount = pdf.bufferedPageRange().count;
   for (let pageIndex = 0; pageIndex < pageCount; pageIndex += 1) {
     const page = pdf.switchToPage(pageIndex);
-    const line = { text: `${title} · ${pageIndex + 1} / ${pageCount}`, style: TEXT_STYLES.caption };
+    const text = `${isolateDirection(title)} · ${pageIndex + 1} / ${pageCount}`;
     const width = page.contentWidth - CELL_PADDING;
+    const [line] = layOutParagraph(pdf, { text, style: TEXT_STYLES.caption }, width);
     drawTextLine(pdf, line, { left: MARGINS.left, top: page.maxY() + FOOTER_OFFSET, width, align: 'right' });
   }
 }

@@ -1,6 +1,7 @@
 import { canReceivePayment, formatTotalRows } from '@truckside/domain/financialDocs';
 import { calculateLineAmount, isPositiveAmount } from '@truckside/domain/money';
 import { createFormatter } from '../../formatter.js';
+import { isolateDirection } from '../../pdf/clusters.js';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
 import {
@@ -91,7 +92,8 @@ function drawClosingSections(pdf, { financialDoc, settings, texts, formatter }) 
   }
   drawSection(pdf, texts.notes, [{ text: notes }]);
   if (answeredBy) {
-    drawSection(pdf, texts.answers[status], [{ text: `${answeredBy} · ${formatInstantDate(answeredAt)}` }]);
+    const text = `${isolateDirection(answeredBy)} · ${formatInstantDate(answeredAt)}`;
+    drawSection(pdf, texts.answers[status], [{ text }]);
   }
 }
 

@@ -1,5 +1,6 @@
 import { SIGNATURE_BOX } from '@truckside/domain/proofOfWork';
 import { createFormatter } from '../../formatter.js';
+import { isolateDirection } from '../../pdf/clusters.js';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
 import { buildLabeledText, CELL_PADDING, drawRow, drawTable, reserveHeight, SECTION_GAP } from '../../pdf/rows.js';
@@ -91,7 +92,7 @@ function drawSignature(pdf, { signature, texts, formatter }) {
   pdf.path(signature.path).stroke(COLORS.text);
   pdf.restore();
   pdf.y += SIGNATURE_BOX.height * SIGNATURE_SCALE;
-  const caption = `${signature.signerName} · ${formatter.formatInstantDate(signature.signedAt)}`;
+  const caption = `${isolateDirection(signature.signerName)} · ${formatter.formatInstantDate(signature.signedAt)}`;
   drawRow(pdf, [{ paragraphs: [{ text: caption }] }]);
 }
 

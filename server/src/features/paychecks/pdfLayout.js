@@ -2,6 +2,7 @@ import { groupByKey, sumBy } from '@truckside/domain/collections';
 import { convertToHours } from '@truckside/domain/hours';
 import { subtractAmounts } from '@truckside/domain/money';
 import { createFormatter } from '../../formatter.js';
+import { isolateDirection } from '../../pdf/clusters.js';
 import { drawLetterhead } from '../../pdf/letterhead.js';
 import { renderPdf } from '../../pdf/renderPdf.js';
 import { buildLabeledText, drawRow, drawTable, reserveHeight, SECTION_GAP } from '../../pdf/rows.js';
@@ -22,7 +23,7 @@ function drawHeading(pdf, { paycheck, member, texts, formatter: { formatDate } }
 function buildEarningsTable({ paycheck, texts, formatter: { formatDecimal, formatMoney, formatRate } }) {
   const describeLine = ({ type, reason, hours, rate }) =>
     type === 'adjustment'
-      ? [`${texts.lineTypes.adjustment}: ${reason}`, '', '']
+      ? [`${texts.lineTypes.adjustment}: ${isolateDirection(reason)}`, '', '']
       : [texts.lineTypes[type], formatDecimal(hours), formatRate(rate)];
   return {
     headers: [texts.earnings, texts.hours, texts.rate, texts.amount],
@@ -35,7 +36,7 @@ function buildDeductionsTable({ paycheck, texts, formatter: { formatDecimal, for
   return {
     headers: [texts.deductions, texts.amount],
     rows: paycheck.deductionLines.map(({ name, type, value, amount }) => [
-      type === 'percent' ? `${name}, ${formatDecimal(value)}%` : name,
+      type === 'percent' ? `${isolateDirection(name)}, ${formatDecimal(value)}%` : name,
       formatMoney(amount),
     ]),
   };
