@@ -39,14 +39,18 @@ async function runOnMaintenanceDatabase(callback) {
   }
 }
 
-/** Creates the database if it is missing, and migrates it. */
-export async function prepareDatabase(databaseUrl) {
+/** Creates the database, with no tables, if it is missing. */
+export async function createDatabase(databaseUrl) {
   const databaseName = getDatabaseName(databaseUrl);
   await runOnMaintenanceDatabase(async (client) => {
     const { rowCount } = await client.query('select from pg_database where datname = $1', [databaseName]);
     if (rowCount > 0) return;
     await client.query(`create database ${pg.escapeIdentifier(databaseName)} encoding 'UTF8' template template0`);
   });
+}
+
+export async function prepareDatabase(databaseUrl) {
+  await createDatabase(databaseUrl);
   await migrateDatabase(databaseUrl);
 }
 

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { NOTE_FIELDS } from '../aiFixtures.js';
 import { createCalendarEvent, createTimeOffRequest } from '../calendarFixtures.js';
 import { buildLine, createInvoice, createSentEstimate, createSentInvoice } from '../financialDocFixtures.js';
 import {
@@ -122,8 +121,8 @@ async function seedOffice({ owner, helper }, { client, billedWorkOrder }) {
     sentInvoice: await owner.post(`/financial-docs/${invoiceId}/payments`, { amount: '10.00' }),
     sentEstimate: await createSentEstimate(owner, sentFields),
     invite: await owner.post('/members', { name: 'Noor Haddad' }),
-    helperAiDraft: await helper.post('/ai/draft', { ...NOTE_FIELDS, prompt: MARKERS.aiPrompt }),
-    ownerAiDraft: await owner.post('/ai/draft', NOTE_FIELDS),
+    helperAiDraft: await helper.post('/ai/draft', { docType: 'office_note', prompt: MARKERS.aiPrompt }),
+    ownerAiDraft: await owner.post('/ai/draft', { docType: 'office_note', prompt: 'New gate code 4417' }),
   };
 }
 

@@ -3,30 +3,19 @@ import { dropDatabase } from '../../dev/database.js';
 import { createDevDependencies } from '../../dev/dependencies.js';
 import { openDatabase } from '../../src/db/database.js';
 import { createLogger } from '../../src/logger.js';
+import { joinTableStatements, listTables } from '../databaseTables.js';
 import { runConcurrently } from '../fixtures.js';
 import { createTestApp } from '../testApp.js';
 import { createTestDatabase } from '../testDatabase.js';
 import { seedCompany } from './seedCompany.js';
 
-async function listTables(pool) {
-  const { rows } = await pool.query(`
-    select table_name as name, string_agg(quote_ident(column_name), ',') as columns,
-      bool_or(column_name = 'company_id') as "hasCompanyId"
-    from information_schema.columns
-    where table_schema = 'public' and is_generated = 'NEVER'
-    group by table_name`);
-  return rows;
-}
-
 /** Copies every table, and returns the function that restores the copies. */
 async function saveSnapshot(pool, tables) {
   await pool.query('create schema snapshot');
   await pool.query(tables.map(({ name }) => `create table snapshot.${name} as table ${name}`).join(';'));
-  // Foreign keys are checked at the end of a statement, so one statement needs no order among the tables.
-  const joinStatements = (buildStatement) =>
-    `with ${tables.map((table, index) => `step${index} as (${buildStatement(table)})`)} select`;
-  const deleteText = joinStatements(({ name }) => `delete from ${name}`);
-  const insertText = joinStatements(
+  const deleteText = joinTableStatements(tables, ({ name }) => `delete from ${name}`);
+  const insertText = joinTableStatements(
+    tables,
     ({ name, columns }) =>
       `insert into ${name} (${columns}) overriding system value select ${columns} from snapshot.${name}`,
   );
