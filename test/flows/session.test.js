@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createEmail } from '../../server/test/fixtures';
+import { createCrew, createEmail } from '../../server/test/fixtures';
 import { launchAsCrewMember } from '../support/crew';
 import {
   expectServerItems,
@@ -10,6 +10,8 @@ import {
   tapDialogButton,
   typeText,
 } from '../support/interactions';
+import { storeV1Values } from '../support/storageV1';
+import { buildErrorResponse } from '../support/testNetwork';
 import { createPhone } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
 
@@ -164,8 +166,7 @@ describe('account', () => {
   test('a skipped clock-in counts as unsent work', async () => {
     const { phone } = await launchAsHelper();
     await queueClockIn(phone);
-    const body = JSON.stringify({ error: { code: 'internal_error', message: 'Test failure' } });
-    await phone.network.setMode({ status: 500, contentType: 'application/json', body });
+    await phone.network.setMode(buildErrorResponse(500, 'internal_error'));
     await tapButton(/The server isn't answering/);
     await tapButton('Set aside and send the rest');
     await expectText('Discard');
@@ -229,5 +230,33 @@ describe('account', () => {
     phone.launchApp();
 
     await expectText('Marcar entrada');
+  });
+});
+
+describe('values stored by version 1', () => {
+  async function createPhoneWithV1Values(namespace) {
+    const server = await startTestServer();
+    const crew = await createCrew(server);
+    const phone = await createPhone(server);
+    await storeV1Values(phone.services, namespace, crew);
+    return { ...crew, phone };
+  }
+
+  test('the account stays signed in', async () => {
+    const { helper, phone } = await createPhoneWithV1Values('session');
+    await phone.services.tokenStorage.setToken(helper.token);
+
+    phone.launchApp();
+
+    await expectText('Irrigation repair');
+  });
+
+  test('the appearance preferences apply', async () => {
+    const { phone } = await createPhoneWithV1Values('preferences');
+
+    phone.launchApp();
+
+    await expectText('Continuar con Google');
+    expect(phone.services.setNativeTheme).toHaveBeenCalledWith('dark');
   });
 });

@@ -6,6 +6,11 @@ import { addCleanup } from './cleanup';
 // Each request opens its own connection, and so gets the current mode.
 globalAgent.keepAlive = false;
 
+/** Returns the network mode that answers every request with this API error. */
+export function buildErrorResponse(status, code) {
+  return { status, contentType: 'application/json', body: JSON.stringify({ error: { code, message: code } }) };
+}
+
 /**
  * A TCP proxy between one phone and the server. `setMode` takes:
  * - `online`;

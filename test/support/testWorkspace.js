@@ -1,6 +1,6 @@
 import { mutationTypes } from '@repositories/mutationTypes';
 import { openWorkspace } from '@sync/workspace';
-import { createOwner } from '../../server/test/fixtures';
+import { createCrew, createOwner } from '../../server/test/fixtures';
 import { addCleanup } from './cleanup';
 import { startTestNetwork } from './testNetwork';
 import { startTestServer } from './testServer';
@@ -35,4 +35,11 @@ export async function openOwnerWorkspace() {
   const server = await startTestServer();
   const owner = await createOwner(server);
   return { owner, ...(await openTestWorkspace(server, owner)) };
+}
+
+/** Starts a server with the company of `createCrew`, and opens its helper's workspace. */
+export async function openHelperWorkspace() {
+  const server = await startTestServer();
+  const crew = await createCrew(server);
+  return { server, ...crew, ...(await openTestWorkspace(server, crew.helper)) };
 }
