@@ -43,7 +43,7 @@ test.each([
   expect(sendRequest.mock.calls.filter(([{ method }]) => method === 'POST')).toHaveLength(expectedPostCount);
 });
 
-test('a thread is joined again after a reconnect, and its frames show with no pull', async () => {
+test('after a reconnect, a subscribed thread shows new messages with no pull', async () => {
   const { owner, workspace } = await openOwnerWorkspace();
   subscribeToThread(workspace, 'company');
   await workspace.engine.stopSync();

@@ -23,15 +23,30 @@ async function storeFixtureOffline() {
   return phone;
 }
 
+async function openWorkspaceOffline() {
+  const { reopenWorkspace } = await storeFixtureOffline();
+  return reopenWorkspace();
+}
+
 test('the fixture has every mutation type', () => {
   expect(new Set(fixtureLines.map((line) => JSON.parse(line).type))).toEqual(new Set(Object.keys(mutationTypes)));
 });
 
-test('a version 1 queue loads, and screens can show it', async () => {
-  const { allMutations, view } = await (await storeFixtureOffline()).reopenWorkspace();
+test('every mutation in a version 1 queue loads', async () => {
+  const { allMutations } = await openWorkspaceOffline();
 
   expect(allMutations.getValue()).toHaveLength(fixtureLines.length);
+});
+
+test('"Not sent" can show the content of each mutation in a version 1 queue', async () => {
+  const { allMutations } = await openWorkspaceOffline();
+
   expect(allMutations.getValue().map(getMutationContent)).toContain('Gate code is 4410');
+});
+
+test('a version 1 queue is applied on top of the cache', async () => {
+  const { view } = await openWorkspaceOffline();
+
   expect(view.listRecords('messages')).toMatchObject([{ text: 'On my way' }]);
 });
 

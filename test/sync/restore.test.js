@@ -1,9 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
 import { buildClockIn, buildEntryAction, recordClockActions } from '@repositories/clockActions';
 import { findOpenTimeEntry } from '@repositories/timeEntries';
-import { createCrew } from '../../server/test/fixtures';
-import { startTestServer } from '../support/testServer';
-import { openTestWorkspace } from '../support/testWorkspace';
+import { openHelperWorkspace } from '../support/testWorkspace';
 
 const CLOCK_TABLE_NAMES = ['clock_actions', 'mutations', 'time_entries', 'time_entry_reviews'];
 
@@ -38,12 +36,11 @@ const sendClockOut = (workspace) =>
   sendClockAction(workspace, buildEntryAction(findRunningEntry(workspace), 'clock_out', '2027-03-01T07:00:00.000Z'));
 
 async function clockInAfterBackup() {
-  const server = await startTestServer();
-  const crew = await createCrew(server);
-  const phone = await openTestWorkspace(server, crew.helper);
-  const restoreBackup = await createBackup(server, crew.owner.company.id);
-  await sendClockAction(phone.workspace, buildClockIn(phone.workspace, crew.workOrder, '2027-03-01T03:00:00.000Z'));
-  return { server, restoreBackup, ...crew, ...phone };
+  const setup = await openHelperWorkspace();
+  const { server, owner, workOrder, workspace } = setup;
+  const restoreBackup = await createBackup(server, owner.company.id);
+  await sendClockAction(workspace, buildClockIn(workspace, workOrder, '2027-03-01T03:00:00.000Z'));
+  return { ...setup, restoreBackup };
 }
 
 test('hours that were acknowledged after the backup are sent again', async () => {
@@ -58,7 +55,7 @@ test('hours that were acknowledged after the backup are sent again', async () =>
   expect((await owner.get('/time-entries')).items).toMatchObject([{ workedHours: '4.00' }]);
 });
 
-test('a running clock keeps running', async () => {
+test('a clock that started after the backup keeps running', async () => {
   const { workspace, restoreBackup, reopenWorkspace } = await clockInAfterBackup();
   await workspace.closeWorkspace();
   await restoreBackup();

@@ -1,14 +1,10 @@
 import { buildClockIn, buildEntryAction, recordClockActions } from '@repositories/clockActions';
 import { retryMutations, skipBlockedMutation } from '@repositories/failedMutations';
 import { findOpenTimeEntry } from '@repositories/timeEntries';
-import { createCrew } from '../../server/test/fixtures';
-import { startTestServer } from '../support/testServer';
-import { openTestWorkspace } from '../support/testWorkspace';
+import { openHelperWorkspace } from '../support/testWorkspace';
 
 async function openWorkspaceWithSkippedClockIn() {
-  const server = await startTestServer();
-  const { owner, helper, workOrder } = await createCrew(server);
-  const { workspace, network } = await openTestWorkspace(server, helper);
+  const { owner, workOrder, workspace, network } = await openHelperWorkspace();
   await network.setMode('offline');
   await recordClockActions(workspace, [buildClockIn(workspace, workOrder, '2027-03-01T03:00:00.000Z')]);
   const [clockInMutation] = workspace.queue.getValue();

@@ -2,25 +2,22 @@ import { createClient, updateClient } from '@repositories/clients';
 import { updateCompany } from '@repositories/company';
 import { retryMutations, skipBlockedMutation } from '@repositories/failedMutations';
 import { inviteMember } from '@repositories/members';
+import { buildErrorResponse } from '../support/testNetwork';
 import { openOwnerWorkspace } from '../support/testWorkspace';
 
 async function listServerNames(owner, path = '/clients') {
   return (await owner.get(path)).items.map((item) => item.name);
 }
 
-function createErrorResponse(status, code) {
-  return { status, contentType: 'application/json', body: JSON.stringify({ error: { code, message: code } }) };
-}
-
-const listStatuses = (workspace) => workspace.queue.getValue().map((mutation) => mutation.status);
+const listQueueStatuses = (workspace) => workspace.queue.getValue().map((mutation) => mutation.status);
 
 test.each([
   ['no response', 'offline'],
   ['a Wi-Fi login page', { status: 200, contentType: 'text/html', body: '<h1>Accept the terms</h1>' }],
   ["a proxy's 403 page", { status: 403, contentType: 'text/html', body: '<h1>Forbidden</h1>' }],
-  ['a 401', createErrorResponse(401, 'unauthenticated')],
-  ['a 429', createErrorResponse(429, 'rate_limited')],
-  ['a 503', createErrorResponse(503, 'database_unavailable')],
+  ['a 401', buildErrorResponse(401, 'unauthenticated')],
+  ['a 429', buildErrorResponse(429, 'rate_limited')],
+  ['a 503', buildErrorResponse(503, 'database_unavailable')],
 ])('a mutation stays queued after %s', async (description, networkMode) => {
   const { workspace, network } = await openOwnerWorkspace();
   await network.setMode(networkMode);
@@ -28,7 +25,7 @@ test.each([
   await createClient(workspace, { name: 'Elm' });
   await workspace.engine.runSync();
 
-  expect(listStatuses(workspace)).toEqual(['pending']);
+  expect(listQueueStatuses(workspace)).toEqual(['pending']);
 });
 
 test('mutations keep their order across a restart', async () => {
@@ -42,7 +39,7 @@ test('mutations keep their order across a restart', async () => {
   await restartedWorkspace.engine.runSync();
 
   expect(await listServerNames(owner)).toEqual(['Name 11']);
-  expect(listStatuses(restartedWorkspace)).toEqual([]);
+  expect(listQueueStatuses(restartedWorkspace)).toEqual([]);
 });
 
 test('resending a create after a lost response does not restore the deleted record', async () => {
@@ -66,18 +63,18 @@ test('a refusal does not block later mutations', async () => {
   await createClient(workspace, { name: 'Elm' });
   await workspace.engine.runSync();
 
-  expect(listStatuses(workspace)).toEqual(['failed']);
+  expect(listQueueStatuses(workspace)).toEqual(['failed']);
   expect(await listServerNames(owner)).toEqual(['Elm']);
 });
 
 test('a mutation skipped after repeated 500s can be retried', async () => {
   const { owner, workspace, network } = await openOwnerWorkspace();
-  await network.setMode(createErrorResponse(500, 'internal_error'));
+  await network.setMode(buildErrorResponse(500, 'internal_error'));
   await createClient(workspace, { name: 'Elm' });
-  for (let attempt = 0; attempt < 3; attempt += 1) await workspace.engine.runSync();
+  for (let attemptCount = 0; attemptCount < 3; attemptCount += 1) await workspace.engine.runSync();
   await skipBlockedMutation(workspace, workspace.engine.status.getValue().blockedMutationId);
   await network.setMode('online');
-  expect(listStatuses(workspace)).toEqual(['failed']);
+  expect(listQueueStatuses(workspace)).toEqual(['failed']);
 
   await retryMutations(workspace, workspace.queue.getValue());
   await workspace.engine.runSync();

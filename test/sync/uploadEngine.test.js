@@ -2,28 +2,25 @@ import { buildClockIn, buildEntryAction, recordClockActions } from '@repositorie
 import { addDocument } from '@repositories/documents';
 import { attachFiles, deleteMedia, fetchMediaFile, listOwnerMedia, moveMedia } from '@repositories/media';
 import { AppError } from '@utils/errors';
-import { createClient, createCrew } from '../../server/test/fixtures';
+import { createClient } from '../../server/test/fixtures';
 import { expectServerItems } from '../support/interactions';
-import { startTestServer } from '../support/testServer';
-import { openTestWorkspace } from '../support/testWorkspace';
+import { openHelperWorkspace, openTestWorkspace } from '../support/testWorkspace';
 
-async function openHelperWorkspace() {
-  const server = await startTestServer();
-  const crew = await createCrew(server);
-  const phone = await openTestWorkspace(server, crew.helper);
-  const target = { ownerType: 'workOrder', ownerId: crew.workOrder.id };
-  return { ...crew, ...phone, server, target };
+/** Opens the helper's workspace. `target` is the work order, as the owner of a file. */
+async function openWorkspaceWithTarget() {
+  const setup = await openHelperWorkspace();
+  return { ...setup, target: { ownerType: 'workOrder', ownerId: setup.workOrder.id } };
 }
 
 const getMediaPath = ({ ownerType, ownerId }) => `/media?ownerType=${ownerType}&ownerId=${ownerId}`;
-const listStatuses = (workspace) => workspace.uploadQueue.getValue().map((mutation) => mutation.status);
+const listUploadStatuses = (workspace) => workspace.uploadQueue.getValue().map((mutation) => mutation.status);
 
 async function attachPhoto(workspace, target) {
   await attachFiles(workspace, target, [workspace.services.photoPicker.createPhoto()]);
   return listOwnerMedia(workspace.view.getRecords('media'), target.ownerId).at(-1);
 }
 
-async function clockIn(workspace, workOrder) {
+async function recordClockIn(workspace, workOrder) {
   const action = buildClockIn(workspace, workOrder, new Date().toISOString());
   await recordClockActions(workspace, [action]);
   return workspace.view.getRecord('timeEntries', action.timeEntryId);
@@ -42,15 +39,15 @@ function rejectOnAbort({ signal }) {
 }
 
 test('a clock-out does not wait for a stalled upload', async () => {
-  const { owner, workspace, workOrder, target } = await openHelperWorkspace();
+  const { owner, workspace, workOrder, target } = await openWorkspaceWithTarget();
   interceptUploads(workspace, rejectOnAbort);
-  const timeEntry = await clockIn(workspace, workOrder);
+  const timeEntry = await recordClockIn(workspace, workOrder);
   await attachPhoto(workspace, target);
 
   await recordClockActions(workspace, [buildEntryAction(timeEntry, 'clock_out', new Date().toISOString())]);
 
   await expectServerItems(owner, '/time-entries', [{ clockOut: expect.any(String) }]);
-  expect(listStatuses(workspace)).toEqual(['pending']);
+  expect(listUploadStatuses(workspace)).toEqual(['pending']);
 });
 
 test('a photo of an offline clock-in is uploaded after its time entry, across a restart', async () => {
@@ -58,7 +55,7 @@ test('a photo of an offline clock-in is uploaded after its time entry, across a 
   await network.setMode('offline');
   const photo = await attachPhoto(workspace, {
     ownerType: 'timeEntry',
-    ownerId: (await clockIn(workspace, workOrder)).id,
+    ownerId: (await recordClockIn(workspace, workOrder)).id,
   });
   await workspace.closeWorkspace();
 
@@ -69,7 +66,7 @@ test('a photo of an offline clock-in is uploaded after its time entry, across a 
 });
 
 test('an upload whose response was lost counts once', async () => {
-  const { owner, workspace, network, target } = await openHelperWorkspace();
+  const { owner, workspace, network, target } = await openWorkspaceWithTarget();
   await network.setMode('losesResponses');
   const photo = await attachPhoto(workspace, target);
   await expectServerItems(owner, getMediaPath(target), [{ id: photo.id }]);
@@ -79,11 +76,11 @@ test('an upload whose response was lost counts once', async () => {
 
   const { storageUsedBytes } = await owner.get('/company');
   await expectServerItems(owner, getMediaPath(target), [{ sizeBytes: storageUsedBytes }]);
-  expect(listStatuses(workspace)).toEqual([]);
+  expect(listUploadStatuses(workspace)).toEqual([]);
 });
 
 test.each(['offline', 'losesResponses'])('a photo added and deleted in network mode %s stays deleted', async (mode) => {
-  const { owner, workspace, network, target } = await openHelperWorkspace();
+  const { owner, workspace, network, target } = await openWorkspaceWithTarget();
   await network.setMode(mode);
   const photo = await attachPhoto(workspace, target);
   await workspace.uploadEngine.runUploads();
@@ -93,12 +90,12 @@ test.each(['offline', 'losesResponses'])('a photo added and deleted in network m
   await workspace.uploadEngine.runUploads();
 
   await expectServerItems(owner, getMediaPath(target), []);
-  expect(listStatuses(workspace)).toEqual([]);
+  expect(listUploadStatuses(workspace)).toEqual([]);
   expect(workspace.mediaFiles.findLocalUri(photo)).toBeUndefined();
 });
 
 test('a move waits for its upload, which failed while offline', async () => {
-  const { owner, workspace, network, target } = await openHelperWorkspace();
+  const { owner, workspace, network, target } = await openWorkspaceWithTarget();
   await network.setMode('offline');
   const photo = await attachPhoto(workspace, { ...target, phase: 'before' });
   await workspace.uploadEngine.runUploads();
@@ -111,7 +108,7 @@ test('a move waits for its upload, which failed while offline', async () => {
 });
 
 test('an upload that keeps getting 500s does not block the next one', async () => {
-  const { owner, workspace, network, target } = await openHelperWorkspace();
+  const { owner, workspace, network, target } = await openWorkspaceWithTarget();
   await network.setMode('offline');
   const failingPhoto = await attachPhoto(workspace, target);
   const nextPhoto = await attachPhoto(workspace, target);
@@ -127,7 +124,7 @@ test('an upload that keeps getting 500s does not block the next one', async () =
 });
 
 test('an upload whose local file is gone fails with file_missing', async () => {
-  const { workspace, network, target } = await openHelperWorkspace();
+  const { workspace, network, target } = await openWorkspaceWithTarget();
   await network.setMode('offline');
   const photo = await attachPhoto(workspace, target);
   await workspace.uploadEngine.runUploads();
@@ -139,7 +136,7 @@ test('an upload whose local file is gone fails with file_missing', async () => {
 });
 
 test('an upload refused for lack of storage is sent once the office frees space', async () => {
-  const { server, owner, workspace, target } = await openHelperWorkspace();
+  const { server, owner, workspace, target } = await openWorkspaceWithTarget();
   const firstPhoto = await attachPhoto(workspace, target);
   await workspace.uploadEngine.runUploads();
   await server.queryRows('update companies set storage_quota_bytes = storage_used_bytes where id = $1', [
@@ -150,7 +147,7 @@ test('an upload refused for lack of storage is sent once the office frees space'
   await workspace.engine.runSync();
   const secondPhoto = await attachPhoto(workspace, target);
   await workspace.uploadEngine.runUploads();
-  expect(listStatuses(workspace)).toEqual(['failed']);
+  expect(listUploadStatuses(workspace)).toEqual(['failed']);
 
   await owner.delete(`/media/${firstPhoto.id}`);
 
@@ -158,7 +155,7 @@ test('an upload refused for lack of storage is sent once the office frees space'
 });
 
 test('an upload reports its progress', async () => {
-  const { workspace, target } = await openHelperWorkspace();
+  const { workspace, target } = await openWorkspaceWithTarget();
   const { progress, runUploads } = workspace.uploadEngine;
   const progressValues = [];
   progress.subscribe(() => progressValues.push(progress.getValue()));
@@ -172,8 +169,8 @@ test('an upload reports its progress', async () => {
 
 test("a document's downloaded copy is deleted when the crew loses access to it", async () => {
   const { server, owner, workspace } = await openHelperWorkspace();
-  const office = await openTestWorkspace(server, owner);
-  await addDocument(office.workspace, '', { ...office.services.photoPicker.createPhoto(), name: 'Plan.png' });
+  const ownerPhone = await openTestWorkspace(server, owner);
+  await addDocument(ownerPhone.workspace, '', { ...ownerPhone.services.photoPicker.createPhoto(), name: 'Plan.png' });
   await expectServerItems(owner, '/documents', [{ mime: 'image/png' }]);
   const [{ id, mediaId }] = (await owner.get('/documents')).items;
   await owner.patch(`/documents/${id}`, { sharedWithCrew: true });
