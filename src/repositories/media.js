@@ -19,6 +19,15 @@ import { groupByKey, memoizeByReference, sortByKey } from '@utils/collections';
  * @property {string} [label] The owner's name in "Not sent".
  */
 
+function removeMessagePhoto(draft, messageId, photoId) {
+  const message = draft.getRecord('messages', messageId);
+  if (!message) return;
+  const changes = message.photoIds.includes(photoId)
+    ? { photoIds: message.photoIds.filter((id) => id !== photoId) }
+    : { pendingPhotoCount: Math.max(message.pendingPhotoCount - 1, 0) };
+  draft.patchRecord('messages', messageId, changes);
+}
+
 /** The upload engine sends these, so they have no `buildRequest`. */
 export const mediaMutationTypes = {
   [UPLOAD_MUTATION_TYPE]: {
@@ -37,7 +46,10 @@ export const mediaMutationTypes = {
   },
   [DELETE_MEDIA_MUTATION_TYPE]: {
     titleKey: 'media:mutations.delete',
-    apply: (draft, { recordId }) => draft.removeRecord('media', recordId),
+    apply(draft, { recordId, payload }) {
+      draft.removeRecord('media', recordId);
+      removeMessagePhoto(draft, payload.messageId, recordId);
+    },
   },
 };
 
@@ -84,9 +96,13 @@ export function moveMedia(workspace, { id }, { phase, label }) {
   return enqueueMediaMutation(workspace, { type: MOVE_MEDIA_MUTATION_TYPE, recordId: id, payload: { phase }, label });
 }
 
-/** The deletion is sent even for an unsent file, whose upload may have arrived and lost only its response. */
+/**
+ * The deletion is sent even for an unsent file: its upload may have arrived and lost only its response, and a message
+ * counts it as pending.
+ */
 export async function deleteMedia(workspace, media, label = '') {
-  await workspace.uploadQueue.addMutation({ type: DELETE_MEDIA_MUTATION_TYPE, recordId: media.id, label });
+  const payload = media.ownerType === 'message' ? { messageId: media.ownerId } : {};
+  await workspace.uploadQueue.addMutation({ type: DELETE_MEDIA_MUTATION_TYPE, recordId: media.id, payload, label });
   await discardUploads(workspace, (mutation) => isUploadMutation(mutation) && mutation.recordId === media.id);
   workspace.uploadEngine.runUploads();
 }

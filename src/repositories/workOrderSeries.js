@@ -24,6 +24,7 @@ function listPlannedVisits(listRecords, seriesIds) {
   const lockedIds = new Set([
     ...workRecords.map((record) => record.workOrderId),
     ...listRecords('media').map((mediaRecord) => mediaRecord.ownerId),
+    ...listRecords('messages').flatMap(({ threadId, photoIds }) => (photoIds.length > 0 ? [threadId] : [])),
     ...listRecords('financialDocs').flatMap(({ type, workOrderIds }) => (type === 'invoice' ? workOrderIds : [])),
   ]);
   const visits = listRecords('workOrders')

@@ -47,7 +47,8 @@ export function createUploadEngine({ api, cache, queue, uploadQueue, engine, med
   function findNextMutation() {
     const unsentMutations = queue.getValue().filter(({ status }) => status !== 'sent');
     const unsentRecordIds = new Set(unsentMutations.map(({ recordId }) => recordId));
-    const isOwnerUnsent = ({ ownerId }) => unsentRecordIds.has(ownerId) && !cache.hasRecord(ownerId);
+    const isOwnerUnsent = ({ messageId, ownerId = messageId }) =>
+      unsentRecordIds.has(ownerId) && !cache.hasRecord(ownerId);
     const mutations = uploadQueue.getValue();
     const candidates = mutations.filter(
       (mutation) =>
@@ -95,7 +96,8 @@ export function createUploadEngine({ api, cache, queue, uploadQueue, engine, med
   }
 
   async function sendMoveOrDeletion({ id, type, recordId, payload }) {
-    const request = type === MOVE_MEDIA_MUTATION_TYPE ? { method: 'PATCH', data: payload } : { method: 'DELETE' };
+    const request =
+      type === MOVE_MEDIA_MUTATION_TYPE ? { method: 'PATCH', data: payload } : { method: 'DELETE', params: payload };
     await api
       .sendRequest({ ...request, idempotencyKey: id, url: `/media/${recordId}`, signal: abortController.signal })
       .catch((error) => {

@@ -1,10 +1,10 @@
 import { MAX_CHECKLIST_ITEM_COUNT, sortChecklistItems } from '@truckside/domain/proofOfWork';
-import { and, eq, isNotNull } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { insertRows } from '../../db/bulkWrites.js';
 import { getRecord, selectRecords, softDeleteRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { getWorkOrderAsLead } from '../workOrders/access.js';
-import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
+import { restoreRemovedVisit, restoreVisitOfChildRow } from '../workOrderSeries/visits.js';
 import { checklistItemEntity } from './entity.js';
 import { checklistItems } from './tables.js';
 
@@ -14,6 +14,7 @@ export async function selectChecklistItems(context, workOrderId) {
 }
 
 export async function addChecklistItems(context, { workOrderId, items }) {
+  await restoreRemovedVisit(context, workOrderId);
   await getWorkOrderAsLead(context, workOrderId);
   const existingItems = await selectChecklistItems(context, workOrderId);
   const itemCount = existingItems.length + items.length;
@@ -26,23 +27,8 @@ export async function addChecklistItems(context, { workOrderId, items }) {
   return { items: await insertRows(context, checklistItems, valuesList, checklistItemEntity.columns) };
 }
 
-/** A series change deletes the items of each visit that it removes, and restoring the visit restores them. */
-async function restoreVisitOfItem(context, itemId) {
-  const [item] = await context.db
-    .select({ workOrderId: checklistItems.workOrderId })
-    .from(checklistItems)
-    .where(
-      and(
-        eq(checklistItems.companyId, context.companyId),
-        eq(checklistItems.id, itemId),
-        isNotNull(checklistItems.deletedAt),
-      ),
-    );
-  if (item) await restoreRemovedVisit(context, item.workOrderId);
-}
-
 export async function updateChecklistItem(context, itemId, { checkedAt }) {
-  if (checkedAt) await restoreVisitOfItem(context, itemId);
+  if (checkedAt) await restoreVisitOfChildRow(context, checklistItems, itemId);
   const item = await getRecord(context, checklistItemEntity, itemId);
   // Two phones can check the same item offline; the first checkedAt and checkedBy are kept.
   if (checkedAt && item.checkedAt) return item;

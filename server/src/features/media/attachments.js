@@ -1,7 +1,8 @@
 // These functions run inside a mutation, whose company lock keeps storageUsedBytes exact. They check no permission.
+import { randomUUID } from 'node:crypto';
 import { sumBy } from '@truckside/domain/collections';
 import { and, eq, inArray } from 'drizzle-orm';
-import { insertRecord, scopeToCompany, softDeleteRows } from '../../db/records.js';
+import { buildNewRow, insertRecord, scopeToCompany, softDeleteRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { getCompany, updateCompanyRow } from '../companies/service.js';
 import { runFileCleanup, scheduleFileCleanup } from './cleanup.js';
@@ -41,6 +42,20 @@ export async function attachFile(context, storedFile, fields) {
   });
   await stampOwner(context, ownerId);
   return mediaRecord;
+}
+
+/**
+ * Records the deletion of a file that was never uploaded, so that its owner stops counting it as pending and a late
+ * upload of its `id` is refused. No stored file has the row's `key`.
+ *
+ * @param {{ id: string, ownerType: string, ownerId: string }} fields
+ */
+export async function insertMediaTombstone(context, fields) {
+  const deletedAt = context.now.toISOString();
+  const fileFields = { key: randomUUID(), mime: '', sizeBytes: 0, uploadedBy: context.member.id, addedAt: deletedAt };
+  const row = buildNewRow(context, { ...fields, ...fileFields, deletedAt });
+  await context.db.insert(media).values(row).onConflictDoNothing();
+  await mediaOwnerTypes[fields.ownerType].stampOwner(context, fields.ownerId);
 }
 
 /** Deletes the media that satisfy `condition`, frees their quota, and returns their count. */

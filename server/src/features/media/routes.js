@@ -1,7 +1,14 @@
 import { Readable } from 'node:stream';
 import { MAX_DOCUMENT_BYTES } from '@truckside/domain/media';
 import { createPageSchema, deletedRecordSchema, idParamsSchema } from '../../http/schemas.js';
-import { mediaFileQuerySchema, mediaQuerySchema, mediaSchema, moveMediaSchema, uploadMediaSchema } from './schemas.js';
+import {
+  deleteMediaQuerySchema,
+  mediaFileQuerySchema,
+  mediaQuerySchema,
+  mediaSchema,
+  moveMediaSchema,
+  uploadMediaSchema,
+} from './schemas.js';
 import { deleteMedia, listMedia, moveMedia, openMediaFile, uploadMedia } from './service.js';
 
 function createFileResponse({ stream, mime, sizeBytes }) {
@@ -69,7 +76,8 @@ export const mediaRoutes = [
     summary: 'Deletes a file, and frees its storage',
     access: 'member',
     params: idParamsSchema,
+    query: deleteMediaQuerySchema,
     response: deletedRecordSchema,
-    mutate: (context, { params }) => deleteMedia(context, params.id),
+    mutate: (context, { params, query }) => deleteMedia(context, params.id, query.messageId),
   },
 ];

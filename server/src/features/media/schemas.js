@@ -30,5 +30,9 @@ export const uploadMediaSchema = z.object({
 
 export const moveMediaSchema = z.object({ phase: phaseSchema });
 
+export const deleteMediaQuerySchema = z.object({
+  messageId: idSchema.optional().describe("Lets a message's sender delete one of its photos before the upload"),
+});
+
 export const mediaQuerySchema = pageQuerySchema.extend(ownerFields);
 export const mediaFileQuerySchema = z.object({ size: z.enum(['full', 'thumbnail']).default('full') });

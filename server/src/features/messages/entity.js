@@ -15,7 +15,7 @@ function defineThreadConditions(table, activityInstant) {
   };
 }
 
-// The count includes deleted media, because a photo that was uploaded and then deleted is not pending.
+// The count includes deleted media, because a photo that was deleted, before or after its upload, is not pending.
 const isMediaOfMessage = and(eq(media.companyId, messages.companyId), eq(media.ownerId, messages.id));
 const uploadCount = sql`(select count(*)::int from ${media} where ${isMediaOfMessage})`;
 

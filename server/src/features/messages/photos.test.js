@@ -5,14 +5,18 @@ import { getStorageUsedBytes, sendUpload } from '../../../test/mediaFixtures.js'
 import { createSyncReplica } from '../../../test/syncReplica.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
 
-async function createPhotoMessage() {
+async function createPhotoMessage(otherPhotoIds = []) {
   const crew = await createCrew(createTestApp());
   const photoId = randomUUID();
-  const message = await crew.lead.post('/messages', { threadId: crew.workOrder.id, photoIds: [photoId] });
+  const message = await crew.lead.post('/messages', {
+    threadId: crew.workOrder.id,
+    photoIds: [photoId, ...otherPhotoIds],
+  });
   const uploadPhoto = (session) => sendUpload(session, { id: photoId, ownerType: 'message', ownerId: message.id });
   const replica = createSyncReplica(crew.helper);
   const pullMessage = async () => (await replica.pull()).messages[message.id];
-  return { ...crew, photoId, uploadPhoto, pullMessage };
+  const deletePhoto = (session) => session.send('DELETE', `/media/${photoId}?messageId=${message.id}`);
+  return { ...crew, deletePhoto, photoId, uploadPhoto, pullMessage };
 }
 
 test('a photo is pending until its upload arrives', async () => {
@@ -31,6 +35,38 @@ test('a deleted photo does not become pending again', async () => {
   await lead.delete(`/media/${photoId}`);
 
   expect(await pullMessage()).toMatchObject({ photoIds: [], pendingPhotoCount: 0 });
+});
+
+test('a photo that is deleted before its upload is no longer pending', async () => {
+  const { lead, deletePhoto, pullMessage } = await createPhotoMessage();
+  await pullMessage();
+
+  await deletePhoto(lead);
+
+  expect(await pullMessage()).toMatchObject({ photoIds: [], pendingPhotoCount: 0 });
+});
+
+test('deleting one pending photo twice leaves the other pending', async () => {
+  const { lead, deletePhoto, pullMessage } = await createPhotoMessage([randomUUID()]);
+
+  await deletePhoto(lead);
+  await deletePhoto(lead);
+
+  expect((await pullMessage()).pendingPhotoCount).toBe(1);
+});
+
+test('an upload that arrives after its deletion is refused', async () => {
+  const { owner, lead, deletePhoto, uploadPhoto } = await createPhotoMessage();
+  await deletePhoto(lead);
+
+  expectApiError(await uploadPhoto(lead), 409, 'id_in_use');
+  expect(await getStorageUsedBytes(owner)).toBe(0);
+});
+
+test('only the sender deletes a pending photo', async () => {
+  const { helper, deletePhoto } = await createPhotoMessage();
+
+  expectApiError(await deletePhoto(helper), 403, 'forbidden');
 });
 
 test('only the sender adds photos to a message', async () => {

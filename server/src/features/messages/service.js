@@ -7,6 +7,7 @@ import { defineListQuery } from '../../db/listQuery.js';
 import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { findRecord, insertRecord, scopeToCompany } from '../../db/records.js';
 import { workOrders } from '../workOrders/tables.js';
+import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { messageEntity } from './entity.js';
 import { messages } from './tables.js';
 import { assertThreadAccess } from './threads.js';
@@ -34,6 +35,8 @@ export async function listMessages(context, query) {
  */
 export async function sendMessage(context, { id, threadId, text, photoIds, sentAt }, connectionId) {
   const { companyId, member, dependencies } = context;
+  const workOrderId = getThreadWorkOrderId(threadId);
+  if (workOrderId) await restoreRemovedVisit(context, workOrderId);
   const storedMessage = id && (await findRecord(context, messageEntity, id));
   if (storedMessage?.senderId === member.id) return storedMessage;
 
@@ -41,7 +44,7 @@ export async function sendMessage(context, { id, threadId, text, photoIds, sentA
   const message = await insertRecord(context, messageEntity, {
     id,
     text,
-    workOrderId: getThreadWorkOrderId(threadId),
+    workOrderId,
     senderId: member.id,
     expectedPhotoCount: photoIds.length,
     sentAt: sentAt ?? context.now.toISOString(),

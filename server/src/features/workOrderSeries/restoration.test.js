@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { createClockActionSender, createEmployee, createOwner } from '../../../test/fixtures.js';
 import { sendUpload } from '../../../test/mediaFixtures.js';
@@ -52,6 +53,9 @@ test("a photo restores the visit to the crew's phones, with its client, notes an
 test.each([
   ['a completion', ({ lead, visit }) => lead.post(`/work-orders/${visit.id}/complete`)],
   ['a material', async ({ owner, lead, visit }) => addMaterial(lead, visit, await createValveItem(owner))],
+  ['a note', ({ lead, visit }) => lead.post(`/work-orders/${visit.id}/notes`, { text: 'The gate is broken.' })],
+  ['a message', ({ lead, visit }) => lead.post('/messages', { threadId: visit.id, text: 'The gate is broken.' })],
+  ['a new checklist item', ({ lead, visit }) => addChecklistItems(lead, visit, ['Mow'])],
   ['a signature', ({ lead, visit }) => lead.post('/signatures', buildSignature(visit))],
 ])('%s restores the visit without a clock-in', async (description, sendWork) => {
   const crewSeries = await createCrewSeries();
@@ -68,6 +72,41 @@ test('a checked checklist item restores the visit without a clock-in', async () 
   await endSeries();
 
   await lead.patch(`/checklist-items/${item.id}`, { checkedAt: CHECKED_AT });
+
+  expect(await listVisitDays(owner)).toEqual(['03-01']);
+});
+
+test("a restored visit's thread returns to the crew's phones, with its read markers", async () => {
+  const { owner, lead, visit, endSeries } = await createCrewSeries();
+  const message = await owner.post('/messages', { threadId: visit.id, text: 'Bring the edger.' });
+  const readMarker = await lead.post('/read-markers', { threadId: visit.id, lastReadSequence: message.sequence });
+  await endSeries();
+  const replica = createSyncReplica(lead);
+  await replica.pull();
+
+  await createClockActionSender(lead, visit.id)('clock_in', '08:00');
+
+  const { messages, readMarkers } = await replica.pull();
+  expect([messages, readMarkers].flatMap(Object.values)).toEqual([message, readMarker]);
+});
+
+test('a photo whose message arrived before the series was ended restores the visit', async () => {
+  const { owner, lead, visit, endSeries } = await createCrewSeries();
+  const photoId = randomUUID();
+  const message = await lead.post('/messages', { threadId: visit.id, photoIds: [photoId] });
+  await endSeries();
+
+  await sendUpload(lead, { id: photoId, ownerType: 'message', ownerId: message.id });
+
+  expect((await owner.get(`/messages?threadId=${visit.id}`)).items).toMatchObject([{ photoIds: [photoId] }]);
+});
+
+test('a visit whose thread has a photo is not removed', async () => {
+  const { owner, lead, visit, endSeries } = await createCrewSeries();
+  const message = await lead.post('/messages', { threadId: visit.id, text: 'The gate is broken.' });
+  await sendUpload(lead, { ownerType: 'message', ownerId: message.id });
+
+  await endSeries();
 
   expect(await listVisitDays(owner)).toEqual(['03-01']);
 });

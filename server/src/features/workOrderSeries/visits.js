@@ -1,10 +1,12 @@
 import { and, eq, inArray, isNotNull, isNull, ne, or, sql } from 'drizzle-orm';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { hasRows } from '../../db/records.js';
 import { checklistItems } from '../checklists/tables.js';
 import { clients } from '../clients/tables.js';
 import { materials } from '../materials/tables.js';
 import { isMediaOfOwnerRow } from '../media/ownerColumns.js';
 import { media } from '../media/tables.js';
+import { messages } from '../messages/tables.js';
 import { signatures } from '../signatures/tables.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { isOpenReview } from '../timeEntryReviews/entity.js';
@@ -12,6 +14,10 @@ import { timeEntryReviews } from '../timeEntryReviews/tables.js';
 import { hasChildRowWhere, hasCrewMember } from '../workOrders/conditions.js';
 import { workOrders } from '../workOrders/tables.js';
 import { restoreWorkOrder } from '../workOrders/writes.js';
+
+const { placeholder } = sql;
+
+const hasMedia = (ownerType, table) => sql`exists (select from ${media} where ${isMediaOfOwnerRow(ownerType, table)})`;
 
 const isLocked = or(
   isNotNull(workOrders.deletedAt),
@@ -22,7 +28,9 @@ const isLocked = or(
   hasChildRowWhere(signatures),
   hasChildRowWhere(checklistItems, isNotNull(checklistItems.checkedAt)),
   workOrders.hasInvoice,
-  sql`exists (select from ${media} where ${isMediaOfOwnerRow('workOrder', workOrders)})`,
+  hasMedia('workOrder', workOrders),
+  // Removing the visit would delete these files, and restoring it could not recover them.
+  hasChildRowWhere(messages, hasMedia('message', messages)),
 );
 
 // A visit that an admin deleted keeps its occurrenceDate.
@@ -38,18 +46,38 @@ export function selectPlannedVisits({ db, companyId }, seriesIds) {
     .orderBy(occurrenceDate);
 }
 
+const selectRemovedVisit = definePreparedQuery((db) =>
+  db
+    .select({ id: workOrders.id, clientId: workOrders.clientId, deletedAt: workOrders.deletedAt })
+    .from(workOrders)
+    .where(
+      and(
+        eq(workOrders.companyId, placeholder('companyId')),
+        eq(workOrders.id, placeholder('workOrderId')),
+        isRemovedBySeries,
+        hasCrewMember(placeholder('memberId')),
+      ),
+    ),
+);
+
 /**
  * Call it before saving the context member's work on `workOrderId`. A series change cannot see work that is queued on
  * a phone, so a visit that it removed is restored, as a work order outside the series.
  */
 export async function restoreRemovedVisit(context, workOrderId) {
   const { db, companyId, member } = context;
-  const { id, clientId, deletedAt } = workOrders;
-  const [visit] = await db
-    .select({ id, clientId, deletedAt })
-    .from(workOrders)
-    .where(and(eq(workOrders.companyId, companyId), eq(id, workOrderId), isRemovedBySeries, hasCrewMember(member.id)));
+  const [visit] = await selectRemovedVisit(db, { companyId, workOrderId, memberId: member.id });
   if (visit && member.active && (await hasRows(context, clients, eq(clients.id, visit.clientId)))) {
     await restoreWorkOrder(context, visit);
   }
+}
+
+/** Like `restoreRemovedVisit`, for work on the row `childId` of `childTable`, which was deleted with its visit. */
+export async function restoreVisitOfChildRow(context, childTable, childId) {
+  const { companyId, id, workOrderId, deletedAt } = childTable;
+  const [row] = await context.db
+    .select({ workOrderId })
+    .from(childTable)
+    .where(and(eq(companyId, context.companyId), eq(id, childId), isNotNull(deletedAt)));
+  if (row) await restoreRemovedVisit(context, row.workOrderId);
 }

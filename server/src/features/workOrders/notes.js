@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { getRecord, insertRecord } from '../../db/records.js';
+import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { workOrderEntity, workOrderNoteEntity } from './entity.js';
 import { workOrderNotes } from './tables.js';
 import { recordWorkOrderActivities } from './writes.js';
@@ -17,6 +18,7 @@ export async function listWorkOrderNotes(context, workOrderId, pageQuery) {
 }
 
 export async function addWorkOrderNote(context, workOrderId, fields) {
+  await restoreRemovedVisit(context, workOrderId);
   const workOrder = await getRecord(context, workOrderEntity, workOrderId);
   await recordWorkOrderActivities(context, 'note_added', [workOrder]);
   return insertRecord(context, workOrderNoteEntity, {

@@ -13,6 +13,7 @@ import { unlinkWorkOrders } from '../financialDocs/links.js';
 import { materials } from '../materials/tables.js';
 import { deleteMediaOfOwners } from '../media/attachments.js';
 import { invalidateCaches, invalidateEmployeeCaches } from '../members/visibility.js';
+import { messages, readMarkers } from '../messages/tables.js';
 import { deleteThreads } from '../messages/threads.js';
 import { refreshRequestStatus } from '../requests/status.js';
 import { signatures } from '../signatures/tables.js';
@@ -133,10 +134,10 @@ export async function deleteWorkOrders(context, workOrderIds) {
   await refreshRequestStatuses(context, rows);
 }
 
-/** Restores a deleted work order, detached from its series, with the rows of CHILD_TABLES that were deleted with it. */
+/** Restores a deleted work order, detached from its series, with the child rows and thread that were deleted with it. */
 export async function restoreWorkOrder(context, { id, deletedAt }) {
   const { db, companyId, syncVersion } = context;
-  for (const table of CHILD_TABLES) {
+  for (const table of [...CHILD_TABLES, messages, readMarkers]) {
     await db
       .update(table)
       .set({ deletedAt: null, syncVersion })

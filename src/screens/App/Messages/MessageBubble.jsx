@@ -1,26 +1,37 @@
+import { arePendingPhotosAbandoned } from '@truckside/domain/messages';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import IconLabel from '@components/molecules/IconLabel';
 import AttachedPhotoGrid from '@components/organisms/AttachedPhotoGrid';
+import { useCurrentTime } from '@hooks/useCurrentTime';
 import { useOwnerPhotos } from '@hooks/useOwnerPhotos';
+import { useRecord } from '@hooks/useRecords';
 import { useStyles } from '@hooks/useStyles';
 import { radii, spacing } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
 
 const PHOTO_BUBBLE_WIDTH = 232;
 
-function MessagePhotos({ message: { id, photoIds, pendingPhotoCount }, color }) {
+function MissingPhotosLabel({ message, count, color }) {
   const { t } = useTranslation('messages');
+  const sender = useRecord('members', message.senderId);
+  const now = useCurrentTime();
+  if (arePendingPhotosAbandoned(message, sender, now)) {
+    return <IconLabel icon="image-off-outline" color={color} label={t('abandonedPhotos', { count })} />;
+  }
+  return <IconLabel icon="image-sync-outline" color={color} label={t('pendingPhotos', { count })} />;
+}
+
+function MessagePhotos({ message, color }) {
+  const { id, photoIds, pendingPhotoCount } = message;
   const photos = useOwnerPhotos({ ownerType: 'message', ownerId: id });
   // The sender's device has the photos that the server still awaits, and their tiles show each upload's state.
   const missingCount = pendingPhotoCount - photos.filter((photo) => !photoIds.includes(photo.id)).length;
   return (
     <>
       {photos.length > 0 && <AttachedPhotoGrid photos={photos} columnCount={photos.length > 1 ? 2 : 1} />}
-      {missingCount > 0 && (
-        <IconLabel icon="image-sync-outline" color={color} label={t('pendingPhotos', { count: missingCount })} />
-      )}
+      {missingCount > 0 && <MissingPhotosLabel message={message} count={missingCount} color={color} />}
     </>
   );
 }
