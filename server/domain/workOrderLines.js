@@ -1,3 +1,6 @@
+import { MAX_LINE_DESCRIPTION_LENGTH } from './financialDocs.js';
+import { sumAmounts } from './money.js';
+
 const joinTexts = (...texts) => texts.filter(Boolean).join(' · ');
 
 /**
@@ -22,4 +25,25 @@ export function buildWorkOrderLines(workOrder, { materials, priceListItemsById, 
     return { desc: joinTexts(name, dateText), qty, unitPrice, taxable };
   });
   return [jobLine, ...materialLines];
+}
+
+function addVisitLabel(desc, { dateText, addressText }) {
+  const labelledDesc = desc.replace(/^.*/, (firstLine) => joinTexts(firstLine, dateText, addressText));
+  return labelledDesc.length > MAX_LINE_DESCRIPTION_LENGTH ? desc : labelledDesc;
+}
+
+/**
+ * Returns the lines, tax rate and discount of an invoice that bills the total of `estimate` once per visit.
+ *
+ * @param {{ dateText?: string, addressText?: string }[]} visitLabels One for each visit.
+ */
+export function buildPerVisitContent({ lines, taxRate, discount, discountRate }, visitLabels) {
+  return {
+    lines: visitLabels.flatMap((visitLabel, visitIndex) =>
+      lines.map((line) => ({ ...line, desc: addVisitLabel(line.desc, visitLabel), visitIndex })),
+    ),
+    taxRate,
+    discount: sumAmounts(visitLabels.map(() => discount)),
+    discountRate,
+  };
 }

@@ -29,8 +29,9 @@ export function isVisitTooLong({ start, end }, timeZone) {
 
 /** Returns the fields that a series takes from its first visit and gives to the later ones. */
 export function getTemplateFields(record) {
-  const { title, clientId, address, start, end, leadId, helperIds, notes, price, taxable, billable } = record;
-  return { title, clientId, address, start, end, leadId, helperIds, notes, price, taxable, billable };
+  const { title, clientId, address, start, end, leadId, helperIds, notes } = record;
+  const { price, taxable, billable, visitEstimateId } = record;
+  return { title, clientId, address, start, end, leadId, helperIds, notes, price, taxable, billable, visitEstimateId };
 }
 
 function isDuringPause({ pausedFrom, resumesOn }, date) {

@@ -31,11 +31,12 @@ export async function updateFinancialDoc(workspace, financialDoc, changes) {
   return { ...financialDoc, ...revision };
 }
 
-export function addEstimateWorkOrder(workspace, estimate, workOrderId) {
+/** Accepts `estimate` too, so the server refuses it if the estimate has another revisionId by then. */
+export function addEstimateWorkOrder(workspace, estimate, { workOrderId, isPerVisit }) {
   return workspace.enqueueMutation({
     type: 'financialDocs.addWorkOrder',
     recordId: estimate.id,
-    payload: { workOrderId },
+    payload: { workOrderId, isPerVisit, expectedRevisionId: estimate.revisionId },
     label: getFinancialDocName(estimate),
   });
 }
@@ -52,6 +53,25 @@ function listContent({ title, address, lines = [], notes }) {
 function addTotals(financialDoc) {
   const totalledDoc = { ...financialDoc, ...calculateTotals(financialDoc) };
   return { ...totalledDoc, balanceDue: calculateBalanceDue(totalledDoc) };
+}
+
+function applyWorkOrderLink(draft, { recordId, payload: { workOrderId, isPerVisit, expectedRevisionId } }) {
+  const estimate = draft.getRecord(ENTITY_NAME, recordId);
+  if (!estimate || (expectedRevisionId && estimate.revisionId !== expectedRevisionId)) return;
+  const addLink = ({ workOrderIds }) => ({ workOrderIds: [...new Set([...workOrderIds, workOrderId])] });
+  const setVisitEstimate = (id) => draft.patchRecord('workOrders', id, { visitEstimateId: recordId, price: null });
+
+  draft.patchRecord(ENTITY_NAME, recordId, { status: 'accepted', ...addLink(estimate) });
+  if (estimate.isPerVisit) {
+    setVisitEstimate(workOrderId);
+    return;
+  }
+  const invoice = draft.getRecord(ENTITY_NAME, estimate.invoiceId);
+  if (invoice) draft.patchRecord(ENTITY_NAME, invoice.id, addLink(invoice));
+  if (isPerVisit) {
+    draft.patchRecord(ENTITY_NAME, recordId, { isPerVisit });
+    addLink(estimate).workOrderIds.forEach(setVisitEstimate);
+  }
 }
 
 export const financialDocMutationTypes = {
@@ -88,13 +108,6 @@ export const financialDocMutationTypes = {
       url: `/financial-docs/${recordId}/work-orders`,
       data: payload,
     }),
-    apply(draft, { recordId, payload }) {
-      draft.patchRecord(ENTITY_NAME, recordId, { status: 'accepted' });
-      const estimate = draft.getRecord(ENTITY_NAME, recordId);
-      const invoice = draft.getRecord(ENTITY_NAME, estimate?.invoiceId);
-      for (const { id, workOrderIds } of [estimate, invoice].filter(Boolean)) {
-        draft.patchRecord(ENTITY_NAME, id, { workOrderIds: [...new Set([...workOrderIds, payload.workOrderId])] });
-      }
-    },
+    apply: applyWorkOrderLink,
   },
 };

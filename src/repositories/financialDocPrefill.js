@@ -1,9 +1,9 @@
 import { getInvoiceFieldsFromEstimate } from '@truckside/domain/financialDocs';
 import { convertToHours, sumWorkedMilliseconds } from '@truckside/domain/hours';
 import { isPositiveAmount } from '@truckside/domain/money';
-import { buildWorkOrderLines } from '@truckside/domain/workOrderLines';
+import { buildPerVisitContent, buildWorkOrderLines } from '@truckside/domain/workOrderLines';
 import { i18n } from '@i18n/translations';
-import { findWorkOrderDoc } from './financialDocs';
+import { findConvertibleEstimate, findPricingEstimate } from './financialDocs';
 import { getInvoiceSettings } from './invoiceSettings';
 import { getRequestTitle } from './requests';
 
@@ -23,6 +23,7 @@ export function getConvertedInvoiceFields(view, estimate) {
   return {
     ...getInvoiceFieldsFromEstimate(estimate),
     expectedEstimateTotal: estimate.total,
+    expectedEstimateRevisionId: estimate.revisionId,
     workOrderIds: estimate.workOrderIds,
     termsDays,
   };
@@ -39,9 +40,13 @@ function buildInvoiceLines(view, workOrder) {
 
 function getWorkOrderFields(view, workOrder) {
   const { id, clientId, title, address } = workOrder;
-  const estimate = findWorkOrderDoc(view, id, 'estimate');
-  if (estimate && estimate.status !== 'declined') return getConvertedInvoiceFields(view, estimate);
-  return { clientId, title, address, lines: buildInvoiceLines(view, workOrder), workOrderIds: [id] };
+  const convertibleEstimate = findConvertibleEstimate(view, id);
+  if (convertibleEstimate) return getConvertedInvoiceFields(view, convertibleEstimate);
+  const pricingEstimate = findPricingEstimate(view, workOrder);
+  const content = pricingEstimate
+    ? buildPerVisitContent(pricingEstimate, [{}])
+    : { lines: buildInvoiceLines(view, workOrder) };
+  return { clientId, title, address, ...content, workOrderIds: [id] };
 }
 
 function getRequestFields(request) {

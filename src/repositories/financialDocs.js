@@ -27,7 +27,7 @@ export function getDisplayStatus(financialDoc, today) {
 
 /** Tells which actions the document's state allows. */
 export function getAllowedDocActions(financialDoc) {
-  const { type, status, invoiceId, lines } = financialDoc;
+  const { type, status, invoiceId, isPerVisit, lines } = financialDoc;
   const hasLines = lines.length > 0;
   const canAnswer = hasLines && type === 'estimate' && !invoiceId;
   const canSchedule = hasLines && type === 'estimate' && status !== 'declined';
@@ -37,7 +37,7 @@ export function getAllowedDocActions(financialDoc) {
     canAccept: canAnswer && status !== 'accepted',
     canDecline: canAnswer && status !== 'declined',
     canSchedule,
-    canConvert: canSchedule && !invoiceId,
+    canConvert: canSchedule && !invoiceId && !isPerVisit,
     canPay: hasLines && canReceivePayment(financialDoc),
     canVoid: type === 'invoice' && ['sent', 'paid'].includes(status),
     canDelete: canDeleteFinancialDoc(financialDoc),
@@ -59,6 +59,24 @@ export function findWorkOrderDoc(view, workOrderId, type) {
   return view
     .listRecords('financialDocs')
     .find((financialDoc) => financialDoc.type === type && financialDoc.workOrderIds.includes(workOrderId));
+}
+
+/** Returns the per-visit estimate of a work order or series. It does not apply after a change of client. */
+export function findVisitEstimate(view, { visitEstimateId, clientId }) {
+  const estimate = view.getRecord('financialDocs', visitEstimateId);
+  return estimate?.clientId === clientId ? estimate : undefined;
+}
+
+/** Returns the per-visit estimate whose total is billed for a work order or series. An agreed price overrides it. */
+export function findPricingEstimate(view, record) {
+  const estimate = findVisitEstimate(view, record);
+  return estimate?.status === 'accepted' && !record.price ? estimate : undefined;
+}
+
+/** Returns the estimate whose conversion to an invoice bills the work order. */
+export function findConvertibleEstimate(view, workOrderId) {
+  const estimate = findWorkOrderDoc(view, workOrderId, 'estimate');
+  return estimate && estimate.status !== 'declined' && !estimate.isPerVisit ? estimate : undefined;
 }
 
 /** Returns the requests that the document answers, directly or through its work orders. */
@@ -90,7 +108,19 @@ export function selectUninvoicedWorkOrders(workOrders, financialDocs, cutoff) {
   );
 }
 
-/** Tells whether the document is an accepted estimate with neither a work order nor an invoice. */
-export function isUnscheduledEstimate({ status, workOrderIds, invoiceId }) {
-  return status === 'accepted' && workOrderIds.length === 0 && !invoiceId;
+/** Returns the accepted estimates that have no invoice, and no work that is to do or done. */
+export function selectUnscheduledEstimates(financialDocs, workOrders) {
+  const activeWorkOrders = workOrders.filter(({ status }) => status !== 'cancelled');
+  const activeSeriesIds = new Set(activeWorkOrders.map((workOrder) => workOrder.seriesId).filter(Boolean));
+  const visitEstimateIds = new Set(activeWorkOrders.map((workOrder) => workOrder.visitEstimateId));
+  // A skipped visit counts while its series has others.
+  const seriesVisits = workOrders.filter(({ seriesId }) => activeSeriesIds.has(seriesId));
+  const scheduledIds = new Set([...activeWorkOrders, ...seriesVisits].map((workOrder) => workOrder.id));
+
+  // hasFinishedWork stands for the done work orders that are too old to be cached.
+  const hasWork = ({ id, workOrderIds, hasFinishedWork }) =>
+    hasFinishedWork || visitEstimateIds.has(id) || workOrderIds.some((workOrderId) => scheduledIds.has(workOrderId));
+  return financialDocs.filter(
+    (financialDoc) => financialDoc.status === 'accepted' && !financialDoc.invoiceId && !hasWork(financialDoc),
+  );
 }

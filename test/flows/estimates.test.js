@@ -17,10 +17,16 @@ import {
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
 
-async function openSentEstimate() {
+async function openSentEstimate(fields) {
   const { server, owner, clientId, launchAtList } = await setUpBilling();
   const lines = [buildLine('18.50', { desc: 'Rotor head', qty: '2' })];
-  const estimate = await createSentEstimate(owner, { clientId, title: 'Sprinklers', address: '9 Elm St', lines });
+  const estimate = await createSentEstimate(owner, {
+    clientId,
+    title: 'Sprinklers',
+    address: '9 Elm St',
+    lines,
+    ...fields,
+  });
   const phone = await launchAtList();
   await tapControl('radio', 'Estimates');
   await tapButton(/Estimate #1/);
@@ -103,6 +109,20 @@ describe("another admin's edit", () => {
     await expectServerItems(owner, '/financial-docs', [{ title: 'Rotors', total: '37.00' }]);
   });
 
+  test('is not accepted by a work order that was created offline', async () => {
+    const { owner, estimate, phone } = await openSentEstimate();
+    await phone.network.setMode('offline');
+    await tapMenuItem('Create work order');
+    await selectOption('Lead', 'Maya Ortiz');
+    await tapButton('Save');
+    await editOnServer(owner, estimate);
+
+    await phone.network.setMode('online');
+
+    await expectText(CONFLICT_MESSAGE);
+    await expectServerItems(owner, '/financial-docs', [{ status: 'sent', workOrderIds: [] }]);
+  });
+
   test.each([
     ['Mark accepted', tapButton],
     ['Share link', tapMenuItem],
@@ -128,21 +148,51 @@ test("a work order made from an estimate has the estimate's client, and no clien
   await expectServerItems(owner, '/work-orders', [{ clientId: estimate.clientId }]);
 });
 
-test.each([
-  ['Billed per visit', { price: '37.00', taxable: false, billable: true }],
-  ['Included in the estimate', { price: null, billable: false }],
-])('a series made from an estimate applies "%s" to its later visits', async (optionName, expectedVisit) => {
-  const { owner } = await openSentEstimate();
+async function scheduleMonthlyVisits(laterVisitBillingLabel) {
   await tapMenuItem('Create work order');
   await selectOption('Lead', 'Maya Ortiz');
   await selectOption('Repeat', 'Every month');
   await tapButton('Save');
   await expectText('Choose one.');
+  await selectOption('Price of later visits', laterVisitBillingLabel);
+  await tapButton('Save');
+}
 
-  await selectOption('Price of later visits', optionName);
+test('later visits that are included in an estimate need no invoice', async () => {
+  const { owner } = await openSentEstimate();
+
+  await scheduleMonthlyVisits('Included in the estimate');
+
+  await expectServerItems(owner, '/work-orders', [{ visitEstimateId: null, billable: false }, { billable: true }]);
+});
+
+test("offline, a visit is invoiced at its per-visit estimate's partly taxed, discounted total", async () => {
+  const lines = [buildLine('20.00', { taxable: false }), buildLine('45.05')];
+  const { owner, estimate, phone } = await openSentEstimate({ lines, taxRate: '0.0825', discountRate: '0.1' });
+  await phone.network.setMode('offline');
+
+  await scheduleMonthlyVisits('Billed per visit');
+  await tapButton('Mark complete');
+  await tapDialogButton('Mark complete');
+  await tapButton('Create invoice');
+  await tapButton('Save draft');
+  await phone.network.setMode('online');
+
+  await expectServerItems(owner, '/financial-docs?type=invoice', [{ estimateId: null, total: '61.88' }]);
+  await expectServerItems(owner, '/work-orders', Array(2).fill({ visitEstimateId: estimate.id }));
+});
+
+test('an estimate whose only work order is cancelled can be scheduled again', async () => {
+  const { owner, estimate } = await openSentEstimate();
+  const { id: workOrderId } = await createWorkOrder(owner, { clientId: estimate.clientId });
+  await owner.post(`/financial-docs/${estimate.id}/work-orders`, { workOrderId });
+  await owner.post(`/work-orders/${workOrderId}/cancel`);
+
+  await tapButton('Create work order');
+  await selectOption('Lead', 'Maya Ortiz');
   await tapButton('Save');
 
-  await expectServerItems(owner, '/work-orders', [expectedVisit, { billable: true }]);
+  await expectServerItems(owner, '/financial-docs', [{ workOrderIds: [workOrderId, expect.any(String)] }]);
 });
 
 test("offline, an estimate becomes a work order with no prices, and that an invoice with the estimate's lines", async () => {

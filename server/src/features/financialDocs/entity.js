@@ -25,6 +25,23 @@ const computedColumns = {
     where company_id = financial_docs.company_id and estimate_id = financial_docs.id
       and deleted_at is null and status <> 'void'
   )`,
+  // Scalar subqueries, so that the planner cannot hash every work order in the company's history.
+  hasFinishedWork: sql`(financial_docs.type = 'estimate' and coalesce(
+    (
+      select true from work_order_links as links
+      join work_orders on work_orders.company_id = links.company_id and work_orders.id = links.work_order_id
+      where links.company_id = financial_docs.company_id and links.financial_doc_id = financial_docs.id
+        and links.deleted_at is null and work_orders.status = 'done'
+      limit 1
+    ),
+    (
+      select true from work_orders
+      where company_id = financial_docs.company_id and visit_estimate_id = financial_docs.id
+        and deleted_at is null and status = 'done'
+      limit 1
+    ),
+    false
+  ))`,
 };
 
 // Without its prepaid invoice, a cached work order would appear not to be invoiced.
@@ -48,6 +65,7 @@ export const financialDocEntity = defineEntity({
     or(
       isNull(financialDocs.closedAt),
       gte(financialDocs.closedAt, cutoff),
+      and(financialDocs.isPerVisit, eq(financialDocs.status, 'accepted')),
       hasWorkOrderInWorkingSet(cutoff, companyId),
     ),
   toRecord: (row) => ({

@@ -10,6 +10,7 @@ import {
   getFinancialDocOfType,
   saveFinancialDocChanges,
 } from './records.js';
+import { assertVisitsInvoiced, setVisitEstimate } from './visitPricing.js';
 
 function getEstimate(context, estimateId) {
   return getFinancialDocOfType(context, estimateId, 'estimate');
@@ -24,6 +25,7 @@ async function saveAnswer(context, estimate, status, answeredBy = null) {
   if (estimate.status === status) return estimate;
   assertNotInvoiced(estimate);
   assertHasLines(estimate);
+  await assertVisitsInvoiced(context, estimate);
   const answeredAt = context.now.toISOString();
   const closedAt = status === 'declined' ? answeredAt : null;
   return saveFinancialDocChanges(context, estimate.id, { status, answeredBy, answeredAt, closedAt }, status);
@@ -54,30 +56,40 @@ export async function recordOfficeAnswer(context, estimateId, status, { expected
 }
 
 /** Scheduling or invoicing an estimate implies that the client agreed to it. */
-async function acceptImplicitly(context, estimate) {
+async function acceptImplicitly(context, estimate, expectedRevisionId) {
+  assertRevision(estimate, expectedRevisionId);
   if (estimate.status === 'declined') throw createStatusError(estimate, ['draft', 'sent', 'accepted']);
   await saveAnswer(context, estimate, 'accepted');
 }
 
-/** Closes an estimate whose invoice is about to be inserted. `expectedTotal` is its total when the lines were copied. */
-export async function closeInvoicedEstimate(context, estimateId, expectedTotal) {
+/** Closes an estimate whose invoice is about to be inserted. The expected values are those of the copied version. */
+export async function closeInvoicedEstimate(context, estimateId, { expectedTotal, expectedRevisionId }) {
   const estimate = await getEstimate(context, estimateId);
   assertNotInvoiced(estimate);
+  if (estimate.isPerVisit) {
+    throw new ApiError(409, 'estimate_is_per_visit', `estimateId ${estimateId} has isPerVisit; invoice its visits`);
+  }
   if (expectedTotal && normalizeAmount(expectedTotal) !== estimate.total) {
     const message = `estimateId ${estimateId} has total ${estimate.total}; expected ${expectedTotal}`;
     throw new ApiError(409, 'estimate_total_changed', message);
   }
-  await acceptImplicitly(context, estimate);
+  await acceptImplicitly(context, estimate, expectedRevisionId);
   return saveFinancialDocChanges(context, estimateId, { closedAt: context.now.toISOString() }, 'converted');
 }
 
-export async function addEstimateWorkOrder(context, estimateId, workOrderId) {
+export async function addEstimateWorkOrder(context, estimateId, { workOrderId, isPerVisit, expectedRevisionId }) {
   const estimate = await getEstimate(context, estimateId);
-  await acceptImplicitly(context, estimate);
+  await acceptImplicitly(context, estimate, expectedRevisionId);
   await linkWorkOrders(context, estimate, [workOrderId]);
+  if (estimate.isPerVisit) {
+    await setVisitEstimate(context, estimateId, [workOrderId]);
+    return saveFinancialDocChanges(context, estimateId, {}, 'scheduled');
+  }
+
   if (estimate.invoiceId) {
     // The work was invoiced in advance, so it must not be billed again when it is done.
     await linkWorkOrders(context, await getRecord(context, financialDocEntity, estimate.invoiceId), [workOrderId]);
   }
-  return saveFinancialDocChanges(context, estimateId, {}, 'scheduled');
+  if (isPerVisit) await setVisitEstimate(context, estimateId, [...estimate.workOrderIds, workOrderId]);
+  return saveFinancialDocChanges(context, estimateId, { isPerVisit }, 'scheduled');
 }

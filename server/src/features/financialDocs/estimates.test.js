@@ -142,3 +142,16 @@ test('an invoice copied from an estimate that was repriced meanwhile is refused'
 
   expectApiError(await owner.send('POST', '/financial-docs', invoiceFields), 409, 'estimate_total_changed');
 });
+
+test.each([
+  ['complete', true],
+  ['cancel', false],
+])('after %s of its work order, phones have hasFinishedWork %s', async (transition, expectedValue) => {
+  const workOrderId = await scheduleEstimate();
+  const replica = createSyncReplica(owner);
+  await replica.pull();
+
+  await owner.post(`/work-orders/${workOrderId}/${transition}`);
+
+  expect((await replica.pull()).financialDocs[estimate.id].hasFinishedWork).toBe(expectedValue);
+});

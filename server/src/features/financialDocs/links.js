@@ -1,7 +1,7 @@
 import { FINANCIAL_DOC_TYPES } from '@truckside/domain/financialDocs';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { insertRows } from '../../db/bulkWrites.js';
-import { hasRows, restampRows, selectRecords, softDeleteRows, updateRows } from '../../db/records.js';
+import { hasRows, restampRows, scopeToCompany, selectRecords, softDeleteRows, updateRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { workOrderEntity } from '../workOrders/entity.js';
 import { workOrders } from '../workOrders/tables.js';
@@ -50,6 +50,17 @@ export async function linkWorkOrders(context, financialDoc, workOrderIds) {
   await assertLinkable(context, financialDoc, newIds);
   await insertWorkOrderLinks(context, [{ ...financialDoc, workOrderIds: newIds }]);
   await restampRows(context, financialDocs, eq(financialDocs.id, financialDoc.id));
+}
+
+/** Call it when the work order's status changes, because its estimate's `hasFinishedWork` depends on that. */
+export async function restampEstimateOfWorkOrder(context, { id, visitEstimateId }) {
+  const { financialDocId, financialDocType, workOrderId } = workOrderLinks;
+  const linkedEstimateId = context.db
+    .select({ financialDocId })
+    .from(workOrderLinks)
+    .where(scopeToCompany(context, workOrderLinks, eq(workOrderId, id), eq(financialDocType, 'estimate')));
+  const estimateId = sql`coalesce(${linkedEstimateId}, ${visitEstimateId})`;
+  await restampRows(context, financialDocs, eq(financialDocs.id, estimateId));
 }
 
 async function deleteLinks(context, condition) {

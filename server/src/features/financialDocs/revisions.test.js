@@ -1,16 +1,17 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, test } from 'vitest';
 import { buildLine, createEstimate } from '../../../test/financialDocFixtures.js';
-import { createOwner } from '../../../test/fixtures.js';
+import { createOwner, createWorkOrder } from '../../../test/fixtures.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
 
 let owner;
+let estimate;
 let estimatePath;
 let initialRevisionId;
 
 beforeEach(async () => {
   owner = await createOwner(createTestApp());
-  const estimate = await createEstimate(owner);
+  estimate = await createEstimate(owner);
   estimatePath = `/financial-docs/${estimate.id}`;
   initialRevisionId = estimate.revisionId;
 });
@@ -45,4 +46,22 @@ test.each(['send', 'accept', 'decline'])('%s is refused for an outdated revision
   const response = await owner.send('POST', `${estimatePath}/${action}?expectedRevisionId=${initialRevisionId}`);
 
   expectApiError(response, 409, 'document_revision_changed');
+});
+
+test('scheduling is refused for an outdated revision', async () => {
+  const { id: workOrderId } = await createWorkOrder(owner, { clientId: estimate.clientId });
+  await owner.patch(estimatePath, { lines: [buildLine('250.00')] });
+
+  const link = { workOrderId, expectedRevisionId: initialRevisionId };
+
+  expectApiError(await owner.send('POST', `${estimatePath}/work-orders`, link), 409, 'document_revision_changed');
+});
+
+test('invoicing is refused for an outdated revision that has the same total', async () => {
+  const { id: estimateId, clientId, lines } = estimate;
+  await owner.patch(estimatePath, { lines: [buildLine('100.00', { desc: 'Drainage' })] });
+
+  const invoice = { type: 'invoice', estimateId, clientId, lines, expectedEstimateRevisionId: initialRevisionId };
+
+  expectApiError(await owner.send('POST', '/financial-docs', invoice), 409, 'document_revision_changed');
 });

@@ -103,7 +103,7 @@ export const financialDocRoutes = [
     operationId: 'addEstimateWorkOrder',
     summary: 'Records that a work order carries out an estimate',
     body: workOrderLinkSchema,
-    mutate: (context, { params, body }) => addEstimateWorkOrder(context, params.id, body.workOrderId),
+    mutate: (context, { params, body }) => addEstimateWorkOrder(context, params.id, body),
   }),
   defineDocumentRoute('post', '/convert', {
     operationId: 'convertEstimate',

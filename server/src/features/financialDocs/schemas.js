@@ -41,6 +41,7 @@ export const lineSchema = z.object({
   unitPrice: moneySchema,
   taxable: z.boolean().default(true),
   needsReview: z.boolean().optional().describe('An AI line that is not from the price list; sending removes it'),
+  visitIndex: z.int().min(0).optional().describe('Tax and a percentage discount round separately for each visitIndex'),
 });
 
 const paymentSchema = z.object({
@@ -86,6 +87,10 @@ export const financialDocSchema = editableFieldsSchema
     estimateId: idSchema.nullable().describe('The estimate that this invoice was made from'),
     invoiceId: idSchema.nullable().describe('The invoice made from this estimate, unless it is void or deleted'),
     workOrderIds: z.array(idSchema).describe('The work orders that an estimate prices, or that an invoice bills'),
+    isPerVisit: z
+      .boolean()
+      .describe("This estimate's total is billed for each work order that has it as visitEstimateId"),
+    hasFinishedWork: z.boolean().describe("One of this estimate's work orders or visits is done"),
     createdAt: instantSchema,
   })
   .openapi('FinancialDoc');
@@ -101,6 +106,7 @@ export const createFinancialDocSchema = editableFieldsSchema.partial().extend({
   requestId: idSchema.nullish(),
   estimateId: idSchema.nullish(),
   expectedEstimateTotal: moneySchema.optional().describe('Refused when the estimate has another total'),
+  expectedEstimateRevisionId: idSchema.optional().describe('Refused when the estimate has another revisionId'),
   workOrderIds: z.array(idSchema).max(MAX_LINE_COUNT).optional(),
 });
 
@@ -129,4 +135,7 @@ export const paymentParamsSchema = z.object({ id: idSchema, paymentId: idSchema 
 export const markPaidQuerySchema = createPaymentSchema.pick({ paymentMethod: true }).extend({
   expectedBalanceDue: moneySchema.optional().describe('Refused when an unpaid invoice has another balanceDue'),
 });
-export const workOrderLinkSchema = z.object({ workOrderId: idSchema });
+export const workOrderLinkSchema = expectedRevisionSchema.extend({
+  workOrderId: idSchema,
+  isPerVisit: z.boolean().optional().describe("True makes the estimate's total the price of each visit, permanently"),
+});

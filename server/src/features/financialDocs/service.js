@@ -31,6 +31,7 @@ import {
 } from './records.js';
 import { resolveDueDate } from './sending.js';
 import { financialDocs, workOrderLinks } from './tables.js';
+import { assertVisitsInvoiced } from './visitPricing.js';
 
 function isLinkedToWorkOrder(workOrderId) {
   const isLink = and(
@@ -78,11 +79,12 @@ export async function insertFinancialDocs(context, type, fieldsList) {
   return rows.map(financialDocEntity.toRecord);
 }
 
-export async function createFinancialDoc(context, { workOrderIds = [], expectedEstimateTotal, ...fields }) {
+export async function createFinancialDoc(context, input) {
+  const { workOrderIds = [], expectedEstimateTotal, expectedEstimateRevisionId, ...fields } = input;
+  const preconditions = { expectedTotal: expectedEstimateTotal, expectedRevisionId: expectedEstimateRevisionId };
   await getRecord(context, clientEntity, fields.clientId);
   if (fields.requestId) await getRecord(context, requestEntity, fields.requestId);
-  const estimate =
-    fields.estimateId && (await closeInvoicedEstimate(context, fields.estimateId, expectedEstimateTotal));
+  const estimate = fields.estimateId && (await closeInvoicedEstimate(context, fields.estimateId, preconditions));
   if (estimate && (fields.type !== 'invoice' || fields.clientId !== estimate.clientId)) {
     throw createValidationError({ estimateId: `Expected only on an invoice for clientId ${estimate.clientId}` });
   }
@@ -118,6 +120,7 @@ export async function updateFinancialDoc(context, financialDocId, edit) {
   const previous = await getRecord(context, financialDocEntity, financialDocId);
   assertEditable(previous, { expectedStatus, clientId: changes.clientId });
   assertRevision(previous, expectedRevisionId);
+  await assertVisitsInvoiced(context, previous);
   if (changes.clientId) await getRecord(context, clientEntity, changes.clientId);
 
   const impliedChanges = changes.discount === undefined ? {} : { discountRate: null };
@@ -146,6 +149,7 @@ export async function deleteFinancialDoc(context, financialDocId) {
       `invoiceId ${financialDocId} is paid or has payments; void it instead`,
     );
   }
+  await assertVisitsInvoiced(context, financialDoc);
   await releaseLinkedRecords(context, financialDoc);
   await recordFinancialDocActivities(context, 'deleted', [financialDoc]);
   const deletedRecord = await softDeleteRecord(context, financialDocEntity, financialDocId);

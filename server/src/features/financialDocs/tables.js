@@ -34,6 +34,7 @@ export const financialDocs = defineTenantTable(
     answeredBy: text(),
     answeredAt: defineInstantColumn(),
     closedAt: defineInstantColumn(),
+    isPerVisit: boolean().notNull().default(false),
     aiDrafted: boolean().notNull().default(false),
     searchText: defineSearchTextColumn(`'#' || number::text || ' ' || title || ' ' || address`),
   },

@@ -2,25 +2,11 @@ import { sumAmounts } from '@truckside/domain/money';
 import { expect, test } from 'vitest';
 import { createEstimate, createInvoice, createSentEstimate } from '../../../test/financialDocFixtures.js';
 import { createOwner, createWorkOrder, runConcurrently } from '../../../test/fixtures.js';
+import { billMarch, previewMarch, sendBatch } from '../../../test/invoiceBatchFixtures.js';
 import { buildMorningInterval, createDoneWorkOrder, createSeries, listVisits } from '../../../test/seriesFixtures.js';
 import { createTestApp, expectApiError, queryRows } from '../../../test/testApp.js';
 
 const LARGE_BATCH_TIMEOUT_MILLISECONDS = 60_000;
-
-function previewMarch(owner) {
-  return owner.get('/invoice-batches/preview?firstDate=2027-03-01&lastDate=2027-03-31');
-}
-
-function sendBatch(owner, { invoices }, fields) {
-  const workOrderIds = invoices.flatMap((invoice) => invoice.workOrderIds);
-  const expectedTotal = sumAmounts(invoices.map((invoice) => invoice.total));
-  return owner.send('POST', '/invoice-batches', { workOrderIds, expectedTotal, ...fields });
-}
-
-async function billMarch(owner, fields) {
-  await sendBatch(owner, await previewMarch(owner), fields);
-  return (await owner.get('/financial-docs?type=invoice&limit=200')).items;
-}
 
 test("a client's visits become one draft, with a dated line at each agreed price", async () => {
   const owner = await createOwner(createTestApp());

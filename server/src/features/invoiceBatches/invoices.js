@@ -1,11 +1,13 @@
 import { groupByKey } from '@truckside/domain/collections';
 import { MAX_LINE_COUNT } from '@truckside/domain/financialDocs';
 import { calculateTotals } from '@truckside/domain/money';
-import { buildWorkOrderLines } from '@truckside/domain/workOrderLines';
+import { buildPerVisitContent, buildWorkOrderLines } from '@truckside/domain/workOrderLines';
 import { and, eq, inArray } from 'drizzle-orm';
 import { selectRecords } from '../../db/records.js';
 import { createFormatter } from '../../formatter.js';
 import { getCompany } from '../companies/service.js';
+import { financialDocEntity } from '../financialDocs/entity.js';
+import { financialDocs } from '../financialDocs/tables.js';
 import { getInvoiceSettings } from '../invoiceSettings/service.js';
 import { materialEntity } from '../materials/entity.js';
 import { materials } from '../materials/tables.js';
@@ -31,33 +33,68 @@ async function selectMaterials(context, workOrders) {
   };
 }
 
-/** Returns one invoice, or several when the lines exceed MAX_LINE_COUNT. */
-function buildClientInvoices(workOrders, { formatter, materialsByWorkOrderId, priceListItemsById }) {
-  const [{ clientId }] = workOrders;
-  const header = { clientId, title: getCommonText(workOrders, 'title'), address: getCommonText(workOrders, 'address') };
-  const invoices = [];
-  for (const workOrder of workOrders) {
-    const lines = buildWorkOrderLines(workOrder, {
-      materials: materialsByWorkOrderId.get(workOrder.id) ?? [],
-      priceListItemsById,
-      dateText: formatter.formatInstantDate(workOrder.start),
-      addressText: header.address ? '' : workOrder.address,
-    });
-    if (invoices.length === 0 || invoices.at(-1).lines.length + lines.length > MAX_LINE_COUNT) {
-      invoices.push({ ...header, discount: '0', lines: [], workOrderIds: [] });
+async function selectEstimatesById(context, workOrders) {
+  const estimateIds = [...new Set(workOrders.map((workOrder) => workOrder.pricingEstimateId))].filter(Boolean);
+  const estimates = await selectRecords(context, financialDocEntity, inArray(financialDocs.id, estimateIds));
+  return new Map(estimates.map((estimate) => [estimate.id, estimate]));
+}
+
+/** Splits `visits` into consecutive chunks, each with at most MAX_LINE_COUNT `lines`. */
+function splitByLineCount(visits) {
+  const chunks = [];
+  let lineCount = Infinity;
+  for (const visit of visits) {
+    if (lineCount + visit.lines.length > MAX_LINE_COUNT) {
+      chunks.push([]);
+      lineCount = 0;
     }
-    invoices.at(-1).lines.push(...lines);
-    invoices.at(-1).workOrderIds.push(workOrder.id);
+    chunks.at(-1).push(visit);
+    lineCount += visit.lines.length;
   }
-  return invoices;
+  return chunks;
+}
+
+/** Returns one invoice, or several when the lines exceed MAX_LINE_COUNT. `workOrders` have one `getInvoiceKey`. */
+function buildGroupInvoices(workOrders, sources) {
+  const { formatter, taxRate, estimatesById, materialsByWorkOrderId, priceListItemsById } = sources;
+  const [{ clientId, pricingEstimateId }] = workOrders;
+  const estimate = estimatesById.get(pricingEstimateId);
+  const header = { clientId, title: getCommonText(workOrders, 'title'), address: getCommonText(workOrders, 'address') };
+
+  const visits = workOrders.map((workOrder) => {
+    const { id, start, address } = workOrder;
+    const label = { dateText: formatter.formatInstantDate(start), addressText: header.address ? '' : address };
+    const lineOptions = { ...label, materials: materialsByWorkOrderId.get(id) ?? [], priceListItemsById };
+    return { id, ...label, lines: estimate ? estimate.lines : buildWorkOrderLines(workOrder, lineOptions) };
+  });
+
+  return splitByLineCount(visits).map((chunk) => {
+    const content = estimate
+      ? buildPerVisitContent(estimate, chunk)
+      : { lines: chunk.flatMap((visit) => visit.lines), taxRate, discount: '0' };
+    const { total } = calculateTotals(content);
+    return {
+      ...header,
+      ...content,
+      total,
+      visitEstimateId: pricingEstimateId,
+      workOrderIds: chunk.map(({ id }) => id),
+    };
+  });
+}
+
+// An invoice has one tax rate and one discount, so an estimate's visits cannot share one with other work.
+function getInvoiceKey({ clientId, pricingEstimateId }) {
+  return pricingEstimateId ?? clientId;
 }
 
 /** Returns the fields and `total` of the invoices that bill `workOrders`. */
 export async function buildInvoices(context, workOrders, language = 'en') {
-  const formatter = createFormatter(language, await getCompany(context));
-  const lineSources = { formatter, ...(await selectMaterials(context, workOrders)) };
-  const { taxRate } = await getInvoiceSettings(context);
-  return [...groupByKey(workOrders, (workOrder) => workOrder.clientId).values()]
-    .flatMap((clientWorkOrders) => buildClientInvoices(clientWorkOrders, lineSources))
-    .map((invoice) => ({ ...invoice, total: calculateTotals({ ...invoice, taxRate }).total }));
+  const sources = {
+    formatter: createFormatter(language, await getCompany(context)),
+    taxRate: (await getInvoiceSettings(context)).taxRate,
+    estimatesById: await selectEstimatesById(context, workOrders),
+    ...(await selectMaterials(context, workOrders)),
+  };
+  return [...groupByKey(workOrders, getInvoiceKey).values()].flatMap((group) => buildGroupInvoices(group, sources));
 }

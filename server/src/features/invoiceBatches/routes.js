@@ -21,7 +21,7 @@ export const invoiceBatchRoutes = [
     method: 'post',
     path: '/invoice-batches',
     operationId: 'createInvoiceBatch',
-    summary: 'Bills the work orders on one draft invoice per client; all of them or none',
+    summary: 'Bills the work orders on one draft invoice per client and per-visit estimate; all of them or none',
     access: 'admin',
     body: createInvoiceBatchSchema,
     status: 201,

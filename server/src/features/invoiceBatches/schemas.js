@@ -15,7 +15,14 @@ export const invoiceBatchQuerySchema = z
 
 export const invoiceBatchPreviewSchema = z
   .object({
-    invoices: z.array(z.object({ clientId: idSchema, workOrderIds: z.array(idSchema), total: totalSchema })),
+    invoices: z.array(
+      z.object({
+        clientId: idSchema,
+        visitEstimateId: idSchema.nullable().describe('The per-visit estimate that prices all of workOrderIds'),
+        workOrderIds: z.array(idSchema),
+        total: totalSchema,
+      }),
+    ),
     excludedWorkOrders: z.array(
       z.object({
         id: idSchema,

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { getDateInZone, getDateRangeInterval } from '@truckside/domain/dates';
 import { sumAmounts } from '@truckside/domain/money';
-import { and, eq, inArray, isNotNull, lt, ne, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, lt, ne, not, or, sql } from 'drizzle-orm';
 import { isInInterval, isReferencedBy } from '../../db/conditions.js';
 import { scopeToCompany } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
@@ -9,24 +9,26 @@ import { getCompany } from '../companies/service.js';
 import { insertWorkOrderLinks } from '../financialDocs/links.js';
 import { insertFinancialDocs } from '../financialDocs/service.js';
 import { financialDocs, workOrderLinks } from '../financialDocs/tables.js';
+import { pricingEstimateId } from '../financialDocs/visitPricing.js';
 import { isUninvoicedWorkOrder } from '../reports/conditions.js';
 import { hasChildRowWhere } from '../workOrders/conditions.js';
 import { workOrders } from '../workOrders/tables.js';
 import { buildInvoices } from './invoices.js';
 
 const isLinkedDocument = isReferencedBy(financialDocs, workOrderLinks.financialDocId);
+// Such an estimate has one total for all its work orders, so they are billed by converting it.
+const isConvertible = and(ne(financialDocs.status, 'declined'), not(financialDocs.isPerVisit));
 // A scalar subquery, so that the planner cannot join every link and document after a large batch.
-const linkedStatus = sql`(select ${financialDocs.status} from ${financialDocs} where ${isLinkedDocument})`;
-// An estimate has its own discount and tax rate, so its work is billed by converting it.
-const isEstimateLink = and(eq(workOrderLinks.financialDocType, 'estimate'), ne(linkedStatus, 'declined'));
+const isLinkConvertible = sql`(select ${isConvertible} from ${financialDocs} where ${isLinkedDocument})`;
+const isEstimateLink = and(eq(workOrderLinks.financialDocType, 'estimate'), isLinkConvertible);
 // Scalar too, so that the planner cannot hash every estimate in the company's history.
 const hasEstimate = sql`(select ${hasChildRowWhere(workOrderLinks, isEstimateLink)})`;
-const isBillable = and(isNotNull(workOrders.price), not(hasEstimate));
+const isBillable = and(or(isNotNull(workOrders.price), isNotNull(pricingEstimateId)), not(hasEstimate));
 
 function selectUnbilledWorkOrders(context, ...conditions) {
   const { id, clientId, title, address, start, price, taxable } = workOrders;
   return context.db
-    .select({ id, clientId, title, address, start, price, taxable, hasEstimate })
+    .select({ id, clientId, title, address, start, price, taxable, hasEstimate, pricingEstimateId })
     .from(workOrders)
     .where(scopeToCompany(context, workOrders, isUninvoicedWorkOrder, ...conditions))
     .orderBy(start, id);
@@ -43,7 +45,10 @@ export async function previewInvoiceBatch(context, { firstDate, lastDate }) {
   );
 
   return {
-    invoices: invoices.map(({ clientId, workOrderIds, total }) => ({ clientId, workOrderIds, total })),
+    invoices: invoices.map((invoice) => {
+      const { clientId, visitEstimateId, workOrderIds, total } = invoice;
+      return { clientId, visitEstimateId, workOrderIds, total };
+    }),
     excludedWorkOrders: excludedRows.map((row) => {
       const { id, clientId, title, start } = row;
       return { id, clientId, title, start, reason: row.hasEstimate ? 'has_estimate' : 'no_price' };

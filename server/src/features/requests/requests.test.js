@@ -60,6 +60,26 @@ describe('status', () => {
     expect(await getStatus()).toBe('estimated');
   });
 
+  test.each([
+    ['POST', '/cancel'],
+    ['DELETE', ''],
+  ])('%s%s of the only work order returns one with no estimate to reviewing', async (method, subpath) => {
+    const workOrder = await createWorkOrder(owner, workFields);
+
+    await owner.send(method, `/work-orders/${workOrder.id}${subpath}`);
+
+    expect(await getStatus()).toBe('reviewing');
+  });
+
+  test('a work order that replaces a cancelled one makes it scheduled again', async () => {
+    const workOrder = await createWorkOrder(owner, workFields);
+    await owner.post(`/work-orders/${workOrder.id}/cancel`);
+
+    await createWorkOrder(owner, workFields);
+
+    expect(await getStatus()).toBe('scheduled');
+  });
+
   test('deleting the only estimate returns it to reviewing', async () => {
     const estimate = await createEstimate(owner, workFields);
 

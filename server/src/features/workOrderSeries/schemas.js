@@ -3,7 +3,7 @@ import { MAX_CHECKLIST_ITEM_COUNT } from '@truckside/domain/proofOfWork';
 import { REPEAT_RULES } from '@truckside/domain/recurrence';
 import { dateSchema, idSchema, nameSchema } from '../../http/schemas.js';
 import { wallClockTimeFields } from '../calendarEvents/schemas.js';
-import { dispatchEditSchema, editableWorkOrderFieldsSchema } from '../workOrders/schemas.js';
+import { dispatchEditSchema, editableWorkOrderFieldsSchema, workOrderSchema } from '../workOrders/schemas.js';
 
 const MAX_BULK_SERIES_COUNT = 2_000;
 
@@ -17,6 +17,7 @@ export const workOrderSeriesSchema = editableWorkOrderFieldsSchema
     ...repeatFields,
     ...wallClockTimeFields,
     id: idSchema,
+    visitEstimateId: workOrderSchema.shape.visitEstimateId,
     checklistTexts: z.array(nameSchema).max(MAX_CHECKLIST_ITEM_COUNT),
     pauses: z
       .array(z.object({ pausedFrom: dateSchema, resumesOn: dateSchema.nullable() }))

@@ -1,6 +1,7 @@
 import { getClockInChanges, getReopenedStatus, isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { getRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
+import { restampEstimateOfWorkOrder } from '../financialDocs/links.js';
 import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { getWorkOrderAsLead } from './access.js';
 import { workOrderEntity } from './entity.js';
@@ -9,6 +10,7 @@ import { recordWorkOrderActivities, saveWorkOrders } from './writes.js';
 
 async function saveStatus(context, workOrder, changes, eventName) {
   const [record] = await saveWorkOrders(context, [{ ...workOrder, ...changes }], Object.keys(changes), eventName);
+  await restampEstimateOfWorkOrder(context, workOrder);
   return record;
 }
 

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import { boolean, date, doublePrecision, index, integer, text, uniqueIndex, uuid } from 'drizzle-orm/pg-core';
 import { defineInstantColumn, defineSearchTextColumn } from '../../db/columns.js';
 import { defineTenantReference, defineTenantTable } from '../../db/tenantTable.js';
@@ -31,6 +31,9 @@ export const workOrders = defineTenantTable(
     defineTenantReference('work_orders_series_fk', table, 'seriesId', workOrderSeries),
     uniqueIndex('work_orders_occurrence_index').on(table.companyId, table.seriesId, table.occurrenceDate),
     index('work_orders_request_index').on(table.companyId, table.requestId),
+    index('work_orders_visit_estimate_index')
+      .on(table.companyId, table.visitEstimateId)
+      .where(isNotNull(table.visitEstimateId)),
     uniqueIndex('work_orders_number_index').on(table.companyId, table.number),
     index('work_orders_start_index').on(table.companyId, table.start, table.id),
     index('work_orders_status_index').on(table.companyId, table.status, table.start, table.id),

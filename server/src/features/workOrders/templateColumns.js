@@ -14,4 +14,6 @@ export const defineTemplateColumns = () => ({
   price: defineMoneyColumn(),
   taxable: boolean().notNull().default(true),
   billable: boolean().notNull().default(true),
+  // Not a foreign key, because financialDocs/tables.js imports the tables that have these columns.
+  visitEstimateId: uuid(),
 });

@@ -9,7 +9,7 @@ import { useApiResource } from '@hooks/useApiResource';
 import { useCompany, useCurrentMember } from '@hooks/useMembership';
 import { useRecords, useRecordsById, useRecordSelector } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
-import { isUnscheduledEstimate } from '@repositories/financialDocs';
+import { useUnscheduledEstimates } from '@hooks/useUnscheduledEstimates';
 import { countOpenTimeEntryReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { useListOpener } from './useListOpener';
@@ -57,7 +57,7 @@ function useCountAlerts(workOrderViews) {
     {
       id: 'estimates',
       icon: 'clipboard-plus-outline',
-      count: financialDocs.filter(isUnscheduledEstimate).length,
+      count: useUnscheduledEstimates().length,
       onPress: () => navigation.navigate('UnscheduledEstimates'),
     },
     {

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
-import { useRecords } from '@hooks/useRecords';
-import { isUnscheduledEstimate, sortDocsNewestFirst } from '@repositories/financialDocs';
+import { useUnscheduledEstimates } from '@hooks/useUnscheduledEstimates';
+import { sortDocsNewestFirst } from '@repositories/financialDocs';
 import FinancialDocCard from '@screens/App/FinancialDocs/FinancialDocCard';
 
 export default function UnscheduledEstimatesScreen() {
   const { t } = useTranslation('dashboard', { keyPrefix: 'views.unscheduledEstimates' });
-  const estimates = sortDocsNewestFirst(useRecords('financialDocs').filter(isUnscheduledEstimate));
+  const estimates = sortDocsNewestFirst(useUnscheduledEstimates());
   return (
     <WorkspaceScreen title={t('title')}>
       <RecordList

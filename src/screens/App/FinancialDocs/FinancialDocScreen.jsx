@@ -8,6 +8,7 @@ import RecordScreen from '@components/organisms/RecordScreen';
 import ScrollContent from '@components/organisms/ScrollContent';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useRefreshControl } from '@hooks/useRefreshControl';
+import { useUnscheduledEstimates } from '@hooks/useUnscheduledEstimates';
 import { getFinancialDocName } from '@repositories/financialDocs';
 import FinancialDocSummaryCard from './FinancialDocSummaryCard';
 import PaymentsCard from './PaymentsCard';
@@ -15,20 +16,20 @@ import { useFinancialDocActions } from './useFinancialDocActions';
 
 // The actions in the bottom bar, by type and status, with the main one last. The rest are in the menu.
 const FOOTER_ACTION_NAMES = {
-  estimate: { draft: ['shareLink', 'sendBySms'], sent: ['decline', 'accept'], accepted: ['convert', 'schedule'] },
+  estimate: { draft: ['shareLink', 'sendBySms'], sent: ['decline', 'accept'], accepted: ['convert', 'invoiceVisits'] },
   invoice: { draft: ['shareLink', 'sendBySms'], sent: ['addPayment', 'markPaid'], paid: ['sharePdf'] },
 };
 
-function getFooterActionNames({ type, status, workOrderIds }) {
-  const isScheduledEstimate = status === 'accepted' && workOrderIds.length > 0;
-  return isScheduledEstimate ? ['convert'] : (FOOTER_ACTION_NAMES[type][status] ?? []);
+function useFooterActionNames({ id, type, status }) {
+  const isUnscheduled = useUnscheduledEstimates().some((estimate) => estimate.id === id);
+  return isUnscheduled ? ['convert', 'schedule'] : (FOOTER_ACTION_NAMES[type][status] ?? []);
 }
 
 function FinancialDocDetails({ financialDoc }) {
   const { t } = useTranslation('financialDocs');
   const { actions, isRunning, overlays } = useFinancialDocActions(financialDoc);
   const { payments, notes } = financialDoc;
-  const footerActions = getFooterActionNames(financialDoc)
+  const footerActions = useFooterActionNames(financialDoc)
     .map((name) => actions[name])
     .filter(Boolean);
   const menuItems = Object.values(actions).filter(

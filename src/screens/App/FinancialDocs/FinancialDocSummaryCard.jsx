@@ -25,12 +25,14 @@ function RelatedDocRow({ financialDocId }) {
 function WorkOrderRow({ workOrderId }) {
   const { t } = useTranslation('financialDocs');
   const navigation = useNavigation();
+  const { formatInstantDate } = useFormatter();
   const { record } = useRecordLookup('workOrders', '/work-orders', workOrderId);
   return (
     <DetailRow
       icon="clipboard-text-outline"
       label={t('workOrder')}
       value={record && getWorkOrderHeading(record)}
+      description={record && joinDetails(formatInstantDate(record.start), t(`workOrders:statuses.${record.status}`))}
       onPress={() => navigation.navigate('WorkOrder', { workOrderId })}
     />
   );
@@ -43,6 +45,7 @@ export default function FinancialDocSummaryCard({ financialDoc }) {
   const { clientId, title, address, status, issueDate, dueDate, answeredAt, answeredBy, workOrderIds } = financialDoc;
   const client = useRecord('clients', clientId);
   const amountField = isUnpaidInvoice(financialDoc) ? 'balanceDue' : 'total';
+  const amountLabel = t(financialDoc.isPerVisit ? 'totalPerVisit' : `totals.${amountField}`);
   const relatedDocId = financialDoc.estimateId ?? financialDoc.invoiceId;
 
   return (
@@ -55,7 +58,7 @@ export default function FinancialDocSummaryCard({ financialDoc }) {
           {formatMoney(financialDoc[amountField])}
         </AppText>
         <AppText variant="label" color="secondaryText">
-          {joinDetails(t(`totals.${amountField}`), title && getFinancialDocName(financialDoc))}
+          {joinDetails(amountLabel, title && getFinancialDocName(financialDoc))}
         </AppText>
       </View>
       {financialDoc.isPending && <PendingLabel />}

@@ -10,7 +10,7 @@ import { useOlderRecords } from '@hooks/useOlderRecords';
 import { useRecordSelector } from '@hooks/useRecords';
 import { useWorkOrderChildren } from '@hooks/useWorkOrderChildren';
 import { useWorkOrderTimeEntries } from '@hooks/useWorkOrderTimeEntries';
-import { findWorkOrderDoc } from '@repositories/financialDocs';
+import { findVisitEstimate, findWorkOrderDoc } from '@repositories/financialDocs';
 import { isOutsideWorkingSet, updateWorkOrder } from '@repositories/workOrders';
 import DraftWithAiButton from '@screens/App/Assistant/DraftWithAiButton';
 import FinancialDocRow from './FinancialDocRow';
@@ -22,7 +22,9 @@ export default function WorkOrderBillingCard({ workOrder }) {
   const workspace = useWorkspace();
   const [saveBillable] = useAsyncAction((billable) => updateWorkOrder(workspace, workOrder, { billable }));
   const workOrderId = workOrder.id;
-  const estimate = useRecordSelector((view) => findWorkOrderDoc(view, workOrderId, 'estimate'));
+  const estimate = useRecordSelector(
+    (view) => findWorkOrderDoc(view, workOrderId, 'estimate') ?? findVisitEstimate(view, workOrder),
+  );
   const invoice = useRecordSelector((view) => findWorkOrderDoc(view, workOrderId, 'invoice'));
 
   // An old work order's documents, hours and materials must arrive before it can be billed correctly.

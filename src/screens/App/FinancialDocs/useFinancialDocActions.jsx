@@ -28,7 +28,7 @@ export function useFinancialDocActions(financialDoc) {
   const [runAction, isRunning] = useConfirmedAction();
   const [isMethodSheetOpen, setIsMethodSheetOpen] = useState(false);
 
-  const { id, issueDate, balanceDue } = financialDoc;
+  const { id, issueDate, balanceDue, isPerVisit } = financialDoc;
   const { canEdit, canSend, canAccept, canDecline, canSchedule, canConvert, canPay, canVoid, canDelete } =
     getAllowedDocActions(financialDoc);
   const postAction = (action, request) => postFinancialDocAction(workspace, id, action, request);
@@ -49,6 +49,7 @@ export function useFinancialDocActions(financialDoc) {
   const openEditor = () => navigation.navigate('FinancialDocForm', { financialDocId: id });
   const openPaymentForm = () => navigation.navigate('PaymentForm', { invoiceId: id });
   const openWorkOrderForm = () => navigation.navigate('WorkOrderForm', { estimateId: id });
+  const openInvoiceBatch = () => navigation.navigate('InvoiceBatch');
   const previewPdf = async () => openFile(await downloadFinancialDocPdf(workspace, id));
   const deleteAndLeave = () => deleteFinancialDoc(workspace, financialDoc).then(() => navigation.goBack());
 
@@ -64,6 +65,7 @@ export function useFinancialDocActions(financialDoc) {
     convert:
       canConvert &&
       defineAction('file-replace-outline', 'convert.label', convertToInvoice, { successMessage: t('convert.done') }),
+    invoiceVisits: Boolean(isPerVisit) && defineAction('file-multiple-outline', 'invoiceBatch:title', openInvoiceBatch),
     addPayment: canPay && defineAction('cash-plus', 'payments.add', openPaymentForm),
     markPaid: canPay && defineAction('check', 'markPaid.label', () => setIsMethodSheetOpen(true)),
     void:

@@ -20,6 +20,8 @@ import ExcludedWorkOrderRow from './ExcludedWorkOrderRow';
 import InvoiceBatchHeader from './InvoiceBatchHeader';
 import InvoicePreviewRow from './InvoicePreviewRow';
 
+const getSelectionId = ({ clientId, visitEstimateId }) => visitEstimateId ?? clientId;
+
 export default function InvoiceBatchScreen({ navigation }) {
   const { t } = useTranslation('invoiceBatch');
   const workspace = useWorkspace();
@@ -27,10 +29,10 @@ export default function InvoiceBatchScreen({ navigation }) {
   const clientsById = useRecordsById('clients');
   const [period, setPeriod] = useState({ firstDate: `${today.slice(0, 7)}-01`, lastDate: today });
   const { preview, error, retry } = usePeriodPreview(fetchInvoiceBatchPreview, period);
-  const { selectedIds: omittedClientIds, toggleIds: toggleClientIds } = useSelection();
+  const { selectedIds: omittedIds, toggleIds } = useSelection();
 
   const invoices = sortByText(preview?.invoices ?? [], ({ clientId }) => clientsById.get(clientId)?.name);
-  const selectedInvoices = invoices.filter(({ clientId }) => !omittedClientIds.has(clientId));
+  const selectedInvoices = invoices.filter((invoice) => !omittedIds.has(getSelectionId(invoice)));
 
   const [createInvoices, isCreating] = useAsyncAction(async () => {
     const { invoiceIds } = await createInvoiceBatch(workspace, selectedInvoices);
@@ -45,8 +47,8 @@ export default function InvoiceBatchScreen({ navigation }) {
     return (
       <InvoicePreviewRow
         invoice={item}
-        isSelected={!omittedClientIds.has(item.clientId)}
-        onPress={() => toggleClientIds([item.clientId])}
+        isSelected={!omittedIds.has(getSelectionId(item))}
+        onPress={() => toggleIds([getSelectionId(item)])}
       />
     );
   }

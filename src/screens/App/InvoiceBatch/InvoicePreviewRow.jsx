@@ -4,6 +4,7 @@ import OptionRow from '@components/molecules/OptionRow';
 import SectionCard from '@components/molecules/SectionCard';
 import { useFormatter } from '@context/FormatterContext';
 import { useRecord } from '@hooks/useRecords';
+import { getFinancialDocName } from '@repositories/financialDocs';
 import { joinDetails } from '@utils/text';
 
 /** `name` is that of a saved invoice. One in a batch's preview has none, and shows its visit count. */
@@ -11,7 +12,9 @@ export default function InvoicePreviewRow({ invoice, name, isSelected, onPress }
   const { t } = useTranslation('invoiceBatch');
   const { formatMoney } = useFormatter();
   const client = useRecord('clients', invoice.clientId);
+  const estimate = useRecord('financialDocs', invoice.visitEstimateId);
   const description = joinDetails(
+    estimate && getFinancialDocName(estimate),
     name ?? t('visitCount', { count: invoice.workOrderIds.length }),
     formatMoney(invoice.total),
   );

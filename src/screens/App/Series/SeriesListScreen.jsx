@@ -8,7 +8,8 @@ import StripedCard from '@components/molecules/StripedCard';
 import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useFormatter } from '@context/FormatterContext';
-import { useRecords, useRecordsById } from '@hooks/useRecords';
+import { useRecords, useRecordsById, useRecordSelector } from '@hooks/useRecords';
+import { findPricingEstimate } from '@repositories/financialDocs';
 import { joinDetails } from '@utils/text';
 import { OPERATION_ICONS } from './operationIcons';
 import { useSeriesDisplay } from './useSeriesDisplay';
@@ -19,6 +20,7 @@ function SeriesCard({ series, client }) {
   const navigation = useNavigation();
   const { formatMoney } = useFormatter();
   const { badge, ruleText } = useSeriesDisplay(series);
+  const price = useRecordSelector((view) => findPricingEstimate(view, series)?.total ?? series.price);
   return (
     <StripedCard
       title={client?.name}
@@ -29,9 +31,7 @@ function SeriesCard({ series, client }) {
       onPress={() => navigation.navigate('Series', { seriesId: series.id })}
     >
       <IconLabel icon="repeat" label={ruleText} />
-      {series.price && (
-        <IconLabel icon="tag-outline" label={t('pricePerVisit', { price: formatMoney(series.price) })} />
-      )}
+      {price && <IconLabel icon="tag-outline" label={t('pricePerVisit', { price: formatMoney(price) })} />}
     </StripedCard>
   );
 }

@@ -56,7 +56,7 @@ function SeriesDetails({ series }) {
         />
         <SeriesRow series={series} />
         <DetailRow icon="account-group-outline" label={t('workOrders:crew')} value={crewNames.join(', ')} />
-        <AgreedPriceRow price={series.price} />
+        <AgreedPriceRow record={series} />
       </SectionCard>
       {series.isPending && <NoticeBanner isInset icon="cloud-upload-outline" message={t('pending')} />}
       {visits.length > 0 && <ListHeading>{t('openVisits')}</ListHeading>}

@@ -1,4 +1,3 @@
-import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import InstantRangeFields from '@components/molecules/InstantRangeFields';
 import SectionCard from '@components/molecules/SectionCard';
@@ -7,10 +6,11 @@ import TextField from '@components/molecules/TextField';
 import ClientAndAddressFields from '@components/organisms/ClientAndAddressFields';
 import CrewFields from '@components/organisms/CrewFields';
 import FixedClientFields from '@components/organisms/FixedClientFields';
+import PriceFields from './PriceFields';
 
-export default function WorkOrderFields({ isClientFixed = false, repeatFields }) {
+/** `estimate` is the one that the work order will be billed from, if any. */
+export default function WorkOrderFields({ estimate, isClientFixed = false, repeatFields }) {
   const { t } = useTranslation('workOrders');
-  const { values } = useFormikContext();
   return (
     <>
       <SectionCard title={t('job')}>
@@ -26,8 +26,7 @@ export default function WorkOrderFields({ isClientFixed = false, repeatFields })
         <TextField multiline name="notes" label={t('notesForCrew')} />
       </SectionCard>
       <SectionCard title={t('financialDocs:billing.title')}>
-        <TextField name="price" kind="decimal" label={t('price')} hint={t('priceHint')} />
-        {values.price !== '' && <SwitchField name="taxable" label={t('financialDocs:fields.taxable')} />}
+        <PriceFields estimate={estimate} />
         <SwitchField name="billable" label={t('billable.label')} />
       </SectionCard>
     </>

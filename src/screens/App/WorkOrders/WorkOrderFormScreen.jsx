@@ -1,4 +1,5 @@
 import { isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import FormScreen from '@components/organisms/FormScreen';
 import RepeatFields from '@components/organisms/RepeatFields';
@@ -7,10 +8,11 @@ import { useConflictConfirmation } from '@hooks/useConflictConfirmation';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { useCompany } from '@hooks/useMembership';
 import { addEstimateWorkOrder } from '@repositories/financialDocMutations';
-import { getWorkOrderValuesFromEstimate } from '@repositories/financialDocs';
+import { findConvertibleEstimate, getWorkOrderValuesFromEstimate } from '@repositories/financialDocs';
 import { getWorkOrderValuesFromRequest } from '@repositories/requests';
 import { createWorkOrder, updateWorkOrder } from '@repositories/workOrders';
 import { createSeries } from '@repositories/workOrderSeries';
+import { AppError } from '@utils/errors';
 import { showSuccessToast } from '@utils/toasts';
 import LaterVisitBillingField from './LaterVisitBillingField';
 import WorkOrderFields from './WorkOrderFields';
@@ -20,6 +22,7 @@ import {
   createWorkOrderSchema,
   hasScheduleFields,
   listProposedWorkOrders,
+  needsLaterVisitBilling,
 } from './workOrderForm';
 
 const omitRepeatFields = ({ repeat, repeatUntil, laterVisitBilling, ...workOrderFields }) => workOrderFields;
@@ -30,16 +33,28 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   const { timeZone } = useCompany();
   const workOrder = useInitialRecord('workOrders', route.params?.workOrderId);
   const client = useInitialRecord('clients', route.params?.clientId);
-  const estimate = useInitialRecord('financialDocs', route.params?.estimateId);
+  const routeEstimate = useInitialRecord('financialDocs', route.params?.estimateId);
+  const [estimate] = useState(() => routeEstimate ?? findConvertibleEstimate(workspace.view, workOrder?.id));
   const request = useInitialRecord('requests', route.params?.requestId ?? estimate?.requestId);
   const confirmConflicts = useConflictConfirmation();
   const newValues = {
     ...getNewWorkOrderValues({ client, date: route.params?.date, repeat: route.params?.repeat, timeZone }),
     ...(request && getWorkOrderValuesFromRequest(request)),
-    ...(estimate && { ...getWorkOrderValuesFromEstimate(estimate, request), laterVisitBilling: '' }),
+    ...(estimate && getWorkOrderValuesFromEstimate(estimate, request)),
   };
 
+  // The server would refuse the link too, but only after it has created the work order.
+  function assertEstimateUnchanged() {
+    if (workspace.view.getRecord('financialDocs', estimate.id)?.revisionId === estimate.revisionId) return;
+    throw new AppError('estimate_changed', `estimateId ${estimate.id} no longer has revisionId ${estimate.revisionId}`);
+  }
+
   async function saveWorkOrder(values, changedValues) {
+    const laterVisitBilling = needsLaterVisitBilling(estimate, values) ? values.laterVisitBilling : null;
+    const isPerVisit = laterVisitBilling === 'perVisit';
+    const changesEstimate = Boolean(routeEstimate) || isPerVisit;
+    if (changesEstimate) assertEstimateUnchanged();
+
     const needsConflictCheck = !workOrder || (isWorkOrderOpen(workOrder) && hasScheduleFields(changedValues));
     if (needsConflictCheck && !(await confirmConflicts(listProposedWorkOrders(values, timeZone, workOrder?.id))))
       return;
@@ -47,9 +62,9 @@ export default function WorkOrderFormScreen({ navigation, route }) {
     const { title, repeat, repeatUntil } = values;
     const workOrderId = workOrder?.id ?? (await createWorkOrder(workspace, omitRepeatFields(values)));
     if (workOrder) await updateWorkOrder(workspace, workOrder, omitRepeatFields(changedValues));
-    if (estimate) await addEstimateWorkOrder(workspace, estimate, workOrderId);
+    if (changesEstimate) await addEstimateWorkOrder(workspace, estimate, { workOrderId, isPerVisit });
     if (repeat !== 'none') {
-      const billable = values.billable && values.laterVisitBilling !== 'included';
+      const billable = values.billable && laterVisitBilling !== 'included';
       await createSeries(workspace, { id: workOrderId, title }, { repeat, repeatUntil, billable, timeZone });
     }
 
@@ -68,11 +83,15 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   return (
     <FormScreen
       title={workOrder ? t('edit') : t('new')}
-      initialValues={workOrder ? getEditableValues(workOrder) : newValues}
-      schema={createWorkOrderSchema(timeZone, { hasEstimate: Boolean(estimate) })}
+      initialValues={{ ...(workOrder ? getEditableValues(workOrder) : newValues), laterVisitBilling: '' }}
+      schema={createWorkOrderSchema(timeZone, estimate)}
       onSubmit={saveWorkOrder}
     >
-      <WorkOrderFields isClientFixed={Boolean(estimate)} repeatFields={!workOrder?.seriesId && repeatFields} />
+      <WorkOrderFields
+        estimate={estimate}
+        isClientFixed={Boolean(routeEstimate)}
+        repeatFields={!workOrder?.seriesId && repeatFields}
+      />
     </FormScreen>
   );
 }

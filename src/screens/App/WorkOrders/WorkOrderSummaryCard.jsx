@@ -39,7 +39,7 @@ export default function WorkOrderSummaryCard({ workOrder }) {
       <AddressRow address={workOrder.address} />
       <DetailRow icon="calendar-outline" label={t('when')} value={formatSchedule(workOrder.start, workOrder.end)} />
       {series && <SeriesRow series={series} onPress={() => navigation.navigate('Series', { seriesId: series.id })} />}
-      <AgreedPriceRow price={workOrder.price} />
+      <AgreedPriceRow record={workOrder} />
       <DetailRow icon="note-text-outline" label={t('clientNotes')} value={client?.notes} />
       {workOrder.isPending && <PendingLabel />}
     </SectionCard>

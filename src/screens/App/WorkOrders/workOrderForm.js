@@ -17,7 +17,12 @@ import {
 const DEFAULT_DURATION_HOURS = 2;
 const SCHEDULE_FIELDS = ['start', 'end', 'leadId', 'helperIds', 'repeat', 'repeatUntil'];
 
-export function createWorkOrderSchema(timeZone, { hasEstimate = false } = {}) {
+/** Tells whether the form must ask how `estimate` (optional) prices the later visits. */
+export function needsLaterVisitBilling(estimate, { repeat, clientId }) {
+  return Boolean(estimate) && !estimate.isPerVisit && estimate.clientId === clientId && repeat !== 'none';
+}
+
+export function createWorkOrderSchema(timeZone, estimate) {
   return object({
     title: createRequiredTextSchema(),
     clientId: createChoiceSchema(),
@@ -29,15 +34,12 @@ export function createWorkOrderSchema(timeZone, { hasEstimate = false } = {}) {
       test: (end, { parent }) => parent.repeat === 'none' || !isVisitTooLong(parent, timeZone),
     }),
     repeatUntil: createRepeatUntilSchema(timeZone),
-    laterVisitBilling: string().when('repeat', {
-      is: (repeat) => hasEstimate && repeat !== 'none',
+    laterVisitBilling: string().when(['repeat', 'clientId'], {
+      is: (repeat, clientId) => needsLaterVisitBilling(estimate, { repeat, clientId }),
       then: createChoiceSchema,
     }),
     leadId: createChoiceSchema(),
-    price: createMoneySchema().when(['repeat', 'laterVisitBilling'], {
-      is: (repeat, laterVisitBilling) => repeat !== 'none' && laterVisitBilling === 'perVisit',
-      then: (schema) => schema.required(deferTranslation('validation.required')),
-    }),
+    price: createMoneySchema(),
     notes: createTextSchema(MAX_TEXT_LENGTH),
   });
 }
