@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
-import { createClient, createOwner } from '../../server/test/fixtures';
+import { createClient } from '../../server/test/fixtures';
+import { launchAsSoleOwner } from '../support/crew';
 import { expectText, openDrawerScreen, tapButton } from '../support/interactions';
-import { createPhone, launchSignedIn } from '../support/testPhone';
+import { createPhone } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
 
 test('the splash screen stays until the first screen is ready', async () => {
@@ -15,17 +16,26 @@ test('the splash screen stays until the first screen is ready', async () => {
   await waitFor(() => expect(services.hideSplashScreen).toHaveBeenCalled());
 });
 
-test('an action sheet dismisses the keyboard and hides the screen from screen readers', async () => {
-  const server = await startTestServer();
-  const owner = await createOwner(server);
-  await createClient(owner);
-  await launchSignedIn(server, owner);
-  await openDrawerScreen('Clients');
-  await tapButton('Harbor Dental');
-  const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+describe('an action sheet', () => {
+  beforeEach(async () => {
+    await launchAsSoleOwner({ seedCompany: ({ owner }) => createClient(owner) });
+    await openDrawerScreen('Clients');
+    await tapButton('Harbor Dental');
+  });
 
-  await tapButton('More actions');
+  test('dismisses the keyboard', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
-  expect(dismissKeyboard).toHaveBeenCalled();
-  expect(screen.queryByRole('button', { name: 'Edit client' })).toBeNull();
+    await tapButton('More actions');
+
+    expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('hides the screen from screen readers', async () => {
+    await screen.findByRole('button', { name: 'Edit client' });
+
+    await tapButton('More actions');
+
+    expect(screen.queryByRole('button', { name: 'Edit client' })).toBeNull();
+  });
 });

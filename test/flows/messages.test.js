@@ -1,6 +1,9 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { setStorageQuota } from '../../server/test/planFixtures';
 import { launchAsCrewMember } from '../support/crew';
 import {
+  expectDrawerBadge,
+  expectLabel,
   expectNoText,
   expectServerItems,
   expectText,
@@ -19,7 +22,6 @@ const launchAsHelper = (seedCompany) => launchAsCrewMember('helper', { seedCompa
 
 const postMessage = (session, text, fields) => session.post('/messages', { threadId: 'company', text, ...fields });
 const openThreadList = () => openDrawerScreen(/^Messages/);
-const waitForLabel = (label) => waitForScreen(() => screen.getByLabelText(label));
 
 async function openCompanyThread() {
   await openThreadList();
@@ -31,21 +33,35 @@ async function sendText(text) {
   await tapButton('Send');
 }
 
-test("a work order's chat sends and receives live", async () => {
-  const { lead, workOrder } = await launchAsHelper();
-  await openThreadList();
-  await tapButton('New message');
-  await tapControl('radio', /Irrigation repair/, 'option-picker');
+describe("a work order's thread", () => {
+  async function openWorkOrderThread() {
+    const setup = await launchAsHelper();
+    await openThreadList();
+    await tapButton('New message');
+    await tapControl('radio', /Irrigation repair/, 'option-picker');
+    return setup;
+  }
 
-  await sendText('Zone 3 is leaking');
-  await expectServerItems(lead, `/messages?threadId=${workOrder.id}`, [{ text: 'Zone 3 is leaking' }]);
-  await postMessage(lead, 'Bringing a valve', { threadId: workOrder.id });
+  test('Send moves the typed text from the input to the server', async () => {
+    const { lead, workOrder } = await openWorkOrderThread();
 
-  await expectText('Bringing a valve');
-  expect(screen.getByLabelText('Message')).toHaveDisplayValue('');
+    await sendText('Zone 3 is leaking');
+
+    await expectServerItems(lead, `/messages?threadId=${workOrder.id}`, [{ text: 'Zone 3 is leaking' }]);
+    await waitForScreen(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
+  });
+
+  test("a crewmate's message appears while it is open", async () => {
+    const { lead, workOrder } = await openWorkOrderThread();
+    await expectLabel('Message');
+
+    await postMessage(lead, 'Bringing a valve', { threadId: workOrder.id });
+
+    await expectText('Bringing a valve');
+  });
 });
 
-test('a message written offline survives a restart, and keeps its time', async () => {
+test('a message written offline is sent after a restart with its original time', async () => {
   const { server, owner, phone } = await launchAsHelper();
   await openCompanyThread();
   await server.setCurrentTime('09:00');
@@ -73,7 +89,7 @@ test('a message written at 09:00 and delivered at 11:00 is unread, once, on a ph
 
   await phone.network.setMode('online');
 
-  await waitForLabel('1 unread message');
+  await expectLabel('1 unread message');
   await tapButton(/Whole company/);
   await expectText(/^Written 9:00\sAM, arrived 11:00\sAM$/);
   expect(screen.getAllByText('Trailer tire is low')).toHaveLength(1);
@@ -87,16 +103,14 @@ test("the drawer badge counts other people's unread messages in every thread", a
   await postMessage(owner, 'Side gate is open', { threadId: workOrder.id });
   await tapButton('Open menu');
 
-  await waitForScreen(() =>
-    expect(within(screen.getByRole('link', { name: /^Messages/ })).getByText('2')).toBeTruthy(),
-  );
+  await expectDrawerBadge(/^Messages/, 2);
 });
 
 test('a thread read on one phone is read after signing in on another', async () => {
   const { server, owner, helper, workOrder } = await launchAsHelper();
   await postMessage(owner, 'Side gate is open', { threadId: workOrder.id });
   await tapButton(/Irrigation repair/);
-  await waitForLabel('1 unread message');
+  await expectLabel('1 unread message');
   await tapTab('Chat');
   await waitForScreen(async () => expect((await helper.get('/sync')).records.readMarkers).toHaveLength(1));
 
@@ -162,14 +176,14 @@ test('deactivation closes an open thread', async () => {
   await expectText('Your access has ended');
 });
 
-test('photos sent offline show at once, and upload when the signal returns', async () => {
+test('photos sent offline show at once, and upload on reconnect', async () => {
   const { owner, phone } = await launchAsHelper();
   await openCompanyThread();
   await phone.network.setMode('offline');
   await tapButton('Add photos');
   await tapControl('menuitem', 'Choose from library');
   await tapButton('Send');
-  await waitForLabel('Photo 2 of 2 · Waiting to send');
+  await expectLabel('Photo 2 of 2 · Waiting to send');
 
   await phone.network.setMode('online');
 
@@ -180,13 +194,13 @@ test('photos sent offline show at once, and upload when the signal returns', asy
 
 test("photos whose upload is refused stay in the sender's message", async () => {
   const { server, owner } = await launchAsHelper();
-  await server.queryRows('update companies set storage_quota_bytes = 10 where id = $1', [owner.company.id]);
+  await setStorageQuota(server.queryRows, owner, 10);
   await openCompanyThread();
   await tapButton('Add photos');
   await tapControl('menuitem', 'Choose from library');
 
   await tapButton('Send');
 
-  await waitForLabel('Photo 2 of 2 · Not sent');
+  await expectLabel('Photo 2 of 2 · Not sent');
   await expectNoText(/haven't arrived/);
 });

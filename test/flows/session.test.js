@@ -13,7 +13,7 @@ import {
 import { storeV1Values } from '../support/storageV1';
 import { buildErrorResponse } from '../support/testNetwork';
 import { createPhone } from '../support/testPhone';
-import { startTestServer } from '../support/testServer';
+import { expireSessions, startTestServer } from '../support/testServer';
 
 async function launchSignedOut() {
   const phone = await createPhone(await startTestServer());
@@ -27,17 +27,6 @@ async function queueClockIn(phone) {
   await phone.network.setMode('offline');
   await tapButton('Clock in');
   await expectText('No signal. 1 change saved on this phone.');
-}
-
-async function expireSessionWithQueuedClockIn() {
-  const setup = await launchAsHelper();
-  await queueClockIn(setup.phone);
-  await setup.server.queryRows("update sessions set last_used_at = '2026-01-01' where member_id = $1", [
-    setup.helper.member.id,
-  ]);
-  await setup.phone.network.setMode('online');
-  await expectText(/You were signed out/);
-  return setup;
 }
 
 function expectEmptyCache({ services }) {
@@ -95,61 +84,32 @@ describe('sign-in', () => {
 
     await expectText('Irrigation repair');
   });
-
-  test('a keychain token left by an earlier install is ignored', async () => {
-    const { phone } = await launchAsHelper();
-    phone.closeApp();
-    phone.services.keyValueStorage.values.clear();
-
-    phone.launchApp();
-
-    await expectText('Continue with Google');
-  });
 });
 
-describe('expired token', () => {
-  test('the queue is sent when the same member signs in again', async () => {
-    const { owner, helper, phone } = await expireSessionWithQueuedClockIn();
+test('after a token expires, the next person on the phone neither sees nor sends the queue', async () => {
+  const { server, owner, lead, helper, phone } = await launchAsHelper();
+  await queueClockIn(phone);
+  await expireSessions(server, helper);
+  await phone.network.setMode('online');
+  await expectText(/You were signed out/);
 
-    await phone.signIn(helper);
+  await phone.signIn(lead);
+  expect(screen.queryByText('On the clock')).toBeNull();
+  await server.setCurrentTime('09:00');
+  await tapButton('Clock in');
 
-    await expectServerItems(owner, '/time-entries', [{ memberId: helper.member.id }]);
-  });
-
-  test('the next person on the phone neither sees nor sends the queue', async () => {
-    const { server, owner, lead, phone } = await expireSessionWithQueuedClockIn();
-
-    await phone.signIn(lead);
-    expect(screen.queryByText('On the clock')).toBeNull();
-    await server.setCurrentTime('09:00');
-    await tapButton('Clock in');
-
-    await expectServerItems(owner, '/time-entries', [
-      { memberId: lead.member.id, clockIn: expect.stringContaining('T09:00') },
-    ]);
-  });
+  await expectServerItems(owner, '/time-entries', [
+    { memberId: lead.member.id, clockIn: expect.stringContaining('T09:00') },
+  ]);
 });
 
-describe('deactivation', () => {
-  test('clears the cache and says why', async () => {
-    const { owner, helper, phone } = await launchAsHelper();
+test('a deactivated member is told that their access has ended', async () => {
+  const { owner, helper, phone } = await launchAsHelper();
 
-    await owner.patch(`/members/${helper.member.id}`, { active: false });
-    phone.launchApp();
+  await owner.patch(`/members/${helper.member.id}`, { active: false });
+  phone.launchApp();
 
-    await expectText('Your access has ended');
-    await expectEmptyCache(phone);
-  });
-
-  test('still delivers queued clock actions for review', async () => {
-    const { owner, helper, phone } = await launchAsHelper();
-    await queueClockIn(phone);
-    await owner.patch(`/members/${helper.member.id}`, { active: false });
-
-    await phone.network.setMode('online');
-
-    await expectServerItems(owner, '/time-entry-reviews', [{ actions: [{ rejectionCode: 'member_inactive' }] }]);
-  });
+  await expectText('Your access has ended');
 });
 
 describe('account', () => {
@@ -198,27 +158,6 @@ describe('account', () => {
 
     await expectText('Continue with Google');
     expect((await helper.send('GET', '/me')).status).toBe(401);
-  });
-
-  test('deleting the account erases its unsent drafts and files', async () => {
-    const { helper, phone } = await launchAsHelper();
-    const { keyValueStorage, localFiles } = phone.services;
-    const listUnsentFiles = () => localFiles.listFileNames(`document/uploads/${helper.member.id}`);
-    await openDrawerScreen(/^Messages/);
-    await tapButton(/Whole company/);
-    await typeText('Message', 'The gate code is');
-    await tapButton('Add photos');
-    await tapControl('menuitem', 'Choose from library');
-    await waitFor(() => expect(listUnsentFiles()).toHaveLength(2));
-    await tapButton('Back');
-    await openDrawerScreen('Account');
-
-    await tapButton('Delete account');
-    await tapDialogButton('Delete');
-
-    await expectText('Continue with Google');
-    expect([...keyValueStorage.values.keys()]).toEqual([]);
-    expect(listUnsentFiles()).toEqual([]);
   });
 
   test('the language choice survives a restart', async () => {

@@ -30,6 +30,10 @@ export async function tapControl(role, name, testId) {
 export const tapButton = (name) => tapControl('button', name);
 export const tapDialogButton = (name) => tapControl('button', name, 'dialog-wrapper');
 
+export async function tapButtons(names) {
+  for (const name of names) await tapButton(name);
+}
+
 /** Finds a top or bottom tab by label, because its role differs between iOS and Android. */
 export async function tapTab(label) {
   fireEvent.press(await waitForScreen(() => screen.getByLabelText(label)));
@@ -76,6 +80,17 @@ export async function pickDateTime(fieldLabel, dateTime, role = 'button') {
 
 export async function expectText(text) {
   expect(await waitForScreen(() => screen.getAllByText(text))).not.toHaveLength(0);
+}
+
+export async function expectLabel(label) {
+  expect(await waitForScreen(() => screen.getByLabelText(label))).toBeTruthy();
+}
+
+/** Waits until the open drawer's link `name` has a badge with `expectedCount`. */
+export function expectDrawerBadge(name, expectedCount) {
+  return waitForScreen(() =>
+    expect(within(screen.getByRole('link', { name })).getByText(String(expectedCount))).toBeTruthy(),
+  );
 }
 
 export function expectNoText(text) {

@@ -57,3 +57,8 @@ export async function startTestServer(dependencyOverrides = {}) {
     queryRows: (text, values) => host.post('/queries', { text, values }),
   };
 }
+
+/** Expires every session token of the API session's `member`. */
+export function expireSessions({ queryRows }, { member }) {
+  return queryRows("update sessions set last_used_at = 'epoch' where member_id = $1", [member.id]);
+}

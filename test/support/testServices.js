@@ -4,6 +4,7 @@ import { WebSocket } from 'ws';
 import { unavailableBilling } from '@services/billing/unavailableBilling';
 import NativeDateTimePicker from '@services/device/NativeDateTimePicker';
 import { SITE_LOCATION } from '../../server/test/fixtures';
+import { addCleanup } from './cleanup';
 import { createMemoryFiles } from './memoryFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { createTestPhotoPicker } from './testPhotoPicker';
@@ -65,4 +66,9 @@ export function createTestServices(network) {
     subscribeToLinks: jest.fn(),
     tokenStorage: createMemoryTokenStorage(),
   };
+}
+
+/** Leaves the location prompt unanswered until the test ends. Answering it then clears captureLocation's timeout. */
+export function keepPermissionPromptOpen({ location }) {
+  location.requestPermission.mockReturnValue(new Promise((resolve) => addCleanup(resolve)));
 }

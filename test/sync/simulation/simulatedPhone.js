@@ -1,5 +1,6 @@
 import { addCleanup } from '../../support/cleanup';
 import { startTestNetwork } from '../../support/testNetwork';
+import { expireSessions } from '../../support/testServer';
 import { createTestServices } from '../../support/testServices';
 import { createAppProcess } from './appProcess';
 
@@ -53,15 +54,12 @@ export async function createSimulatedPhone(server, session, { random, faults }) 
     openWorkspace,
     killApp: () => appProcess.kill(),
     waitForSuccess: (promise) => appProcess.waitForSuccess(promise),
+    expireToken: () => expireSessions(server, session),
     isOffline: () => isOffline,
 
     setOffline(value) {
       isOffline = value;
       return network.setMode(isOffline ? 'offline' : pickNetworkMode);
-    },
-
-    expireToken() {
-      return server.queryRows("update sessions set last_used_at = 'epoch' where member_id = $1", [session.member.id]);
     },
   };
 }
