@@ -1,4 +1,3 @@
-import './src/i18n/polyfills';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { unavailableBilling } from '@services/billing/unavailableBilling';

@@ -1,4 +1,3 @@
-import '../src/i18n/polyfills';
 import { createDeviceServices } from '@services/device/deviceServices';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';

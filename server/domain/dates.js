@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz';
 import { addDays } from 'date-fns/addDays';
 import { addMinutes } from 'date-fns/addMinutes';
 import { addMonths } from 'date-fns/addMonths';
@@ -9,7 +8,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { setDate } from 'date-fns/setDate';
 import { startOfWeek } from 'date-fns/startOfWeek';
 import { MAX_YEAR, MIN_YEAR } from './limits.js';
-import { getOffsetMinutes } from './timeZoneOffsets.js';
+import { getOffsetMinutes } from './timeZones.js';
 
 // A "date" is a YYYY-MM-DD string with no time zone. An "instant" is an ISO 8601 UTC string or a Date.
 const DATE_PATTERN = 'yyyy-MM-dd';
@@ -26,11 +25,6 @@ export function hasSupportedYear(isoText) {
   return year >= MIN_YEAR && year <= MAX_YEAR;
 }
 
-export function convertToZonedTime(instant, timeZone) {
-  return new TZDate(new Date(instant), timeZone);
-}
-
-// Not a TZDate, which makes several uncached offset lookups.
 function getWallClockIsoString(instant, timeZone) {
   const date = new Date(instant);
   return addMinutes(date, getOffsetMinutes(timeZone, date)).toISOString();

@@ -1,4 +1,5 @@
 import { addDaysToDate, getDateInZone, getTimeInZone } from '@truckside/domain/dates';
+import { createNumberFormatters } from '@truckside/domain/numberFormats';
 import { formatPhoneNumber } from '@truckside/domain/phoneNumbers';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
@@ -15,25 +16,8 @@ const NO_BREAK_SPACE = '\u00A0';
 export function createFormatter({ language, country, timeZone, currency, uses24HourClock }) {
   const t = i18n.getFixedT(language);
   const locale = DATE_LOCALES[language];
-  const numberLocale = `${language}-${country}`;
   const timePattern = uses24HourClock ? 'HH:mm' : `h:mm${NO_BREAK_SPACE}a`;
-  const moneyOptions = {
-    style: 'currency',
-    currency,
-    // The polyfill has no data for regions such as en-CA, where the default symbol would be "CA$".
-    currencyDisplay: 'narrowSymbol',
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 2,
-  };
-  const moneyFormat = new Intl.NumberFormat(numberLocale, moneyOptions);
-  const roundedMoneyFormat = new Intl.NumberFormat(numberLocale, {
-    ...moneyOptions,
-    minimumFractionDigits: 0,
-    maximumFractionDigits: 0,
-  });
-  const rateFormat = new Intl.NumberFormat(numberLocale, { ...moneyOptions, maximumFractionDigits: 4 });
-  const decimalFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 6 });
-  const fileSizeFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 1 });
+  const numberFormatters = createNumberFormatters({ language, country, currency });
 
   const getDate = (instant) => getDateInZone(instant, timeZone);
   /** Formats a wall-clock time given as HH:mm. */
@@ -96,10 +80,11 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
   function formatFileSize(sizeBytes) {
     if (sizeBytes < 1e6) return `${Math.ceil(sizeBytes / 1e3)} KB`;
     const [unitBytes, unit] = sizeBytes < 1e9 ? [1e6, 'MB'] : [1e9, 'GB'];
-    return `${fileSizeFormat.format(sizeBytes / unitBytes)} ${unit}`;
+    return `${numberFormatters.formatDecimal((sizeBytes / unitBytes).toFixed(1))} ${unit}`;
   }
 
   return {
+    ...numberFormatters,
     formatDate,
     formatDateAs,
     formatDateRange,
@@ -115,10 +100,6 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     formatSchedule: (start, end) => joinDetails(formatDate(getDate(start)), formatTimeRange(start, end)),
     formatWallTime,
     formatHour: (hour) => format(new Date(2000, 0, 1, hour), uses24HourClock ? 'HH:mm' : 'h a', { locale }),
-    formatDecimal: (decimal) => decimalFormat.format(Number(decimal)),
-    formatMoney: (amount) => moneyFormat.format(Number(amount)),
-    formatRoundedMoney: (amount) => roundedMoneyFormat.format(Number(amount)),
-    formatRate: (rate) => rateFormat.format(Number(rate)),
     formatPhone: (e164Number) => (e164Number ? formatPhoneNumber(e164Number, country) : ''),
   };
 }

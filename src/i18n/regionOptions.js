@@ -1,6 +1,7 @@
-import { convertToZonedTime } from '@truckside/domain/dates';
-import { getCountry } from 'countries-and-timezones';
+import { getTimeInZone } from '@truckside/domain/dates';
+import { listTimeZones } from '@truckside/domain/timeZones';
 import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
 import englishCountries from 'i18n-iso-countries/langs/en.json';
 import spanishCountries from 'i18n-iso-countries/langs/es.json';
 import { isSupportedCountry } from 'libphonenumber-js';
@@ -23,7 +24,8 @@ export function getCountryOptions(language) {
 function buildTimeZoneOption(timeZone, language) {
   const t = i18n.getFixedT(language, 'team');
   const commonName = t('timeZones', { returnObjects: true })[timeZone];
-  const time = format(convertToZonedTime(new Date(), timeZone), 'p', { locale: DATE_LOCALES[language] });
+  const wallClockTime = parseISO(`2000-01-01T${getTimeInZone(new Date(), timeZone)}`);
+  const time = format(wallClockTime, 'p', { locale: DATE_LOCALES[language] });
   const locationName = timeZone.split('/').slice(1).reverse().join(', ').replaceAll('_', ' ');
   return {
     value: timeZone,
@@ -35,7 +37,7 @@ function buildTimeZoneOption(timeZone, language) {
 
 /** Lists the time zones of `country`, and `selectedTimeZone` even if it lies elsewhere. Common ones come first. */
 export function getTimeZoneOptions(country, selectedTimeZone, language) {
-  const timeZones = new Set([selectedTimeZone, ...(getCountry(country)?.timezones ?? [])]);
+  const timeZones = new Set([selectedTimeZone, ...listTimeZones(country)]);
   const options = sortOptions([...timeZones].map((timeZone) => buildTimeZoneOption(timeZone, language)));
   return [...options.filter((option) => option.isCommon), ...options.filter((option) => !option.isCommon)];
 }

@@ -1,6 +1,7 @@
 import { z } from '@hono/zod-openapi';
 import { MAX_TRADE_COUNT } from '@truckside/domain/limits';
 import { PLAN_TIERS } from '@truckside/domain/plans';
+import { isTimeZone } from '@truckside/domain/timeZones';
 import { isSupportedCountry } from 'libphonenumber-js';
 import {
   addressSchema,
@@ -12,15 +13,6 @@ import {
   phoneInputSchema,
   shortTextSchema,
 } from '../../http/schemas.js';
-
-function isTimeZone(timeZone) {
-  try {
-    new Intl.DateTimeFormat('en-US', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
 
 const profileSchema = z.object({
   name: nameSchema,
