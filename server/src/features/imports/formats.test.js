@@ -75,6 +75,7 @@ const VARIANT_WRITERS = {
   commas: (rows) => Papa.unparse(rows),
   semicolons: (rows) => Papa.unparse(rows, { delimiter: ';' }),
   'tabs in UTF-16': (rows) => iconv.encode(Papa.unparse(rows, { delimiter: '\t' }), 'utf-16'),
+  'big-endian UTF-16': (rows) => iconv.encode(Papa.unparse(rows), 'utf-16be', { addBOM: true }),
   'a UTF-8 byte order mark': (rows) => `\ufeff${Papa.unparse(rows)}`,
   'Windows-1252': (rows) => iconv.encode(Papa.unparse(rows), 'windows-1252'),
   'CR line endings': (rows) => Papa.unparse(rows, { newline: '\r' }),
