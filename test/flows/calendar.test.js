@@ -3,6 +3,7 @@ import { createCalendarEvent } from '../../server/test/calendarFixtures';
 import { createWorkOrder } from '../../server/test/fixtures';
 import { launchAsCrewMember } from '../support/crew';
 import {
+  expectLabel,
   expectNoText,
   expectServerItems,
   expectText,
@@ -14,7 +15,6 @@ import {
   tapDialogButton,
   tapMenuItem,
   typeText,
-  waitForScreen,
 } from '../support/interactions';
 
 /** The company is in New York, and has the work order "Irrigation repair" on Monday 2027-03-01. */
@@ -25,11 +25,7 @@ async function openCalendar(memberKey, seedCompany) {
 }
 
 const addWeeklyMeeting = ({ owner }) => createCalendarEvent(owner, { repeat: 'weekly' });
-const addOwnersJob = ({ owner }) => createWorkOrder(owner, { title: 'Mowing' });
-
-function expectDayLabel(label) {
-  return waitForScreen(() => expect(screen.getByLabelText(label)).toBeTruthy());
-}
+const addOwnerWorkOrder = ({ owner }) => createWorkOrder(owner, { title: 'Mowing' });
 
 describe('repeating events', () => {
   test('acceptance 9: a biweekly event from Monday the 1st shows on the 15th and the 29th, not the 8th', async () => {
@@ -62,8 +58,8 @@ describe('repeating events', () => {
     await pickDateTime('Start date', '2027-03-09T12:00');
     await tapButton('Save');
 
-    await expectDayLabel('Monday, March 8, 0 items');
-    await expectDayLabel('Tuesday, March 9, 1 item');
+    await expectLabel('Monday, March 8, 0 items');
+    await expectLabel('Tuesday, March 9, 1 item');
     await phone.network.setMode('online');
     await expectServerItems(owner, '/calendar-events?endsAfter=2027-03-02T00:00:00Z', [
       { excludedDates: ['2027-03-08'] },
@@ -80,8 +76,8 @@ describe('repeating events', () => {
     await tapControl('menuitem', 'Delete this and later events');
     await tapDialogButton('Delete');
 
-    await expectDayLabel('Monday, March 22, 0 items');
-    await expectDayLabel('Monday, March 8, 1 item');
+    await expectLabel('Monday, March 22, 0 items');
+    await expectLabel('Monday, March 8, 1 item');
     await expectServerItems(owner, '/calendar-events?endsAfter=2027-03-02T00:00:00Z', [{ repeatUntil: '2027-03-14' }]);
   });
 
@@ -96,7 +92,7 @@ describe('repeating events', () => {
 
     await tapButton('Monday, March 15, 1 item');
     await expectText('All day');
-    await expectDayLabel('Tuesday, March 16, 0 items');
+    await expectLabel('Tuesday, March 16, 0 items');
   });
 });
 
@@ -112,8 +108,8 @@ describe('an employee', () => {
     expect(screen.getAllByRole('button')).toEqual([screen.getByLabelText('Back')]);
   });
 
-  test("opens another crew's job from the week, and sees its crew but not its client", async () => {
-    await openCalendar('helper', addOwnersJob);
+  test("another crew's work order shows its crew but not its client", async () => {
+    await openCalendar('helper', addOwnerWorkOrder);
     await tapControl('radio', 'Week');
 
     await tapButton('Mowing');
@@ -144,7 +140,7 @@ describe('work orders', () => {
     await expectText('Work order saved');
     await tapButton('Back');
 
-    await expectDayLabel('Friday, March 5, 1 item');
+    await expectLabel('Friday, March 5, 1 item');
   });
 
   test('one moved offline shows on its new day only', async () => {
@@ -156,8 +152,8 @@ describe('work orders', () => {
     await expectText('Work order saved');
     await tapButton('Back');
 
-    await expectDayLabel('Thursday, March 4, 1 item');
-    await expectDayLabel('Monday, March 1, 0 items');
+    await expectLabel('Thursday, March 4, 1 item');
+    await expectLabel('Monday, March 1, 0 items');
   });
 
   test('one deleted offline leaves the calendar', async () => {
@@ -166,11 +162,11 @@ describe('work orders', () => {
     await tapMenuItem('Delete work order');
     await tapDialogButton('Delete');
 
-    await expectDayLabel('Monday, March 1, 0 items');
+    await expectLabel('Monday, March 1, 0 items');
   });
 
   test("the member filter keeps that member's jobs and the whole team's events", async () => {
-    await openCalendar('owner', (crew) => Promise.all([addOwnersJob(crew), addWeeklyMeeting(crew)]));
+    await openCalendar('owner', (crew) => Promise.all([addOwnerWorkOrder(crew), addWeeklyMeeting(crew)]));
     await tapControl('radio', 'Day');
 
     await selectOption('Filter by person', 'Dana Cole');

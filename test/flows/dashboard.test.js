@@ -83,7 +83,7 @@ test('the invoice tile opens the unpaid invoices, without an earlier search', as
   await expectText('$79.99');
 });
 
-test("the hours tile opens this week's timesheet, with no signal", async () => {
+test("the hours tile opens this week's timesheet offline", async () => {
   await server.setCurrentTime('18:00');
   const { owner, lead, helper } = await createCrew(server);
   await addShopTime(owner, lead.member.id, '2027-03-01', 8);
@@ -98,7 +98,7 @@ test("the hours tile opens this week's timesheet, with no signal", async () => {
   await expectText('Total 12 h 30 min');
 });
 
-test('each alert opens the records behind it', async () => {
+test('each alert opens the records that it counts', async () => {
   const { owner, lead, helper, workOrder } = await createCrew(server);
   await createClockActionSender(lead, workOrder.id)('clock_in', '07:40');
   const doneWorkOrder = await createWorkOrder(owner, { title: 'Hedges' });
@@ -126,7 +126,7 @@ test('each alert opens the records behind it', async () => {
   }
 });
 
-test('an uninvoiced job outside the working set has its own alert, and can be billed from it', async () => {
+test('an uninvoiced job outside the working set opens from its own alert', async () => {
   const owner = await createOwner(server);
   await createDoneWorkOrder(owner, { title: 'Hedges' });
   await server.setCurrentTime('2027-05-15T08:00:00Z');
@@ -140,7 +140,14 @@ test('an uninvoiced job outside the working set has its own alert, and can be bi
   await expectText('Not invoiced yet');
 });
 
-test('a new company sees its first steps in place of the tiles', async () => {
+test('a new company sees its first steps instead of the tiles', async () => {
+  await launchSignedIn(server, await createOwner(server));
+
+  await expectText('Add your first client');
+  await expectNoText('Unpaid invoices');
+});
+
+test('a completed first step is marked done', async () => {
   await launchSignedIn(server, await createOwner(server));
 
   await tapButton('Add your first client');
@@ -150,7 +157,6 @@ test('a new company sees its first steps in place of the tiles', async () => {
   await tapButton('Back');
 
   await expectText('Done');
-  await expectNoText('Unpaid invoices');
 });
 
 test('first steps stay beside the tiles until they are hidden', async () => {
@@ -196,22 +202,29 @@ test('"Won\'t bill" removes a work order from the uninvoiced list', async () => 
   await expectText('Recent jobs are all invoiced');
 });
 
-test('accepted estimates with no work order, and draft invoices, need attention', async () => {
+test('a draft invoice has an alert', async () => {
   const owner = await createOwner(server);
   await createInvoice(owner);
+
+  await launchSignedIn(server, owner);
+
+  await expectText('1 draft');
+});
+
+test('an accepted estimate with no work order has an alert', async () => {
+  const owner = await createOwner(server);
   await createSentEstimate(owner);
   const { id, revisionId } = await createSentEstimate(owner);
   await owner.post(`/financial-docs/${id}/accept?expectedRevisionId=${revisionId}`);
   await launchSignedIn(server, owner);
 
-  await expectText('1 draft');
   await tapButton(/Accepted but not scheduled/);
 
   await expectText(/Estimate #2/);
   await expectNoText(/Estimate #1/);
 });
 
-test('an open work order of an earlier day needs attention', async () => {
+test('an open work order of an earlier day has an alert', async () => {
   const { owner } = await createCrew(server);
   await createWorkOrder(owner, { title: 'Patio', ...buildMorningInterval('2027-02-26') });
   await createDoneWorkOrder(owner, buildMorningInterval('2027-02-26'));

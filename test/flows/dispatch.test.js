@@ -49,7 +49,7 @@ describe('dispatch', () => {
     await expectText(/^Sun, Feb 28 · .+ – Mon, Mar 1/);
   });
 
-  test('a move made offline shows at once, and keeps its wall-clock time across daylight saving', async () => {
+  test('an offline move across daylight saving reaches the server at the same wall-clock time', async () => {
     const { owner, phone } = await launchAsCrewMember('owner', { companyFields: { timeZone: 'America/New_York' } });
     await openDrawerScreen('Dispatch');
     await phone.network.setMode('offline');
@@ -147,7 +147,7 @@ describe('My day', () => {
     await expectNoText(/Moved to/);
   });
 
-  test('a job that went to someone else is listed', async () => {
+  test('a work order that was reassigned to another member is listed', async () => {
     const { owner, workOrder } = await launchAsCrewMember('helper');
     await expectText('Irrigation repair');
 

@@ -1,4 +1,5 @@
-import { createEmployee, createOwner } from '../../server/test/fixtures';
+import { createEmployee } from '../../server/test/fixtures';
+import { launchAsSoleOwner } from '../support/crew';
 import { readOpenedPdf } from '../support/files';
 import {
   expectNoText,
@@ -11,16 +12,13 @@ import {
   typeText,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
-import { startTestServer } from '../support/testServer';
 
 const PDF_TEXT = '%PDF-1.4\n%%EOF\n';
 
 async function launchAtDocuments() {
-  const server = await startTestServer();
-  const owner = await createOwner(server);
-  const phone = await launchSignedIn(server, owner);
+  const setup = await launchAsSoleOwner();
   await openDrawerScreen('Documents');
-  return { server, owner, phone };
+  return setup;
 }
 
 async function uploadFile({ services }, { text = PDF_TEXT, ...fields } = {}) {
@@ -86,7 +84,7 @@ test('a shared document that the crew downloaded opens offline after a restart',
   expect(await readOpenedPdf(crewPhone)).toBe(PDF_TEXT);
 });
 
-test('a deleted document leaves the list and frees its storage', async () => {
+test('deleting a document frees its storage', async () => {
   const { owner, phone } = await launchAtDocuments();
   await uploadFile(phone);
   await expectText('1 KB of 500 MB used');
@@ -98,7 +96,7 @@ test('a deleted document leaves the list and frees its storage', async () => {
   await expectServerItems(owner, '/documents', []);
 });
 
-test('a renamed executable is refused, and discarding it leaves no empty document', async () => {
+test('discarding a refused upload leaves no empty document', async () => {
   const { owner, phone } = await launchAtDocuments();
 
   await uploadFile(phone, { text: 'MZ executable' });

@@ -1,17 +1,20 @@
 import { readFileSync } from 'node:fs';
-import { createClient, createOwner } from '../../server/test/fixtures';
-import { expectServerItems, expectText, openDrawerScreen, selectOption, tapButton } from '../support/interactions';
-import { launchSignedIn } from '../support/testPhone';
-import { startTestServer } from '../support/testServer';
+import { createClient } from '../../server/test/fixtures';
+import { launchAsSoleOwner } from '../support/crew';
+import {
+  expectServerItems,
+  expectText,
+  openDrawerScreen,
+  selectOption,
+  tapButton,
+  tapButtons,
+} from '../support/interactions';
 
 async function launchAtScreen(drawerName, ...buttonNames) {
-  const server = await startTestServer();
-  const owner = await createOwner(server);
-  await createClient(owner);
-  const phone = await launchSignedIn(server, owner);
+  const setup = await launchAsSoleOwner({ seedCompany: ({ owner }) => createClient(owner) });
   await openDrawerScreen(drawerName);
-  for (const buttonName of buttonNames) await tapButton(buttonName);
-  return { owner, phone };
+  await tapButtons(buttonNames);
+  return setup;
 }
 
 async function chooseFile({ services }, content) {
@@ -20,20 +23,31 @@ async function chooseFile({ services }, content) {
   await tapButton('Choose a file');
 }
 
-test('the preview sorts the rows, and the import adds only the new client', async () => {
-  const { owner, phone } = await launchAtScreen('Clients', 'Import clients');
+describe('a file with a known client, a new client and an invalid row', () => {
+  const FILE_TEXT = 'Name,Phone\nHarbor Dental,5035550123\nElm Laundry,5035550188\nJo Lee,555';
 
-  await chooseFile(phone, 'Name,Phone\nHarbor Dental,5035550123\nElm Laundry,5035550188\nJo Lee,555');
-  await expectText('Already here (1)');
-  await expectText('Row 4');
-  await expectText("“555” isn't a full phone number. Include the area code.");
-  await tapButton('Import 1 client');
+  test('the preview explains the skipped rows', async () => {
+    const { phone } = await launchAtScreen('Clients', 'Import clients');
 
-  await expectText('Elm Laundry');
-  await expectServerItems(owner, '/clients', [{ name: 'Elm Laundry' }, { name: 'Harbor Dental' }]);
+    await chooseFile(phone, FILE_TEXT);
+
+    await expectText('Already here (1)');
+    await expectText('Row 4');
+    await expectText("“555” isn't a full phone number. Include the area code.");
+  });
+
+  test('the import adds only the new client', async () => {
+    const { owner, phone } = await launchAtScreen('Clients', 'Import clients');
+    await chooseFile(phone, FILE_TEXT);
+
+    await tapButton('Import 1 client');
+
+    await expectText('Elm Laundry');
+    await expectServerItems(owner, '/clients', [{ name: 'Elm Laundry' }, { name: 'Harbor Dental' }]);
+  });
 });
 
-test('an unknown price column is chosen by hand', async () => {
+test('an unknown price column is mapped manually', async () => {
   const { owner, phone } = await launchAtScreen('Team & settings', 'Price list', 'Import from a file');
   await chooseFile(phone, 'Name;We charge\nMulch;45,50');
   await expectText('Choose the column for “Price”.');
@@ -65,7 +79,7 @@ test('a refused file gets a message with the row', async () => {
   await expectText(/^Row 3 has a quotation mark/);
 });
 
-test('an import with no signal says that it needs a connection', async () => {
+test('an offline import says that it needs a connection', async () => {
   const { phone } = await launchAtScreen('Clients', 'Import clients');
   await phone.network.setMode('offline');
 

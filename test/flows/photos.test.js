@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 import { AppError } from '@utils/errors';
+import { buildUploadForm } from '../../server/dev/forms';
+import { setStorageQuota } from '../../server/test/planFixtures';
 import { launchAsCrewMember } from '../support/crew';
 import {
+  expectLabel,
   expectServerItems,
   expectText,
   openDrawerScreen,
@@ -13,6 +16,7 @@ import {
   waitForScreen,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
+import { PNG_BYTES } from '../support/testPhotoPicker';
 
 async function openWorkOrderTab(tabName) {
   await tapButton('Irrigation repair');
@@ -37,7 +41,7 @@ test('photos added offline show at once, and upload to their sections on reconne
   await phone.network.setMode('offline');
 
   await pickPhotos('Add Before photos', 'Choose from library');
-  await waitForScreen(() => screen.getByLabelText('Photo 2 of 2 · Waiting to send'));
+  await expectLabel('Photo 2 of 2 · Waiting to send');
   await pickPhotos('Add After photos');
   await expectText('No signal. 3 changes saved on this phone.');
   await phone.network.setMode('online');
@@ -55,15 +59,13 @@ test('an uploaded photo is still shown from its local file', async () => {
   expect(localFiles.readBytes(getShownUri())).toBeDefined();
 });
 
-test('full storage shows the storage message, and keeps the photo for a retry', async () => {
+test('a photo refused for full storage can be retried', async () => {
   const { server, owner, expectServerPhotos } = await launchAtTab('Photos');
-  const setStorageQuota = (quotaBytes) =>
-    server.queryRows('update companies set storage_quota_bytes = $1 where id = $2', [quotaBytes, owner.company.id]);
-  await setStorageQuota(10);
+  await setStorageQuota(server.queryRows, owner, 10);
 
   await pickPhotos('Add Before photos');
   await expectText(/^Your company's storage is full/);
-  await setStorageQuota(1_000_000);
+  await setStorageQuota(server.queryRows, owner, 1_000_000);
   await tapButton('1 change was not sent.');
   await tapButton('Try again');
 
@@ -99,23 +101,39 @@ test('the viewer moves a photo from Before to After', async () => {
   await expectServerPhotos([{ phase: 'after' }]);
 });
 
-test('a crewmate can share a photo, and cannot delete it', async () => {
-  const { server, lead, expectServerPhotos } = await launchAtTab('Photos');
-  await pickPhotos('Add After photos');
-  await expectServerPhotos([{}]);
-  const { localFiles } = (await launchSignedIn(server, lead)).services;
-  await openWorkOrderTab('Photos');
+describe("a crewmate's photo", () => {
+  async function openCrewmatePhoto() {
+    const { phone } = await launchAsCrewMember('lead', {
+      seedCompany: ({ helper, workOrder }) =>
+        helper.post(
+          '/media',
+          buildUploadForm({ ownerType: 'workOrder', ownerId: workOrder.id, phase: 'after' }, PNG_BYTES),
+        ),
+    });
+    await openWorkOrderTab('Photos');
+    await tapButton('Photo 1 of 1');
+    return phone;
+  }
 
-  await tapButton('Photo 1 of 1');
-  await tapButton('Share');
+  test("is shared under the work order's title", async () => {
+    const { localFiles } = (await openCrewmatePhoto()).services;
 
-  await waitForScreen(() =>
-    expect(localFiles.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Irrigation repair.jpg' })),
-  );
-  expect(screen.queryByLabelText('Delete photo')).toBeNull();
+    await tapButton('Share');
+
+    await waitForScreen(() =>
+      expect(localFiles.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Irrigation repair.jpg' })),
+    );
+  });
+
+  test('cannot be deleted', async () => {
+    await openCrewmatePhoto();
+
+    await expectText('1 of 1');
+    expect(screen.queryByLabelText('Delete photo')).toBeNull();
+  });
 });
 
-test("a photo added on the clock belongs to the time entry, and shows in the job's photos", async () => {
+test("a time entry's photo shows in its work order's photos", async () => {
   const { owner } = await launchAtTab('Clock');
   await tapButton('Clock in');
 
