@@ -1,7 +1,6 @@
 import { ARCHIVE_MIME_TYPE } from '@truckside/domain/companies';
 import { getDateInZone } from '@truckside/domain/dates';
 import { TEMPORARY_DIRECTORY } from '@constants/filePaths';
-import { removeMemberKeys } from '@services/storage/jsonStorage';
 
 export function isSoleOwner({ view, memberId }) {
   const joinedMembers = view.listRecords('members').filter((member) => member.active && member.userId);
@@ -12,10 +11,4 @@ export async function shareCompanyArchive({ api, services: { localFiles } }, { s
   const path = `${TEMPORARY_DIRECTORY}/${slug}-${getDateInZone(new Date(), timeZone)}.zip`;
   await localFiles.downloadFile(api.getFileSource('/company/archive'), path);
   await localFiles.shareFile({ uri: localFiles.getUri(path), mime: ARCHIVE_MIME_TYPE });
-}
-
-/** Removes what a sign-out keeps: the member's queues, unsent files and drafts. */
-export async function eraseMemberData({ services, memberId, mediaFiles }) {
-  await removeMemberKeys(services.keyValueStorage, memberId);
-  mediaFiles.deleteAllFiles();
 }

@@ -3,11 +3,12 @@ import { createSessionStorage } from '@services/storage/sessionStorage';
 import { openWorkspace } from '@sync/workspace';
 import { createObservable } from '@utils/observable';
 import { discardAcceptedClockActions } from './clockActions';
-import { eraseMemberData } from './companyData';
+import { assignMemberData, eraseMemberData, eraseUserData } from './memberData';
 import { mutationTypes } from './mutationTypes';
 import { recoverPendingPhotos } from './photoPicking';
 import { deleteScheduleSnapshot } from './scheduleChanges';
 
+const ACCOUNT_DELETED_CODE = 'account_deleted';
 const COMPANY_DELETED_CODE = 'company_deleted';
 
 function clearCompanyData(workspace) {
@@ -29,14 +30,15 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
   const createSessionApiClient = () => createApiClient({ apiUrl: services.apiUrl, token: getValue().session?.token });
   const sendRequest = (request) => createSessionApiClient().sendRequest(request);
 
-  /** Removes the session and its cache from the phone. Unsent work stays for the next sign-in, unless erased. */
-  async function endSession(signOutCode = null, { erasesMemberData = signOutCode === COMPANY_DELETED_CODE } = {}) {
-    const { workspace } = getValue();
-    if (workspace && erasesMemberData) {
-      // This precedes deleteSession, so that the next start repeats it after a crash.
+  /** Removes the session and its cache. Unsent work stays for the next sign-in, unless `signOutCode` is a deletion's. */
+  async function endSession(signOutCode = null) {
+    const { session, workspace } = getValue();
+    // Erasing precedes deleteSession, so that the next start repeats it after a crash.
+    if (workspace && [ACCOUNT_DELETED_CODE, COMPANY_DELETED_CODE].includes(signOutCode)) {
       await workspace.closeWorkspace();
-      await eraseMemberData(workspace);
+      await eraseMemberData(services, workspace.memberId);
     }
+    if (session && signOutCode === ACCOUNT_DELETED_CODE) await eraseUserData(services, session.user.id);
     await storage.deleteSession();
     await workspace?.closeWorkspace();
     setValue({ session: null, workspace: null, signOutCode });
@@ -69,6 +71,7 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
   }
 
   async function startSession(session) {
+    await assignMemberData(services, session);
     await storage.saveSession(session);
     await activateSession(session);
   }
@@ -90,9 +93,15 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
   return {
     getValue,
     subscribe,
-    restoreSession: async () => activateSession(await storage.loadSession()),
     createCompany: (fields) => requestMembership('/companies', fields),
     acceptInvite: (inviteCode) => requestMembership('/invites/accept', { inviteCode }),
+
+    async restoreSession() {
+      const session = await storage.loadSession();
+      // A session stored by version 1.0.0 is not yet assigned. A failed write must not keep the app from opening.
+      if (session) await assignMemberData(services, session).catch(onError);
+      await activateSession(session);
+    },
 
     /** Loads a company that the user joined on another phone, or in a request whose response was lost. */
     async refreshMembership() {
@@ -119,12 +128,12 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
           ? { method: 'DELETE', url: '/me', params: { companyName } }
           : { method: 'POST', url: '/company/delete', data: { companyName } },
       );
-      await endSession(COMPANY_DELETED_CODE);
+      await endSession(deletesAccount ? ACCOUNT_DELETED_CODE : COMPANY_DELETED_CODE);
     },
 
     async deleteAccount() {
       await sendAuthenticatedRequest({ method: 'DELETE', url: '/me' });
-      await endSession(null, { erasesMemberData: true });
+      await endSession(ACCOUNT_DELETED_CODE);
     },
   };
 }

@@ -78,7 +78,7 @@ describe('account deletion', () => {
 
     await employee.delete('/me');
 
-    expectApiError(await employee.send('GET', '/me'), 401, 'unauthenticated');
+    expectApiError(await employee.send('GET', '/me'), 401, 'account_deleted');
     expect((await signInAs(employee.fetchPath, employee.email)).member).toBeNull();
   });
 
@@ -112,7 +112,7 @@ describe('account deletion', () => {
 
     await owner.delete('/me?companyName=Cedar');
 
-    expectApiError(await owner.send('GET', '/me'), 401, 'unauthenticated');
+    expectApiError(await owner.send('GET', '/me'), 401, 'account_deleted');
     expect(await queryRows('select from companies where id = $1', [owner.company.id])).toEqual([]);
     const user = await createUser(owner);
     expectApiError(await user.send('POST', '/invites/accept', { inviteCode }), 404, 'invite_not_found');

@@ -63,6 +63,7 @@ export async function authenticateToken({ db, now }, token) {
   if (!token) throw new ApiError(401, 'unauthenticated', 'The Authorization header has no bearer token');
   const tokenHash = hashToken(token);
   const [session] = await selectSession(db, { tokenHash });
+  if (session?.userId === null) throw new ApiError(401, 'account_deleted', "The session's user was deleted");
   const idleMilliseconds = session ? now - new Date(session.lastUsedAt) : Infinity;
   if (idleMilliseconds > IDLE_TIMEOUT_MILLISECONDS) {
     throw new ApiError(401, 'unauthenticated', 'The session token is unknown or expired');

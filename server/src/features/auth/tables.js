@@ -12,9 +12,8 @@ export const sessions = pgTable(
   'sessions',
   {
     tokenHash: text().primaryKey(),
-    userId: uuid()
-      .notNull()
-      .references(() => users.id, { onDelete: 'cascade' }),
+    // Null after account deletion. The row stays, so that its phone is told to erase its data however late it connects.
+    userId: uuid().references(() => users.id, { onDelete: 'set null' }),
     // A session stays bound to its member after deactivation, so that it can still deliver clock actions for review.
     memberId: uuid(),
     lastUsedAt: defineInstantColumn().notNull(),

@@ -17,7 +17,7 @@ export async function getUser({ db, userId }) {
   return user;
 }
 
-/** Deletes the user and their sessions, and sets `userId` to null on their members. */
+/** Deletes the user, and sets `userId` to null on their sessions and members. */
 export async function deleteUser({ db, userId }) {
   await db.delete(users).where(eq(users.id, userId));
 }

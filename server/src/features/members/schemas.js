@@ -24,6 +24,7 @@ export const memberSchema = z
       .describe('The latest rate of the pay profile; sent only to admins and to this member'),
     inviteCode: z.string().nullable().optional().describe('Sent only to admins'),
     inviteExpiresAt: instantSchema.nullable(),
+    accountDeletedAt: instantSchema.nullable().describe('When a user of this member last deleted their account'),
   })
   .openapi('Member');
 

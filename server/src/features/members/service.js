@@ -91,7 +91,11 @@ export async function assertSoleMember(context) {
 
 /** Deactivates the context's member and removes its link to the user, whose account is being deleted. */
 export async function detachMemberFromUser(context) {
-  const member = await updateRecord(context, memberEntity, context.member.id, { ...DEACTIVATED_FIELDS, userId: null });
+  const member = await updateRecord(context, memberEntity, context.member.id, {
+    ...DEACTIVATED_FIELDS,
+    userId: null,
+    accountDeletedAt: context.now.toISOString(),
+  });
   if (member.role === 'owner') {
     throw new ApiError(409, 'owner_must_transfer', `memberId ${member.id} became the owner during this request`);
   }

@@ -17,6 +17,7 @@ export const members = defineTenantTable(
     inviteExpiresAt: defineInstantColumn(),
     // Lets the user who accepted the invite repeat that request after a lost response.
     acceptedInviteCode: text(),
+    accountDeletedAt: defineInstantColumn(),
     visibilityVersion: integer().notNull().default(0),
   },
   (table) => [
