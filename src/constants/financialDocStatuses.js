@@ -1,6 +1,7 @@
 /** The keys are the results of `getDisplayStatus`. */
 export const FINANCIAL_DOC_TONES = {
   draft: 'neutral',
+  undelivered: 'warning',
   sent: 'primary',
   accepted: 'success',
   declined: 'danger',

@@ -41,6 +41,14 @@ export function addEstimateWorkOrder(workspace, estimate, { workOrderId, isPerVi
   });
 }
 
+export function confirmDelivery(workspace, financialDoc) {
+  return workspace.enqueueMutation({
+    type: 'financialDocs.confirmDelivery',
+    recordId: financialDoc.id,
+    label: getFinancialDocName(financialDoc),
+  });
+}
+
 function listContent({ title, address, lines = [], notes }) {
   return [
     title,
@@ -109,5 +117,10 @@ export const financialDocMutationTypes = {
       data: payload,
     }),
     apply: applyWorkOrderLink,
+  },
+  'financialDocs.confirmDelivery': {
+    titleKey: 'financialDocs:mutations.confirmDelivery',
+    buildRequest: ({ recordId }) => ({ method: 'POST', url: `/financial-docs/${recordId}/confirm-delivery` }),
+    apply: (draft, { recordId }) => draft.patchRecord(ENTITY_NAME, recordId, { isDeliveryPending: false }),
   },
 };

@@ -17,9 +17,15 @@ export function getFinancialDocName({ type, number }) {
   return number ? `${typeName} #${number}` : typeName;
 }
 
-/** Refines the stored status with the due date, the payments and the conversion to an invoice. */
+/** Tells whether the link is live but the client was not given it. An answer or a payment shows that they were. */
+export function isUndelivered({ isDeliveryPending, status, payments }) {
+  return Boolean(isDeliveryPending) && status === 'sent' && payments.length === 0;
+}
+
+/** Refines the stored status with the delivery, the due date, the payments and the conversion to an invoice. */
 export function getDisplayStatus(financialDoc, today) {
   if (financialDoc.invoiceId) return 'invoiced';
+  if (isUndelivered(financialDoc)) return 'undelivered';
   if (isOverdueInvoice(financialDoc, today)) return 'overdue';
   if (isUnpaidInvoice(financialDoc)) return financialDoc.payments.length > 0 ? 'partlyPaid' : 'unpaid';
   return financialDoc.status;

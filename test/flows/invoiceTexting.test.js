@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createInvoice } from '../../server/test/financialDocFixtures';
 import { createClient } from '../../server/test/fixtures';
 import { setUpBilling } from '../support/financialDocs';
-import { expectServerItems, expectText, tapButton, tapTab } from '../support/interactions';
+import { expectServerItems, expectText, tapButton, tapDialogButton, tapTab } from '../support/interactions';
 
 /** Selects the draft invoices #1 to #3, of three clients. */
 async function selectThreeDrafts() {
@@ -37,12 +37,33 @@ test('each sent text opens the next, and a cancelled one is offered again', asyn
   await expectText('No drafts left to text');
 });
 
-test('a composer that reports no result sends one invoice per tap', async () => {
+test('a composer that reports no result asks whether each text was sent', async () => {
   const { owner, openComposer } = await selectThreeDrafts();
   openComposer.mockResolvedValue({ result: 'unknown' });
 
   await tapButton('Text 3 invoices');
+  await tapDialogButton('Yes, I sent it');
+  await expectText(/Invoice #2 went to Birch/);
+  await tapDialogButton('Not yet');
 
   await screen.findByRole('button', { name: 'Text 2 invoices', busy: false });
-  await expectServerItems(owner, '/financial-docs?status=sent', [{ number: '1' }]);
+  const { items } = await owner.get('/financial-docs');
+  expect(items.filter((invoice) => invoice.isDeliveryPending)).toMatchObject([{ number: '2' }]);
+});
+
+test('an invoice whose text was cancelled says so until it is texted', async () => {
+  const { owner, clientId, launchAtList } = await setUpBilling();
+  await createInvoice(owner, { clientId });
+  const { services } = await launchAtList();
+  services.sms.openComposer.mockResolvedValueOnce({ result: 'cancelled' });
+  await tapTab('Drafts');
+  await tapButton(/Invoice #1/);
+
+  await tapButton('Send by text');
+  await expectText(/The client hasn't been told/);
+  await tapButton('Send by text');
+
+  await screen.findByRole('button', { name: 'Mark paid' });
+  expect(screen.queryByText(/The client hasn't been told/)).toBeNull();
+  await expectServerItems(owner, '/financial-docs', [{ isDeliveryPending: false }]);
 });

@@ -14,11 +14,12 @@ import {
   financialDocSchema,
   markPaidQuerySchema,
   paymentParamsSchema,
+  sendQuerySchema,
   sentFinancialDocSchema,
   updateFinancialDocSchema,
   workOrderLinkSchema,
 } from './schemas.js';
-import { sendFinancialDoc } from './sending.js';
+import { confirmDelivery, sendFinancialDoc } from './sending.js';
 import {
   convertEstimate,
   createFinancialDoc,
@@ -83,9 +84,14 @@ export const financialDocRoutes = [
   defineDocumentRoute('post', '/send', {
     operationId: 'sendFinancialDoc',
     summary: "Fixes the dates and makes the client's link live; a repeat returns the same link",
-    query: expectedRevisionSchema,
+    query: sendQuerySchema,
     response: sentFinancialDocSchema,
     mutate: (context, { params, query }) => sendFinancialDoc(context, params.id, query),
+  }),
+  defineDocumentRoute('post', '/confirm-delivery', {
+    operationId: 'confirmDelivery',
+    summary: 'Records that the client was given the link or the PDF',
+    mutate: (context, { params }) => confirmDelivery(context, params.id),
   }),
   defineDocumentRoute('post', '/accept', {
     operationId: 'acceptEstimate',

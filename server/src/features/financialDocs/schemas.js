@@ -81,6 +81,7 @@ export const financialDocSchema = editableFieldsSchema
     payments: z.array(paymentSchema),
     issueDate: dateSchema.nullable(),
     portalToken: z.string().nullable().describe('Null until the document is sent'),
+    isDeliveryPending: z.boolean().describe('The link is live, but nobody has confirmed that the client got it'),
     answeredBy: z.string().nullable().describe('The name that the client typed; null when the office answered'),
     answeredAt: instantSchema.nullable(),
     requestId: idSchema.nullable(),
@@ -112,6 +113,10 @@ export const createFinancialDocSchema = editableFieldsSchema.partial().extend({
 
 export const expectedRevisionSchema = z.object({
   expectedRevisionId: idSchema.optional().describe('Refused when the document has another revisionId'),
+});
+
+export const sendQuerySchema = expectedRevisionSchema.extend({
+  delivery: z.enum(['pending']).optional().describe('On the first send, sets isDeliveryPending until confirmDelivery'),
 });
 
 export const updateFinancialDocSchema = editableFieldsSchema

@@ -35,6 +35,7 @@ export const financialDocs = defineTenantTable(
     answeredAt: defineInstantColumn(),
     closedAt: defineInstantColumn(),
     isPerVisit: boolean().notNull().default(false),
+    isDeliveryPending: boolean().notNull().default(false),
     aiDrafted: boolean().notNull().default(false),
     searchText: defineSearchTextColumn(`'#' || number::text || ' ' || title || ' ' || address`),
   },

@@ -41,6 +41,7 @@ function buildFinancialDocCases({
     recordPayment: { callers: ADMINS, params: sentInvoice, body: { amount: '5.00' } },
     reversePayment: { callers: ADMINS, params: { id: sentInvoice.id, paymentId: sentInvoice.payments[0].id } },
     markInvoicePaid: { callers: ADMINS, params: sentInvoice },
+    confirmDelivery: { callers: ADMINS, params: sentInvoice },
     voidInvoice: { callers: ADMINS, params: sentInvoice },
     previewInvoiceBatch: { callers: ADMINS, query: PERIOD },
     createInvoiceBatch: {

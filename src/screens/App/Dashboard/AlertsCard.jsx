@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { countDaysBetween, getDateInZone } from '@truckside/domain/dates';
-import { isOverdueInvoice } from '@truckside/domain/financialDocs';
+import { isOverdueInvoice, isUnpaidInvoice } from '@truckside/domain/financialDocs';
 import { useTranslation } from 'react-i18next';
 import DetailRow from '@components/molecules/DetailRow';
 import SectionCard from '@components/molecules/SectionCard';
@@ -10,6 +10,7 @@ import { useCompany, useCurrentMember } from '@hooks/useMembership';
 import { useRecords, useRecordsById, useRecordSelector } from '@hooks/useRecords';
 import { useToday } from '@hooks/useToday';
 import { useUnscheduledEstimates } from '@hooks/useUnscheduledEstimates';
+import { isUndelivered } from '@repositories/financialDocs';
 import { countOpenTimeEntryReviews } from '@repositories/timeEntryReviews';
 import { countUnansweredTimeOffRequests } from '@repositories/timeOff';
 import { useListOpener } from './useListOpener';
@@ -83,6 +84,12 @@ function useCountAlerts(workOrderViews) {
       icon: 'file-edit-outline',
       count: financialDocs.filter(({ type, status }) => type === 'invoice' && status === 'draft').length,
       onPress: () => openList('FinancialDocList', 'draftInvoices'),
+    },
+    {
+      id: 'undelivered',
+      icon: 'message-alert-outline',
+      count: financialDocs.filter(isUnpaidInvoice).filter(isUndelivered).length,
+      onPress: () => openList('FinancialDocList', 'unpaid'),
     },
     {
       id: 'invoices',

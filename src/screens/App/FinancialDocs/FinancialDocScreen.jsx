@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
 import ActionBar from '@components/molecules/ActionBar';
+import NoticeBanner from '@components/molecules/NoticeBanner';
 import SectionCard from '@components/molecules/SectionCard';
 import FinancialDocLinesCard from '@components/organisms/FinancialDocLinesCard';
 import RecordScreen from '@components/organisms/RecordScreen';
@@ -9,7 +10,7 @@ import ScrollContent from '@components/organisms/ScrollContent';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { useUnscheduledEstimates } from '@hooks/useUnscheduledEstimates';
-import { getFinancialDocName } from '@repositories/financialDocs';
+import { getFinancialDocName, isUndelivered } from '@repositories/financialDocs';
 import FinancialDocSummaryCard from './FinancialDocSummaryCard';
 import PaymentsCard from './PaymentsCard';
 import { useFinancialDocActions } from './useFinancialDocActions';
@@ -20,7 +21,9 @@ const FOOTER_ACTION_NAMES = {
   invoice: { draft: ['shareLink', 'sendBySms'], sent: ['addPayment', 'markPaid'], paid: ['sharePdf'] },
 };
 
-function useFooterActionNames({ id, type, status }) {
+function useFooterActionNames(financialDoc) {
+  const { id, type } = financialDoc;
+  const status = isUndelivered(financialDoc) ? 'draft' : financialDoc.status;
   const isUnscheduled = useUnscheduledEstimates().some((estimate) => estimate.id === id);
   return isUnscheduled ? ['convert', 'schedule'] : (FOOTER_ACTION_NAMES[type][status] ?? []);
 }
@@ -52,6 +55,9 @@ function FinancialDocDetails({ financialDoc }) {
 
   return (
     <WorkspaceScreen title={getFinancialDocName(financialDoc)} actions={[actions.edit]} menuItems={menuItems}>
+      {isUndelivered(financialDoc) && (
+        <NoticeBanner icon="alert-outline" message={t(`${financialDoc.type}.undelivered`)} />
+      )}
       <ScrollContent refreshControl={useRefreshControl()} footer={footer}>
         <FinancialDocSummaryCard financialDoc={financialDoc} />
         <FinancialDocLinesCard financialDoc={financialDoc} />

@@ -8,10 +8,10 @@ import { useFormatter } from '@context/FormatterContext';
 import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useFileViewer } from '@hooks/useFileViewer';
-import { createFinancialDoc, deleteFinancialDoc } from '@repositories/financialDocMutations';
+import { confirmDelivery, createFinancialDoc, deleteFinancialDoc } from '@repositories/financialDocMutations';
 import { getConvertedInvoiceFields } from '@repositories/financialDocPrefill';
 import { downloadFinancialDocPdf, postFinancialDocAction } from '@repositories/financialDocRequests';
-import { getAllowedDocActions, getFinancialDocName } from '@repositories/financialDocs';
+import { getAllowedDocActions, getFinancialDocName, isUndelivered } from '@repositories/financialDocs';
 import { useFinancialDocSender } from './useFinancialDocSender';
 
 /**
@@ -58,6 +58,9 @@ export function useFinancialDocActions(financialDoc) {
     sendBySms: canSend && defineAction('message-text-outline', 'send.sms', () => sendBySms(financialDoc)),
     shareLink: canSend && defineAction('share-variant-outline', 'send.link', () => shareLink(financialDoc)),
     sharePdf: canSend && defineAction('file-send-outline', 'send.pdf', () => sharePdf(financialDoc)),
+    confirmDelivery:
+      isUndelivered(financialDoc) &&
+      defineAction('check', 'delivery.markSent', () => confirmDelivery(workspace, financialDoc)),
     previewPdf: defineAction('file-eye-outline', 'send.preview', previewPdf),
     accept: canAccept && defineAction('check', 'answer.accept', () => postAnswer('accept')),
     decline: canDecline && defineAction('close', 'answer.decline', () => postAnswer('decline')),

@@ -7,7 +7,7 @@ import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useRecords, useRecordsById } from '@hooks/useRecords';
 import { useSelection } from '@hooks/useSelection';
-import { getFinancialDocName } from '@repositories/financialDocs';
+import { getFinancialDocName, isUndelivered } from '@repositories/financialDocs';
 import { sortByKey } from '@utils/collections';
 import InvoicePreviewRow from './InvoicePreviewRow';
 import { useInvoiceTexting } from './useInvoiceTexting';
@@ -17,10 +17,11 @@ export default function InvoiceTextingScreen() {
   const { t } = useTranslation('invoiceBatch');
   const clientsById = useRecordsById('clients');
   const selection = useSelection();
-  const { textInvoices, isTexting, interruptedId } = useInvoiceTexting();
+  const [textInvoices, isTexting] = useInvoiceTexting();
 
   const unsentInvoices = useRecords('financialDocs').filter(
-    ({ id, type, status }) => type === 'invoice' && (status === 'draft' || id === interruptedId),
+    (financialDoc) =>
+      financialDoc.type === 'invoice' && (financialDoc.status === 'draft' || isUndelivered(financialDoc)),
   );
   const listedInvoices = sortByKey(
     unsentInvoices.filter(({ clientId, lines }) => clientsById.get(clientId)?.phone && lines.length > 0),
@@ -29,7 +30,7 @@ export default function InvoiceTextingScreen() {
   const listedIds = listedInvoices.map((invoice) => invoice.id);
   const selectedInvoices = listedInvoices.filter(({ id }) => selection.selectedIds.has(id));
   const excludedCount = unsentInvoices.length - listedInvoices.length;
-  const untextedInvoice = listedInvoices.find(({ status }) => status !== 'draft');
+  const untextedInvoice = !isTexting && listedInvoices.find(isUndelivered);
 
   return (
     <WorkspaceScreen title={t('texting.title')}>
