@@ -83,7 +83,7 @@ test('reports need a connection, and load on retry', async () => {
   const phone = await launchAtTab('Activity');
   await phone.network.setMode('offline');
   await tapTab('Reports');
-  await waitFor(() => expect(screen.getAllByLabelText('Try again')).toHaveLength(3));
+  await waitFor(() => expect(screen.getAllByLabelText('Try again')).toHaveLength(1));
 
   await phone.network.setMode('online');
   for (const button of screen.getAllByLabelText('Try again')) fireEvent.press(button);

@@ -1,11 +1,17 @@
+import { isPositiveAmount } from '@truckside/domain/money';
 import { millisecondsInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
+import EmptyState from '@components/molecules/EmptyState';
+import LoadState from '@components/molecules/LoadState';
+import SectionCard from '@components/molecules/SectionCard';
 import ValueRow from '@components/molecules/ValueRow';
 import ScrollContent from '@components/organisms/ScrollContent';
 import { useFormatter } from '@context/FormatterContext';
+import { useWorkspace } from '@context/SessionContext';
+import { useApiResource } from '@hooks/useApiResource';
+import { useRefreshControl } from '@hooks/useRefreshControl';
 import PeriodFilter from './PeriodFilter';
-import ReportCard from './ReportCard';
 import ReportChart from './ReportChart';
 import RevenueReport from './RevenueReport';
 
@@ -52,23 +58,42 @@ function HoursReport({ total, byMember }) {
   );
 }
 
-export default function ReportsTab() {
+function PeriodReports({ periodQuery }) {
   const { t } = useTranslation('reports');
+  const { api } = useWorkspace();
+  const resources = [
+    useApiResource(api, `/reports/revenue?${periodQuery}`),
+    useApiResource(api, '/reports/aging'),
+    useApiResource(api, `/reports/hours?${periodQuery}`),
+  ];
+  const reloadReports = () => Promise.all(resources.map((resource) => resource.reload()));
+  const refreshControl = useRefreshControl(reloadReports);
+  const error = resources.find((resource) => resource.error)?.error;
+  if (error || resources.some((resource) => !resource.data)) return <LoadState error={error} onRetry={reloadReports} />;
+
+  const [revenue, aging, hours] = resources.map((resource) => resource.data);
+  if (![revenue.totals.invoiced, revenue.totals.collected, aging.total, hours.total].some(isPositiveAmount)) {
+    return <EmptyState icon="chart-bar" title={t('empty.title')} message={t('empty.message')} />;
+  }
   return (
-    <PeriodFilter initialPreset="sixMonths">
-      {(period) => (
-        <ScrollContent>
-          <ReportCard title={t('revenue.title')} url={`/reports/revenue?${new URLSearchParams(period)}`}>
-            {(report) => <RevenueReport {...report} />}
-          </ReportCard>
-          <ReportCard title={t('aging.title')} url="/reports/aging">
-            {(report) => <AgingReport {...report} />}
-          </ReportCard>
-          <ReportCard title={t('hours.title')} url={`/reports/hours?${new URLSearchParams(period)}`}>
-            {(report) => <HoursReport {...report} />}
-          </ReportCard>
-        </ScrollContent>
-      )}
-    </PeriodFilter>
+    <ScrollContent refreshControl={refreshControl}>
+      <SectionCard title={t('revenue.title')}>
+        <RevenueReport {...revenue} />
+      </SectionCard>
+      <SectionCard title={t('aging.title')}>
+        <AgingReport {...aging} />
+      </SectionCard>
+      <SectionCard title={t('hours.title')}>
+        <HoursReport {...hours} />
+      </SectionCard>
+    </ScrollContent>
   );
+}
+
+export default function ReportsTab() {
+  function renderReports(period) {
+    const periodQuery = new URLSearchParams(period).toString();
+    return <PeriodReports key={periodQuery} periodQuery={periodQuery} />;
+  }
+  return <PeriodFilter initialPreset="sixMonths">{renderReports}</PeriodFilter>;
 }
