@@ -2,11 +2,13 @@ import { MAX_PAGE_SIZE } from '@truckside/domain/limits';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useWorkspace } from '@context/SessionContext';
 import { createObservable } from '@utils/observable';
+import { useReconnectEffect } from './useReconnectEffect';
 
 const DEBOUNCE_MILLISECONDS = 300;
+const INITIAL_STATE = { isLoading: false, hasMore: true, error: null };
 
 function createPager({ api, cache }, { entityName, path, params, loadsAllPages }) {
-  const state = createObservable({ isLoading: false, hasMore: true, error: null });
+  const state = createObservable(INITIAL_STATE);
   let cursor;
 
   async function fetchPages() {
@@ -50,5 +52,8 @@ export function useOlderRecords({ loadsAutomatically = false, ...source }) {
     return () => clearTimeout(timeoutId);
   }, [pager, loadsAutomatically]);
 
-  return { ...useSyncExternalStore(pager.state.subscribe, pager.state.getValue), loadMore: pager.loadMore };
+  const state = useSyncExternalStore(pager.state.subscribe, pager.state.getValue);
+  useReconnectEffect(() => state.error && pager.loadMore());
+  const isDebouncing = loadsAutomatically && state === INITIAL_STATE;
+  return { ...state, isLoading: state.isLoading || isDebouncing, loadMore: pager.loadMore };
 }

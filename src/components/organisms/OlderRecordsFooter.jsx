@@ -18,7 +18,13 @@ export default function OlderRecordsFooter({ hasMore, isLoading, error, loadMore
         </AppText>
       )}
       {!isOffline && (
-        <AppButton variant="text" icon="history" label={t('showOlder')} isLoading={isLoading} onPress={loadMore} />
+        <AppButton
+          variant="text"
+          icon={error ? 'refresh' : 'history'}
+          label={error ? t('common:retry') : t('showOlder')}
+          isLoading={isLoading}
+          onPress={loadMore}
+        />
       )}
     </View>
   );

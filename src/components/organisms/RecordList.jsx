@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import EmptyState from '@components/molecules/EmptyState';
+import LoadState from '@components/molecules/LoadState';
 import { useBottomInset } from '@hooks/useBottomInset';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { useSyncStatus } from '@hooks/useSyncStatus';
@@ -15,13 +16,17 @@ const WINDOW_SIZE = 7;
 /**
  * A virtualized list of cached records, with pull to refresh and its loading, error and empty states. `emptyState`
  * holds EmptyState's props, `query` is the search text if any, and `olderRecords` is the result of `useOlderRecords`.
+ * `requiresOlderRecords` means that the cache has none of the list's records, so offline is an error, not an empty list.
  */
-export default function RecordList({ emptyState, query, olderRecords, ...listProps }) {
+export default function RecordList({ emptyState, query, olderRecords, requiresOlderRecords, ...listProps }) {
   const { t } = useTranslation();
-  const { hasPulled } = useSyncStatus();
+  const { hasPulled, isOffline } = useSyncStatus();
+  const isFetchIncomplete = Boolean(olderRecords?.isLoading || olderRecords?.error);
+  const showsLoadState = listProps.data.length === 0 && isFetchIncomplete && (requiresOlderRecords || !isOffline);
 
   function renderPlaceholder() {
     if (!hasPulled) return <FirstPullState />;
+    if (showsLoadState) return <LoadState error={olderRecords.error} onRetry={olderRecords.loadMore} />;
     if (query) return <EmptyState icon="magnify" title={t('noMatches.title')} message={t('noMatches.message')} />;
     return <EmptyState {...emptyState} />;
   }
@@ -35,7 +40,9 @@ export default function RecordList({ emptyState, query, olderRecords, ...listPro
       refreshControl={useRefreshControl()}
       contentContainerStyle={[styles.content, { paddingBottom: useBottomInset() + FLOATING_BUTTON_PADDING }]}
       ListEmptyComponent={renderPlaceholder()}
-      ListFooterComponent={olderRecords && hasPulled ? <OlderRecordsFooter {...olderRecords} /> : null}
+      ListFooterComponent={
+        olderRecords && hasPulled && !showsLoadState ? <OlderRecordsFooter {...olderRecords} /> : null
+      }
       {...listProps}
     />
   );

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import LoadState from '@components/molecules/LoadState';
+import NoticeBanner from '@components/molecules/NoticeBanner';
 import { useWorkspace } from '@context/SessionContext';
 import { useApiResource } from '@hooks/useApiResource';
 import { useAsyncAction } from '@hooks/useAsyncAction';
@@ -15,6 +17,7 @@ function mergePages(firstPage, loadedPages) {
 }
 
 function PagedList({ url, renderHeader, actionBar, ...listProps }) {
+  const { t } = useTranslation('sync');
   const { api } = useWorkspace();
   const { data: firstPage, error, reload } = useApiResource(api, url);
   const refreshControl = useRefreshControl(reload);
@@ -29,6 +32,7 @@ function PagedList({ url, renderHeader, actionBar, ...listProps }) {
   if (!pages) return <LoadState error={error} onRetry={reload} />;
   return (
     <>
+      {error && <NoticeBanner tone="neutral" icon="refresh" message={t('reloadFailed')} onPress={reload} />}
       <RecordList
         {...listProps}
         data={pages.items}

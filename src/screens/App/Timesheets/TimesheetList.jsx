@@ -17,6 +17,7 @@ export default function TimesheetList({ week, memberId, notices, emptyMessage, .
   return (
     <Fill>
       <RecordList
+        requiresOlderRecords
         ListHeaderComponent={
           <View style={styles.header}>
             <WeekSelector week={week} />

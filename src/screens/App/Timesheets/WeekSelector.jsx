@@ -9,10 +9,11 @@ import { useFormatter } from '@context/FormatterContext';
 import { useCurrentTime } from '@hooks/useCurrentTime';
 
 /** `week` is the result of `useTimesheetWeek`. */
-export default function WeekSelector({ week: { firstDate, lastDate, selectDate, timeEntries } }) {
+export default function WeekSelector({ week: { firstDate, lastDate, selectDate, timeEntries, olderRecords } }) {
   const { t } = useTranslation('timesheets');
   const { formatDuration, formatPeriod } = useFormatter();
-  const duration = formatDuration(sumWorkedMilliseconds(timeEntries, useCurrentTime()));
+  const workedMilliseconds = sumWorkedMilliseconds(timeEntries, useCurrentTime());
+  const duration = olderRecords?.hasMore ? '–' : formatDuration(workedMilliseconds);
   return (
     <Row>
       <AppIconButton
