@@ -9,6 +9,7 @@ import { useConfirmation } from '@context/ConfirmationContext';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { pickChangedFields } from '@utils/collections';
 import { showWarningToast } from '@utils/toasts';
+import ConnectionBanner from './ConnectionBanner';
 import ScreenFrame from './ScreenFrame';
 import ScrollContent from './ScrollContent';
 
@@ -18,11 +19,13 @@ import ScrollContent from './ScrollContent';
  * `onSubmit(fields, changedFields)` gets the values as cast by the Yup `schema`, and those among them that the user
  * changed. It navigates away when it succeeds; an error that it throws goes to `onError` (a toast by default), and the
  * input stays. `secondarySubmit` is `{ label, onSubmit }`, for a second way to submit. `validateValues` replaces
- * validation by `schema`, and `summary` stays visible above the buttons.
+ * validation by `schema`, and `summary` stays visible above the buttons. `needsConnection` marks a member's form whose
+ * write is not queued.
  */
 export default function FormScreen({
   title,
   banner,
+  needsConnection,
   initialValues,
   schema,
   validateValues,
@@ -98,6 +101,7 @@ export default function FormScreen({
   return (
     <FormikProvider value={form}>
       <ScreenFrame title={title}>
+        {needsConnection && <ConnectionBanner />}
         {banner}
         <ScrollContent footer={footer}>{children}</ScrollContent>
       </ScreenFrame>

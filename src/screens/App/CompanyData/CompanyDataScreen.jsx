@@ -9,7 +9,7 @@ import ArchiveCard from './ArchiveCard';
 export default function CompanyDataScreen({ navigation }) {
   const { t } = useTranslation('account');
   return (
-    <WorkspaceScreen title={t('companyData.title')}>
+    <WorkspaceScreen needsConnection title={t('companyData.title')}>
       <ScrollContent>
         <ArchiveCard title={t('archive.title')} />
         <SectionCard title={t('deleteCompany.heading')}>

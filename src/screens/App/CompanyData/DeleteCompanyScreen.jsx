@@ -29,6 +29,7 @@ export default function DeleteCompanyScreen({ route }) {
 
   return (
     <FormScreen
+      needsConnection
       title={t(deletesAccount ? 'delete.label' : 'deleteCompany.title')}
       initialValues={{ companyName: '' }}
       schema={schema}

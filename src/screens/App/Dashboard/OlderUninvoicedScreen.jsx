@@ -9,7 +9,7 @@ export default function OlderUninvoicedScreen() {
   const { t } = useTranslation('dashboard', { keyPrefix: 'views.olderUninvoiced' });
   const { olderListUrl } = useUninvoicedCutoff();
   return (
-    <WorkspaceScreen title={t('title')}>
+    <WorkspaceScreen needsConnection title={t('title')}>
       <ServerList
         url={olderListUrl}
         emptyState={{ icon: 'clipboard-check-outline', title: t('emptyTitle'), message: t('emptyMessage') }}

@@ -52,6 +52,7 @@ export default function PaymentFormScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      needsConnection
       title={t('payments.add')}
       initialValues={{ amount: '', paidOn: useToday(), paymentMethod: 'cash' }}
       schema={createSchema(invoice.balanceDue)}

@@ -27,7 +27,7 @@ export default function ImportScreen({ navigation, route }) {
   });
 
   return (
-    <WorkspaceScreen title={t(`${importType}.title`)}>
+    <WorkspaceScreen needsConnection title={t(`${importType}.title`)}>
       {fileError && <NoticeBanner tone="danger" icon="alert-circle-outline" message={translateError(fileError)} />}
       {preview ? (
         <ImportPreview

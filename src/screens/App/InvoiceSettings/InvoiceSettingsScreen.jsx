@@ -57,7 +57,13 @@ export default function InvoiceSettingsScreen({ navigation }) {
   }
 
   return (
-    <FormScreen title={t('settings.title')} initialValues={initialValues} schema={schema} onSubmit={saveSettings}>
+    <FormScreen
+      needsConnection
+      title={t('settings.title')}
+      initialValues={initialValues}
+      schema={schema}
+      onSubmit={saveSettings}
+    >
       <LogoCard />
       <SectionCard title={t('settings.defaults')}>
         <TextField name="taxPercent" kind="decimal" label={t('fields.taxPercent')} />

@@ -38,6 +38,7 @@ export default function PayAdjustmentFormScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      needsConnection
       title={t('adjustment.add')}
       initialValues={{ direction: 'increase', amount: '', reason: '' }}
       schema={schema}

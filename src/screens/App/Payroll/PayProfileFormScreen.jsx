@@ -67,6 +67,7 @@ export default function PayProfileFormScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      needsConnection
       title={member.name}
       initialValues={getInitialValues({ ...payProfile, rates }, today)}
       schema={payProfileFormSchema}

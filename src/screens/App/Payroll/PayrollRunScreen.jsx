@@ -68,7 +68,7 @@ export default function PayrollRunScreen() {
   );
 
   return (
-    <WorkspaceScreen title={t('run.title')}>
+    <WorkspaceScreen needsConnection title={t('run.title')}>
       <ScrollContent footer={footer}>
         <SectionCard title={t('run.period')}>
           <DateRangePicker

@@ -39,7 +39,13 @@ export default function PayrollSettingsScreen({ navigation }) {
   }
 
   return (
-    <FormScreen title={t('settings.title')} initialValues={settings} schema={schema} onSubmit={saveSettings}>
+    <FormScreen
+      needsConnection
+      title={t('settings.title')}
+      initialValues={settings}
+      schema={schema}
+      onSubmit={saveSettings}
+    >
       <SectionCard>
         <SwitchField name="overtimeEnabled" label={t('settings.overtimeEnabled')} />
         <TextField

@@ -34,7 +34,7 @@ export default function PlanScreen() {
   }
 
   return (
-    <WorkspaceScreen title={t('title')}>
+    <WorkspaceScreen needsConnection title={t('title')}>
       <ScrollContent refreshControl={useRefreshControl()}>
         <CurrentPlanCard />
         {productsOnSale?.length === 0 && (

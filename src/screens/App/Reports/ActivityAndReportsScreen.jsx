@@ -17,7 +17,7 @@ export default function ActivityAndReportsScreen() {
   const { t } = useTranslation('reports');
   const tabs = Object.entries(TABS).map(([name, { icon }]) => ({ name, icon, label: t(`tabs.${name}`) }));
   return (
-    <WorkspaceScreen title={t('title')}>
+    <WorkspaceScreen needsConnection title={t('title')}>
       <StatusTabs tabs={tabs}>{(tabName) => TABS[tabName].content}</StatusTabs>
     </WorkspaceScreen>
   );

@@ -30,6 +30,7 @@ export default function XeroExportScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      needsConnection
       title={t('xeroForm.title')}
       initialValues={initialValues}
       schema={schema}

@@ -15,5 +15,5 @@ export default function CompanyFormScreen({ navigation }) {
     navigation.goBack();
   }
 
-  return <CompanyForm title={t('company.title')} company={useCompany()} onSubmit={saveCompany} />;
+  return <CompanyForm needsConnection title={t('company.title')} company={useCompany()} onSubmit={saveCompany} />;
 }

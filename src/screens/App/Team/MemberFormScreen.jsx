@@ -37,6 +37,7 @@ export default function MemberFormScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      needsConnection
       title={member ? t('edit') : t('invite.title')}
       initialValues={{
         name: member?.name ?? '',

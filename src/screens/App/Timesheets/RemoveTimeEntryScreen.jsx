@@ -28,6 +28,7 @@ export default function RemoveTimeEntryScreen({ navigation, route }) {
 
   return (
     <FormScreen
+      needsConnection
       title={t('remove.title')}
       initialValues={{ reason: '' }}
       schema={schema}

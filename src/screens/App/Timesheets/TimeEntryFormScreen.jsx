@@ -44,6 +44,7 @@ export default function TimeEntryFormScreen({ navigation, route: { params } }) {
 
   return (
     <FormScreen
+      needsConnection
       title={timeEntry ? t('form.correctTitle') : t('form.addTitle')}
       initialValues={initialValues}
       schema={timeEntryFormSchema}

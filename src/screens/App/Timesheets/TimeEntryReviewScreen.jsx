@@ -56,7 +56,11 @@ function ReviewDetails({ review }) {
   };
 
   return (
-    <WorkspaceScreen title={t('review.title')} actions={[isOpen && !timeEntry.paycheckId && correctAction]}>
+    <WorkspaceScreen
+      needsConnection
+      title={t('review.title')}
+      actions={[isOpen && !timeEntry.paycheckId && correctAction]}
+    >
       <ScrollContent refreshControl={useRefreshControl()} footer={footersByStatus[review.status]}>
         <ReviewNotices review={review} storedEntry={storedEntry} timeEntry={timeEntry} />
         {timeEntry.clockIn && <TimeEntrySummaryCard timeEntry={timeEntry} />}
