@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useCurrentMember } from '@hooks/useMembership';
 import DrawerMenu from './DrawerMenu';
 import DrawerScreenLayout from './DrawerScreenLayout';
+import FirstPullGuard from './FirstPullGuard';
 import { filterRoutesByRole } from './routes/access';
 import { drawerRoutes, getHomeRouteName } from './routes/drawerRoutes';
 
@@ -19,7 +20,11 @@ export default function MainDrawer() {
       initialRouteName={getHomeRouteName(member)}
       backBehavior="initialRoute"
       screenOptions={{ headerShown: false, drawerType: 'front', drawerStyle: styles.drawer }}
-      screenLayout={(layoutProps) => <DrawerScreenLayout {...layoutProps} />}
+      screenLayout={({ navigation, route, children }) => (
+        <DrawerScreenLayout navigation={navigation} route={route}>
+          <FirstPullGuard routeName={route.name}>{children}</FirstPullGuard>
+        </DrawerScreenLayout>
+      )}
       drawerContent={({ state, navigation }) => (
         <DrawerMenu routes={routes} activeRouteName={state.routes[state.index].name} navigation={navigation} />
       )}

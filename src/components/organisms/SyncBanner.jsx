@@ -9,13 +9,15 @@ import { isStoredForReview } from '@repositories/clockActions';
 export default function SyncBanner() {
   const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  const { errorCode, isOffline } = useSyncStatus();
+  const { errorCode, isOffline, hasPulled } = useSyncStatus();
   const pendingCount = useMutations('pending').length;
   const slowUploadCount = useSlowUploadCount();
   const failedMutations = useMutations('failed');
   const refusedCount = failedMutations.filter((mutation) => !isStoredForReview(mutation)).length;
 
   function getBannerProps() {
+    // FirstPullState shows the error, and there are no records to keep working with.
+    if (!hasPulled && pendingCount + failedMutations.length === 0) return null;
     if (isOffline) return { icon: 'cloud-off-outline', message: t('banner.offline', { count: pendingCount }) };
     if (errorCode === 'storage_failed') {
       return { tone: 'danger', icon: 'alert-circle-outline', message: translateError({ code: errorCode }) };

@@ -25,7 +25,7 @@ import WorkOrderListScreen from '@screens/App/WorkOrders/WorkOrderListScreen';
 
 /**
  * The drawer, in order. `isListed(view, member)` and `getBadgeCount(view, member)` are optional, and run on every
- * change to the records.
+ * change to the records. A screen with `opensBeforeFirstPull` handles an empty cache itself.
  */
 export const drawerRoutes = [
   {
@@ -33,6 +33,7 @@ export const drawerRoutes = [
     component: DashboardScreen,
     labelKey: 'dashboard:title',
     icon: 'view-dashboard-outline',
+    opensBeforeFirstPull: true,
     roles: ADMIN_ROLES,
   },
   {
@@ -40,6 +41,7 @@ export const drawerRoutes = [
     component: DailyScheduleScreen,
     labelKey: 'clock:myDay.title',
     icon: 'timer-outline',
+    opensBeforeFirstPull: true,
     isListed: (view, member) => !isAdmin(member) || hasFieldWork(view, member.id),
   },
   {
@@ -158,6 +160,7 @@ export const drawerRoutes = [
     component: AccountScreen,
     labelKey: 'account:title',
     icon: 'account-circle-outline',
+    opensBeforeFirstPull: true,
     section: 'team',
   },
 ];
