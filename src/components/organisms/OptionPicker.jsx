@@ -17,7 +17,8 @@ const getOptionSearchText = defineSearchText((option) => [option.label, option.d
 
 /**
  * A full-screen list of `{ value, label, description }` options, shown while mounted. `createAction` is
- * `{ label, onPress(query) }`, for an option that does not exist yet.
+ * `{ label, onPress(query) }`, for an option that does not exist yet. `emptyMessage` names the next step when `options`
+ * is empty.
  */
 export default function OptionPicker({
   title,
@@ -25,6 +26,7 @@ export default function OptionPicker({
   selectedValues,
   isMultiple,
   createAction,
+  emptyMessage,
   onSelect,
   onDismiss,
 }) {
@@ -54,8 +56,14 @@ export default function OptionPicker({
           data={filterByQuery(options, query, getOptionSearchText)}
           keyExtractor={(option) => String(option.value)}
           keyboardShouldPersistTaps="handled"
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
-          ListEmptyComponent={<EmptyState icon="magnify" title={t(query ? 'noMatches.title' : 'noOptions')} />}
+          contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}
+          ListEmptyComponent={
+            query ? (
+              <EmptyState icon="magnify" title={t('noMatches.title')} message={t('noMatches.message')} />
+            ) : (
+              <EmptyState icon="format-list-checks" title={t('noOptions')} message={emptyMessage} />
+            )
+          }
           renderItem={({ item }) => (
             <OptionRow
               label={item.label}
@@ -79,4 +87,5 @@ export default function OptionPicker({
   );
 }
 
-const buildStyles = (colors) => StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.surface } });
+const buildStyles = (colors) =>
+  StyleSheet.create({ screen: { flex: 1, backgroundColor: colors.surface }, content: { flexGrow: 1 } });

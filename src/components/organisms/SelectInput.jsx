@@ -3,7 +3,7 @@ import PickerButton from '@components/molecules/PickerButton';
 import OptionPicker from './OptionPicker';
 
 /** A field that opens an OptionPicker. With `isMultiple`, `value` is an array. */
-export default function SelectInput({ label, options, value, isMultiple, error, hint, createAction, onChange }) {
+export default function SelectInput({ label, options, value, isMultiple, error, hint, onChange, ...pickerProps }) {
   const [isOpen, setIsOpen] = useState(false);
   const selectedValues = isMultiple ? value : [value];
   const selectedLabels = options
@@ -26,11 +26,11 @@ export default function SelectInput({ label, options, value, isMultiple, error, 
       />
       {isOpen && (
         <OptionPicker
+          {...pickerProps}
           title={label}
           options={options}
           selectedValues={selectedValues}
           isMultiple={isMultiple}
-          createAction={createAction}
           onSelect={(optionValue) => onChange(getNextValue(optionValue))}
           onDismiss={() => setIsOpen(false)}
         />

@@ -9,6 +9,7 @@ import PendingLabel from '@components/molecules/PendingLabel';
 import SectionCard from '@components/molecules/SectionCard';
 import OlderRecordsFooter from '@components/organisms/OlderRecordsFooter';
 import { useFormatter } from '@context/FormatterContext';
+import { useIsAdmin } from '@hooks/useMembership';
 import { useRecords, useRecordSelector } from '@hooks/useRecords';
 import { useWorkOrderChildren } from '@hooks/useWorkOrderChildren';
 import { findWorkOrderDoc } from '@repositories/financialDocs';
@@ -18,11 +19,19 @@ import { sortPriceListItems } from '@repositories/priceListItems';
 export default function MaterialsCard({ workOrder }) {
   const { t } = useTranslation('materials');
   const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
   const { formatDecimal } = useFormatter();
   const { records: materials, olderRecords } = useWorkOrderChildren('materials', workOrder);
   const hasOptions = useRecords('materialOptions').length > 0;
   const invoice = useRecordSelector((view) => findWorkOrderDoc(view, workOrder.id, 'invoice'));
   const openForm = (materialId) => navigation.navigate('MaterialForm', { workOrderId: workOrder.id, materialId });
+
+  function renderNextStep() {
+    if (hasOptions) return <AppButton variant="text" icon="plus" label={t('add')} onPress={() => openForm()} />;
+    if (!isAdmin) return <AppText color="secondaryText">{t('noOptions')}</AppText>;
+    const openPriceList = () => navigation.navigate('PriceList');
+    return <AppButton variant="text" icon="tag-outline" label={t('openPriceList')} onPress={openPriceList} />;
+  }
 
   return (
     <SectionCard title={t('title')}>
@@ -42,11 +51,7 @@ export default function MaterialsCard({ workOrder }) {
         </ListRow>
       ))}
       {olderRecords && <OlderRecordsFooter {...olderRecords} />}
-      {hasOptions ? (
-        <AppButton variant="text" icon="plus" label={t('add')} onPress={() => openForm()} />
-      ) : (
-        <AppText color="secondaryText">{t('noOptions')}</AppText>
-      )}
+      {renderNextStep()}
     </SectionCard>
   );
 }

@@ -30,7 +30,14 @@ function WorkOrderField() {
       })),
     [workOrders, formatInstantDate],
   );
-  return <SelectField name="workOrderId" label={t('form.workOrder')} options={options} />;
+  return (
+    <SelectField
+      name="workOrderId"
+      label={t('form.workOrder')}
+      emptyMessage={t('form.noWorkOrders')}
+      options={options}
+    />
+  );
 }
 
 /** `isNew` adds the member picker, and `canStayOpen` the switch that leaves the clock running. */
