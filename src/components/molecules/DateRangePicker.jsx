@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import DateOrTimePicker from './DateOrTimePicker';
 
 /** Edits an inclusive range of dates. A first day after the last one moves the last one with it. */
-export default function DateRangePicker({ firstDate, lastDate, hint, onChange }) {
+export default function DateRangePicker({ firstDate, lastDate, error, hint, onChange }) {
   const { t } = useTranslation('calendar');
   return (
     <>
@@ -16,7 +16,7 @@ export default function DateRangePicker({ firstDate, lastDate, hint, onChange })
         mode="date"
         label={t('dateRange.last')}
         value={lastDate}
-        error={lastDate < firstDate ? t('dateRange.order') : undefined}
+        error={lastDate < firstDate ? t('dateRange.order') : error}
         hint={hint}
         onChange={(date) => onChange(firstDate, date)}
       />

@@ -80,7 +80,7 @@ export default function SourceFields({ docType, sources, onChange }) {
   return (
     <DateRangePicker
       {...sources.period}
-      hint={isValidReportPeriod(sources.period) ? undefined : t('periodLimit')}
+      error={isValidReportPeriod(sources.period) ? undefined : t('periodLimit')}
       onChange={(firstDate, lastDate) => onChange({ period: { firstDate, lastDate } })}
     />
   );
