@@ -3,14 +3,19 @@ import { AppState } from 'react-native';
 import { i18n, translateError } from '@i18n/translations';
 import { isStoredForReview } from '@repositories/clockActions';
 import { createSessionStore } from '@repositories/session';
+import { isUploadMutation } from '@sync/uploadEngine';
 import { showErrorToast, showWarningToast } from '@utils/toasts';
 import { useServices } from './ServicesContext';
 
 const SessionContext = createContext(null);
 
+function getRefusalToastKey(mutation) {
+  if (isStoredForReview(mutation)) return 'sync:reviewToast';
+  return isUploadMutation(mutation) ? 'sync:uploadRefusalToast' : 'sync:refusalToast';
+}
+
 function showRefusalToast(mutation) {
-  const key = isStoredForReview(mutation) ? 'sync:reviewToast' : 'sync:refusalToast';
-  showWarningToast(i18n.t(key, { reason: translateError(mutation.failure) }));
+  showWarningToast(i18n.t(getRefusalToastKey(mutation), { reason: translateError(mutation.failure) }));
 }
 
 export function SessionProvider({ children }) {

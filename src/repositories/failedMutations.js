@@ -5,6 +5,8 @@ import { deleteDocument } from './documents';
 import { discardUploads } from './media';
 import { mutationTypes } from './mutationTypes';
 
+const PERMANENT_FAILURE_CODES = ['file_missing', 'unsupported_file_type', 'corrupt_file'];
+
 function getGroupKey(mutation) {
   if (isClockMutation(mutation)) return `${mutation.recordId} ${isStoredForReview(mutation)}`;
   if (isUploadMutation(mutation)) return `${mutation.payload.ownerId} ${mutation.failure?.code}`;
@@ -33,7 +35,7 @@ export function getMutationContent({ type, payload }) {
 }
 
 export function canRetryMutation({ failure }) {
-  return failure.code !== 'file_missing';
+  return !PERMANENT_FAILURE_CODES.includes(failure.code);
 }
 
 export async function retryMutations(workspace, mutations) {
