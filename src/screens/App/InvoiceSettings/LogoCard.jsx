@@ -1,8 +1,9 @@
-import { Image } from 'expo-image';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
+import RetryingImage from '@components/atoms/RetryingImage';
 import Row from '@components/atoms/Row';
 import FieldMessage from '@components/molecules/FieldMessage';
 import PendingLabel from '@components/molecules/PendingLabel';
@@ -22,6 +23,7 @@ export default function LogoCard() {
   const { t } = useTranslation('financialDocs');
   const workspace = useWorkspace();
   const [runAction] = useConfirmedAction();
+  const [hasLoadError, setHasLoadError] = useState(false);
   const target = { ownerType: 'companyLogo', ownerId: useCompany().id, label: t('logo.title') };
   // Until a new logo is uploaded, the phone holds the previous one too.
   const logo = useOwnerPhotos(target).at(-1);
@@ -44,9 +46,17 @@ export default function LogoCard() {
       </AppText>
       {logo && (
         <View style={styles.frame}>
-          <Image accessibilityLabel={t('logo.title')} source={logo.source} contentFit="contain" style={styles.logo} />
+          <RetryingImage
+            accessibilityLabel={t('logo.title')}
+            source={logo.source}
+            contentFit="contain"
+            style={styles.logo}
+            onLoad={() => setHasLoadError(false)}
+            onError={() => setHasLoadError(true)}
+          />
         </View>
       )}
+      {logo && hasLoadError && <FieldMessage hint={t('media:imageUnavailable')} />}
       {logo?.isPending && <PendingLabel />}
       {logo?.uploadFailure && <FieldMessage error={translateError(logo.uploadFailure)} />}
       <Row wraps>
