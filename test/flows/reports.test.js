@@ -76,7 +76,7 @@ test('older activity is added below the first page', async () => {
   expect(screen.UNSAFE_getByType(FlatList).props.data).toEqual(items);
 });
 
-test('reports need a connection, and load on retry', async () => {
+test('offline reports show one error, and load when the connection returns', async () => {
   const { id } = await createSentInvoice(owner, { taxRate: '0.08' });
   await owner.post(`/financial-docs/${id}/payments`, { amount: '27.00' });
   await addShopTime(owner, owner.member.id, '2027-02-16', 2.75);
