@@ -85,8 +85,7 @@ export async function attachFiles(workspace, target, files) {
   }
 }
 
-/** Removes the mutations of the upload queue that satisfy `predicate`, with their files. */
-export async function discardUploads({ uploadQueue, mediaFiles }, predicate) {
+async function removeMediaMutations({ uploadQueue, mediaFiles }, predicate) {
   const mutations = uploadQueue.getValue().filter(predicate);
   await uploadQueue.removeMutations(mutations.map(({ id }) => id));
   for (const upload of mutations.filter(isUploadMutation)) mediaFiles.deleteUpload(getUploadedMedia(upload));
@@ -103,8 +102,20 @@ export function moveMedia(workspace, { id }, { phase, label }) {
 export async function deleteMedia(workspace, media, label = '') {
   const payload = media.ownerType === 'message' ? { messageId: media.ownerId } : {};
   await workspace.uploadQueue.addMutation({ type: DELETE_MEDIA_MUTATION_TYPE, recordId: media.id, payload, label });
-  await discardUploads(workspace, (mutation) => isUploadMutation(mutation) && mutation.recordId === media.id);
+  await removeMediaMutations(workspace, (mutation) => isUploadMutation(mutation) && mutation.recordId === media.id);
   workspace.uploadEngine.runUploads();
+}
+
+/**
+ * Removes the mutations of the upload queue that satisfy `predicate`, with their files. A message's photo is also deleted
+ * on the server, which counts it as pending.
+ */
+export async function discardUploads(workspace, predicate) {
+  for (const mutation of workspace.uploadQueue.getValue().filter(predicate)) {
+    if (mutation.payload.ownerType === 'message')
+      await deleteMedia(workspace, getUploadedMedia(mutation), mutation.label);
+  }
+  await removeMediaMutations(workspace, predicate);
 }
 
 /** @returns {Promise<LocalFile>} The file of `media` under `name`, downloaded first if the phone does not have it. */

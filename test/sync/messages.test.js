@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { waitFor } from '@testing-library/react-native';
+import { discardMutations } from '@repositories/failedMutations';
+import { deleteMedia } from '@repositories/media';
 import { getDraftStore } from '@repositories/messageDrafts';
 import { enqueueMessage, markThreadRead, subscribeToThread } from '@repositories/messages';
 import { listThreadMessages } from '@repositories/threads';
 import { createClient } from '../../server/test/fixtures';
-import { openOwnerWorkspace } from '../support/testWorkspace';
+import { openHelperWorkspace, openOwnerWorkspace } from '../support/testWorkspace';
 
 function reconnectSocket({ socket }) {
   socket.disconnect();
@@ -121,6 +123,50 @@ describe('a send that stops between the message and its photo', () => {
     await getDraftStore(workspace, 'company').sendDraft('Thread');
 
     await expectOneMessageWithPhoto(owner, workspace);
+  });
+});
+
+describe('a photo stops being pending', () => {
+  const NO_PHOTOS = { photoIds: [], pendingPhotoCount: 0 };
+
+  async function sendPhoto(workspace) {
+    const draftStore = getDraftStore(workspace, 'company');
+    await draftStore.appendPhotos([workspace.services.photoPicker.createPhoto()]);
+    await draftStore.sendDraft('Thread');
+  }
+
+  async function sendQueues({ engine, uploadEngine }) {
+    await engine.runSync();
+    await uploadEngine.runUploads();
+  }
+
+  test('when its refused upload is discarded', async () => {
+    const { server, owner, workspace, network } = await openHelperWorkspace();
+    await server.queryRows('update companies set storage_quota_bytes = 10 where id = $1', [owner.company.id]);
+    await sendPhoto(workspace);
+    await sendQueues(workspace);
+    await network.setMode('offline');
+
+    await discardMutations(workspace, workspace.uploadQueue.getValue());
+    expect(workspace.view.listRecords('messages')).toMatchObject([NO_PHOTOS]);
+    await network.setMode('online');
+    await sendQueues(workspace);
+
+    expect((await owner.get('/messages?threadId=company')).items).toMatchObject([NO_PHOTOS]);
+    expect(workspace.allMutations.getValue()).toEqual([]);
+  });
+
+  test('when it is deleted before its message is sent', async () => {
+    const { owner, workspace, network } = await openHelperWorkspace();
+    await network.setMode('offline');
+    await sendPhoto(workspace);
+
+    await deleteMedia(workspace, workspace.view.listRecords('media')[0]);
+    expect(workspace.view.listRecords('messages')).toMatchObject([NO_PHOTOS]);
+    await network.setMode('online');
+    await sendQueues(workspace);
+
+    expect((await owner.get('/messages?threadId=company')).items).toMatchObject([NO_PHOTOS]);
   });
 });
 
