@@ -35,6 +35,10 @@ async function openPage(url, options) {
   await page.goto(url);
 }
 
+function openRequestForm(options) {
+  return openPage(getQrCodeUrl(owner.company), options);
+}
+
 async function fillRequestForm({ phone = createPhoneNumber(), photos = [] } = {}) {
   await page.getByLabel('Your name').fill('Jordan Whitfield');
   await page.getByLabel('Phone').fill(phone);
@@ -66,7 +70,7 @@ function buildExpectedRequest(photoCount) {
 for (const javaScriptEnabled of [true, false]) {
   describe(`with javaScriptEnabled ${javaScriptEnabled}`, () => {
     test("acceptance 11: a request with 2 photos, sent from the QR code's URL, reaches the admin", async () => {
-      await openPage(getQrCodeUrl(owner.company), { javaScriptEnabled });
+      await openRequestForm({ javaScriptEnabled });
       await fillRequestForm({ photos: [await createJpeg(), await createJpeg()] });
 
       await clickAndWaitForText('Send request', 'Request sent');
@@ -75,7 +79,7 @@ for (const javaScriptEnabled of [true, false]) {
     });
 
     test('typed text survives an invalid phone number', async () => {
-      await openPage(getQrCodeUrl(owner.company), { javaScriptEnabled });
+      await openRequestForm({ javaScriptEnabled });
       await fillRequestForm({ phone: '503-555-01' });
 
       await clickAndWaitForText('Send request', 'Check this number');
@@ -84,7 +88,7 @@ for (const javaScriptEnabled of [true, false]) {
     });
 
     test('a double tap on Send request makes one request', async () => {
-      await openPage(getQrCodeUrl(owner.company), { javaScriptEnabled });
+      await openRequestForm({ javaScriptEnabled });
       await fillRequestForm();
 
       await page.getByRole('button', { name: 'Send request' }).dblclick();
@@ -96,7 +100,7 @@ for (const javaScriptEnabled of [true, false]) {
 }
 
 test('a photo is resized before upload', async () => {
-  await openPage(getQrCodeUrl(owner.company));
+  await openRequestForm();
   await fillRequestForm({ photos: [await createJpeg(4000, 3000)] });
 
   const width = await page.locator('.photo img').evaluate((image) => image.decode().then(() => image.naturalWidth));
@@ -104,11 +108,20 @@ test('a photo is resized before upload', async () => {
   assert.equal(width, 2048);
 });
 
-test('photos survive a refusal and a lost connection', async () => {
-  await openPage(getQrCodeUrl(owner.company));
+test('photos survive an invalid phone number', async () => {
+  await openRequestForm();
   await fillRequestForm({ phone: '503-555-01', photos: [await createJpeg()] });
   await clickAndWaitForText('Send request', 'Check this number');
   await page.getByLabel('Phone').fill(createPhoneNumber());
+
+  await clickAndWaitForText('Send request', 'Request sent');
+
+  assert.deepEqual(await listSavedRequests(), [buildExpectedRequest(1)]);
+});
+
+test('photos survive a lost connection', async () => {
+  await openRequestForm();
+  await fillRequestForm({ photos: [await createJpeg()] });
   await page.context().setOffline(true);
   await clickAndWaitForText('Send request', 'Check your signal');
   await page.context().setOffline(false);
@@ -149,7 +162,7 @@ const URL_FACTORIES_BY_PAGE = {
   estimate: async () => (await createSentEstimate(owner)).portalUrl,
   invoice: async () => (await createSentInvoice(owner)).portalUrl,
   'verified review': async () => `${(await createSentInvoice(owner)).portalUrl}/review`,
-  refusal: () => '/d/missing',
+  'unavailable link': () => '/d/missing',
 };
 
 for (const [pageName, createUrl] of Object.entries(URL_FACTORIES_BY_PAGE)) {
@@ -161,7 +174,7 @@ for (const [pageName, createUrl] of Object.entries(URL_FACTORIES_BY_PAGE)) {
 }
 
 test('the request form is accessible with a photo and an error', async () => {
-  await openPage(getQrCodeUrl(owner.company));
+  await openRequestForm();
   await fillRequestForm({ phone: '503-555-01', photos: [await createJpeg()] });
   await clickAndWaitForText('Send request', 'Check this number');
 

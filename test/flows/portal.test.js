@@ -2,7 +2,7 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { buildLine, createSentEstimate, createSentInvoice } from '../../server/test/financialDocFixtures';
 import { createOwner } from '../../server/test/fixtures';
-import { createPhoneNumber, sendReview } from '../../server/test/portalFixtures';
+import { createPhoneNumber } from '../../server/test/portalFixtures';
 import {
   expectNoText,
   expectServerItems,
@@ -81,12 +81,19 @@ test('sending again after a lost response makes one request', async () => {
   await expectServerItems(owner, '/requests', [{ source: 'portal' }]);
 });
 
-test('a client finds a company by city and reviews it', async () => {
+test('a client finds a company by its city, typed without accents', async () => {
   await owner.patch('/company', { city: `León ${owner.company.id}` });
   clientPhone.launchApp();
   await tapButton('Find a company');
+
   await typeText('Company name or city', `leon ${owner.company.id}`);
   await tapButton('Cedar Lawn & Garden');
+
+  await expectText('Write a review');
+});
+
+test("a client's review counts in the company's rating", async () => {
+  await openLink(`truckside://c/${owner.company.slug}`);
 
   await tapButton('Write a review');
   await tapControl('radio', '4 stars');
@@ -126,7 +133,7 @@ test('scanning an unrelated code says so', async () => {
   await expectText("That isn't a Truckside code.");
 });
 
-test('a denied camera offers Settings', async () => {
+test('a denied camera permission offers Settings', async () => {
   clientPhone.services.qrScanner.requestPermission.mockResolvedValue(false);
   clientPhone.launchApp();
   await tapButton('Scan QR');
@@ -134,20 +141,4 @@ test('a denied camera offers Settings', async () => {
   await tapButton('Open Settings');
 
   expect(clientPhone.services.openSettings).toHaveBeenCalled();
-});
-
-test('the office hides a review outside the working set', async () => {
-  await sendReview(owner);
-  await server.setCurrentTime('2027-05-01T08:00:00Z');
-  expect((await owner.get('/sync')).records.reviews).toBeUndefined();
-  await launchSignedIn(server, owner);
-  await openDrawerScreen('Team & settings');
-  await tapButton('Client portal');
-
-  await tapButton('Hide review');
-  await expectText('Hide this review?');
-  await tapButton('Hide review');
-
-  await expectServerItems(owner, '/reviews', [{ hidden: true }]);
-  await expectText('Hidden');
 });

@@ -1,7 +1,8 @@
-import { screen, within } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { createTimeOffRequest } from '../../server/test/calendarFixtures';
 import { createCrew } from '../../server/test/fixtures';
 import {
+  expectDrawerBadge,
   expectNoText,
   expectServerItems,
   expectText,
@@ -73,14 +74,22 @@ test("an admin's drawer counts the pending requests", async () => {
 
   await tapButton('Open menu');
 
-  expect(within(await screen.findByRole('link', { name: 'Time off' })).getByText('1')).toBeTruthy();
+  await expectDrawerBadge('Time off', 1);
 });
 
-test('an admin sees the conflicting job, and approves', async () => {
+test('a request lists the work orders that it conflicts with', async () => {
+  await launchWithRequest('owner');
+  await openDrawerScreen('Time off');
+
+  await tapButton('Scheduled on 1 job during this time');
+
+  await expectText('Irrigation repair');
+});
+
+test('an admin approves a request', async () => {
   const { helper } = await launchWithRequest('owner');
   await openDrawerScreen('Time off');
-  await tapButton('Scheduled on 1 job during this time');
-  await expectText('Irrigation repair');
+  await tapButton('Surgery');
 
   await tapButton('Approve');
 

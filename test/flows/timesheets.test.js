@@ -8,6 +8,7 @@ import {
   pickDateTime,
   selectOption,
   tapButton,
+  tapButtons,
   tapControl,
   tapDialogButton,
   tapMenuItem,
@@ -43,7 +44,6 @@ describe('the office', () => {
     await selectOption('Work order', /Irrigation repair/);
     await pickDateTime('Start time', '2027-02-22T22:30');
     await pickDateTime('End time', '2027-02-22T01:15');
-    await expectText(/must be after the start/);
     await pickDateTime('End date', '2027-02-23T01:15');
     await tapButton('Add break');
     await pickDateTime('To', '2027-02-23T00:45');
@@ -54,6 +54,17 @@ describe('the office', () => {
     await expectText('Added by the office');
   });
 
+  test('gets an error for hours that end before they start', async () => {
+    const { server, owner } = await setUpCompany();
+    await openTimesheets(server, owner);
+    await tapButtons(['Previous week', 'Add hours']);
+
+    await pickDateTime('Start time', '2027-02-22T22:30');
+    await pickDateTime('End time', '2027-02-22T01:15');
+
+    await expectText(/must be after the start/);
+  });
+
   test('sees the date of each clock event in an entry across midnight', async () => {
     const { server, owner, helper, workOrder } = await setUpCompany();
     const sendClockAction = createClockActionSender(helper, workOrder.id);
@@ -61,7 +72,7 @@ describe('the office', () => {
     await sendClockAction('clock_out', '2027-02-27T02:00:00Z');
     await openTimesheets(server, owner);
 
-    for (const name of ['Previous week', 'Dana Cole', /Irrigation repair · 4 h/]) await tapButton(name);
+    await tapButtons(['Previous week', 'Dana Cole', /Irrigation repair · 4 h/]);
 
     await expectText(/^Sat, Feb 27 · 2:00\sAM$/);
   });
@@ -70,7 +81,7 @@ describe('the office', () => {
     const { server, owner, helper } = await setUpCompany();
     await addShopTime(owner, helper.member.id, '2027-02-22', 4);
     await openTimesheets(server, owner);
-    for (const name of ['Previous week', 'Dana Cole', 'Shop time · 4 h', 'Correct hours']) await tapButton(name);
+    await tapButtons(['Previous week', 'Dana Cole', 'Shop time · 4 h', 'Correct hours']);
 
     await pickDateTime('Start time', '2027-02-22T07:00');
     await typeText('Reason', 'Came in early');
@@ -86,7 +97,7 @@ describe('the office', () => {
     await createClockActionSender(helper, workOrder.id)('clock_in', '02:00');
     await openTimesheets(server, owner);
     await tapTab('To review');
-    for (const name of ['Dana Cole', 'Correct hours']) await tapButton(name);
+    await tapButtons(['Dana Cole', 'Correct hours']);
 
     await tapControl('switch', 'Still on the clock');
     await pickDateTime('End time', '2027-03-01T05:00');
@@ -99,17 +110,15 @@ describe('the office', () => {
 
   test('reopens and accepts hours that were dismissed by mistake', async () => {
     const { server, owner, helper } = await setUpCompany();
-    const sendAction = createClockActionSender(helper, (await createWorkOrder(owner)).id);
-    await sendAction('clock_in', '02:00');
-    await sendAction('clock_out', '05:00');
-    const {
-      items: [review],
-    } = await owner.get('/time-entry-reviews');
+    const sendClockAction = createClockActionSender(helper, (await createWorkOrder(owner)).id);
+    await sendClockAction('clock_in', '02:00');
+    await sendClockAction('clock_out', '05:00');
+    const [review] = (await owner.get('/time-entry-reviews')).items;
     await owner.post(`/time-entry-reviews/${review.id}/dismiss`);
     await openTimesheets(server, owner);
     await tapTab('To review');
 
-    for (const name of ['Dana Cole', 'Review again', 'Accept hours']) await tapButton(name);
+    await tapButtons(['Dana Cole', 'Review again', 'Accept hours']);
 
     await expectServerItems(owner, '/time-entries', [{ workedHours: '3.00' }]);
   });
@@ -120,7 +129,7 @@ describe('the office', () => {
     await owner.post(`/time-entries/${id}/remove`, { reason: 'Wrong person' });
     await openTimesheets(server, owner);
 
-    for (const name of ['Previous week', 'Dana Cole']) await tapButton(name);
+    await tapButtons(['Previous week', 'Dana Cole']);
 
     await expectText(/^Maya Ortiz removed .*Feb 22.*Reason: Wrong person$/);
   });
