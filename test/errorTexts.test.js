@@ -23,6 +23,6 @@ test('every literal code of an ApiError that a user can meet has its own text', 
   expect(new Set(untranslatedCodes)).toEqual(new Set([...CODES_WITH_UPGRADE_PROMPT, ...API_MISUSE_CODES]));
 });
 
-test.each(['route_not_found'])('the code %s has its own text', (code) => {
+test.each(['route_not_found', 'work_order_already_estimated'])('the code %s has its own text', (code) => {
   expect(hasOwnText(code)).toBe(true);
 });
