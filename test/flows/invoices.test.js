@@ -9,6 +9,7 @@ import {
   openDrawerScreen,
   selectOption,
   tapButton,
+  tapButtons,
   tapControl,
   tapDialogButton,
   tapMenuItem,
@@ -23,8 +24,8 @@ test('acceptance 7: an invoice deleted on one phone stays deleted when an offlin
   const getPortalStatus = async () => (await server.fetchPath(`/portal/docs/${portalToken}`)).status;
   expect(await getPortalStatus()).toBe(200);
 
-  const phoneB = await launchAtList();
-  await phoneB.network.setMode('offline');
+  const offlinePhone = await launchAtList();
+  await offlinePhone.network.setMode('offline');
   await tapButton(/Invoice #12/);
   await tapButton('Edit');
   await addLine('Rotor head', '2', '18.50');
@@ -39,10 +40,10 @@ test('acceptance 7: an invoice deleted on one phone stays deleted when an offlin
   await expectNoText('Invoice #12');
   await expectServerItems(owner, '/financial-docs', []);
 
-  phoneB.launchApp();
+  offlinePhone.launchApp();
   await openDrawerScreen('Estimates & invoices');
   await expectText('Invoice #12');
-  await phoneB.network.setMode('online');
+  await offlinePhone.network.setMode('online');
 
   await expectText('Nobody owes you anything');
   await expectNoText('Invoice #12');
@@ -52,15 +53,35 @@ test('acceptance 7: an invoice deleted on one phone stays deleted when an offlin
   expect(await getPortalStatus()).toBe(404);
 });
 
-test('a draft of two lines of 1.5 × 33.33 totals 100.00 offline, and gets its number on reconnect', async () => {
+async function startNewInvoice() {
+  const { owner, launchAtList } = await setUpBilling();
+  const phone = await launchAtList();
+  await tapButton('New invoice');
+  await selectOption('Client', /Harbor Dental/);
+  return { owner, phone };
+}
+
+test('the editor rounds each line, and then the tax, to the cent', async () => {
+  const { owner } = await startNewInvoice();
+
+  await addLine('Mulch', '1.5', '33.33');
+  await addLine('Compost', '1,5', '$33.33');
+  await expectText('$100.00');
+  await addLine('Paver patio', '1', '8,080.00');
+  await typeText('Tax rate (%)', '9,975');
+  await expectText('$815.96');
+  await tapButton('Save draft');
+
+  await expectServerItems(owner, '/financial-docs', [{ subtotal: '8180.00', total: '8995.96' }]);
+});
+
+test('an invoice drafted offline gets its number on reconnect', async () => {
   const { owner, launchAtList } = await setUpBilling();
   const phone = await launchAtList();
   await phone.network.setMode('offline');
   await tapButton('New invoice');
   await selectOption('Client', /Harbor Dental/);
-  await addLine('Mulch', '1.5', '33.33');
-  await addLine('Compost', '1,5', '$33.33');
-  await expectText('$100.00');
+  await addLine('Mulch', '1', '100');
   await tapButton('Save draft');
   await expectText('Waiting to send');
 
@@ -70,28 +91,22 @@ test('a draft of two lines of 1.5 × 33.33 totals 100.00 offline, and gets its n
   await expectServerItems(owner, '/financial-docs', [{ status: 'draft', total: '100.00', address: '418 Alder St' }]);
 });
 
-test('Send by text saves a taxed invoice and opens the composer with its link', async () => {
-  const { owner, launchAtList } = await setUpBilling();
-  const { services } = await launchAtList();
-  await tapButton('New invoice');
-  await selectOption('Client', /Harbor Dental/);
-  await addLine('Paver patio', '1', '8,180.00');
-  await typeText('Tax rate (%)', '9,975');
-  await expectText('$815.96');
+test("Send by text in the editor opens the composer with the saved invoice's total and link", async () => {
+  const { owner, phone } = await startNewInvoice();
+  const { openComposer } = phone.services.sms;
+  await addLine('Paver patio', '1', '8000');
+  await typeText('Tax rate (%)', '10');
 
   await tapButton('Send by text');
 
-  await waitFor(() => expect(services.sms.openComposer).toHaveBeenCalled());
+  await waitFor(() => expect(openComposer).toHaveBeenCalled());
   const [{ portalToken }] = (await owner.get('/financial-docs')).items;
-  const expectedText = expect.stringMatching(`invoice #1 for \\$8,995.96.*/d/${portalToken}$`);
-  expect(services.sms.openComposer).toHaveBeenCalledWith(['+15035550123'], expectedText);
+  const expectedText = expect.stringMatching(`invoice #1 for \\$8,800.00.*/d/${portalToken}$`);
+  expect(openComposer).toHaveBeenCalledWith(['+15035550123'], expectedText);
 });
 
 test('a discount is a percentage until it is switched to an amount', async () => {
-  const { owner, launchAtList } = await setUpBilling();
-  await launchAtList();
-  await tapButton('New invoice');
-  await selectOption('Client', /Harbor Dental/);
+  const { owner } = await startNewInvoice();
   await addLine('Mulch', '1', '250');
   await typeText('Discount (%)', '10');
   await expectText('$225.00');
@@ -156,6 +171,7 @@ test('a partial payment and Mark paid settle an invoice', async () => {
   await expectText('Partly paid');
   await tapButton('Mark paid');
   await tapControl('menuitem', 'Check');
+
   const expectedPayments = [{ amount: '70.00' }, { amount: '30.00', paymentMethod: 'check' }];
   await expectServerItems(owner, '/financial-docs', [{ status: 'paid', payments: expectedPayments }]);
 });
@@ -174,20 +190,28 @@ test('reversing a payment reopens a paid invoice', async () => {
   await expectServerItems(owner, '/financial-docs', [{ status: 'sent', payments: [{ amount: '30.00' }] }]);
 });
 
-test("the overdue list has only late invoices, and the client's balance has every unpaid one", async () => {
-  const { server, owner, clientId, launchAtList } = await setUpBilling();
-  await createSentInvoice(owner, { clientId, termsDays: 7, discount: '25' });
-  await createSentInvoice(owner, { clientId, termsDays: 8 });
-  await createInvoice(owner, { clientId });
-  await server.setCurrentTime('2027-03-09T12:00:00Z');
-  await launchAtList();
+describe('with an overdue invoice, one that is due today, and a draft', () => {
+  beforeEach(async () => {
+    const { server, owner, clientId, launchAtList } = await setUpBilling();
+    await createSentInvoice(owner, { clientId, termsDays: 7, discount: '25' });
+    await createSentInvoice(owner, { clientId, termsDays: 8 });
+    await createInvoice(owner, { clientId });
+    await server.setCurrentTime('2027-03-09T12:00:00Z');
+    await launchAtList();
+  });
 
-  await tapButton('$75.00 is overdue');
+  test('the overdue list has only the overdue invoice', async () => {
+    await tapButton('$75.00 is overdue');
 
-  await expectNoText('Invoice #2');
-  await tapButton(/Invoice #1/);
-  await tapButton(/Harbor Dental/);
-  await expectText('$175.00');
+    await expectNoText('Invoice #2');
+    await expectText('Invoice #1');
+  });
+
+  test("the client's balance sums both sent invoices", async () => {
+    await tapButtons([/Invoice #1/, /Harbor Dental/]);
+
+    await expectText('$175.00');
+  });
 });
 
 test('a logo reaches the server', async () => {

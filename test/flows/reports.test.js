@@ -41,6 +41,7 @@ test('activity is filtered by type and date', async () => {
 
   await selectOption('Type', 'Work orders');
   await selectOption('Dates', /^Today/);
+
   await expectText('#1002 Hedges');
   await expectNoText(/Invoice issued|Mowing/);
 });
@@ -125,18 +126,28 @@ test('an export opens the share sheet', async () => {
   });
 });
 
-test('the Xero export remembers the account code', async () => {
-  await createSentInvoice(owner, { taxRate: '0.08' });
-  const phone = await launchAtTab('Export');
+describe('the Xero export', () => {
+  async function shareXeroFile() {
+    await createSentInvoice(owner, { taxRate: '0.08' });
+    const phone = await launchAtTab('Export');
+    await tapButton('Xero');
+    await typeText('Sales account code', '400');
+    await typeText('Tax rate name for taxed lines', 'Tax on Sales');
+    await tapButton('Share file');
+    return readSharedFile(phone);
+  }
 
-  await tapButton('Xero');
-  await typeText('Sales account code', '400');
-  await typeText('Tax rate name for taxed lines', 'Tax on Sales');
-  await tapButton('Share file');
+  test('has the typed account code and tax rate name', async () => {
+    expect((await shareXeroFile()).text).toContain('400,Tax on Sales,8.00');
+  });
 
-  expect((await readSharedFile(phone)).text).toContain('400,Tax on Sales,8.00');
-  await tapButton('Xero');
-  expect(await screen.findByLabelText('Sales account code')).toHaveDisplayValue('400');
+  test('is prefilled with the last account code', async () => {
+    await shareXeroFile();
+
+    await tapButton('Xero');
+
+    expect(await screen.findByLabelText('Sales account code')).toHaveDisplayValue('400');
+  });
 });
 
 test("invoices past QuickBooks' limit are offered as several files", async () => {
