@@ -56,8 +56,10 @@ export const getFinancialDocSearchText = defineSearchText(({ number, title, addr
   address,
 ]);
 
+/** The invoices of one batch have the same `createdAt`, and are ordered by number. */
 export function sortDocsNewestFirst(financialDocs) {
-  return sortByKey(financialDocs, ({ createdAt, id }) => createdAt + id, { isDescending: true });
+  const docsByNumber = sortByKey(financialDocs, ({ number }) => Number(number), { isDescending: true });
+  return sortByKey(docsByNumber, ({ createdAt }) => createdAt, { isDescending: true });
 }
 
 /** Returns the estimate that prices the work order, or the invoice that bills it, according to `type`. */
@@ -83,6 +85,23 @@ export function findPricingEstimate(view, record) {
 export function findConvertibleEstimate(view, workOrderId) {
   const estimate = findWorkOrderDoc(view, workOrderId, 'estimate');
   return estimate && estimate.status !== 'declined' && !estimate.isPerVisit ? estimate : undefined;
+}
+
+/** Tells whether `estimate` prices a visit that was completed from `cutoff` on and has no invoice. */
+export function hasUninvoicedVisits(view, estimate, cutoff) {
+  const visits = view
+    .listRecords('workOrders')
+    .filter((workOrder) => findPricingEstimate(view, workOrder)?.id === estimate.id);
+  return selectUninvoicedWorkOrders(visits, view.listRecords('financialDocs'), cutoff).length > 0;
+}
+
+/** Returns the request's accepted estimate, or else its only estimate that awaits an answer. */
+export function findRequestEstimate(requestDocs) {
+  const estimates = requestDocs.filter(({ type }) => type === 'estimate');
+  const sentEstimates = estimates.filter(({ status }) => status === 'sent');
+  return (
+    estimates.find(({ status }) => status === 'accepted') ?? (sentEstimates.length === 1 ? sentEstimates[0] : undefined)
+  );
 }
 
 /** Returns the requests that the document answers, directly or through its work orders. */

@@ -1,4 +1,4 @@
-import { selectUnscheduledEstimates } from './financialDocs';
+import { findRequestEstimate, selectUnscheduledEstimates, sortDocsNewestFirst } from './financialDocs';
 
 const cancelledWorkOrder = { id: 'first', status: 'cancelled', seriesId: null };
 const otherWorkOrder = { id: 'other', status: 'scheduled', seriesId: null };
@@ -21,4 +21,21 @@ test.each([
   const estimate = { id: 'estimate', status: 'accepted', workOrderIds: ['first'], ...fields };
 
   expect(selectUnscheduledEstimates([estimate], workOrders)).toEqual(isUnscheduled ? [estimate] : []);
+});
+
+test.each([
+  [['sent', 'accepted'], 'accepted'],
+  [['declined', 'sent'], 'sent'],
+  [['sent', 'sent'], undefined],
+  [['draft'], undefined],
+])('a request with estimates %j is scheduled from the one with status %s', (statuses, expectedStatus) => {
+  const estimates = statuses.map((status) => ({ type: 'estimate', status }));
+
+  expect(findRequestEstimate(estimates)?.status).toBe(expectedStatus);
+});
+
+test('documents with one createdAt are sorted by number', () => {
+  const invoices = ['9', '11', '10'].map((number) => ({ number, createdAt: '2027-03-01T08:00:00.000Z' }));
+
+  expect(sortDocsNewestFirst(invoices).map((invoice) => invoice.number)).toEqual(['11', '10', '9']);
 });

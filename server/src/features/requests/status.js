@@ -7,6 +7,7 @@ import { financialDocs } from '../financialDocs/tables.js';
 import { workOrders } from '../workOrders/tables.js';
 import { requestEntity } from './entity.js';
 import { deleteRequestPhotos, restampRequestPhotos } from './photos.js';
+import { selectFirstVisits } from './seriesVisits.js';
 
 export async function recordRequestActivity(context, eventName, { id, name }) {
   await recordActivity(context, { type: `request.${eventName}`, targetId: id, summary: name });
@@ -28,9 +29,10 @@ async function applyStatusOfWork(context, request) {
     .select({ status: workOrders.status })
     .from(workOrders)
     .where(scopeToCompany(context, workOrders, eq(workOrders.requestId, request.id)));
+  const firstVisits = await selectFirstVisits(context, request.id);
   const isLinkedEstimate = and(eq(financialDocs.requestId, request.id), eq(financialDocs.type, 'estimate'));
   const status = getRequestStatus({
-    workOrderStatuses: linkedWorkOrders.map((workOrder) => workOrder.status),
+    workOrderStatuses: [...linkedWorkOrders, ...firstVisits].map((workOrder) => workOrder.status),
     hasEstimate: await hasRows(context, financialDocs, isLinkedEstimate),
   });
   await restampRequestPhotos(context, request.id);

@@ -15,6 +15,7 @@ import { deleteMediaOfOwners } from '../media/attachments.js';
 import { invalidateCaches, invalidateEmployeeCaches } from '../members/visibility.js';
 import { messages, readMarkers } from '../messages/tables.js';
 import { deleteThreads } from '../messages/threads.js';
+import { selectSeriesRequestIds } from '../requests/seriesVisits.js';
 import { refreshRequestStatus } from '../requests/status.js';
 import { signatures } from '../signatures/tables.js';
 import { getWorkingSetCutoff } from '../sync/workingSet.js';
@@ -43,7 +44,9 @@ async function restampClients(context, records) {
 }
 
 async function refreshRequestStatuses(context, records, options) {
-  for (const requestId of listDistinct(records, (workOrder) => workOrder.requestId)) {
+  const requestIds = records.map((workOrder) => workOrder.requestId);
+  const seriesIds = listDistinct(records, (workOrder) => workOrder.seriesId ?? []);
+  for (const requestId of new Set([...requestIds, ...(await selectSeriesRequestIds(context, seriesIds))])) {
     await refreshRequestStatus(context, requestId, options);
   }
 }

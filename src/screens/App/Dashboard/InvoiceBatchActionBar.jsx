@@ -8,7 +8,11 @@ export default function InvoiceBatchActionBar() {
   const navigation = useNavigation();
   return (
     <ActionBar>
-      <AppButton icon="file-multiple-outline" label={t('title')} onPress={() => navigation.navigate('InvoiceBatch')} />
+      <AppButton
+        icon="file-multiple-outline"
+        label={t('title')}
+        onPress={() => navigation.navigate('InvoiceBatch', { includesEarlierWork: true })}
+      />
     </ActionBar>
   );
 }

@@ -10,9 +10,10 @@ import PendingLabel from '@components/molecules/PendingLabel';
 import SectionCard from '@components/molecules/SectionCard';
 import { useFormatter } from '@context/FormatterContext';
 import { useRecordLookup } from '@hooks/useRecordLookup';
-import { useRecord } from '@hooks/useRecords';
+import { useRecord, useRecordsById } from '@hooks/useRecords';
 import { getFinancialDocName } from '@repositories/financialDocs';
 import { getWorkOrderHeading } from '@repositories/workOrders';
+import { sortByKey } from '@utils/collections';
 import { joinDetails } from '@utils/text';
 import FinancialDocRow from './FinancialDocRow';
 import { useStatusBadge } from './useStatusBadge';
@@ -46,6 +47,8 @@ export default function FinancialDocSummaryCard({ financialDoc }) {
   const client = useRecord('clients', clientId);
   const amountField = isUnpaidInvoice(financialDoc) ? 'balanceDue' : 'total';
   const amountLabel = t(financialDoc.isPerVisit ? 'totalPerVisit' : `totals.${amountField}`);
+  const workOrdersById = useRecordsById('workOrders');
+  const sortedWorkOrderIds = sortByKey(workOrderIds, (workOrderId) => workOrdersById.get(workOrderId)?.start ?? '');
   const relatedDocId = financialDoc.estimateId ?? financialDoc.invoiceId;
 
   return (
@@ -80,7 +83,7 @@ export default function FinancialDocSummaryCard({ financialDoc }) {
           description={formatDateTime(answeredAt)}
         />
       )}
-      {workOrderIds.map((workOrderId) => (
+      {sortedWorkOrderIds.map((workOrderId) => (
         <WorkOrderRow key={workOrderId} workOrderId={workOrderId} />
       ))}
       {relatedDocId && <RelatedDocRow financialDocId={relatedDocId} />}

@@ -11,7 +11,14 @@ import { useFileViewer } from '@hooks/useFileViewer';
 import { confirmDelivery, createFinancialDoc, deleteFinancialDoc } from '@repositories/financialDocMutations';
 import { getConvertedInvoiceFields } from '@repositories/financialDocPrefill';
 import { downloadFinancialDocPdf, postFinancialDocAction } from '@repositories/financialDocRequests';
-import { getAllowedDocActions, getFinancialDocName, isUndelivered } from '@repositories/financialDocs';
+import {
+  getAllowedDocActions,
+  getFinancialDocName,
+  hasUninvoicedVisits,
+  isUndelivered,
+} from '@repositories/financialDocs';
+import { useUninvoicedCutoff } from '@screens/App/Dashboard/useUninvoicedCutoff';
+import { AppError } from '@utils/errors';
 import { useFinancialDocSender } from './useFinancialDocSender';
 
 /**
@@ -23,6 +30,7 @@ export function useFinancialDocActions(financialDoc) {
   const navigation = useNavigation();
   const workspace = useWorkspace();
   const { formatMoney } = useFormatter();
+  const { cutoff } = useUninvoicedCutoff();
   const { sendBySms, shareLink, sharePdf } = useFinancialDocSender();
   const { openFile, fileViewer } = useFileViewer();
   const [runAction, isRunning] = useConfirmedAction();
@@ -46,10 +54,17 @@ export function useFinancialDocActions(financialDoc) {
     navigation.push('FinancialDoc', { financialDocId });
   }
 
-  const openEditor = () => navigation.navigate('FinancialDocForm', { financialDocId: id });
+  // The server would refuse the edit too, but only after the user has typed it.
+  function openEditor() {
+    if (hasUninvoicedVisits(workspace.view, financialDoc, cutoff)) {
+      throw new AppError('estimate_has_uninvoiced_visits', `estimateId ${id} prices done visits with no invoice`);
+    }
+    navigation.navigate('FinancialDocForm', { financialDocId: id });
+  }
+
   const openPaymentForm = () => navigation.navigate('PaymentForm', { invoiceId: id });
   const openWorkOrderForm = () => navigation.navigate('WorkOrderForm', { estimateId: id });
-  const openInvoiceBatch = () => navigation.navigate('InvoiceBatch');
+  const openInvoiceBatch = () => navigation.navigate('InvoiceBatch', { includesEarlierWork: true });
   const previewPdf = async () => openFile(await downloadFinancialDocPdf(workspace, id));
   const deleteAndLeave = () => deleteFinancialDoc(workspace, financialDoc).then(() => navigation.goBack());
 

@@ -22,13 +22,18 @@ import InvoicePreviewRow from './InvoicePreviewRow';
 
 const getSelectionId = ({ clientId, visitEstimateId }) => visitEstimateId ?? clientId;
 
-export default function InvoiceBatchScreen({ navigation }) {
+/** The period starts as this month, or with the route parameter `includesEarlierWork`, at the oldest billable job. */
+export default function InvoiceBatchScreen({ navigation, route }) {
   const { t } = useTranslation('invoiceBatch');
   const workspace = useWorkspace();
   const today = useToday();
   const clientsById = useRecordsById('clients');
-  const [period, setPeriod] = useState({ firstDate: `${today.slice(0, 7)}-01`, lastDate: today });
+  const [initialPeriod] = useState({ firstDate: `${today.slice(0, 7)}-01`, lastDate: today });
+  const [period, setPeriod] = useState(initialPeriod);
   const { preview, error, retry } = usePeriodPreview(fetchInvoiceBatchPreview, period);
+  if (route.params?.includesEarlierWork && period === initialPeriod && preview?.earlierUnbilledDate) {
+    setPeriod({ ...period, firstDate: preview.earlierUnbilledDate });
+  }
   const { selectedIds: omittedIds, toggleIds } = useSelection();
 
   const invoices = sortByText(preview?.invoices ?? [], ({ clientId }) => clientsById.get(clientId)?.name);

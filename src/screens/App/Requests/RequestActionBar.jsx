@@ -6,7 +6,7 @@ import { useWorkspace } from '@context/SessionContext';
 import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { transitionRequest } from '@repositories/requests';
 
-/** `estimateId` is the request's accepted estimate, if any, whose lines a new work order is later billed with. */
+/** `estimateId` is the request's estimate, if any, whose lines a new work order is later billed with. */
 export default function RequestActionBar({ request, estimateId }) {
   const { t } = useTranslation('requests');
   const navigation = useNavigation();

@@ -7,6 +7,7 @@ import IconLabel from '@components/molecules/IconLabel';
 import StripedCard from '@components/molecules/StripedCard';
 import { REQUEST_STATUS_STYLES } from '@constants/requestStatuses';
 import { useFormatter } from '@context/FormatterContext';
+import RequestWorkLabel from './RequestWorkLabel';
 
 function RequestCard({ request }) {
   const { t } = useTranslation('requests');
@@ -23,6 +24,7 @@ function RequestCard({ request }) {
       onPress={() => navigation.navigate('Request', { requestId: request.id })}
     >
       <AppText numberOfLines={2}>{request.details}</AppText>
+      <RequestWorkLabel request={request} />
       <Row wraps gap="md">
         <IconLabel icon="clock-outline" label={formatRecentTime(request.createdAt)} />
         {photoCount > 0 && <IconLabel icon="image-outline" label={t('photoCount', { count: photoCount })} />}

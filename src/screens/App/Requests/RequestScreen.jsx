@@ -10,6 +10,7 @@ import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useWorkspace } from '@context/SessionContext';
 import { useRecords } from '@hooks/useRecords';
 import { useRefreshControl } from '@hooks/useRefreshControl';
+import { findRequestEstimate } from '@repositories/financialDocs';
 import { findMismatchedClient, transitionRequest } from '@repositories/requests';
 import DraftWithAiButton from '@screens/App/Assistant/DraftWithAiButton';
 import FinancialDocCard from '@screens/App/FinancialDocs/FinancialDocCard';
@@ -27,7 +28,6 @@ function RequestDetails({ request }) {
   const { id, unsavedPhotoCount } = request;
   const isLinked = (record) => record.requestId === id;
   const financialDocs = useRecords('financialDocs').filter(isLinked);
-  const acceptedEstimate = financialDocs.find((financialDoc) => financialDoc.status === 'accepted');
   const workOrders = useRecords('workOrders').filter(isLinked);
   const mismatchedClient = findMismatchedClient(workspace.view, request);
 
@@ -40,7 +40,7 @@ function RequestDetails({ request }) {
     <WorkspaceScreen title={t('request')} menuItems={useRequestMenuItems(request)}>
       <ScrollContent
         refreshControl={useRefreshControl()}
-        footer={<RequestActionBar request={request} estimateId={acceptedEstimate?.id} />}
+        footer={<RequestActionBar request={request} estimateId={findRequestEstimate(financialDocs)?.id} />}
       >
         <RequestSummaryCard request={request} />
         {mismatchedClient && <ClientMismatchNotice request={request} client={mismatchedClient} />}

@@ -1,6 +1,7 @@
 import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import NoticeBanner from '@components/molecules/NoticeBanner';
 import FormScreen from '@components/organisms/FormScreen';
 import RepeatFields from '@components/organisms/RepeatFields';
 import { useWorkspace } from '@context/SessionContext';
@@ -8,7 +9,11 @@ import { useConflictConfirmation } from '@hooks/useConflictConfirmation';
 import { useInitialRecord } from '@hooks/useInitialRecord';
 import { useCompany } from '@hooks/useMembership';
 import { addEstimateWorkOrder } from '@repositories/financialDocMutations';
-import { findConvertibleEstimate, getWorkOrderValuesFromEstimate } from '@repositories/financialDocs';
+import {
+  findConvertibleEstimate,
+  getFinancialDocName,
+  getWorkOrderValuesFromEstimate,
+} from '@repositories/financialDocs';
 import { getWorkOrderValuesFromRequest } from '@repositories/requests';
 import { createWorkOrder, updateWorkOrder } from '@repositories/workOrders';
 import { createSeries } from '@repositories/workOrderSeries';
@@ -87,6 +92,14 @@ export default function WorkOrderFormScreen({ navigation, route }) {
       schema={createWorkOrderSchema(timeZone, estimate)}
       onSubmit={saveWorkOrder}
     >
+      {routeEstimate && routeEstimate.status !== 'accepted' && (
+        <NoticeBanner
+          isInset
+          tone="primary"
+          icon="check"
+          message={t('acceptsEstimate', { name: getFinancialDocName(routeEstimate) })}
+        />
+      )}
       <WorkOrderFields
         estimate={estimate}
         isClientFixed={Boolean(routeEstimate)}
