@@ -17,10 +17,15 @@ import { deferTranslation } from '@utils/fieldSchemas';
 import { requiredMoneySchema } from '@utils/financialFields';
 import { showSuccessToast } from '@utils/toasts';
 
-function createSchema(balanceDue) {
+function createSchema(balanceDue, formatMoney) {
   const isPayable = (amount) => Number(amount) > 0 && Number(amount) <= Number(balanceDue);
   return object({
-    amount: requiredMoneySchema.test('payable', deferTranslation('financialDocs:validation.paymentAmount'), isPayable),
+    amount: requiredMoneySchema.test({
+      name: 'payable',
+      params: { max: formatMoney(balanceDue) },
+      message: deferTranslation('financialDocs:validation.paymentAmount'),
+      test: isPayable,
+    }),
   });
 }
 
@@ -55,7 +60,7 @@ export default function PaymentFormScreen({ navigation, route }) {
       needsConnection
       title={t('payments.add')}
       initialValues={{ amount: '', paidOn: useToday(), paymentMethod: 'cash' }}
-      schema={createSchema(invoice.balanceDue)}
+      schema={createSchema(invoice.balanceDue, formatMoney)}
       onSubmit={savePayment}
     >
       <SectionCard title={getFinancialDocName(invoice)}>
