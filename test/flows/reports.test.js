@@ -77,22 +77,33 @@ test('older activity is added below the first page', async () => {
   expect(screen.UNSAFE_getByType(FlatList).props.data).toEqual(items);
 });
 
-test('offline reports show one error, and load when the connection returns', async () => {
-  const { id } = await createSentInvoice(owner, { taxRate: '0.08' });
-  await owner.post(`/financial-docs/${id}/payments`, { amount: '27.00' });
-  await addShopTime(owner, owner.member.id, '2027-02-16', 2.75);
-  const phone = await launchAtTab('Activity');
-  await phone.network.setMode('offline');
-  await tapTab('Reports');
-  await waitFor(() => expect(screen.getAllByLabelText('Try again')).toHaveLength(1));
+describe('the Reports tab', () => {
+  beforeEach(async () => {
+    const { id } = await createSentInvoice(owner, { taxRate: '0.08' });
+    await owner.post(`/financial-docs/${id}/payments`, { amount: '27.00' });
+    await addShopTime(owner, owner.member.id, '2027-02-16', 2.75);
+  });
 
-  await phone.network.setMode('online');
+  test("shows each report's totals and chart", async () => {
+    await launchAtTab('Reports');
 
-  for (const expectedText of ['$108.00', '$27.00', '$2.00', '$81.00', '2 h 45 min']) await expectText(expectedText);
-  for (const chart of screen.getAllByTestId('report-chart', { includeHiddenElements: true })) {
-    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
-    expect(chart).not.toBeEmptyElement();
-  }
+    for (const expectedText of ['$108.00', '$27.00', '$2.00', '$81.00', '2 h 45 min']) await expectText(expectedText);
+    for (const chart of screen.getAllByTestId('report-chart', { includeHiddenElements: true })) {
+      fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+      expect(chart).not.toBeEmptyElement();
+    }
+  });
+
+  test('shows one error while offline, until the connection returns', async () => {
+    const phone = await launchAtTab('Activity');
+    await phone.network.setMode('offline');
+    await tapTab('Reports');
+    await waitFor(() => expect(screen.getAllByLabelText('Try again')).toHaveLength(1));
+
+    await phone.network.setMode('online');
+
+    for (const expectedText of ['$108.00', '$81.00', '2 h 45 min']) await expectText(expectedText);
+  });
 });
 
 test("job costs chart an invoiced job's revenue against its labor", async () => {
