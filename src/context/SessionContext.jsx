@@ -35,7 +35,7 @@ export function SessionProvider({ children }) {
     });
     return () => {
       subscription.remove();
-      store.getValue()?.workspace?.closeWorkspace();
+      store.closeStore();
     };
   }, [store]);
 

@@ -26,6 +26,7 @@ function clearCompanyData(workspace) {
 export function createSessionStore(services, { onError, onMutationRefused }) {
   const storage = createSessionStorage(services);
   const { getValue, setValue, subscribe } = createObservable(null);
+  let isClosed = false;
 
   const createSessionApiClient = () => createApiClient({ apiUrl: services.apiUrl, token: getValue().session?.token });
   const sendRequest = (request) => createSessionApiClient().sendRequest(request);
@@ -65,6 +66,10 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
     const workspace = session?.member
       ? await openWorkspace({ services, token: session.token, memberId: session.member.id, mutationTypes, listeners })
       : null;
+    if (isClosed) {
+      await workspace?.closeWorkspace();
+      return;
+    }
     setValue({ session, workspace, signOutCode: null });
     workspace?.cache.subscribe(() => discardAcceptedClockActions(workspace).catch(onError));
     if (workspace) recoverPendingPhotos(workspace).catch(onError);
@@ -97,10 +102,17 @@ export function createSessionStore(services, { onError, onMutationRefused }) {
     acceptInvite: (inviteCode) => requestMembership('/invites/accept', { inviteCode }),
 
     async restoreSession() {
+      isClosed = false;
       const session = await storage.loadSession();
       // A session stored by version 1.0.0 is not yet assigned. A failed write must not keep the app from opening.
       if (session) await assignMemberData(services, session).catch(onError);
       await activateSession(session);
+    },
+
+    /** Stops syncing until the next `restoreSession`. A workspace that is still opening is closed too. */
+    async closeStore() {
+      isClosed = true;
+      await getValue()?.workspace?.closeWorkspace();
     },
 
     /** Loads a company that the user joined on another phone, or in a request whose response was lost. */

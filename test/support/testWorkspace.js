@@ -1,4 +1,5 @@
 import { mutationTypes } from '@repositories/mutationTypes';
+import { createSessionStore } from '@repositories/session';
 import { openWorkspace } from '@sync/workspace';
 import { createCrew, createOwner } from '../../server/test/fixtures';
 import { addCleanup } from './cleanup';
@@ -42,4 +43,20 @@ export async function openHelperWorkspace() {
   const server = await startTestServer();
   const crew = await createCrew(server);
   return { server, ...crew, ...(await openTestWorkspace(server, crew.helper)) };
+}
+
+/** Like `openHelperWorkspace`, but signs in through the app's session `store`. */
+export async function signInAsHelper() {
+  const server = await startTestServer();
+  const crew = await createCrew(server);
+  const network = await startTestNetwork(server.port);
+  const services = createTestServices(network);
+  services.googleSignIn.requestIdToken.mockResolvedValue(`dev:${crew.helper.email}`);
+  const store = createSessionStore(services, { onError: console.error, onMutationRefused: jest.fn() });
+  addCleanup(store.closeStore);
+  await store.restoreSession();
+  await store.signIn();
+  const { workspace } = store.getValue();
+  await workspace.engine.runSync();
+  return { server, ...crew, network, services, store, workspace };
 }

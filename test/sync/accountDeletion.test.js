@@ -1,26 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 import { attachFiles } from '@repositories/media';
 import { enqueueMessage } from '@repositories/messages';
-import { createSessionStore } from '@repositories/session';
-import { createCrew, createOwner } from '../../server/test/fixtures';
-import { addCleanup } from '../support/cleanup';
-import { startTestNetwork } from '../support/testNetwork';
-import { startTestServer } from '../support/testServer';
-import { createTestServices } from '../support/testServices';
+import { createOwner } from '../../server/test/fixtures';
+import { signInAsHelper } from '../support/testWorkspace';
 
 /** Signs the helper in on a second phone, which goes offline and queues a message and a photo. */
 async function queueWorkOnSecondPhone() {
-  const server = await startTestServer();
-  const { owner, helper, workOrder } = await createCrew(server);
-  const network = await startTestNetwork(server.port);
-  const services = createTestServices(network);
-  services.googleSignIn.requestIdToken.mockResolvedValue(`dev:${helper.email}`);
-  const store = createSessionStore(services, { onError: console.error, onMutationRefused: jest.fn() });
-  addCleanup(() => store.getValue().workspace?.closeWorkspace());
-  await store.restoreSession();
-  await store.signIn();
-
-  const { workspace } = store.getValue();
+  const { server, owner, helper, workOrder, network, services, store, workspace } = await signInAsHelper();
   await network.setMode('offline');
   await enqueueMessage(workspace, { id: services.createId(), threadId: 'company', text: 'Flat tire', photos: [] });
   await attachFiles(workspace, { ownerType: 'workOrder', ownerId: workOrder.id }, [services.photoPicker.createPhoto()]);

@@ -1,29 +1,10 @@
 import { waitFor } from '@testing-library/react-native';
 import { buildClockIn, recordClockActions } from '@repositories/clockActions';
 import { getDraftStore } from '@repositories/messageDrafts';
-import { createSessionStore } from '@repositories/session';
-import { COMPANY_FIELDS, createCrew } from '../../server/test/fixtures';
-import { addCleanup } from '../support/cleanup';
+import { COMPANY_FIELDS } from '../../server/test/fixtures';
 import { expectServerItems } from '../support/interactions';
-import { startTestNetwork } from '../support/testNetwork';
-import { expireSessions, startTestServer } from '../support/testServer';
-import { createTestServices } from '../support/testServices';
-
-/** Signs in through the app's session store, with no screens, and waits for the first pull. */
-async function signInAsHelper() {
-  const server = await startTestServer();
-  const crew = await createCrew(server);
-  const network = await startTestNetwork(server.port);
-  const services = createTestServices(network);
-  services.googleSignIn.requestIdToken.mockResolvedValue(`dev:${crew.helper.email}`);
-  const store = createSessionStore(services, { onError: console.error, onMutationRefused: jest.fn() });
-  addCleanup(() => store.getValue().workspace?.closeWorkspace());
-  await store.restoreSession();
-  await store.signIn();
-  const { workspace } = store.getValue();
-  await workspace.engine.runSync();
-  return { server, ...crew, network, services, store, workspace };
-}
+import { expireSessions } from '../support/testServer';
+import { signInAsHelper } from '../support/testWorkspace';
 
 async function queueClockInOffline() {
   const setup = await signInAsHelper();
@@ -42,6 +23,16 @@ test('a keychain token left by an earlier install is ignored', async () => {
   await store.restoreSession();
 
   expect(store.getValue().session).toBeNull();
+});
+
+test('a workspace that is opening when the store closes does not sync', async () => {
+  const { owner, network, store } = await queueClockInOffline();
+
+  await Promise.all([store.restoreSession(), store.closeStore()]);
+  await network.setMode('online');
+  await store.getValue().workspace.engine.runSync();
+
+  expect((await owner.get('/time-entries')).items).toEqual([]);
 });
 
 test('after a token expires, the queue is sent when the same member signs in again', async () => {

@@ -15,7 +15,7 @@ export function createAppProcess(services, { random, pickStorageFault, onError }
 
   function killProcess() {
     isAlive = false;
-    store.getValue()?.workspace?.closeWorkspace();
+    store.closeStore();
     resolveExit();
   }
 
@@ -43,8 +43,6 @@ export function createAppProcess(services, { random, pickStorageFault, onError }
     },
   };
   const store = createSessionStore(faultyServices, { onError, onMutationRefused: () => {} });
-  // A workspace that was opening at the time of the kill must close too.
-  store.subscribe(() => isAlive || killProcess());
 
   return {
     store,

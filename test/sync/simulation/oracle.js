@@ -72,14 +72,14 @@ function listOutcomeViolations({ actions, appliedMarkers, refusedMarkers }) {
 }
 
 function listOrderViolations({ actions, appliedMarkers }) {
-  const positions = new Map(appliedMarkers.map((marker, position) => [marker, position]));
-  const lastPositionsByMemberId = {};
+  const indexesByMarker = new Map(appliedMarkers.map((marker, index) => [marker, index]));
+  const lastIndexesByMemberId = {};
   const violations = [];
   for (const { marker, memberId, isUnordered } of actions) {
-    if (isUnordered || !positions.has(marker)) continue;
-    if (positions.get(marker) < lastPositionsByMemberId[memberId])
+    if (isUnordered || !indexesByMarker.has(marker)) continue;
+    if (indexesByMarker.get(marker) < lastIndexesByMemberId[memberId])
       violations.push(`marker "${marker}" is out of order`);
-    lastPositionsByMemberId[memberId] = positions.get(marker);
+    lastIndexesByMemberId[memberId] = indexesByMarker.get(marker);
   }
   return violations;
 }
