@@ -15,5 +15,5 @@ export default function StatusBadge({ label, tone = 'neutral' }) {
 }
 
 const styles = StyleSheet.create({
-  badge: { maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.pill },
+  badge: { maxWidth: '100%', paddingHorizontal: spacing.md, paddingVertical: spacing.xs, borderRadius: radii.card },
 });

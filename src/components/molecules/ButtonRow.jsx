@@ -1,14 +1,6 @@
-import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useScaledFlexStyle } from '@hooks/useScaledFlexStyle';
-import { minWidths, spacing } from '@themes/metrics';
+import EqualWidthRow from '@components/atoms/EqualWidthRow';
+import { minWidths } from '@themes/metrics';
 
-/** Lays buttons out in equal widths, and stacks them when large text does not fit side by side. */
-export default function ButtonRow({ children }) {
-  const cellStyle = useScaledFlexStyle(minWidths.button);
-  return (
-    <View style={styles.row}>{Children.map(children, (child) => child && <View style={cellStyle}>{child}</View>)}</View>
-  );
+export default function ButtonRow(props) {
+  return <EqualWidthRow gap="md" minWidth={minWidths.buttonInRow} {...props} />;
 }
-
-const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md } });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 import AppText from '@components/atoms/AppText';
-import { spacing } from '@themes/metrics';
+import { maxFontScales, spacing } from '@themes/metrics';
 
 /** The line under a field: its error, or else its hint. */
 export default function FieldMessage({ error, hint }) {
@@ -10,6 +10,7 @@ export default function FieldMessage({ error, hint }) {
       accessibilityLiveRegion="polite"
       variant="caption"
       color={error ? 'danger' : 'secondaryText'}
+      maxFontSizeMultiplier={maxFontScales.control}
       style={styles.message}
     >
       {error || hint}

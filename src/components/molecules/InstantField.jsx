@@ -3,6 +3,8 @@ import { useField } from 'formik';
 import { StyleSheet, View } from 'react-native';
 import Row from '@components/atoms/Row';
 import { useCompany } from '@hooks/useMembership';
+import { useScaledFlexStyle } from '@hooks/useScaledFlexStyle';
+import { maxFontScales, minWidths } from '@themes/metrics';
 import DateOrTimePicker from './DateOrTimePicker';
 import FieldMessage from './FieldMessage';
 
@@ -10,14 +12,16 @@ import FieldMessage from './FieldMessage';
 export default function InstantField({ name, dateLabel, timeLabel, onChange }) {
   const { timeZone } = useCompany();
   const [{ value }, { error }, { setValue }] = useField(name);
+  const dateStyle = useScaledFlexStyle(minWidths.dateField, maxFontScales.control);
+  const timeStyle = useScaledFlexStyle(minWidths.field, maxFontScales.control);
   const date = getDateInZone(value, timeZone);
   const time = getTimeInZone(value, timeZone);
   const setInstant = (nextDate, nextTime) => (onChange ?? setValue)(getInstantInZone(nextDate, nextTime, timeZone));
 
   return (
     <View>
-      <Row style={styles.row}>
-        <View style={styles.date}>
+      <Row wraps style={styles.row}>
+        <View style={dateStyle}>
           <DateOrTimePicker
             mode="date"
             icon={null}
@@ -26,7 +30,7 @@ export default function InstantField({ name, dateLabel, timeLabel, onChange }) {
             onChange={(nextDate) => setInstant(nextDate, time)}
           />
         </View>
-        <View style={styles.time}>
+        <View style={timeStyle}>
           <DateOrTimePicker
             mode="time"
             icon={null}
@@ -41,8 +45,4 @@ export default function InstantField({ name, dateLabel, timeLabel, onChange }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  date: { flex: 5 },
-  time: { flex: 4 },
-});
+const styles = StyleSheet.create({ row: { alignItems: 'flex-end' } });

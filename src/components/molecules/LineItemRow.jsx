@@ -1,10 +1,10 @@
 import { calculateLineAmount } from '@truckside/domain/money';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import AccessoryRow from '@components/atoms/AccessoryRow';
 import AppText from '@components/atoms/AppText';
-import Fill from '@components/atoms/Fill';
-import Row from '@components/atoms/Row';
 import { useFormatter } from '@context/FormatterContext';
+import { minWidths } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
 import IconLabel from './IconLabel';
 
@@ -13,20 +13,20 @@ export default function LineItemRow({ line, hasTax }) {
   const { t } = useTranslation('financialDocs');
   const { formatDecimal, formatMoney } = useFormatter();
   const calculation = `${formatDecimal(line.qty)} × ${formatMoney(line.unitPrice)}`;
+  const amount = <AppText isBold>{formatMoney(calculateLineAmount(line))}</AppText>;
   return (
     <View>
       <AppText>{line.desc}</AppText>
-      <Row gap="md">
-        <Fill>
-          <AppText variant="label" color="secondaryText">
-            {joinDetails(calculation, hasTax && !line.taxable && t('lines.untaxed'))}
-          </AppText>
-        </Fill>
-        <AppText isBold>{formatMoney(calculateLineAmount(line))}</AppText>
-      </Row>
+      <AccessoryRow minWidth={minWidths.rowDetail} accessory={amount} style={styles.amountRow}>
+        <AppText variant="label" color="secondaryText">
+          {joinDetails(calculation, hasTax && !line.taxable && t('lines.untaxed'))}
+        </AppText>
+      </AccessoryRow>
       {line.needsReview && (
         <IconLabel icon="alert-outline" variant="caption" color="warning" label={t('assistant:unchecked.label')} />
       )}
     </View>
   );
 }
+
+const styles = StyleSheet.create({ amountRow: { justifyContent: 'flex-end' } });

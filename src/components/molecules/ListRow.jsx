@@ -1,10 +1,12 @@
 import { StyleSheet, View } from 'react-native';
+import AccessoryRow from '@components/atoms/AccessoryRow';
 import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
+import ClampedText from '@components/atoms/ClampedText';
 import Fill from '@components/atoms/Fill';
 import Touchable from '@components/atoms/Touchable';
 import { useStyles } from '@hooks/useStyles';
-import { spacing, targetSizes } from '@themes/metrics';
+import { minWidths, spacing, targetSizes } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
 
 /** A row inside a card, or with `isCard` a card of its own. `children` go under the subtitle. */
@@ -21,21 +23,21 @@ export default function ListRow({
 }) {
   const styles = useStyles(buildStyles);
   const Container = onPress ? Touchable : View;
+  const Title = isCard ? ClampedText : AppText;
   return (
     <Container style={[styles.row, isCard && styles.card]} onPress={onPress}>
       {icon ? <AppIcon name={icon} /> : leading}
       <Fill>
-        <AppText isBold={isBold} numberOfLines={isCard ? 3 : undefined}>
-          {title}
-        </AppText>
-        {Boolean(subtitle) && (
-          <AppText variant="label" color="secondaryText" numberOfLines={2}>
-            {subtitle}
-          </AppText>
-        )}
+        <AccessoryRow minWidth={minWidths.rowTitle} accessory={trailing}>
+          <Title isBold={isBold}>{title}</Title>
+          {Boolean(subtitle) && (
+            <ClampedText variant="label" color="secondaryText">
+              {subtitle}
+            </ClampedText>
+          )}
+        </AccessoryRow>
         {children}
       </Fill>
-      {trailing}
       {onPress && <AppIcon name="chevron-right" color="primary" />}
     </Container>
   );

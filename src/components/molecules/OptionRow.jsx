@@ -1,6 +1,7 @@
 import { StyleSheet } from 'react-native';
 import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
+import ClampedText from '@components/atoms/ClampedText';
 import Fill from '@components/atoms/Fill';
 import Touchable from '@components/atoms/Touchable';
 import { spacing } from '@themes/metrics';
@@ -21,9 +22,9 @@ export default function OptionRow({ label, description, isMultiple, isSelected, 
       <Fill>
         <AppText isBold={isSelected}>{label}</AppText>
         {Boolean(description) && (
-          <AppText variant="label" color="secondaryText" numberOfLines={2}>
+          <ClampedText variant="label" color="secondaryText">
             {description}
-          </AppText>
+          </ClampedText>
         )}
       </Fill>
     </Touchable>

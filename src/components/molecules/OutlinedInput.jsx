@@ -1,5 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { TextInput } from 'react-native-paper';
+import { useHasFloatingLabel } from '@hooks/useHasFloatingLabel';
+import { maxFontScales } from '@themes/metrics';
+import FieldLabel from './FieldLabel';
 import FieldMessage from './FieldMessage';
 
 const INPUT_PROPS_BY_KIND = {
@@ -15,12 +18,15 @@ const INPUT_PROPS_BY_KIND = {
 
 /** `kind` selects the keyboard and autofill. */
 export default function OutlinedInput({ label, kind = 'text', error, hint, multiline, ...props }) {
+  const hasFloatingLabel = useHasFloatingLabel();
   return (
     <View>
+      {!hasFloatingLabel && <FieldLabel label={label} error={error} />}
       <TextInput
         mode="outlined"
-        label={label}
+        label={hasFloatingLabel ? label : undefined}
         aria-label={label}
+        maxFontSizeMultiplier={maxFontScales.control}
         error={Boolean(error)}
         multiline={multiline}
         contentStyle={multiline && styles.multiline}

@@ -2,13 +2,16 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
 import Touchable from '@components/atoms/Touchable';
+import { useHasFloatingLabel } from '@hooks/useHasFloatingLabel';
 import { useStyles } from '@hooks/useStyles';
 import { maxFontScales, radii, spacing } from '@themes/metrics';
+import FieldLabel from './FieldLabel';
 import FieldMessage from './FieldMessage';
 
 /** Looks like an OutlinedInput, and opens a picker. */
 export default function PickerButton({ label, text, icon = 'chevron-down', error, hint, onPress }) {
   const styles = useStyles(buildStyles);
+  const hasFloatingLabel = useHasFloatingLabel();
   const labelColor = error ? 'danger' : 'secondaryText';
 
   function openPicker() {
@@ -18,25 +21,26 @@ export default function PickerButton({ label, text, icon = 'chevron-down', error
 
   return (
     <View>
+      {!hasFloatingLabel && <FieldLabel label={label} error={error} />}
       <Touchable
         aria-label={label}
         aria-valuetext={text}
-        style={[styles.field, error && styles.invalidField]}
+        style={[styles.field, hasFloatingLabel && styles.fieldWithLabel, error && styles.invalidField]}
         onPress={openPicker}
       >
-        {Boolean(text) && (
+        {hasFloatingLabel && Boolean(text) && (
           <AppText
             variant="caption"
             color={labelColor}
             numberOfLines={1}
-            maxFontSizeMultiplier={maxFontScales.compact}
+
             style={styles.floatingLabel}
           >
             {label}
           </AppText>
         )}
-        <AppText color={text ? 'text' : labelColor} style={styles.text}>
-          {text || label}
+        <AppText color={text ? 'text' : labelColor} maxFontSizeMultiplier={maxFontScales.control} style={styles.text}>
+          {hasFloatingLabel ? text || label : text}
         </AppText>
         {icon && <AppIcon name={icon} />}
       </Touchable>
@@ -52,7 +56,6 @@ const buildStyles = (colors) =>
       flexDirection: 'row',
       alignItems: 'center',
       minHeight: 50,
-      marginTop: 6,
       paddingLeft: spacing.lg - 1,
       paddingRight: spacing.md,
       paddingVertical: spacing.md,
@@ -61,6 +64,7 @@ const buildStyles = (colors) =>
       borderRadius: radii.control,
       backgroundColor: colors.surface,
     },
+    fieldWithLabel: { marginTop: 6 },
     invalidField: { borderWidth: 2, borderColor: colors.danger },
     floatingLabel: {
       position: 'absolute',

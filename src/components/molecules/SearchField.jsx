@@ -1,17 +1,20 @@
 import { MAX_NAME_LENGTH } from '@truckside/domain/limits';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import AppIcon from '@components/atoms/AppIcon';
 import AppIconButton from '@components/atoms/AppIconButton';
 import Row from '@components/atoms/Row';
 import { useAppearance } from '@context/AppearanceContext';
 import { useStyles } from '@hooks/useStyles';
-import { fontSizes, radii, spacing, targetSizes } from '@themes/metrics';
+import { fontSizes, maxFontScales, radii, spacing, targetSizes } from '@themes/metrics';
+
+const MIN_WIDTH_FOR_FULL_PLACEHOLDER = 300;
 
 export default function SearchField({ placeholder, value, onChangeText, ...props }) {
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const styles = useStyles(buildStyles);
+  const { width, fontScale } = useWindowDimensions();
   return (
     <Row style={styles.field}>
       <AppIcon name="magnify" />
@@ -22,7 +25,8 @@ export default function SearchField({ placeholder, value, onChangeText, ...props
         autoCapitalize="none"
         enterKeyHint="search"
         maxLength={MAX_NAME_LENGTH}
-        placeholder={placeholder}
+        maxFontSizeMultiplier={maxFontScales.control}
+        placeholder={width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? t('search') : placeholder}
         placeholderTextColor={colors.secondaryText}
         value={value}
         style={styles.input}

@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
+import AccessoryRow from '@components/atoms/AccessoryRow';
 import AppText from '@components/atoms/AppText';
-import Row from '@components/atoms/Row';
-import { useScaledFlexStyle } from '@hooks/useScaledFlexStyle';
 import { useStyles } from '@hooks/useStyles';
 import { minWidths, spacing } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
@@ -9,18 +8,19 @@ import { getCardStyle } from '@themes/surfaces';
 /** `accessory` is rendered at the right of the title. */
 export default function SectionCard({ title, accessory, style, children }) {
   const styles = useStyles(buildStyles);
-  const titleStyle = useScaledFlexStyle(minWidths.cardTitle);
   return (
     <View style={[styles.card, style]}>
       {title && (
-        <Row wraps>
-          <View style={titleStyle}>
-            <AppText role="heading" variant="heading">
-              {title}
-            </AppText>
-          </View>
-          {accessory}
-        </Row>
+        <AccessoryRow
+          minWidth={minWidths.cardTitle}
+          accessory={accessory}
+          style={styles.titleRow}
+          contentStyle={styles.title}
+        >
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+        </AccessoryRow>
       )}
       {children}
     </View>
@@ -30,4 +30,6 @@ export default function SectionCard({ title, accessory, style, children }) {
 const buildStyles = (colors) =>
   StyleSheet.create({
     card: { ...getCardStyle(colors), gap: spacing.sm, padding: spacing.lg },
+    titleRow: { alignItems: 'flex-start' },
+    title: { alignSelf: 'center' },
   });

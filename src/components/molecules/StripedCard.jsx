@@ -1,11 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import AppText from '@components/atoms/AppText';
+import AccessoryRow from '@components/atoms/AccessoryRow';
+import ClampedText from '@components/atoms/ClampedText';
 import Fill from '@components/atoms/Fill';
-import Row from '@components/atoms/Row';
 import StatusBadge from '@components/atoms/StatusBadge';
 import Touchable from '@components/atoms/Touchable';
 import { useAppearance } from '@context/AppearanceContext';
-import { useScaledFlexStyle } from '@hooks/useScaledFlexStyle';
 import { useStyles } from '@hooks/useStyles';
 import { minWidths, spacing } from '@themes/metrics';
 import { getCardStyle } from '@themes/surfaces';
@@ -15,24 +14,19 @@ import PendingLabel from './PendingLabel';
 export default function StripedCard({ title, subtitle, tone, badgeLabel, isPending, footer, onPress, children }) {
   const { colors } = useAppearance();
   const styles = useStyles(buildStyles);
-  const titleStyle = useScaledFlexStyle(minWidths.cardTitle);
+  const badge = badgeLabel && <StatusBadge label={badgeLabel} tone={tone} />;
   return (
     <View style={styles.card}>
       <View style={[styles.stripe, { backgroundColor: colors.tones[tone].strong }]} />
       <Fill>
         <Touchable style={styles.content} onPress={onPress}>
-          <Row wraps style={styles.titleRow}>
-            <View style={titleStyle}>
-              <AppText variant="heading" numberOfLines={3}>
-                {title}
-              </AppText>
-            </View>
-            {badgeLabel && <StatusBadge label={badgeLabel} tone={tone} />}
-          </Row>
+          <AccessoryRow minWidth={minWidths.cardTitle} accessory={badge} style={styles.titleRow}>
+            <ClampedText variant="heading">{title}</ClampedText>
+          </AccessoryRow>
           {Boolean(subtitle) && (
-            <AppText variant="label" color="secondaryText" numberOfLines={3}>
+            <ClampedText variant="label" color="secondaryText">
               {subtitle}
-            </AppText>
+            </ClampedText>
           )}
           {children}
           {isPending && <PendingLabel />}

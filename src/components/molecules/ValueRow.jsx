@@ -1,23 +1,29 @@
 import { StyleSheet } from 'react-native';
+import AccessoryRow from '@components/atoms/AccessoryRow';
 import AppText from '@components/atoms/AppText';
-import Row from '@components/atoms/Row';
+import { useFontScale } from '@hooks/useFontScale';
+
+const MIN_LABEL_WIDTH = 80;
+const MAX_VALUE_PERCENT = 60;
 
 /** A label at the left and its value at the right, both with `textProps`. */
 export default function ValueRow({ label, value, ...textProps }) {
+  const maxWidth = `${Math.min(100, MAX_VALUE_PERCENT * useFontScale())}%`;
+  const valueText = (
+    <AppText variant="label" color="secondaryText" style={[styles.value, { maxWidth }]} {...textProps}>
+      {value}
+    </AppText>
+  );
   return (
-    <Row accessible style={styles.row}>
-      <AppText variant="label" color="secondaryText" style={styles.label} {...textProps}>
+    <AccessoryRow accessible minWidth={MIN_LABEL_WIDTH} accessory={valueText} style={styles.row}>
+      <AppText variant="label" color="secondaryText" {...textProps}>
         {label}
       </AppText>
-      <AppText variant="label" color="secondaryText" style={styles.value} {...textProps}>
-        {value}
-      </AppText>
-    </Row>
+    </AccessoryRow>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
-  label: { flex: 1 },
-  value: { maxWidth: '60%', textAlign: 'right', fontVariant: ['tabular-nums'] },
+  row: { alignItems: 'flex-start', justifyContent: 'flex-end' },
+  value: { textAlign: 'right', fontVariant: ['tabular-nums'] },
 });

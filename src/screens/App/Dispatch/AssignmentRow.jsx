@@ -4,6 +4,7 @@ import { isWorkOrderOpen } from '@truckside/domain/workOrders';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import AppText from '@components/atoms/AppText';
+import ClampedText from '@components/atoms/ClampedText';
 import Row from '@components/atoms/Row';
 import StatusBadge from '@components/atoms/StatusBadge';
 import Touchable from '@components/atoms/Touchable';
@@ -39,12 +40,10 @@ export default function AssignmentRow({ workOrder, date, conflictType, selection
             <StatusBadge label={t(`workOrders:statuses.${status}`)} tone={WORK_ORDER_STATUS_STYLES[status].tone} />
           )}
         </Row>
-        <AppText isBold numberOfLines={2}>
-          {title}
-        </AppText>
-        <AppText variant="label" color="secondaryText" numberOfLines={2}>
+        <ClampedText isBold>{title}</ClampedText>
+        <ClampedText variant="label" color="secondaryText">
           {joinDetails(client?.name, address)}
-        </AppText>
+        </ClampedText>
         {conflictType && (
           <IconLabel icon="alert-outline" color="warning" label={t(`conflicts.${conflictType}.label`)} />
         )}

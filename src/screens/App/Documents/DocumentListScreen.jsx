@@ -1,8 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import Fill from '@components/atoms/Fill';
+import AccessoryRow from '@components/atoms/AccessoryRow';
 import FloatingAddButton from '@components/atoms/FloatingAddButton';
-import Row from '@components/atoms/Row';
 import IconLabel from '@components/molecules/IconLabel';
 import ListRow from '@components/molecules/ListRow';
 import SearchField from '@components/molecules/SearchField';
@@ -13,6 +12,7 @@ import { useCompany, useIsAdmin } from '@hooks/useMembership';
 import { useRecords } from '@hooks/useRecords';
 import { getDocumentSearchText, listFolders, sortDocuments } from '@repositories/documents';
 import PlanButton from '@screens/App/Plan/PlanButton';
+import { minWidths } from '@themes/metrics';
 import { filterByQuery } from '@utils/search';
 import DocumentIcon from './DocumentIcon';
 import DocumentRow from './DocumentRow';
@@ -31,12 +31,9 @@ function StorageUsage() {
   const { storageUsedBytes, storageQuotaBytes } = useCompany();
   const label = t('storageUsage', { used: formatFileSize(storageUsedBytes), quota: formatFileSize(storageQuotaBytes) });
   return (
-    <Row>
-      <Fill>
-        <IconLabel icon="cloud-outline" label={label} />
-      </Fill>
-      <PlanButton />
-    </Row>
+    <AccessoryRow minWidth={minWidths.rowDetail} accessory={<PlanButton />}>
+      <IconLabel icon="cloud-outline" label={label} />
+    </AccessoryRow>
   );
 }
 

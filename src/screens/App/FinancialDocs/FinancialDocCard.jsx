@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { isUnpaidInvoice } from '@truckside/domain/financialDocs';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import AccessoryRow from '@components/atoms/AccessoryRow';
 import AppText from '@components/atoms/AppText';
-import Fill from '@components/atoms/Fill';
-import Row from '@components/atoms/Row';
 import IconLabel from '@components/molecules/IconLabel';
 import StripedCard from '@components/molecules/StripedCard';
 import { useFormatter } from '@context/FormatterContext';
 import { useRecord } from '@hooks/useRecords';
 import { getFinancialDocName } from '@repositories/financialDocs';
+import { minWidths } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
 import { useStatusBadge } from './useStatusBadge';
 
@@ -34,15 +34,15 @@ function FinancialDocCard({ financialDoc, omitsClient }) {
       isPending={isPending}
       onPress={() => navigation.navigate('FinancialDoc', { financialDocId: id })}
     >
-      <Row>
-        <Fill>
-          <IconLabel
-            icon="calendar-outline"
-            label={isUnpaid ? t('dueOn', { date: formatDate(dueDate) }) : documentDate}
-          />
-        </Fill>
-        <AppText variant="heading">{formatMoney(isUnpaid ? balanceDue : total)}</AppText>
-      </Row>
+      <AccessoryRow
+        minWidth={minWidths.rowDetail}
+        accessory={<AppText variant="heading">{formatMoney(isUnpaid ? balanceDue : total)}</AppText>}
+      >
+        <IconLabel
+          icon="calendar-outline"
+          label={isUnpaid ? t('dueOn', { date: formatDate(dueDate) }) : documentDate}
+        />
+      </AccessoryRow>
     </StripedCard>
   );
 }

@@ -1,23 +1,39 @@
 import { isPositiveAmount } from '@truckside/domain/money';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import AccessoryRow from '@components/atoms/AccessoryRow';
 import AppText from '@components/atoms/AppText';
 import Row from '@components/atoms/Row';
 import { useFormatter } from '@context/FormatterContext';
-import { spacing } from '@themes/metrics';
+import { useScaledFlexStyle } from '@hooks/useScaledFlexStyle';
+import { maxFontScales, spacing } from '@themes/metrics';
 import ReportChart from './ReportChart';
 
 const TAX_FIELDS = ['taxInvoiced', 'taxCollected'];
+const MIN_LABEL_WIDTH = 64;
+const MIN_AMOUNTS_WIDTH = 160;
 
-function TableRow({ cells, ...textProps }) {
+function TableRow({ cells: [label, ...amounts], ...textProps }) {
+  const amountsStyle = useScaledFlexStyle(MIN_AMOUNTS_WIDTH);
+  const amountCells = amounts.map((text, index) => (
+    <AppText
+      key={index}
+      adjustsFontSizeToFit
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontScales.control}
+      variant="label"
+      style={styles.amount}
+      {...textProps}
+    >
+      {text}
+    </AppText>
+  ));
   return (
-    <Row accessible>
-      {cells.map((text, index) => (
-        <AppText key={index} variant="label" style={index === 0 ? styles.label : styles.amount} {...textProps}>
-          {text}
-        </AppText>
-      ))}
-    </Row>
+    <AccessoryRow accessible minWidth={MIN_LABEL_WIDTH} accessory={<Row style={amountsStyle}>{amountCells}</Row>}>
+      <AppText variant="label" {...textProps}>
+        {label}
+      </AppText>
+    </AccessoryRow>
   );
 }
 
@@ -62,7 +78,6 @@ export default function RevenueReport(report) {
 }
 
 const styles = StyleSheet.create({
-  label: { flex: 3 },
-  amount: { flex: 4, textAlign: 'right', fontVariant: ['tabular-nums'] },
+  amount: { flex: 1, textAlign: 'right', fontVariant: ['tabular-nums'] },
   heading: { marginTop: spacing.md },
 });

@@ -4,12 +4,10 @@ import { addMinutes } from 'date-fns/addMinutes';
 import { startOfMinute } from 'date-fns/startOfMinute';
 import { useField, useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import AppButton from '@components/atoms/AppButton';
-import Fill from '@components/atoms/Fill';
-import Row from '@components/atoms/Row';
 import ArrayField from '@components/molecules/ArrayField';
 import DateOrTimePicker from '@components/molecules/DateOrTimePicker';
+import FieldRow from '@components/molecules/FieldRow';
 import SectionCard from '@components/molecules/SectionCard';
 import { useCompany } from '@hooks/useMembership';
 
@@ -30,6 +28,7 @@ function BreakTimeField({ name, label }) {
   return (
     <DateOrTimePicker
       mode="time"
+      icon={null}
       label={label}
       value={getTimeInZone(value, timeZone)}
       error={error}
@@ -62,26 +61,20 @@ export default function BreakFields() {
         createItem={createBreak}
       >
         {(itemName, index, { start, end }) => (
-          <Row style={styles.times}>
-            <Fill>
-              <BreakTimeField name={`${itemName}.start`} label={t('form.breakStart')} />
-            </Fill>
-            <Fill>
-              {end ? (
-                <BreakTimeField name={`${itemName}.end`} label={t('form.breakEnd')} />
-              ) : (
-                <AppButton
-                  variant="text"
-                  label={t('clock:actions.end_break')}
-                  onPress={() => setFieldValue(`${itemName}.end`, getDefaultEnd(start))}
-                />
-              )}
-            </Fill>
-          </Row>
+          <FieldRow>
+            <BreakTimeField name={`${itemName}.start`} label={t('form.breakStart')} />
+            {end ? (
+              <BreakTimeField name={`${itemName}.end`} label={t('form.breakEnd')} />
+            ) : (
+              <AppButton
+                variant="text"
+                label={t('clock:actions.end_break')}
+                onPress={() => setFieldValue(`${itemName}.end`, getDefaultEnd(start))}
+              />
+            )}
+          </FieldRow>
         )}
       </ArrayField>
     </SectionCard>
   );
 }
-
-const styles = StyleSheet.create({ times: { alignItems: 'flex-start' } });

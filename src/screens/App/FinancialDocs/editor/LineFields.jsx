@@ -4,8 +4,8 @@ import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 import AppButton from '@components/atoms/AppButton';
-import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
+import FieldRow from '@components/molecules/FieldRow';
 import SwitchField from '@components/molecules/SwitchField';
 import TextField from '@components/molecules/TextField';
 import ValueRow from '@components/molecules/ValueRow';
@@ -40,26 +40,22 @@ export default function LineFields({ index, onFocus, onDone, onRemove }) {
         contentStyle={styles.description}
         onFocus={onFocus}
       />
-      <Row style={styles.amountFields}>
-        <Fill>
-          <TextField
-            selectTextOnFocus
-            name={`${name}.qty`}
-            kind="decimal"
-            label={t('fields.quantity')}
-            onFocus={onFocus}
-          />
-        </Fill>
-        <Fill>
-          <TextField
-            selectTextOnFocus
-            name={`${name}.unitPrice`}
-            kind="decimal"
-            label={t('fields.unitPrice')}
-            onFocus={onFocus}
-          />
-        </Fill>
-      </Row>
+      <FieldRow>
+        <TextField
+          selectTextOnFocus
+          name={`${name}.qty`}
+          kind="decimal"
+          label={t('fields.quantity')}
+          onFocus={onFocus}
+        />
+        <TextField
+          selectTextOnFocus
+          name={`${name}.unitPrice`}
+          kind="decimal"
+          label={t('fields.unitPrice')}
+          onFocus={onFocus}
+        />
+      </FieldRow>
       <SwitchField name={`${name}.taxable`} label={t('fields.taxable')} />
       {parsedLine && (
         <ValueRow
@@ -70,7 +66,7 @@ export default function LineFields({ index, onFocus, onDone, onRemove }) {
           value={formatMoney(calculateLineAmount(parsedLine))}
         />
       )}
-      <Row style={styles.buttons}>
+      <Row wraps style={styles.buttons}>
         <AppButton variant="dangerText" icon="delete-outline" label={t('lines.remove')} onPress={onRemove} />
         <AppButton variant="outlined" label={t('common:done')} onPress={finishLine} />
       </Row>
@@ -80,6 +76,5 @@ export default function LineFields({ index, onFocus, onDone, onRemove }) {
 
 const styles = StyleSheet.create({
   description: { minHeight: targetSizes.standard },
-  amountFields: { alignItems: 'flex-start' },
   buttons: { justifyContent: 'space-between' },
 });

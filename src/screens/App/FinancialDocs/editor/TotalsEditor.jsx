@@ -2,9 +2,8 @@ import { findAmountViolation } from '@truckside/domain/financialDocs';
 import { useFormikContext } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import Fill from '@components/atoms/Fill';
-import Row from '@components/atoms/Row';
 import FieldMessage from '@components/molecules/FieldMessage';
+import FieldRow from '@components/molecules/FieldRow';
 import SectionCard from '@components/molecules/SectionCard';
 import SegmentedField from '@components/molecules/SegmentedField';
 import TextField from '@components/molecules/TextField';
@@ -21,18 +20,14 @@ export default function TotalsEditor() {
 
   return (
     <SectionCard>
-      <Row style={styles.fields}>
-        <Fill>
-          <TextField name="taxPercent" kind="decimal" label={t('fields.taxPercent')} />
-        </Fill>
-        <Fill>
-          <TextField name="discount.value" kind="decimal" label={t(`discount.labels.${values.discount.type}`)} />
-        </Fill>
-      </Row>
+      <FieldRow style={styles.fields}>
+        <TextField name="taxPercent" kind="decimal" label={t('fields.taxPercent')} />
+        <TextField name="discount.value" kind="decimal" label={t(`discount.labels.${values.discount.type}`)} />
+      </FieldRow>
       <SegmentedField name="discount.type" label={t('discount.type')} options={discountOptions} />
       {violationCode ? <FieldMessage error={t(`errors.${violationCode}`)} /> : <TotalRows financialDoc={amounts} />}
     </SectionCard>
   );
 }
 
-const styles = StyleSheet.create({ fields: { alignItems: 'flex-start', marginBottom: spacing.xs } });
+const styles = StyleSheet.create({ fields: { marginBottom: spacing.xs } });
