@@ -1,18 +1,28 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import Fill from '@components/atoms/Fill';
 import { useBottomInset } from '@hooks/useBottomInset';
-import { spacing } from '@themes/metrics';
+import { useFontScale } from '@hooks/useFontScale';
+import { maxFontScales, spacing } from '@themes/metrics';
 
-/** A scrolling column of cards. `footer` stays at the bottom and above the keyboard. */
+const MAX_STICKY_FOOTER_FRACTION = 0.2;
+// `bottomOffset` is measured from the caret. This height holds the rest of the field and two lines of its error.
+const HEIGHT_BELOW_CARET = 56;
+
+/**
+ * A scrolling column of cards. `footer` stays at the bottom and above the keyboard, unless large text makes it so tall
+ * that it would cover the focused field there.
+ */
 export default function ScrollContent({ footer, refreshControl, children }) {
   const bottomInset = useBottomInset();
   const [footerHeight, setFooterHeight] = useState(0);
+  const isFooterSticky = footerHeight <= useWindowDimensions().height * MAX_STICKY_FOOTER_FRACTION;
+  const heightBelowCaret = HEIGHT_BELOW_CARET * useFontScale(maxFontScales.control);
   return (
     <Fill>
       <KeyboardAwareScrollView
-        bottomOffset={footerHeight + spacing.lg}
+        bottomOffset={heightBelowCaret + (isFooterSticky ? footerHeight : 0)}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.scrollContainer}
@@ -21,8 +31,9 @@ export default function ScrollContent({ footer, refreshControl, children }) {
       </KeyboardAwareScrollView>
       {footer && (
         <KeyboardStickyView
+          enabled={isFooterSticky}
           offset={{ opened: bottomInset }}
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height - bottomInset)}
         >
           {footer}
         </KeyboardStickyView>

@@ -12,6 +12,7 @@ import { usePhotoPicker } from '@hooks/usePhotoPicker';
 import { useStyles } from '@hooks/useStyles';
 import { getDraftStore } from '@repositories/messageDrafts';
 import { convertMediaToPhoto } from '@repositories/photos';
+import { maxFontScales } from '@themes/metrics';
 import { showErrorToast } from '@utils/toasts';
 import KeyboardSpacer from './KeyboardSpacer';
 import { buildStyles } from './MessageComposer.styles';
@@ -71,6 +72,7 @@ export default function MessageComposer({ threadId, title, onSend }) {
           placeholder={t('message')}
           placeholderTextColor={colors.secondaryText}
           maxLength={MAX_TEXT_LENGTH}
+          maxFontSizeMultiplier={maxFontScales.control}
           style={styles.input}
           value={draft.text}
           onChangeText={(text) => draftStore.setText(text).catch(showErrorToast)}

@@ -5,16 +5,20 @@ const MAX_INPUT_HEIGHT = 120;
 
 export const buildStyles = (colors) =>
   StyleSheet.create({
-    composer: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+    // Above a keyboard on a small screen, a long draft shrinks so that Send stays visible.
+    composer: { flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
     photos: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
     inputRow: {
+      flexShrink: 1,
       flexDirection: 'row',
       alignItems: 'flex-end',
+      minHeight: targetSizes.standard + 2 * spacing.sm,
       paddingHorizontal: spacing.xs,
       paddingVertical: spacing.sm,
     },
     input: {
       flex: 1,
+      alignSelf: 'stretch',
       minHeight: targetSizes.standard,
       maxHeight: MAX_INPUT_HEIGHT,
       paddingHorizontal: spacing.lg,
