@@ -25,6 +25,10 @@ export default function ReportChart({ rows, getLabel, series, isHorizontal, unit
   const data = rows.map((row, index) => ({ rowIndex: String(index), ...getValues(row) }));
   if (data.every((values) => series.every(({ yKey }) => values[yKey] === 0))) return null;
 
+  const formatValue = unit === 'money' ? formatAmount : formatDecimal;
+  const maxValue = Math.max(...data.flatMap((values) => series.map(({ yKey }) => values[yKey])));
+  // A horizontal chart centers its last tick label 14 dp from the edge, which would clip digits.
+  const formatTick = (value) => (isHorizontal && value >= maxValue ? '' : formatValue(value));
   const height = isHorizontal ? rows.length * HORIZONTAL_BAR_HEIGHT + AXIS_HEIGHT : VERTICAL_CHART_HEIGHT;
   const theme = {
     background: colors.surface,
@@ -55,7 +59,7 @@ export default function ReportChart({ rows, getLabel, series, isHorizontal, unit
           legend={series.length > 1}
           theme={theme}
           formatXLabel={(rowIndex) => getLabel(rows[rowIndex])}
-          formatYLabel={unit === 'money' ? formatAmount : formatDecimal}
+          formatYLabel={formatTick}
         />
       )}
     </View>
