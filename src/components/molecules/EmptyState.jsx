@@ -1,15 +1,22 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import AppButton from '@components/atoms/AppButton';
 import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
 import { useStyles } from '@hooks/useStyles';
 import { radii, spacing } from '@themes/metrics';
 
-/** `action` holds the props of the button for the next step, and `secondaryAction` those of an alternative. */
+/**
+ * Fills the available height, and scrolls when it needs more. `action` holds the props of the button for the next step,
+ * and `secondaryAction` those of an alternative.
+ */
 export default function EmptyState({ icon, title, message, action, secondaryAction }) {
   const styles = useStyles(buildStyles);
   return (
-    <View style={styles.container}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
       <View style={styles.iconCircle}>
         <AppIcon name={icon} size={36} color="primary" />
       </View>
@@ -23,7 +30,7 @@ export default function EmptyState({ icon, title, message, action, secondaryActi
       )}
       {action && <AppButton style={styles.action} {...action} />}
       {secondaryAction && <AppButton variant="text" {...secondaryAction} />}
-    </View>
+    </ScrollView>
   );
 }
 
