@@ -12,9 +12,11 @@ import Touchable from '@components/atoms/Touchable';
 import { useCompany, useCurrentMember, useIsAdmin } from '@hooks/useMembership';
 import { useRecordSelector } from '@hooks/useRecords';
 import { useStyles } from '@hooks/useStyles';
-import { spacing } from '@themes/metrics';
+import { maxFontScales, spacing } from '@themes/metrics';
 import { joinDetails } from '@utils/text';
 import { buildStyles } from './DrawerMenu.styles';
+
+const HEADER_TEXT_PROPS = { color: 'onToolbar', numberOfLines: 2, maxFontSizeMultiplier: maxFontScales.compact };
 
 function DrawerMenuItem({ route, isActive, onPress }) {
   const { t } = useTranslation();
@@ -60,10 +62,10 @@ export default function DrawerMenu({ routes, activeRouteName, navigation }) {
       <Row gap="md" style={[styles.header, { paddingTop: insets.top + spacing.lg }]}>
         <BrandMark size={48} />
         <Fill>
-          <AppText variant="heading" color="onToolbar" numberOfLines={2}>
+          <AppText variant="heading" {...HEADER_TEXT_PROPS}>
             {company.name}
           </AppText>
-          <AppText variant="label" color="onToolbar" numberOfLines={2}>
+          <AppText variant="label" {...HEADER_TEXT_PROPS}>
             {joinDetails(member.name, t(`team:roles.${member.role}`))}
           </AppText>
         </Fill>

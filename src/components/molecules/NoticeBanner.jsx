@@ -4,17 +4,18 @@ import AppText from '@components/atoms/AppText';
 import Fill from '@components/atoms/Fill';
 import Touchable from '@components/atoms/Touchable';
 import { useAppearance } from '@context/AppearanceContext';
-import { radii, spacing, targetSizes } from '@themes/metrics';
+import { maxFontScales, radii, spacing, targetSizes } from '@themes/metrics';
 
 /** A full-width strip, or with `isInset` a rounded notice among cards. */
 export default function NoticeBanner({ tone = 'warning', icon, message, trailing, isInset, onPress }) {
   const { background, text } = useAppearance().colors.tones[tone];
   const Container = onPress ? Touchable : View;
+  const maxFontScale = isInset ? maxFontScales.standard : maxFontScales.compact;
   return (
     <Container style={[styles.banner, isInset && styles.inset, { backgroundColor: background }]} onPress={onPress}>
       <AppIcon name={icon} size={20} color={text} />
       <Fill>
-        <AppText accessibilityLiveRegion="polite" variant="label" color={text}>
+        <AppText accessibilityLiveRegion="polite" variant="label" color={text} maxFontSizeMultiplier={maxFontScale}>
           {message}
         </AppText>
       </Fill>

@@ -41,7 +41,7 @@ export default function AppHeader({ title, leadingAction, actions = [], menuItem
 const buildStyles = (colors) =>
   StyleSheet.create({
     header: { gap: 0, padding: spacing.xs, backgroundColor: colors.toolbar },
-    titleContainer: { justifyContent: 'center', minHeight: targetSizes.standard, marginLeft: spacing.sm },
+    titleContainer: { justifyContent: 'center', minHeight: targetSizes.standard, marginHorizontal: spacing.sm },
     // Two lines fit in the height of the toolbar's buttons.
     title: { lineHeight: targetSizes.standard / 2 },
   });

@@ -11,7 +11,7 @@ import RetryingImage from '@components/atoms/RetryingImage';
 import Row from '@components/atoms/Row';
 import NoticeBanner from '@components/molecules/NoticeBanner';
 import { translateError } from '@i18n/translations';
-import { spacing } from '@themes/metrics';
+import { maxFontScales, spacing } from '@themes/metrics';
 import ViewerFrame from './ViewerFrame';
 
 /**
@@ -103,7 +103,7 @@ export default function PhotoViewer({
       <Row style={[styles.footer, { paddingBottom: insets.bottom + spacing.sm }]}>
         {renderStepButton(-1, 'chevron-left', t('previousPhoto'))}
         <Fill>
-          <AppText isCentered variant="label" color="onViewer">
+          <AppText isCentered variant="label" color="onViewer" maxFontSizeMultiplier={maxFontScales.compact}>
             {getCaption?.(photo)}
           </AppText>
         </Fill>

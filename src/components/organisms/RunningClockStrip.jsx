@@ -6,6 +6,7 @@ import NoticeBanner from '@components/molecules/NoticeBanner';
 import { CLOCK_STATE_TONES } from '@constants/clockStates';
 import { useAppearance } from '@context/AppearanceContext';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
+import { maxFontScales } from '@themes/metrics';
 
 export default function RunningClockStrip() {
   const { t } = useTranslation('clock');
@@ -21,7 +22,14 @@ export default function RunningClockStrip() {
       tone={tone}
       icon="timer-outline"
       message={t(`states.${clockState}`)}
-      trailing={<ElapsedTime isBold timeEntry={timeEntry} color={colors.tones[tone].text} />}
+      trailing={
+        <ElapsedTime
+          isBold
+          timeEntry={timeEntry}
+          color={colors.tones[tone].text}
+          maxFontSizeMultiplier={maxFontScales.compact}
+        />
+      }
       onPress={() => navigation.navigate('DailySchedule')}
     />
   );

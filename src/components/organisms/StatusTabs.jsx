@@ -30,6 +30,7 @@ export default function StatusTabs({ tabs, children }) {
   const { colors } = useAppearance();
   const screenOptions = {
     headerShown: false,
+    tabBarAllowFontScaling: false,
     tabBarInactiveTintColor: colors.secondaryText,
     tabBarLabelPosition: 'below-icon',
     tabBarLabel: renderTabLabel,

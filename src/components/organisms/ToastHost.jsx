@@ -7,7 +7,7 @@ import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
 import Row from '@components/atoms/Row';
 import { useStyles } from '@hooks/useStyles';
-import { radii, spacing } from '@themes/metrics';
+import { maxFontScales, radii, spacing } from '@themes/metrics';
 
 const ACTION_BAR_OFFSET = 100;
 
@@ -20,7 +20,7 @@ function ToastMessage({ icon, text, isVisible }) {
   return (
     <Row aria-hidden={!isVisible} style={styles.toast}>
       <AppIcon name={icon} size={20} color="onInverseSurface" />
-      <AppText color="onInverseSurface" style={styles.text}>
+      <AppText color="onInverseSurface" maxFontSizeMultiplier={maxFontScales.control} style={styles.text}>
         {text}
       </AppText>
     </Row>

@@ -30,7 +30,7 @@ export default function SignInScreen({ navigation }) {
     <ScrollView bounces={false} contentContainerStyle={styles.screen}>
       <View style={[styles.brand, { paddingTop: insets.top + spacing.xxl }]}>
         <BrandMark size={88} />
-        <AppText role="heading" variant="display" color="onToolbar">
+        <AppText adjustsFontSizeToFit numberOfLines={1} role="heading" variant="display" color="onToolbar">
           Truckside
         </AppText>
         <AppText isCentered color="onToolbar">

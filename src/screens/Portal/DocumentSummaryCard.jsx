@@ -20,7 +20,9 @@ export default function DocumentSummaryCard({ portalDoc }) {
       </Row>
       {portalDoc.title !== '' && <AppText variant="heading">{portalDoc.title}</AppText>}
       <View accessible>
-        <AppText variant="headline">{finalTotal.value}</AppText>
+        <AppText adjustsFontSizeToFit numberOfLines={1} variant="headline">
+          {finalTotal.value}
+        </AppText>
         <AppText variant="label" color="secondaryText">
           {finalTotal.label}
         </AppText>

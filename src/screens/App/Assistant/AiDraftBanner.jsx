@@ -4,11 +4,16 @@ import AppText from '@components/atoms/AppText';
 import NoticeBanner from '@components/molecules/NoticeBanner';
 import { useAppearance } from '@context/AppearanceContext';
 import { useCompany } from '@hooks/useMembership';
+import { maxFontScales } from '@themes/metrics';
 
 export default function AiDraftBanner() {
   const { t } = useTranslation('assistant');
   const count = countRemainingAiMessages(useCompany());
-  const textProps = { variant: 'label', color: useAppearance().colors.tones.warning.text };
+  const textProps = {
+    variant: 'label',
+    color: useAppearance().colors.tones.warning.text,
+    maxFontSizeMultiplier: maxFontScales.compact,
+  };
   const message = (
     <>
       <AppText isBold {...textProps}>

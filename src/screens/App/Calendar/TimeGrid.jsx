@@ -3,6 +3,7 @@ import { Animated, ScrollView, useWindowDimensions, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import { useFormatter } from '@context/FormatterContext';
 import { useBottomInset } from '@hooks/useBottomInset';
+import { useFontScale } from '@hooks/useFontScale';
 import { useCompany } from '@hooks/useMembership';
 import { useStyles } from '@hooks/useStyles';
 import { maxFontScales, spacing, targetSizes } from '@themes/metrics';
@@ -43,11 +44,12 @@ export default function TimeGrid({ days: calendarDays, selectedDate }) {
   const paddingBottom = useBottomInset() + targetSizes.large + spacing.lg;
   const availableWidth = useWindowDimensions().width - HOUR_LABEL_WIDTH;
   const isWeek = calendarDays.length > 1;
+  const minBlockWidth = MIN_BLOCK_WIDTHS[isWeek ? 'week' : 'day'] * useFontScale(maxFontScales.compact);
 
   const days = useMemo(() => {
     const laidOutDays = calendarDays.map((day) => layOutDay(day, timeZone));
-    return assignWidths(laidOutDays, MIN_BLOCK_WIDTHS[isWeek ? 'week' : 'day'], availableWidth);
-  }, [calendarDays, timeZone, isWeek, availableWidth]);
+    return assignWidths(laidOutDays, minBlockWidth, availableWidth);
+  }, [calendarDays, timeZone, minBlockWidth, availableWidth]);
 
   const horizontalScrollRef = useRef(null);
   const verticalScrollRef = useRef(null);

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { spacing, targetSizes } from '@themes/metrics';
 
 export const HOUR_HEIGHT = 60;
-export const HOUR_LABEL_WIDTH = 48;
+export const HOUR_LABEL_WIDTH = 52;
 
 export function getMinuteOffset(minute) {
   return (minute / 60) * HOUR_HEIGHT;

@@ -5,7 +5,7 @@ import Touchable from '@components/atoms/Touchable';
 import { useAppearance } from '@context/AppearanceContext';
 import { useFormatter } from '@context/FormatterContext';
 import { useStyles } from '@hooks/useStyles';
-import { spacing } from '@themes/metrics';
+import { maxFontScales, spacing } from '@themes/metrics';
 import { getInitials } from '@utils/text';
 import { buildStyles } from './TimeGrid.styles';
 import { getItemTone, useCalendarItemDisplay } from './useCalendarItemDisplay';
@@ -21,6 +21,7 @@ export default function TimeGridBlock({ item, lineCount, isNarrow, showsDate, st
   const { getItemTitle, listMemberNames, openItem } = useCalendarItemDisplay();
   const { strong, background, text } = useAppearance().colors.tones[getItemTone(item)];
   const showsDetails = lineCount > DETAIL_LINE_COUNT;
+  const textProps = { variant: 'caption', color: text, maxFontSizeMultiplier: maxFontScales.compact };
 
   function listDetails() {
     if (isNarrow) return [listMemberNames(item).map(getInitials).join(' ')];
@@ -36,8 +37,8 @@ export default function TimeGridBlock({ item, lineCount, isNarrow, showsDate, st
         style={[styles.block, { borderColor: strong, backgroundColor: background }]}
         onPress={() => openItem(item)}
       >
-        <AppText variant="caption" color={text} numberOfLines={lineCount}>
-          <AppText isBold variant="caption" color={text}>
+        <AppText numberOfLines={lineCount} {...textProps}>
+          <AppText isBold {...textProps}>
             {getItemTitle(item)}
           </AppText>
           {showsDetails && `\n${listDetails().join('\n')}`}

@@ -1,9 +1,10 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useCurrentTime } from '@hooks/useCurrentTime';
+import { useFontScale } from '@hooks/useFontScale';
 import { useCompany } from '@hooks/useMembership';
 import { useStyles } from '@hooks/useStyles';
-import { spacing } from '@themes/metrics';
+import { maxFontScales, spacing } from '@themes/metrics';
 import { buildStyles, getMinuteOffset } from './TimeGrid.styles';
 import TimeGridBlock from './TimeGridBlock';
 import { getMinuteOfDay } from './timeGridLayout';
@@ -20,6 +21,7 @@ function CurrentTimeLine({ day }) {
 
 function TimeGridColumn({ day, isNarrow }) {
   const styles = useStyles(buildStyles);
+  const lineHeight = LINE_HEIGHT * useFontScale(maxFontScales.compact);
 
   function renderBlock({ item, startMinute, endMinute, columnIndex, columnCount }) {
     const height = getMinuteOffset(endMinute - startMinute);
@@ -33,7 +35,7 @@ function TimeGridColumn({ day, isNarrow }) {
       <TimeGridBlock
         key={item.id}
         item={item}
-        lineCount={Math.floor((height - spacing.sm) / LINE_HEIGHT)}
+        lineCount={Math.floor((height - spacing.sm) / lineHeight)}
         isNarrow={isNarrow}
         showsDate={item.start < day.start}
         style={[styles.timedBlock, position]}

@@ -2,6 +2,7 @@ import { Animated, ScrollView, View } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import { useFormatter } from '@context/FormatterContext';
 import { useStyles } from '@hooks/useStyles';
+import { maxFontScales } from '@themes/metrics';
 import { buildStyles } from './TimeGrid.styles';
 import TimeGridBlock from './TimeGridBlock';
 
@@ -22,7 +23,14 @@ export default function TimeGridHeader({ days, stickyStyle }) {
   );
 
   const renderDate = ({ date }) => (
-    <AppText isBold isCentered variant="caption" numberOfLines={1} style={styles.dateLabel}>
+    <AppText
+      isBold
+      isCentered
+      variant="caption"
+      numberOfLines={1}
+      maxFontSizeMultiplier={maxFontScales.compact}
+      style={styles.dateLabel}
+    >
       {formatDateAs(date, 'EEE d')}
     </AppText>
   );

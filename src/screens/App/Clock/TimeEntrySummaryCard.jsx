@@ -35,11 +35,13 @@ export default function TimeEntrySummaryCard({ timeEntry }) {
           formatInstantDate(timeEntry.clockIn),
         )}
       </AppText>
-      <AppText isCentered variant="display">
+      <AppText isCentered adjustsFontSizeToFit numberOfLines={1} variant="display">
         {formatDuration(workedMilliseconds)}
       </AppText>
       {timeEntry.clockOut ? (
-        <AppText color="secondaryText">{t('decimalHours', { hours: convertToHours(workedMilliseconds) })}</AppText>
+        <AppText isCentered color="secondaryText">
+          {t('decimalHours', { hours: convertToHours(workedMilliseconds) })}
+        </AppText>
       ) : (
         <StatusBadge tone={CLOCK_STATE_TONES[clockState]} label={t(`states.${clockState}`)} />
       )}

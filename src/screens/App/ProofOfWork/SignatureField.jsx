@@ -8,7 +8,7 @@ import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
 import FieldMessage from '@components/molecules/FieldMessage';
 import { useStyles } from '@hooks/useStyles';
-import { radii, spacing } from '@themes/metrics';
+import { maxFontScales, radii, spacing } from '@themes/metrics';
 import SignatureImage from './SignatureImage';
 
 function formatPoint({ x, y }, scale) {
@@ -53,7 +53,12 @@ export default function SignatureField({ name }) {
           onLayout={(event) => setScale(SIGNATURE_BOX.width / event.nativeEvent.layout.width)}
         >
           <View style={styles.baseline}>
-            <AppText variant="caption" color="secondaryText" selectable={false}>
+            <AppText
+              variant="caption"
+              color="secondaryText"
+              selectable={false}
+              maxFontSizeMultiplier={maxFontScales.compact}
+            >
               {t('signHere')}
             </AppText>
           </View>
