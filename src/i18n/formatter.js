@@ -40,6 +40,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
 
   /** A date range with no weekdays, and always with its year. */
   function formatPeriod(firstDate, lastDate) {
+    if (firstDate === lastDate) return formatDateAs(lastDate, t('formats.dateWithYear'));
     const isSameYear = firstDate.slice(0, 4) === lastDate.slice(0, 4);
     const firstText = formatDateAs(firstDate, t(isSameYear ? 'formats.monthAndDay' : 'formats.dateWithYear'));
     return `${firstText} – ${formatDateAs(lastDate, t('formats.dateWithYear'))}`;
@@ -78,9 +79,9 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
   }
 
   function formatFileSize(sizeBytes) {
-    if (sizeBytes < 1e6) return `${Math.ceil(sizeBytes / 1e3)} KB`;
+    if (sizeBytes < 1e6) return `${Math.ceil(sizeBytes / 1e3)}${NO_BREAK_SPACE}KB`;
     const [unitBytes, unit] = sizeBytes < 1e9 ? [1e6, 'MB'] : [1e9, 'GB'];
-    return `${numberFormatters.formatDecimal((sizeBytes / unitBytes).toFixed(1))} ${unit}`;
+    return `${numberFormatters.formatDecimal((sizeBytes / unitBytes).toFixed(1))}${NO_BREAK_SPACE}${unit}`;
   }
 
   return {

@@ -6,6 +6,31 @@ test('a time range cannot wrap before AM or PM', () => {
   expect(formatTimeRange('2027-03-01T08:00:00Z', '2027-03-01T12:00:00Z')).toBe('8:00\u00A0AM – 12:00\u00A0PM');
 });
 
+describe.each(['en', 'es'])('with language %s', (language) => {
+  const formatter = createFormatter({ language, country: 'US', timeZone: 'UTC', currency: 'USD' });
+
+  test.each([
+    [34, '34\u00A0min'],
+    [420, '7\u00A0h'],
+    [454, '7\u00A0h\u00A034\u00A0min'],
+  ])('a duration of %i minutes cannot wrap', (minutes, expectedText) => {
+    expect(formatter.formatDuration(minutes * 60_000)).toBe(expectedText);
+  });
+
+  test.each([
+    [2e3, '2\u00A0KB'],
+    [5e8, '500\u00A0MB'],
+  ])('a size of %i bytes cannot wrap', (sizeBytes, expectedText) => {
+    expect(formatter.formatFileSize(sizeBytes)).toBe(expectedText);
+  });
+});
+
+test('a period of one day is a single date', () => {
+  const { formatPeriod } = createFormatter({ language: 'en', country: 'US', timeZone: 'UTC', currency: 'USD' });
+
+  expect(formatPeriod('2027-03-01', '2027-03-01')).toBe('Mar 1, 2027');
+});
+
 describe('in Spanish', () => {
   const formatter = createFormatter({ language: 'es', country: 'US', timeZone: 'UTC', currency: 'USD' });
   beforeEach(() => jest.useFakeTimers({ now: new Date('2027-03-01T12:00:00Z') }));
