@@ -7,8 +7,8 @@ import { useFontScale } from '@hooks/useFontScale';
 import { maxFontScales, spacing } from '@themes/metrics';
 
 const MAX_STICKY_FOOTER_FRACTION = 0.2;
-// `bottomOffset` is measured from the caret. This height holds the rest of the field and two lines of its error.
-const HEIGHT_BELOW_CARET = 56;
+// `bottomOffset` is measured from the caret. This height holds the rest of the field and a line of its error.
+const HEIGHT_BELOW_CARET = 40;
 
 /**
  * A scrolling column of cards. `footer` stays at the bottom and above the keyboard, unless large text makes it so tall
@@ -23,6 +23,7 @@ export default function ScrollContent({ footer, refreshControl, children }) {
     <Fill>
       <KeyboardAwareScrollView
         bottomOffset={heightBelowCaret + (isFooterSticky ? footerHeight : 0)}
+        keyboardDismissMode={isFooterSticky ? 'none' : 'on-drag'}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.scrollContainer}
