@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import Fill from '@components/atoms/Fill';
 import EmptyState from '@components/molecules/EmptyState';
 import FirstPullState from '@components/organisms/FirstPullState';
@@ -49,11 +49,7 @@ export default function ThreadView({ threadId, title, emptyMessage, mayHaveOlder
       );
     }
     if (!hasPulled) return <FirstPullState />;
-    return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
-        <EmptyState icon="message-outline" title={t('empty.title')} message={emptyMessage} />
-      </ScrollView>
-    );
+    return <EmptyState icon="message-outline" title={t('empty.title')} message={emptyMessage} />;
   }
 
   return (
@@ -69,5 +65,4 @@ export default function ThreadView({ threadId, title, emptyMessage, mayHaveOlder
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  emptyContent: { flexGrow: 1 },
 });
