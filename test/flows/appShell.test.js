@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { createClient } from '../../server/test/fixtures';
 import { launchAsSoleOwner } from '../support/crew';
+import { setFontScale } from '../support/fontScale';
 import { expectText, openDrawerScreen, tapButton } from '../support/interactions';
 import { createPhone } from '../support/testPhone';
 import { startTestServer } from '../support/testServer';
@@ -38,4 +39,15 @@ describe('an action sheet', () => {
 
     expect(screen.queryByRole('button', { name: 'Edit client' })).toBeNull();
   });
+});
+
+test('with large text, an empty text field and an empty picker still show their labels', async () => {
+  setFontScale(2);
+  await launchAsSoleOwner();
+  await openDrawerScreen('Work orders');
+
+  await tapButton('New work order');
+
+  // Screen readers get the label from the field, so its visible text is hidden from them.
+  expect(await screen.findAllByText(/^(Title|Lead)$/, { includeHiddenElements: true })).toHaveLength(2);
 });

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import { setFontScale } from './fontScale';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/lib/module/mock'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
@@ -13,3 +14,6 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   default: 'SystemDateTimePicker',
   DateTimePickerAndroid: { open: jest.fn() },
 }));
+
+// The preset's font scale is 2, which selects the layouts for large text.
+beforeEach(() => setFontScale(1));
