@@ -58,9 +58,14 @@ export default function InvoiceBatchScreen({ navigation, route }) {
     );
   }
 
-  const emptyState = <EmptyState icon="file-check-outline" title={t('empty.title')} message={t('empty.message')} />;
+  function renderPlaceholder() {
+    if (preview) return <EmptyState icon="file-check-outline" title={t('empty.title')} message={t('empty.message')} />;
+    const hasFieldError = period.lastDate < period.firstDate;
+    return hasFieldError ? null : <LoadState error={error} onRetry={retry} />;
+  }
+
   return (
-    <WorkspaceScreen title={t('title')}>
+    <WorkspaceScreen needsConnection title={t('title')}>
       <FlatList
         data={[...invoices, ...(preview?.excludedWorkOrders ?? [])]}
         keyExtractor={(item) => item.id ?? item.workOrderIds[0]}
@@ -73,7 +78,7 @@ export default function InvoiceBatchScreen({ navigation, route }) {
             onChangePeriod={setPeriod}
           />
         }
-        ListEmptyComponent={preview ? emptyState : <LoadState error={error} onRetry={retry} />}
+        ListEmptyComponent={renderPlaceholder()}
         renderItem={renderRow}
       />
       <ActionBar>

@@ -33,7 +33,7 @@ export default function InvoiceTextingScreen() {
   const untextedInvoice = !isTexting && listedInvoices.find(isUndelivered);
 
   return (
-    <WorkspaceScreen title={t('texting.title')}>
+    <WorkspaceScreen needsConnection title={t('texting.title')}>
       {untextedInvoice && (
         <NoticeBanner
           icon="alert-outline"
@@ -42,7 +42,7 @@ export default function InvoiceTextingScreen() {
       )}
       <RecordList
         data={listedInvoices}
-        emptyState={{ icon: 'file-check-outline', title: t('texting.empty') }}
+        emptyState={{ icon: 'file-check-outline', title: t('texting.empty'), message: t('texting.emptyMessage') }}
         ListHeaderComponent={
           excludedCount > 0 ? (
             <AppText color="secondaryText">{t('texting.excluded', { count: excludedCount })}</AppText>
