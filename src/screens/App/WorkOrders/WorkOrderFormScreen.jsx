@@ -14,6 +14,7 @@ import {
   getFinancialDocName,
   getWorkOrderValuesFromEstimate,
 } from '@repositories/financialDocs';
+import { getMemberOptions } from '@repositories/members';
 import { getWorkOrderValuesFromRequest } from '@repositories/requests';
 import { createWorkOrder, updateWorkOrder } from '@repositories/workOrders';
 import { createSeries } from '@repositories/workOrderSeries';
@@ -42,8 +43,10 @@ export default function WorkOrderFormScreen({ navigation, route }) {
   const [estimate] = useState(() => routeEstimate ?? findConvertibleEstimate(workspace.view, workOrder?.id));
   const request = useInitialRecord('requests', route.params?.requestId ?? estimate?.requestId);
   const confirmConflicts = useConflictConfirmation();
+  const isOnlyMember = getMemberOptions(workspace.view.listRecords('members')).length === 1;
   const newValues = {
     ...getNewWorkOrderValues({ client, date: route.params?.date, repeat: route.params?.repeat, timeZone }),
+    ...(isOnlyMember && { leadId: workspace.memberId }),
     ...(request && getWorkOrderValuesFromRequest(request)),
     ...(estimate && getWorkOrderValuesFromEstimate(estimate, request)),
   };
