@@ -1,5 +1,4 @@
 import Big from 'big.js';
-import { groupByKey } from './collections.js';
 
 // Amounts are decimal strings. This constructor's division rounds the exact quotient to 2 places, so it rounds once.
 const Money = Big();
@@ -34,30 +33,18 @@ export function calculateLineAmount({ qty, unitPrice }) {
   return new Money(qty).times(unitPrice).toFixed(2);
 }
 
-function sumLineAmounts(lines) {
-  return sumAmounts(lines.map(calculateLineAmount));
-}
-
 /**
  * `taxRate` and `discountRate` are fractions. The discount is `discountRate` of the subtotal when that is set, and the
  * amount `discount` otherwise. It is taken before tax, pro rata over taxable and untaxed lines.
- *
- * Both rates round once for the lines that share a `visitIndex`, or that have none. So equal visits on one invoice cost
- * an exact multiple of one visit.
  */
 export function calculateTotals({ lines, taxRate, discount: fixedDiscount, discountRate }) {
-  const lineGroups = [...groupByKey(lines, (line) => line.visitIndex).values()];
-  const calculateDiscount = (group) => normalizeAmount(new Money(sumLineAmounts(group)).times(discountRate));
-  const subtotal = sumLineAmounts(lines);
-  const discount = discountRate ? sumAmounts(lineGroups.map(calculateDiscount)) : normalizeAmount(fixedDiscount);
+  const subtotal = sumAmounts(lines.map(calculateLineAmount));
+  const discount = normalizeAmount(discountRate ? new Money(subtotal).times(discountRate) : fixedDiscount);
+  const taxableSubtotal = sumAmounts(lines.filter((line) => line.taxable).map(calculateLineAmount));
   const discountedSubtotal = subtractAmounts(subtotal, discount);
-
-  function calculateTax(group) {
-    const taxableSubtotal = sumLineAmounts(group.filter((line) => line.taxable));
-    return divideToAmount(new Money(taxableSubtotal).times(discountedSubtotal).times(taxRate), subtotal);
-  }
-
-  const tax = isPositiveAmount(subtotal) ? sumAmounts(lineGroups.map(calculateTax)) : '0.00';
+  const tax = isPositiveAmount(subtotal)
+    ? new Money(taxableSubtotal).times(discountedSubtotal).times(taxRate).div(subtotal).toFixed(2)
+    : '0.00';
   return { subtotal, discount, tax, total: sumAmounts([discountedSubtotal, tax]) };
 }
 

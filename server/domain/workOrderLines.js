@@ -33,14 +33,14 @@ function addVisitLabel(desc, { dateText, addressText }) {
 }
 
 /**
- * Returns the lines, tax rate and discount of an invoice that bills the total of `estimate` once per visit.
+ * Returns the lines, tax rate and discount of an invoice that bills `estimate` once per visit.
  *
  * @param {{ dateText?: string, addressText?: string }[]} visitLabels One for each visit.
  */
 export function buildPerVisitContent({ lines, taxRate, discount, discountRate }, visitLabels) {
   return {
-    lines: visitLabels.flatMap((visitLabel, visitIndex) =>
-      lines.map((line) => ({ ...line, desc: addVisitLabel(line.desc, visitLabel), visitIndex })),
+    lines: visitLabels.flatMap((visitLabel) =>
+      lines.map((line) => ({ ...line, desc: addVisitLabel(line.desc, visitLabel) })),
     ),
     taxRate,
     discount: sumAmounts(visitLabels.map(() => discount)),

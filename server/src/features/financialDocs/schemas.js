@@ -41,7 +41,6 @@ export const lineSchema = z.object({
   unitPrice: moneySchema,
   taxable: z.boolean().default(true),
   needsReview: z.boolean().optional().describe('An AI line that is not from the price list; sending removes it'),
-  visitIndex: z.int().min(0).optional().describe('Tax and a percentage discount round separately for each visitIndex'),
 });
 
 const paymentSchema = z.object({
@@ -90,7 +89,7 @@ export const financialDocSchema = editableFieldsSchema
     workOrderIds: z.array(idSchema).describe('The work orders that an estimate prices, or that an invoice bills'),
     isPerVisit: z
       .boolean()
-      .describe("This estimate's total is billed for each work order that has it as visitEstimateId"),
+      .describe("This estimate's lines are billed for each work order that has it as visitEstimateId"),
     hasFinishedWork: z.boolean().describe("One of this estimate's work orders or visits is done"),
     createdAt: instantSchema,
   })
@@ -142,5 +141,5 @@ export const markPaidQuerySchema = createPaymentSchema.pick({ paymentMethod: tru
 });
 export const workOrderLinkSchema = expectedRevisionSchema.extend({
   workOrderId: idSchema,
-  isPerVisit: z.boolean().optional().describe("True makes the estimate's total the price of each visit, permanently"),
+  isPerVisit: z.boolean().optional().describe('True makes the estimate price each visit, permanently'),
 });

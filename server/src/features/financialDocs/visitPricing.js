@@ -1,4 +1,4 @@
-// A per-visit estimate is never converted. Its total is billed for each work order that has it as visitEstimateId.
+// A per-visit estimate is never converted. Its lines are billed for each work order that has it as visitEstimateId.
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import { isReferencedBy } from '../../db/conditions.js';
 import { hasRows, updateRows } from '../../db/records.js';
@@ -15,7 +15,7 @@ const isPricingEstimate = and(
   eq(financialDocs.status, 'accepted'),
 );
 
-/** The `visitEstimateId` of a work order that is billed at that estimate's total, and null for any other. */
+/** The `visitEstimateId` of a work order that is billed from that estimate, and null for any other. */
 export const pricingEstimateId = sql`(select id from ${financialDocs} where ${isPricingEstimate})`;
 
 /** Makes `estimateId` price the work orders, in place of their agreed prices. */

@@ -38,7 +38,7 @@ export const workOrderSchema = editableWorkOrderFieldsSchema
     seriesId: idSchema.nullable(),
     visitEstimateId: idSchema
       .nullable()
-      .describe('With no price, the visit costs the total of this estimate, if its client has accepted it'),
+      .describe('With no price, the visit is billed from this estimate, if its client has accepted it'),
     occurrenceDate: dateSchema.nullable().describe("The date of the series' rule that this visit stands for"),
     status: z.enum(WORK_ORDER_STATUSES),
     lat: z.number().nullable(),
