@@ -10,6 +10,9 @@ const MIN_CELL_WIDTH = 116;
 export default function FilterBar({ children }) {
   const styles = useStyles(buildStyles);
   const minWidth = MIN_CELL_WIDTH * useFontScale(maxFontScales.control);
+  const pickers = Children.toArray(children);
+  // The last two are a date range, which must share a row.
+  const fillsRow = (index) => index === 0 && pickers.length % 2 === 1;
   return (
     <ScrollView
       alwaysBounceVertical={false}
@@ -17,7 +20,11 @@ export default function FilterBar({ children }) {
       style={styles.bar}
       contentContainerStyle={styles.cells}
     >
-      {Children.map(children, (child) => child && <View style={[styles.cell, { minWidth }]}>{child}</View>)}
+      {pickers.map((picker, index) => (
+        <View key={picker.key} style={[styles.cell, { minWidth: fillsRow(index) ? '100%' : minWidth }]}>
+          {picker}
+        </View>
+      ))}
     </ScrollView>
   );
 }
