@@ -92,7 +92,7 @@ function buildJobSiteCases({ workOrder, checklistItem, checklistTemplate, materi
   };
 }
 
-function buildMediaCases({ mediaRecords, jpegBytes }) {
+function buildMediaCases({ mediaRecords, crewMessage, jpegBytes }) {
   const rules = [
     {
       record: mediaRecords.workOrder,
@@ -117,7 +117,10 @@ function buildMediaCases({ mediaRecords, jpegBytes }) {
     listMedia: rules.map(({ record, readers }) => ({ callers: readers, query: getOwnerFields(record) })),
     downloadMedia: rules.map(({ record, readers }) => ({ callers: readers, params: record })),
     moveMedia: { callers: CREW_AND_ADMINS, params: mediaRecords.workOrder, body: { phase: 'after' } },
-    deleteMedia: rules.map(({ record, deleters }) => ({ callers: deleters, params: record })),
+    deleteMedia: [
+      ...rules.map(({ record, deleters }) => ({ callers: deleters, params: record })),
+      { callers: ['lead'], params: { id: NEW_ID }, query: { messageId: crewMessage.id } },
+    ],
     uploadMedia: rules
       .filter(({ uploaders }) => uploaders)
       .map(({ record, uploaders }) => ({ callers: uploaders, body: { ...getOwnerFields(record), file: jpegBytes } })),
