@@ -29,7 +29,7 @@ test("an estimate's work order that later repeats can be billed per visit", asyn
   await expectServerItems(owner, '/work-orders', Array(2).fill({ visitEstimateId: estimate.id }));
 });
 
-test("a per-visit estimate refuses an edit, and leads to the invoice of last month's visit", async () => {
+test("last month's visit, which blocks an edit of its per-visit estimate, can be invoiced from that estimate", async () => {
   const { owner, clientId, launchAtList } = await setUpBilling();
   const { id: workOrderId } = await createDoneWorkOrder(owner, { clientId, ...buildMorningInterval('2027-02-22') });
   const estimate = await createSentEstimate(owner, { clientId });

@@ -6,6 +6,7 @@ import { getDraftStore } from '@repositories/messageDrafts';
 import { enqueueMessage, markThreadRead, subscribeToThread } from '@repositories/messages';
 import { listThreadMessages } from '@repositories/threads';
 import { createClient } from '../../server/test/fixtures';
+import { setStorageQuota } from '../../server/test/planFixtures';
 import { openHelperWorkspace, openOwnerWorkspace } from '../support/testWorkspace';
 
 function reconnectSocket({ socket }) {
@@ -142,7 +143,7 @@ describe('a photo stops being pending', () => {
 
   test('when its refused upload is discarded', async () => {
     const { server, owner, workspace, network } = await openHelperWorkspace();
-    await server.queryRows('update companies set storage_quota_bytes = 10 where id = $1', [owner.company.id]);
+    await setStorageQuota(server.queryRows, owner, 10);
     await sendPhoto(workspace);
     await sendQueues(workspace);
     await network.setMode('offline');
