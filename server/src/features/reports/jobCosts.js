@@ -1,13 +1,12 @@
 import { groupByKey } from '@truckside/domain/collections';
 import { getDateRangeInterval } from '@truckside/domain/dates';
 import { buildPaycheckEntry, calculateEarnings } from '@truckside/domain/earnings';
-import { subtractAmounts, sumAmounts } from '@truckside/domain/money';
+import { isPositiveAmount, subtractAmounts, sumAmounts } from '@truckside/domain/money';
 import { allocateAmount } from '@truckside/domain/reports';
-import { eq, gte, inArray, isNotNull, lt } from 'drizzle-orm';
+import { and, eq, gte, inArray, isNotNull, lt, ne } from 'drizzle-orm';
 import { isReferencedBy } from '../../db/conditions.js';
 import { defineListQuery } from '../../db/listQuery.js';
 import { scopeToCompany, selectRecords } from '../../db/records.js';
-import { financialDocEntity } from '../financialDocs/entity.js';
 import { financialDocs, workOrderLinks } from '../financialDocs/tables.js';
 import { payProfileEntity } from '../payProfiles/entity.js';
 import { getPayrollRules } from '../payrollSettings/service.js';
@@ -26,23 +25,31 @@ const listWorkOrdersByStart = defineListQuery({
   },
 });
 
-/** An invoice that bills several work orders is split equally among them. */
-async function getRevenueByWorkOrder(context, workOrderIds) {
-  const { subtotal, discount, type, issueDate } = financialDocEntity.columns;
-  const isPageLink = inArray(workOrderLinks.workOrderId, workOrderIds);
-  const invoices = await context.db
-    .select({ subtotal, discount, workOrderIds: financialDocEntity.columns.workOrderIds })
-    .from(workOrderLinks)
-    .innerJoin(financialDocs, isReferencedBy(financialDocs, workOrderLinks.financialDocId))
-    .where(scopeToCompany(context, workOrderLinks, isPageLink, eq(type, 'invoice'), isNotNull(issueDate)));
+/** Splits an invoice among its work orders by their agreed prices, or equally when one of them has none. */
+function allocateRevenue(rows) {
+  const [{ subtotal, discount }] = rows;
+  const hasPrices = rows.every(({ price }) => price && isPositiveAmount(price));
+  const weights = rows.map(({ price }) => (hasPrices ? price : 1));
+  const shares = allocateAmount(subtractAmounts(subtotal, discount), weights);
+  return rows.map(({ workOrderId }, index) => [workOrderId, shares[index]]);
+}
 
-  return new Map(
-    invoices.flatMap((invoice) => {
-      const weights = invoice.workOrderIds.map(() => 1);
-      const shares = allocateAmount(subtractAmounts(invoice.subtotal, invoice.discount), weights);
-      return invoice.workOrderIds.map((workOrderId, index) => [workOrderId, shares[index]]);
-    }),
-  );
+async function getRevenueByWorkOrder(context, workOrderIds) {
+  const { subtotal, discount, type, issueDate } = financialDocs;
+  const { financialDocId, workOrderId } = workOrderLinks;
+  const pageDocIds = context.db
+    .select({ financialDocId })
+    .from(workOrderLinks)
+    .where(scopeToCompany(context, workOrderLinks, inArray(workOrderId, workOrderIds)));
+  const isPageInvoice = and(inArray(financialDocId, pageDocIds), eq(type, 'invoice'), isNotNull(issueDate));
+  const rows = await context.db
+    .select({ financialDocId, subtotal, discount, workOrderId, price: workOrders.price })
+    .from(workOrderLinks)
+    .innerJoin(financialDocs, isReferencedBy(financialDocs, financialDocId))
+    .innerJoin(workOrders, isReferencedBy(workOrders, workOrderId))
+    .where(scopeToCompany(context, workOrderLinks, isPageInvoice, ne(workOrders.status, 'cancelled')))
+    .orderBy(workOrderId);
+  return new Map([...groupByKey(rows, (row) => row.financialDocId).values()].flatMap(allocateRevenue));
 }
 
 async function getRatedEntriesByWorkOrder(context, workOrderIds, rules) {

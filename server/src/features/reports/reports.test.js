@@ -1,7 +1,7 @@
 import { addDaysToDate } from '@truckside/domain/dates';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { buildLine, createInvoice, createSentEstimate, createSentInvoice } from '../../../test/financialDocFixtures.js';
-import { createEmployee, createOwner } from '../../../test/fixtures.js';
+import { createEmployee, createOwner, createWorkOrder } from '../../../test/fixtures.js';
 import { createDoneWorkOrder } from '../../../test/seriesFixtures.js';
 import { createTestApp, expectApiError } from '../../../test/testApp.js';
 
@@ -150,6 +150,28 @@ describe('job costs', () => {
     const { items } = await getReport('job-costs');
 
     expect(items.map((item) => item.revenue).sort()).toEqual(['33.33', '33.33', '33.34']);
+  });
+
+  test.each([
+    ['by agreed price', '15.00', ['25.00', '75.00']],
+    ['equally when a work order has no price', null, ['50.00', '50.00']],
+  ])('an invoice is split %s', async (rule, price, expectedRevenues) => {
+    const { id, clientId } = await createDoneWorkOrder(owner, { price: '45.00' });
+    const other = await createDoneWorkOrder(owner, { clientId, price });
+    await createSentInvoice(owner, { clientId, workOrderIds: [id, other.id] });
+
+    const { items } = await getReport('job-costs');
+
+    expect(items.map((item) => item.revenue).sort()).toEqual(expectedRevenues);
+  });
+
+  test('a cancelled work order gets no share of its invoice', async () => {
+    const { id, clientId } = await createDoneWorkOrder(owner);
+    const cancelledWorkOrder = await createWorkOrder(owner, { clientId });
+    await owner.post(`/work-orders/${cancelledWorkOrder.id}/cancel`);
+    await createSentInvoice(owner, { clientId, workOrderIds: [id, cancelledWorkOrder.id] });
+
+    expect((await getReport('job-costs')).items).toMatchObject([{ revenue: '100.00' }]);
   });
 
   test('a draft invoice is not revenue', async () => {
