@@ -31,12 +31,12 @@ export async function updateFinancialDoc(workspace, financialDoc, changes) {
   return { ...financialDoc, ...revision };
 }
 
-/** Accepts `estimate` too, so the server refuses it if the estimate has another revisionId by then. */
+/** Accepts `estimate` too, unless it has another revisionId when the server gets the mutation. */
 export function addEstimateWorkOrder(workspace, estimate, { workOrderId, isPerVisit }) {
   return workspace.enqueueMutation({
     type: 'financialDocs.addWorkOrder',
     recordId: estimate.id,
-    payload: { workOrderId, isPerVisit, expectedRevisionId: estimate.revisionId },
+    payload: { workOrderId, isPerVisit, acceptedRevisionId: estimate.revisionId },
     label: getFinancialDocName(estimate),
   });
 }
@@ -63,13 +63,14 @@ function addTotals(financialDoc) {
   return { ...totalledDoc, balanceDue: calculateBalanceDue(totalledDoc) };
 }
 
-function applyWorkOrderLink(draft, { recordId, payload: { workOrderId, isPerVisit, expectedRevisionId } }) {
+function applyWorkOrderLink(draft, { recordId, payload: { workOrderId, isPerVisit, acceptedRevisionId } }) {
   const estimate = draft.getRecord(ENTITY_NAME, recordId);
-  if (!estimate || (expectedRevisionId && estimate.revisionId !== expectedRevisionId)) return;
+  if (!estimate) return;
+  const isAccepted = !acceptedRevisionId || estimate.revisionId === acceptedRevisionId;
   const addLink = ({ workOrderIds }) => ({ workOrderIds: [...new Set([...workOrderIds, workOrderId])] });
   const setVisitEstimate = (id) => draft.patchRecord('workOrders', id, { visitEstimateId: recordId, price: null });
 
-  draft.patchRecord(ENTITY_NAME, recordId, { status: 'accepted', ...addLink(estimate) });
+  draft.patchRecord(ENTITY_NAME, recordId, { status: isAccepted ? 'accepted' : estimate.status, ...addLink(estimate) });
   if (estimate.isPerVisit) {
     setVisitEstimate(workOrderId);
     return;

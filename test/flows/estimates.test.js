@@ -101,7 +101,7 @@ describe("another admin's edit", () => {
     await expectServerItems(owner, '/financial-docs', [{ title: 'Rotors', total: '37.00' }]);
   });
 
-  test('is not accepted by a work order that was created offline', async () => {
+  test('is linked to a work order that was created offline, but not accepted', async () => {
     const { owner, estimate, phone } = await openSentEstimate();
     await phone.network.setMode('offline');
     await startWorkOrderForm();
@@ -110,8 +110,7 @@ describe("another admin's edit", () => {
 
     await phone.network.setMode('online');
 
-    await expectText(CONFLICT_MESSAGE);
-    await expectServerItems(owner, '/financial-docs', [{ status: 'sent', workOrderIds: [] }]);
+    await expectServerItems(owner, '/financial-docs', [{ status: 'sent', workOrderIds: [expect.any(String)] }]);
   });
 
   test.each([

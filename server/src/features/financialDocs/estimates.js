@@ -55,11 +55,10 @@ export async function recordOfficeAnswer(context, estimateId, status, { expected
   return saveAnswer(context, estimate, status);
 }
 
-/** Scheduling or invoicing an estimate implies that the client agreed to it. */
-async function acceptImplicitly(context, estimate, expectedRevisionId) {
-  assertRevision(estimate, expectedRevisionId);
+/** Scheduling or invoicing an estimate implies that the client agreed to the revision that the admin saw. */
+async function acceptImplicitly(context, estimate, acceptedRevisionId = estimate.revisionId) {
   if (estimate.status === 'declined') throw createStatusError(estimate, ['draft', 'sent', 'accepted']);
-  await saveAnswer(context, estimate, 'accepted');
+  if (estimate.revisionId === acceptedRevisionId) await saveAnswer(context, estimate, 'accepted');
 }
 
 /** Closes an estimate whose invoice is about to be inserted. The expected values are those of the copied version. */
@@ -73,13 +72,14 @@ export async function closeInvoicedEstimate(context, estimateId, { expectedTotal
     const message = `estimateId ${estimateId} has total ${estimate.total}; expected ${expectedTotal}`;
     throw new ApiError(409, 'estimate_total_changed', message);
   }
-  await acceptImplicitly(context, estimate, expectedRevisionId);
+  assertRevision(estimate, expectedRevisionId);
+  await acceptImplicitly(context, estimate);
   return saveFinancialDocChanges(context, estimateId, { closedAt: context.now.toISOString() }, 'converted');
 }
 
-export async function addEstimateWorkOrder(context, estimateId, { workOrderId, isPerVisit, expectedRevisionId }) {
+export async function addEstimateWorkOrder(context, estimateId, { workOrderId, isPerVisit, acceptedRevisionId }) {
   const estimate = await getEstimate(context, estimateId);
-  await acceptImplicitly(context, estimate, expectedRevisionId);
+  await acceptImplicitly(context, estimate, acceptedRevisionId);
   await linkWorkOrders(context, estimate, [workOrderId]);
   if (estimate.isPerVisit) {
     await setVisitEstimate(context, estimateId, [workOrderId]);

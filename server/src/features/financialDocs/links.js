@@ -69,6 +69,13 @@ async function deleteLinks(context, condition) {
   return links;
 }
 
+/** Makes `workOrderId`, which the caller has checked, the document's only work order. */
+export async function replaceWorkOrderLinks(context, { id, type }, workOrderId) {
+  await deleteLinks(context, eq(workOrderLinks.financialDocId, id));
+  await insertWorkOrderLinks(context, [{ id, type, workOrderIds: [workOrderId] }]);
+  await restampRows(context, financialDocs, eq(financialDocs.id, id));
+}
+
 /** Lets the work orders and the estimate of a deleted or void document be billed again. */
 export async function releaseLinkedRecords(context, { id, estimateId }) {
   await deleteLinks(context, eq(workOrderLinks.financialDocId, id));

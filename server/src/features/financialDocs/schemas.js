@@ -139,7 +139,8 @@ export const paymentParamsSchema = z.object({ id: idSchema, paymentId: idSchema 
 export const markPaidQuerySchema = createPaymentSchema.pick({ paymentMethod: true }).extend({
   expectedBalanceDue: moneySchema.optional().describe('Refused when an unpaid invoice has another balanceDue'),
 });
-export const workOrderLinkSchema = expectedRevisionSchema.extend({
+export const workOrderLinkSchema = z.object({
   workOrderId: idSchema,
+  acceptedRevisionId: idSchema.optional().describe('An estimate with another revisionId is linked, but not accepted'),
   isPerVisit: z.boolean().optional().describe('True makes the estimate price each visit, permanently'),
 });

@@ -82,6 +82,17 @@ test('an extra work order from the estimate costs its total too', async () => {
   expect((await previewMarch(owner)).invoices).toMatchObject([{ workOrderIds: [workOrderId], total: VISIT_TOTAL }]);
 });
 
+test('a link that arrives after the series prices its later visits', async () => {
+  const { id: workOrderId } = await createWorkOrder(owner, { clientId: estimate.clientId });
+  const series = await owner.post('/work-order-series', { workOrderId, repeat: 'monthly' });
+
+  await owner.post(`${estimatePath}/work-orders`, { workOrderId, isPerVisit: true });
+
+  const { workOrders, workOrderSeries } = (await owner.get('/sync')).records;
+  expect(workOrderSeries).toMatchObject([{ id: series.id, visitEstimateId: estimate.id }]);
+  expect(workOrders).toMatchObject(Array(2).fill({ visitEstimateId: estimate.id }));
+});
+
 test('a visit that moves to another client has no price', async () => {
   await createPerVisitSeries();
   const [visitId] = await completeVisits(1);

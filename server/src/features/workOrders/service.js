@@ -5,6 +5,7 @@ import { getRecord, hasRows } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { matchesRowOrClient } from '../clients/conditions.js';
 import { clientEntity } from '../clients/entity.js';
+import { moveDocsOfSkippedVisit } from '../financialDocs/skippedVisits.js';
 import { requestEntity } from '../requests/entity.js';
 import { timeEntries } from '../timeEntries/tables.js';
 import { hasCrewMember } from './conditions.js';
@@ -52,10 +53,11 @@ export async function dispatchWorkOrders(context, edits) {
 }
 
 export async function deleteWorkOrder(context, workOrderId) {
-  await getRecord(context, workOrderEntity, workOrderId);
+  const workOrder = await getRecord(context, workOrderEntity, workOrderId);
   if (await hasTimeEntries(context, workOrderId)) {
     throw new ApiError(409, 'work_order_has_hours', `workOrderId ${workOrderId} has time entries; cancel it instead`);
   }
   await deleteWorkOrders(context, [workOrderId]);
+  await moveDocsOfSkippedVisit(context, workOrder);
   return { id: workOrderId, deleted: true };
 }

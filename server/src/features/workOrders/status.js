@@ -2,6 +2,7 @@ import { getClockInChanges, getReopenedStatus, isWorkOrderOpen } from '@trucksid
 import { getRecord, updateRecord } from '../../db/records.js';
 import { ApiError } from '../../errors.js';
 import { restampEstimateOfWorkOrder } from '../financialDocs/links.js';
+import { moveDocsOfSkippedVisit } from '../financialDocs/skippedVisits.js';
 import { restoreRemovedVisit } from '../workOrderSeries/visits.js';
 import { getWorkOrderAsLead } from './access.js';
 import { workOrderEntity } from './entity.js';
@@ -9,9 +10,10 @@ import { hasTimeEntries } from './service.js';
 import { recordWorkOrderActivities, saveWorkOrders } from './writes.js';
 
 async function saveStatus(context, workOrder, changes, eventName) {
-  const [record] = await saveWorkOrders(context, [{ ...workOrder, ...changes }], Object.keys(changes), eventName);
+  await saveWorkOrders(context, [{ ...workOrder, ...changes }], Object.keys(changes), eventName);
+  await moveDocsOfSkippedVisit(context, workOrder);
   await restampEstimateOfWorkOrder(context, workOrder);
-  return record;
+  return getRecord(context, workOrderEntity, workOrder.id);
 }
 
 async function closeWorkOrder(context, workOrder, { status, eventName }) {

@@ -18,7 +18,6 @@ import { getMemberOptions } from '@repositories/members';
 import { getWorkOrderValuesFromRequest } from '@repositories/requests';
 import { createWorkOrder, updateWorkOrder } from '@repositories/workOrders';
 import { createSeries } from '@repositories/workOrderSeries';
-import { AppError } from '@utils/errors';
 import { showSuccessToast } from '@utils/toasts';
 import LaterVisitBillingField from './LaterVisitBillingField';
 import WorkOrderFields from './WorkOrderFields';
@@ -51,17 +50,9 @@ export default function WorkOrderFormScreen({ navigation, route }) {
     ...(estimate && getWorkOrderValuesFromEstimate(estimate, request)),
   };
 
-  // The server would refuse the link too, but only after it has created the work order.
-  function assertEstimateUnchanged() {
-    if (workspace.view.getRecord('financialDocs', estimate.id)?.revisionId === estimate.revisionId) return;
-    throw new AppError('estimate_changed', `estimateId ${estimate.id} no longer has revisionId ${estimate.revisionId}`);
-  }
-
   async function saveWorkOrder(values, changedValues) {
     const laterVisitBilling = needsLaterVisitBilling(estimate, values) ? values.laterVisitBilling : null;
     const isPerVisit = laterVisitBilling === 'perVisit';
-    const changesEstimate = Boolean(routeEstimate) || isPerVisit;
-    if (changesEstimate) assertEstimateUnchanged();
 
     const needsConflictCheck = !workOrder || (isWorkOrderOpen(workOrder) && hasScheduleFields(changedValues));
     if (needsConflictCheck && !(await confirmConflicts(listProposedWorkOrders(values, timeZone, workOrder?.id))))
@@ -70,7 +61,7 @@ export default function WorkOrderFormScreen({ navigation, route }) {
     const { title, repeat, repeatUntil } = values;
     const workOrderId = workOrder?.id ?? (await createWorkOrder(workspace, omitRepeatFields(values)));
     if (workOrder) await updateWorkOrder(workspace, workOrder, omitRepeatFields(changedValues));
-    if (changesEstimate) await addEstimateWorkOrder(workspace, estimate, { workOrderId, isPerVisit });
+    if (routeEstimate || isPerVisit) await addEstimateWorkOrder(workspace, estimate, { workOrderId, isPerVisit });
     if (repeat !== 'none') {
       const billable = values.billable && laterVisitBilling !== 'included';
       await createSeries(workspace, { id: workOrderId, title }, { repeat, repeatUntil, billable, timeZone });
