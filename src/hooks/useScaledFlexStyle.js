@@ -5,5 +5,6 @@ import { useFontScale } from './useFontScale';
  * up to an optional `maxFontScale`, so large text wraps the row instead of breaking words.
  */
 export function useScaledFlexStyle(minWidth, maxFontScale) {
-  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useFontScale(maxFontScale) };
+  // With flexShrink instead of maxWidth, Yoga ignores the flexBasis of a row's only flexible child, and does not wrap.
+  return { flexGrow: 1, flexBasis: minWidth * useFontScale(maxFontScale), maxWidth: '100%' };
 }
