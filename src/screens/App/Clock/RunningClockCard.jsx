@@ -58,6 +58,6 @@ export default function RunningClockCard({ timeEntry, children }) {
 
 const styles = StyleSheet.create({
   summary: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.xs },
-  digits: { fontSize: 56, lineHeight: 66 },
+  digits: { fontSize: 56 },
   details: { justifyContent: 'center' },
 });
