@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import Fill from '@components/atoms/Fill';
 import DateOrTimePicker from '@components/molecules/DateOrTimePicker';
 import EmptyState from '@components/molecules/EmptyState';
+import FieldRow from '@components/molecules/FieldRow';
+import ScrollContent from '@components/organisms/ScrollContent';
 import SelectInput from '@components/organisms/SelectInput';
 import { useFormatter } from '@context/FormatterContext';
 import { useCompany } from '@hooks/useMembership';
 import { useToday } from '@hooks/useToday';
+import { minWidths } from '@themes/metrics';
 import FilterBar from './FilterBar';
 import { getPresetPeriods } from './periods';
 
@@ -17,7 +20,7 @@ import { getPresetPeriods } from './periods';
  */
 export default function PeriodFilter({ initialPreset, otherFilter, children }) {
   const { t } = useTranslation('reports');
-  const { formatDateRange } = useFormatter();
+  const { formatPeriod } = useFormatter();
   const presetPeriods = getPresetPeriods(useToday(), useCompany().weekStartsOn);
   const [presetName, setPresetName] = useState(initialPreset);
   const [customPeriod, setCustomPeriod] = useState(presetPeriods.thisMonth);
@@ -29,7 +32,7 @@ export default function PeriodFilter({ initialPreset, otherFilter, children }) {
     ...Object.entries(presetPeriods).map(([value, { firstDate, lastDate }]) => ({
       value,
       label: t(`periods.${value}`),
-      description: formatDateRange(firstDate, lastDate),
+      description: formatPeriod(firstDate, lastDate),
     })),
     { value: 'custom', label: t('periods.custom') },
   ];
@@ -37,6 +40,7 @@ export default function PeriodFilter({ initialPreset, otherFilter, children }) {
   const renderDatePicker = (field, label) => (
     <DateOrTimePicker
       mode="date"
+      icon={null}
       label={label}
       value={customPeriod[field]}
       onChange={(date) => setCustomPeriod({ ...customPeriod, [field]: date })}
@@ -46,17 +50,25 @@ export default function PeriodFilter({ initialPreset, otherFilter, children }) {
   return (
     <Fill>
       <FilterBar>
-        {otherFilter}
-        <SelectInput label={t('period')} options={options} value={presetName} onChange={setPresetName} />
-        {isCustom && renderDatePicker('firstDate', t('calendar:dateRange.first'))}
-        {isCustom && renderDatePicker('lastDate', t('calendar:dateRange.last'))}
+        <FieldRow minWidth={minWidths.dateField}>
+          {otherFilter}
+          <SelectInput label={t('period')} options={options} value={presetName} onChange={setPresetName} />
+        </FieldRow>
+        {isCustom && (
+          <FieldRow minWidth={minWidths.dateField}>
+            {renderDatePicker('firstDate', t('calendar:dateRange.first'))}
+            {renderDatePicker('lastDate', t('calendar:dateRange.last'))}
+          </FieldRow>
+        )}
       </FilterBar>
       {isCustom && !isValidReportPeriod(period) ? (
-        <EmptyState
-          icon="calendar-alert-outline"
-          title={t('invalidPeriod.title')}
-          message={t('invalidPeriod.message')}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="calendar-alert-outline"
+            title={t('invalidPeriod.title')}
+            message={t('invalidPeriod.message')}
+          />
+        </ScrollContent>
       ) : (
         children(period)
       )}
