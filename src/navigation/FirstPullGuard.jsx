@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import FirstPullState from '@components/organisms/FirstPullState';
+import ScrollContent from '@components/organisms/ScrollContent';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useSyncStatus } from '@hooks/useSyncStatus';
 import { drawerRoutes } from './routes/drawerRoutes';
@@ -15,7 +16,9 @@ export default function FirstPullGuard({ routeName, children }) {
   if (hasPulled || opensBeforeFirstPull) return children;
   return (
     <WorkspaceScreen title={t(labelKey)}>
-      <FirstPullState />
+      <ScrollContent>
+        <FirstPullState />
+      </ScrollContent>
     </WorkspaceScreen>
   );
 }

@@ -1,4 +1,4 @@
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppButton from '@components/atoms/AppButton';
 import AppIcon from '@components/atoms/AppIcon';
 import AppText from '@components/atoms/AppText';
@@ -6,17 +6,13 @@ import { useStyles } from '@hooks/useStyles';
 import { radii, spacing } from '@themes/metrics';
 
 /**
- * Fills the available height, and scrolls when it needs more. `action` holds the props of the button for the next step,
- * and `secondaryAction` those of an alternative.
+ * Render it in a list or a ScrollContent, because large text can make it taller than the screen. `action` holds the props
+ * of the button for the next step, and `secondaryAction` those of an alternative.
  */
 export default function EmptyState({ icon, title, message, action, secondaryAction }) {
   const styles = useStyles(buildStyles);
   return (
-    <ScrollView
-      alwaysBounceVertical={false}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.container}
-    >
+    <View style={styles.container}>
       <View style={styles.iconCircle}>
         <AppIcon name={icon} size={36} color="primary" />
       </View>
@@ -30,7 +26,7 @@ export default function EmptyState({ icon, title, message, action, secondaryActi
       )}
       {action && <AppButton style={styles.action} {...action} />}
       {secondaryAction && <AppButton variant="text" {...secondaryAction} />}
-    </ScrollView>
+    </View>
   );
 }
 

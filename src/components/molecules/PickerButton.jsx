@@ -29,13 +29,7 @@ export default function PickerButton({ label, text, icon = 'chevron-down', error
         onPress={openPicker}
       >
         {hasFloatingLabel && Boolean(text) && (
-          <AppText
-            variant="caption"
-            color={labelColor}
-            numberOfLines={1}
-
-            style={styles.floatingLabel}
-          >
+          <AppText variant="caption" color={labelColor} numberOfLines={1} style={styles.floatingLabel}>
             {label}
           </AppText>
         )}

@@ -5,6 +5,7 @@ import EmptyState from '@components/molecules/EmptyState';
 import { useAppearance } from '@context/AppearanceContext';
 import { useServices } from '@context/ServicesContext';
 import { translateError } from '@i18n/translations';
+import ScrollContent from './ScrollContent';
 
 function CrashNotice({ error, onRetry }) {
   const { t } = useTranslation();
@@ -16,12 +17,14 @@ function CrashNotice({ error, onRetry }) {
 
   return (
     <Fill style={{ backgroundColor: colors.background }}>
-      <EmptyState
-        icon="alert-circle-outline"
-        title={t('loadFailed')}
-        message={translateError(error)}
-        action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
-      />
+      <ScrollContent>
+        <EmptyState
+          icon="alert-circle-outline"
+          title={t('loadFailed')}
+          message={translateError(error)}
+          action={{ label: t('retry'), icon: 'refresh', onPress: onRetry }}
+        />
+      </ScrollContent>
     </Fill>
   );
 }

@@ -1,6 +1,7 @@
 import LoadState from '@components/molecules/LoadState';
 import { useRecordLookup } from '@hooks/useRecordLookup';
 import ScreenFrame from './ScreenFrame';
+import ScrollContent from './ScrollContent';
 
 /** Renders `children(record)`. Until the record is on the phone, shows its loading or error state under `title`. */
 export default function RecordScreen({ entityName, path, id, title, children }) {
@@ -8,7 +9,9 @@ export default function RecordScreen({ entityName, path, id, title, children }) 
   if (record) return children(record);
   return (
     <ScreenFrame title={title}>
-      <LoadState error={error} onRetry={retry} />
+      <ScrollContent>
+        <LoadState error={error} onRetry={retry} />
+      </ScrollContent>
     </ScreenFrame>
   );
 }

@@ -7,6 +7,7 @@ import { useApiResource } from '@hooks/useApiResource';
 import { useAsyncAction } from '@hooks/useAsyncAction';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import RecordList from './RecordList';
+import ScrollContent from './ScrollContent';
 
 /** Keeps the loaded items that follow a refreshed first page, unless they no longer connect to it. */
 function mergePages(firstPage, loadedPages) {
@@ -29,7 +30,13 @@ function PagedList({ url, renderHeader, actionBar, ...listProps }) {
     setLoadedPages({ ...nextPage, items: [...pages.items, ...nextPage.items] });
   });
 
-  if (!pages) return <LoadState error={error} onRetry={reload} />;
+  if (!pages) {
+    return (
+      <ScrollContent>
+        <LoadState error={error} onRetry={reload} />
+      </ScrollContent>
+    );
+  }
   return (
     <>
       {error && <NoticeBanner tone="neutral" icon="refresh" message={t('reloadFailed')} onPress={reload} />}

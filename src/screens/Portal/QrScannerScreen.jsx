@@ -7,6 +7,7 @@ import EmptyState from '@components/molecules/EmptyState';
 import LoadState from '@components/molecules/LoadState';
 import NoticeBanner from '@components/molecules/NoticeBanner';
 import ScreenFrame from '@components/organisms/ScreenFrame';
+import ScrollContent from '@components/organisms/ScrollContent';
 import { useServices } from '@context/ServicesContext';
 import { useForegroundEffect } from '@hooks/useForegroundEffect';
 import { showErrorToast } from '@utils/toasts';
@@ -38,12 +39,14 @@ export default function QrScannerScreen({ navigation }) {
     if (!hasPermission) {
       const action = { label: t('scan.openSettings'), onPress: openSettings };
       return (
-        <EmptyState
-          icon="camera-off-outline"
-          title={t('scan.deniedTitle')}
-          message={t('scan.deniedMessage')}
-          action={action}
-        />
+        <ScrollContent>
+          <EmptyState
+            icon="camera-off-outline"
+            title={t('scan.deniedTitle')}
+            message={t('scan.deniedMessage')}
+            action={action}
+          />
+        </ScrollContent>
       );
     }
     return (

@@ -1,6 +1,7 @@
 import LoadState from '@components/molecules/LoadState';
 import FormatterProvider from '@components/organisms/FormatterProvider';
 import ScreenFrame from '@components/organisms/ScreenFrame';
+import ScrollContent from '@components/organisms/ScrollContent';
 import { useForegroundEffect } from '@hooks/useForegroundEffect';
 import { usePortalResource } from './usePortalApi';
 
@@ -11,7 +12,9 @@ export default function ResourceScreen({ url, children }) {
   if (data) return <FormatterProvider company={data.company ?? data}>{children(data, reload)}</FormatterProvider>;
   return (
     <ScreenFrame title="Truckside">
-      <LoadState error={error} onRetry={reload} />
+      <ScrollContent>
+        <LoadState error={error} onRetry={reload} />
+      </ScrollContent>
     </ScreenFrame>
   );
 }

@@ -38,7 +38,7 @@ function DashboardContent() {
   const openTimeEntries = listOpenTimeEntries(useRecordsById('timeEntries'));
   const nextWorkOrders = workOrderViews.today.filter(isWorkOrderOpen).slice(0, MAX_WORK_ORDER_CARDS);
   return (
-    <ScrollContent refreshControl={useRefreshControl()}>
+    <>
       {showsTiles && <DashboardTiles todayWorkOrders={workOrderViews.today} onClockCount={openTimeEntries.length} />}
       <AlertsCard openTimeEntries={openTimeEntries} workOrderViews={workOrderViews} />
       {(!showsTiles || !onboardingDismissed) && <OnboardingCard hasTiles={showsTiles} />}
@@ -52,7 +52,7 @@ function DashboardContent() {
           <UsageBars />
         </SectionCard>
       </Touchable>
-    </ScrollContent>
+    </>
   );
 }
 
@@ -62,7 +62,9 @@ export default function DashboardScreen({ navigation }) {
   const searchAction = { icon: 'magnify', label: t('common:search'), onPress: () => navigation.navigate('Search') };
   return (
     <WorkspaceScreen title={t('title')} actions={[searchAction]}>
-      {hasPulled ? <DashboardContent /> : <FirstPullState />}
+      <ScrollContent refreshControl={useRefreshControl()}>
+        {hasPulled ? <DashboardContent /> : <FirstPullState />}
+      </ScrollContent>
     </WorkspaceScreen>
   );
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import Fill from '@components/atoms/Fill';
 import EmptyState from '@components/molecules/EmptyState';
 import FirstPullState from '@components/organisms/FirstPullState';
@@ -48,8 +48,15 @@ export default function ThreadView({ threadId, title, emptyMessage, mayHaveOlder
         />
       );
     }
-    if (!hasPulled) return <FirstPullState />;
-    return <EmptyState icon="message-outline" title={t('empty.title')} message={emptyMessage} />;
+    return (
+      <ScrollView contentContainerStyle={styles.emptyContent}>
+        {hasPulled ? (
+          <EmptyState icon="message-outline" title={t('empty.title')} message={emptyMessage} />
+        ) : (
+          <FirstPullState />
+        )}
+      </ScrollView>
+    );
   }
 
   return (
@@ -65,4 +72,5 @@ export default function ThreadView({ threadId, title, emptyMessage, mayHaveOlder
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  emptyContent: { flexGrow: 1 },
 });

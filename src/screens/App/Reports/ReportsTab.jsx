@@ -58,25 +58,13 @@ function HoursReport({ total, byMember }) {
   );
 }
 
-function PeriodReports({ periodQuery }) {
+function ReportCards({ revenue, aging, hours }) {
   const { t } = useTranslation('reports');
-  const { api } = useWorkspace();
-  const resources = [
-    useApiResource(api, `/reports/revenue?${periodQuery}`),
-    useApiResource(api, '/reports/aging'),
-    useApiResource(api, `/reports/hours?${periodQuery}`),
-  ];
-  const reloadReports = () => Promise.all(resources.map((resource) => resource.reload()));
-  const refreshControl = useRefreshControl(reloadReports);
-  const error = resources.find((resource) => resource.error)?.error;
-  if (error || resources.some((resource) => !resource.data)) return <LoadState error={error} onRetry={reloadReports} />;
-
-  const [revenue, aging, hours] = resources.map((resource) => resource.data);
   if (![revenue.totals.invoiced, revenue.totals.collected, aging.total, hours.total].some(isPositiveAmount)) {
     return <EmptyState icon="chart-bar" title={t('empty.title')} message={t('empty.message')} />;
   }
   return (
-    <ScrollContent refreshControl={refreshControl}>
+    <>
       <SectionCard title={t('revenue.title')}>
         <RevenueReport {...revenue} />
       </SectionCard>
@@ -86,6 +74,27 @@ function PeriodReports({ periodQuery }) {
       <SectionCard title={t('hours.title')}>
         <HoursReport {...hours} />
       </SectionCard>
+    </>
+  );
+}
+
+function PeriodReports({ periodQuery }) {
+  const { api } = useWorkspace();
+  const resources = [
+    useApiResource(api, `/reports/revenue?${periodQuery}`),
+    useApiResource(api, '/reports/aging'),
+    useApiResource(api, `/reports/hours?${periodQuery}`),
+  ];
+  const reloadReports = () => Promise.all(resources.map((resource) => resource.reload()));
+  const [revenue, aging, hours] = resources.map((resource) => resource.data);
+  const error = resources.find((resource) => resource.error)?.error;
+  return (
+    <ScrollContent refreshControl={useRefreshControl(reloadReports)}>
+      {revenue && aging && hours && !error ? (
+        <ReportCards revenue={revenue} aging={aging} hours={hours} />
+      ) : (
+        <LoadState error={error} onRetry={reloadReports} />
+      )}
     </ScrollContent>
   );
 }
