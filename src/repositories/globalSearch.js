@@ -1,7 +1,7 @@
 import { filterByQuery } from '@utils/search';
 import { getClientSearchText, getSearchTextWithClient, sortClients } from './clients';
 import { getFinancialDocSearchText, sortDocsNewestFirst } from './financialDocs';
-import { getWorkOrderSearchText, sortWorkOrders } from './workOrders';
+import { getWorkOrderSearchText, sortWorkOrdersByProximity } from './workOrders';
 
 /** Groups and sorts the records with their search texts, so that a keystroke only filters them. */
 export function buildSearchIndex({ clientsById, workOrders, financialDocs }) {
@@ -15,7 +15,7 @@ export function buildSearchIndex({ clientsById, workOrders, financialDocs }) {
 
   return {
     clients: sortClients([...clientsById.values()]).map((record) => ({ record, text: getClientSearchText(record) })),
-    workOrders: indexWithClients(sortWorkOrders(workOrders, { isDescending: true }), getWorkOrderSearchText),
+    workOrders: indexWithClients(sortWorkOrdersByProximity(workOrders), getWorkOrderSearchText),
     estimates: indexDocs('estimate'),
     invoices: indexDocs('invoice'),
   };

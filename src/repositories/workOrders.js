@@ -124,6 +124,21 @@ export function sortWorkOrders(workOrders, options) {
   return sortByKey(workOrders, (workOrder) => workOrder.start + workOrder.id, options);
 }
 
+/** Sorts by distance from the current time. Newest first would lead with weeks of future recurring visits. */
+export function sortWorkOrdersByProximity(workOrders) {
+  const now = Date.now();
+  return sortByKey(workOrders, (workOrder) => Math.abs(Date.parse(workOrder.start) - now));
+}
+
+/** Puts open work orders first, from the earliest, and then closed ones, from the latest. */
+export function sortWorkOrdersOpenFirst(workOrders) {
+  const closedWorkOrders = workOrders.filter((workOrder) => !isWorkOrderOpen(workOrder));
+  return [
+    ...sortWorkOrders(workOrders.filter(isWorkOrderOpen)),
+    ...sortWorkOrders(closedWorkOrders, { isDescending: true }),
+  ];
+}
+
 export const getWorkOrderSearchText = defineSearchText(({ number, title, address }) => [number, title, address]);
 
 /** @param {Map<string, import('./clients').Client>} clientsById */

@@ -10,16 +10,14 @@ import { useRecord } from '@hooks/useRecords';
 import { sortClients } from '@repositories/clients';
 import { findWorkOrderDoc } from '@repositories/financialDocs';
 import { getRequestTitle } from '@repositories/requests';
-import { getWorkOrderHeading, sortWorkOrders } from '@repositories/workOrders';
+import { getWorkOrderHeading, sortWorkOrdersByProximity } from '@repositories/workOrders';
 import { sortByKey } from '@utils/collections';
-
-const NEWEST_FIRST = { isDescending: true };
 
 const workOrderSource = {
   field: 'workOrderId',
   entityName: 'workOrders',
   getLabel: getWorkOrderHeading,
-  sortRecords: (workOrders) => sortWorkOrders(workOrders, NEWEST_FIRST),
+  sortRecords: sortWorkOrdersByProximity,
 };
 
 const SOURCES_BY_DOC_TYPE = {
@@ -27,7 +25,7 @@ const SOURCES_BY_DOC_TYPE = {
     field: 'requestId',
     entityName: 'requests',
     getLabel: getRequestTitle,
-    sortRecords: (requests) => sortByKey(requests, (request) => request.createdAt, NEWEST_FIRST),
+    sortRecords: (requests) => sortByKey(requests, (request) => request.createdAt, { isDescending: true }),
     isOffered: (request) => !CLOSED_REQUEST_STATUSES.includes(request.status),
   },
   invoice: {

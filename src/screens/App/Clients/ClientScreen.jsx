@@ -11,7 +11,7 @@ import { useConfirmedAction } from '@hooks/useConfirmedAction';
 import { useOlderRecords } from '@hooks/useOlderRecords';
 import { useRecords } from '@hooks/useRecords';
 import { deleteClient, findClientDeletionErrorCode } from '@repositories/clients';
-import { sortWorkOrders } from '@repositories/workOrders';
+import { sortWorkOrdersOpenFirst } from '@repositories/workOrders';
 import { buildDeleteConfirmation } from '@utils/confirmations';
 import { showErrorToast } from '@utils/toasts';
 import ClientSummary from './ClientSummary';
@@ -24,11 +24,7 @@ function ClientDetails({ client }) {
   const clientId = client.id;
   const allWorkOrders = useRecords('workOrders');
   const workOrders = useMemo(
-    () =>
-      sortWorkOrders(
-        allWorkOrders.filter((workOrder) => workOrder.clientId === clientId),
-        { isDescending: true },
-      ),
+    () => sortWorkOrdersOpenFirst(allWorkOrders.filter((workOrder) => workOrder.clientId === clientId)),
     [allWorkOrders, clientId],
   );
   const olderRecords = useOlderRecords({

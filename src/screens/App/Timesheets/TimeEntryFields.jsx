@@ -14,7 +14,7 @@ import { useFormatter } from '@context/FormatterContext';
 import { useCompany } from '@hooks/useMembership';
 import { useRecord, useRecords } from '@hooks/useRecords';
 import { getMemberOptions } from '@repositories/members';
-import { getWorkOrderHeading, sortWorkOrders } from '@repositories/workOrders';
+import { getWorkOrderHeading, sortWorkOrdersByProximity } from '@repositories/workOrders';
 import BreakFields from './BreakFields';
 
 function WorkOrderField() {
@@ -23,7 +23,7 @@ function WorkOrderField() {
   const workOrders = useRecords('workOrders');
   const options = useMemo(
     () =>
-      sortWorkOrders(workOrders, { isDescending: true }).map((workOrder) => ({
+      sortWorkOrdersByProximity(workOrders).map((workOrder) => ({
         value: workOrder.id,
         label: getWorkOrderHeading(workOrder),
         description: formatInstantDate(workOrder.start),
