@@ -54,6 +54,25 @@ describe('the office', () => {
     await expectText('Added by the office');
   });
 
+  test('adds hours from a work order, which fills in that work order and its date', async () => {
+    const { server, owner, lead } = await setUpCompany();
+    const schedule = { start: '2027-02-24T09:00:00Z', end: '2027-02-24T12:00:00Z' };
+    const workOrder = await createWorkOrder(owner, { title: 'Fence repair', leadId: lead.member.id, ...schedule });
+    await launchSignedIn(server, owner);
+    await openDrawerScreen('Work orders');
+    await tapButton(/Fence repair/);
+    await tapTab('Clock');
+
+    await tapButton('Add hours');
+    await selectOption('Person', 'Dana Cole');
+    await typeText('Reason', 'Left her phone at home');
+    await tapButton('Save');
+
+    await expectServerItems(owner, '/time-entries', [
+      { workOrderId: workOrder.id, clockIn: '2027-02-24T08:00:00.000Z' },
+    ]);
+  });
+
   test('gets an error for hours that end before they start', async () => {
     const { server, owner } = await setUpCompany();
     await openTimesheets(server, owner);

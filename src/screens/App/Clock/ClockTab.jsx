@@ -5,9 +5,11 @@ import EmptyState from '@components/molecules/EmptyState';
 import OlderRecordsFooter from '@components/organisms/OlderRecordsFooter';
 import ScrollContent from '@components/organisms/ScrollContent';
 import { useWorkspace } from '@context/SessionContext';
+import { useIsAdmin } from '@hooks/useMembership';
 import { useOpenTimeEntry } from '@hooks/useOpenTimeEntry';
 import { useRefreshControl } from '@hooks/useRefreshControl';
 import { useWorkOrderTimeEntries } from '@hooks/useWorkOrderTimeEntries';
+import AddHoursButton from './AddHoursButton';
 import ClockInButton from './ClockInButton';
 import LocationPermissionNotice from './LocationPermissionNotice';
 import RunningClockButtons from './RunningClockButtons';
@@ -19,6 +21,7 @@ import TimeEntryNoteCard from './TimeEntryNoteCard';
 export default function ClockTab({ workOrder }) {
   const { t } = useTranslation('clock');
   const { memberId } = useWorkspace();
+  const isAdmin = useIsAdmin();
   const openTimeEntry = useOpenTimeEntry();
   const { timeEntries, olderRecords } = useWorkOrderTimeEntries(workOrder);
   const runningEntry = openTimeEntry?.workOrderId === workOrder.id ? openTimeEntry : undefined;
@@ -45,6 +48,7 @@ export default function ClockTab({ workOrder }) {
         />
       )}
       {olderRecords && <OlderRecordsFooter {...olderRecords} />}
+      {isAdmin && <AddHoursButton workOrder={workOrder} />}
     </ScrollContent>
   );
 }

@@ -14,11 +14,11 @@ function omitLocations(breaks) {
   return breaks.map(({ start, end }) => ({ start, end }));
 }
 
-export function buildNewTimeEntry({ memberId = '', date }, timeZone) {
+export function buildNewTimeEntry({ memberId = '', workOrderId = null, date }, timeZone) {
   return {
     memberId,
     entryType: 'job',
-    workOrderId: null,
+    workOrderId,
     clockIn: getInstantInZone(date, DEFAULT_START_TIME, timeZone),
     clockOut: getInstantInZone(date, DEFAULT_END_TIME, timeZone),
     breaks: [],
