@@ -7,6 +7,7 @@ import PickerButton from '@components/molecules/PickerButton';
 import OptionPicker from '@components/organisms/OptionPicker';
 import { useWorkspace } from '@context/SessionContext';
 import { useRecord } from '@hooks/useRecords';
+import { useWorkOrderOptionBuilder } from '@hooks/useWorkOrderOptionBuilder';
 import { sortClients } from '@repositories/clients';
 import { findWorkOrderDoc } from '@repositories/financialDocs';
 import { getRequestTitle } from '@repositories/requests';
@@ -40,17 +41,20 @@ function SourcePicker({ source, sources, onChange }) {
   const { field, entityName, getLabel, sortRecords, isOffered = () => true } = source;
   const { t } = useTranslation('assistant');
   const { view } = useWorkspace();
+  const buildWorkOrderOption = useWorkOrderOptionBuilder();
   const [isOpen, setIsOpen] = useState(false);
   const selectedRecord = useRecord(entityName, sources[field]);
   const label = t(`fields.${field}`);
 
+  function buildOption(record) {
+    if (entityName === 'workOrders') return buildWorkOrderOption(record);
+    const description = view.getRecord('clients', record.clientId)?.name ?? record.address;
+    return { value: record.id, label: getLabel(record), description };
+  }
+
   function listOptions() {
     const records = view.listRecords(entityName).filter((record) => isOffered(record, view));
-    return sortRecords(records).map((record) => ({
-      value: record.id,
-      label: getLabel(record),
-      description: view.getRecord('clients', record.clientId)?.name ?? record.address,
-    }));
+    return sortRecords(records).map(buildOption);
   }
 
   return (

@@ -32,7 +32,7 @@ export default function ClientSummary({ client }) {
         <DetailRow icon="note-text-outline" label={t('fields.notes')} value={client.notes} />
       </SectionCard>
       <ClientBalanceCard clientId={client.id} />
-      <ListHeading>{t('clients:jobHistory')}</ListHeading>
+      <ListHeading>{t('clients:jobs')}</ListHeading>
     </View>
   );
 }

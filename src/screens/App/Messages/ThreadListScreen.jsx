@@ -7,15 +7,15 @@ import SearchField from '@components/molecules/SearchField';
 import OptionPicker from '@components/organisms/OptionPicker';
 import RecordList from '@components/organisms/RecordList';
 import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
-import { useFormatter } from '@context/FormatterContext';
 import { useRecordsById } from '@hooks/useRecords';
+import { useWorkOrderOptionBuilder } from '@hooks/useWorkOrderOptionBuilder';
 import { listThreadIds, searchThreads } from '@repositories/threads';
 import { getWorkOrderHeading, sortWorkOrders } from '@repositories/workOrders';
 import ThreadRow from './ThreadRow';
 
 export default function ThreadListScreen({ navigation }) {
   const { t } = useTranslation('messages');
-  const { formatDateTime } = useFormatter();
+  const buildOption = useWorkOrderOptionBuilder();
   const [query, setQuery] = useState('');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const messagesById = useRecordsById('messages');
@@ -28,9 +28,7 @@ export default function ThreadListScreen({ navigation }) {
   }
 
   function listThreadOptions() {
-    const workOrderOptions = sortWorkOrders([...workOrdersById.values()].filter(isWorkOrderOpen)).map(
-      ({ id, start }) => ({ value: id, label: getThreadTitle(id), description: formatDateTime(start) }),
-    );
+    const workOrderOptions = sortWorkOrders([...workOrdersById.values()].filter(isWorkOrderOpen)).map(buildOption);
     return [{ value: COMPANY_THREAD_ID, label: t('companyThread') }, ...workOrderOptions];
   }
 

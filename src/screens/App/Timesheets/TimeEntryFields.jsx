@@ -10,26 +10,18 @@ import SegmentedField from '@components/molecules/SegmentedField';
 import SwitchField from '@components/molecules/SwitchField';
 import TextField from '@components/molecules/TextField';
 import SelectField from '@components/organisms/SelectField';
-import { useFormatter } from '@context/FormatterContext';
 import { useCompany } from '@hooks/useMembership';
 import { useRecord, useRecords } from '@hooks/useRecords';
+import { useWorkOrderOptionBuilder } from '@hooks/useWorkOrderOptionBuilder';
 import { getMemberOptions } from '@repositories/members';
-import { getWorkOrderHeading, sortWorkOrdersByProximity } from '@repositories/workOrders';
+import { sortWorkOrdersByProximity } from '@repositories/workOrders';
 import BreakFields from './BreakFields';
 
 function WorkOrderField() {
   const { t } = useTranslation('timesheets');
-  const { formatInstantDate } = useFormatter();
+  const buildOption = useWorkOrderOptionBuilder();
   const workOrders = useRecords('workOrders');
-  const options = useMemo(
-    () =>
-      sortWorkOrdersByProximity(workOrders).map((workOrder) => ({
-        value: workOrder.id,
-        label: getWorkOrderHeading(workOrder),
-        description: formatInstantDate(workOrder.start),
-      })),
-    [workOrders, formatInstantDate],
-  );
+  const options = useMemo(() => sortWorkOrdersByProximity(workOrders).map(buildOption), [workOrders, buildOption]);
   return (
     <SelectField
       name="workOrderId"
