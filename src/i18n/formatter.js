@@ -18,6 +18,8 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
   const locale = DATE_LOCALES[language];
   const timePattern = uses24HourClock ? 'HH:mm' : `h:mm${NO_BREAK_SPACE}a`;
   const numberFormatters = createNumberFormatters({ language, country, currency });
+  // A picker formats the dates of thousands of work orders, which fall on about a hundred days.
+  const dateTexts = new Map();
 
   const getDate = (instant) => getDateInZone(instant, timeZone);
   /** Formats a wall-clock time given as HH:mm. */
@@ -31,7 +33,10 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
 
   function formatDate(date) {
     const isCurrentYear = date.slice(0, 4) === getDate(new Date()).slice(0, 4);
-    return formatDateAs(date, t(isCurrentYear ? 'formats.date' : 'formats.dateWithYear'));
+    const patternKey = isCurrentYear ? 'formats.date' : 'formats.dateWithYear';
+    const cacheKey = `${patternKey} ${date}`;
+    if (!dateTexts.has(cacheKey)) dateTexts.set(cacheKey, formatDateAs(date, t(patternKey)));
+    return dateTexts.get(cacheKey);
   }
 
   function formatDateRange(firstDate, lastDate) {

@@ -47,3 +47,17 @@ describe('in Spanish', () => {
     expect(formatter.formatDayHeading(date, '2027-03-01')).toBe(expectedHeading);
   });
 });
+
+describe('after the year changes', () => {
+  afterEach(() => jest.useRealTimers());
+
+  test('a date that was formatted before gains its year', () => {
+    const { formatDate } = createFormatter({ language: 'en', country: 'US', timeZone: 'UTC', currency: 'USD' });
+    jest.useFakeTimers({ now: new Date('2027-12-31T23:59:00Z') });
+    formatDate('2027-12-30');
+
+    jest.setSystemTime(new Date('2028-01-01T00:01:00Z'));
+
+    expect(formatDate('2027-12-30')).toBe('Dec 30, 2027');
+  });
+});
