@@ -1,4 +1,4 @@
-import { closeOpenBreak } from '@truckside/domain/clock';
+import { closeOpenBreak, isStaleTimeEntry } from '@truckside/domain/clock';
 import { getInstantInZone } from '@truckside/domain/dates';
 import { MAX_TEXT_LENGTH } from '@truckside/domain/limits';
 import { findTimeEntryError } from '@truckside/domain/timeEntries';
@@ -26,20 +26,24 @@ export function buildNewTimeEntry({ memberId = '', workOrderId = null, date }, t
 }
 
 export function getInitialValues({ memberId, entryType, workOrderId, clockIn, clockOut, breaks }, { closesEntry }) {
+  const now = new Date().toISOString();
+  const isForgotten = !clockOut && isStaleTimeEntry({ clockIn }, now);
   return {
     memberId,
     entryType,
     workOrderId: workOrderId ?? '',
     clockIn,
-    clockOut: clockOut ?? new Date().toISOString(),
+    // `now` would pay a forgotten entry overnight. `clockIn` gives its date, and is invalid until a time is chosen.
+    clockOut: clockOut ?? (isForgotten ? clockIn : now),
     isOpen: !clockOut && !closesEntry,
     breaks: omitLocations(breaks),
-    reason: '',
+    reason: isForgotten && closesEntry ? i18n.t('clock:flags.manual_time') : '',
   };
 }
 
 function validateInstants({ clockIn, clockOut, isOpen, breaks }, { createError }) {
   const end = isOpen ? null : clockOut;
+  if (end === clockIn) return createError({ path: 'clockOut', message: i18n.t('validation.endAfterStart') });
   const error = findTimeEntryError({ clockIn, clockOut: end, breaks: closeOpenBreak(breaks, end, null) }, new Date());
   return !error || createError({ path: error.path, message: i18n.t(`timesheets:validation.${error.code}`) });
 }
