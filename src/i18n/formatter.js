@@ -104,6 +104,7 @@ export function createFormatter({ language, country, timeZone, currency, uses24H
     formatTimeRange,
     formatInstantDate: (instant) => formatDate(getDate(instant)),
     formatSchedule: (start, end) => joinDetails(formatDate(getDate(start)), formatTimeRange(start, end)),
+    formatDecimalHours: (hours) => t('formats.hours', { hours: numberFormatters.formatDecimal(hours) }),
     formatWallTime,
     formatHour: (hour) => format(new Date(2000, 0, 1, hour), uses24HourClock ? 'HH:mm' : 'h a', { locale }),
     formatPhone: (e164Number) => (e164Number ? formatPhoneNumber(e164Number, country) : ''),

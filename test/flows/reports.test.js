@@ -87,7 +87,7 @@ describe('the Reports tab', () => {
   test("shows each report's totals and chart", async () => {
     await launchAtTab('Reports');
 
-    for (const expectedText of ['$108.00', '$27.00', '$2.00', '$81.00', '2 h 45 min']) await expectText(expectedText);
+    for (const expectedText of ['$108.00', '$27.00', '$2.00', '$81.00', '2.75 h']) await expectText(expectedText);
     for (const chart of screen.getAllByTestId('report-chart', { includeHiddenElements: true })) {
       fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
       expect(chart).not.toBeEmptyElement();
@@ -102,7 +102,7 @@ describe('the Reports tab', () => {
 
     await phone.network.setMode('online');
 
-    for (const expectedText of ['$108.00', '$81.00', '2 h 45 min']) await expectText(expectedText);
+    for (const expectedText of ['$108.00', '$81.00', '2.75 h']) await expectText(expectedText);
   });
 });
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { isGreaterAmount } from '@truckside/domain/money';
-import { millisecondsInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
 import IconLabel from '@components/molecules/IconLabel';
@@ -26,10 +25,10 @@ function getBadge({ margin, hasUnratedHours }) {
 function JobCostCard({ jobCost }) {
   const { t } = useTranslation('reports');
   const navigation = useNavigation();
-  const { formatDuration, formatInstantDate, formatMoney } = useFormatter();
+  const { formatDecimalHours, formatInstantDate, formatMoney } = useFormatter();
   const { id, clientId, start, revenue, laborHours, laborCost, margin } = jobCost;
   const { tone, labelKey } = getBadge(jobCost);
-  const duration = formatDuration(laborHours * millisecondsInHour);
+  const duration = formatDecimalHours(laborHours);
   return (
     <StripedCard
       title={getWorkOrderHeading(jobCost)}

@@ -1,5 +1,4 @@
 import { isPositiveAmount } from '@truckside/domain/money';
-import { millisecondsInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 import AppText from '@components/atoms/AppText';
 import EmptyState from '@components/molecules/EmptyState';
@@ -36,11 +35,10 @@ function AgingReport({ buckets, total }) {
 
 function HoursReport({ total, byMember }) {
   const { t } = useTranslation('reports');
-  const { formatDuration } = useFormatter();
-  const formatHours = (hours) => formatDuration(hours * millisecondsInHour);
+  const { formatDecimalHours } = useFormatter();
   return (
     <>
-      <ValueRow isBold color="text" label={t('hours.total')} value={formatHours(total)} />
+      <ValueRow isBold color="text" label={t('hours.total')} value={formatDecimalHours(total)} />
       <ReportChart
         isHorizontal
         unit="hours"
@@ -49,7 +47,7 @@ function HoursReport({ total, byMember }) {
         series={[{ yKey: 'hours', tone: 'success' }]}
       />
       {byMember.map(({ name, hours }, index) => (
-        <ValueRow key={index} label={name} value={formatHours(hours)} />
+        <ValueRow key={index} label={name} value={formatDecimalHours(hours)} />
       ))}
       <AppText variant="caption" color="secondaryText">
         {t('hours.note')}
