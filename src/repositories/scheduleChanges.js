@@ -51,9 +51,10 @@ function findChangeType(entry, workOrder, memberId) {
 
 /** Returns `{ type, entry }` for each difference from `snapshot`. `entry` has the previous values, if there were any. */
 export function listScheduleChanges(snapshot, workOrdersById, memberId, dayStart) {
-  const seenEntries = snapshot.entries.filter((entry) => entry.end > dayStart);
-  const seenIds = new Set(seenEntries.map((entry) => entry.id));
   const { entries } = buildScheduleSnapshot(workOrdersById, memberId, dayStart);
+  const currentIds = new Set(entries.map((entry) => entry.id));
+  const seenEntries = snapshot.entries.filter((entry) => entry.end > dayStart || currentIds.has(entry.id));
+  const seenIds = new Set(seenEntries.map((entry) => entry.id));
   const changes = [
     ...seenEntries.map((entry) => ({ type: findChangeType(entry, workOrdersById.get(entry.id), memberId), entry })),
     ...entries
