@@ -53,8 +53,12 @@ export function findNewCrewConflicts(proposedWorkOrders, schedule, timeZone) {
   return [...conflictsByKey.values()];
 }
 
-/** Returns the `leadId` and `helperIds` of `workOrder` with `nextMemberId` in the role of `previousMemberId`. */
+/**
+ * Returns the `leadId` and `helperIds` of `workOrder` with `nextMemberId` in the role of `previousMemberId`. A null
+ * `nextMemberId` removes that member unless they are the whole crew. The first helper replaces a removed lead.
+ */
 export function replaceCrewMember(workOrder, previousMemberId, nextMemberId) {
-  const [leadId, ...helperIds] = getCrewIds(workOrder).map((id) => (id === previousMemberId ? nextMemberId : id));
+  const crewIds = getCrewIds(workOrder).map((id) => (id === previousMemberId ? nextMemberId : id));
+  const [leadId = previousMemberId, ...helperIds] = crewIds.filter(Boolean);
   return { leadId, helperIds: normalizeHelperIds({ leadId, helperIds }) };
 }

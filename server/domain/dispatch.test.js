@@ -55,3 +55,14 @@ test('replacing the lead with a helper lists that member once', () => {
 
   expect(crew).toEqual({ leadId: 'dana', helperIds: ['tam'] });
 });
+
+test.each([
+  ['dana', { leadId: 'luis', helperIds: ['tam'] }],
+  ['luis', { leadId: 'dana', helperIds: ['tam'] }],
+])('replacing %s with null leaves the rest of the crew', (memberId, expectedCrew) => {
+  expect(replaceCrewMember({ leadId: 'luis', helperIds: ['dana', 'tam'] }, memberId, null)).toEqual(expectedCrew);
+});
+
+test('replacing the only crew member with null keeps them as the lead', () => {
+  expect(replaceCrewMember({ leadId: 'luis', helperIds: [] }, 'luis', null)).toEqual({ leadId: 'luis', helperIds: [] });
+});

@@ -46,7 +46,7 @@ export function moveWorkOrdersByDays(workOrders, dayCount, timeZone) {
 
 /**
  * Returns those of `records` (work orders or series) that get a new crew. With a `replacedId`, `leadId` takes that
- * member's role; without one, `leadId` and `helperIds` are the whole crew.
+ * member's role, or is null to remove them; without one, `leadId` and `helperIds` are the whole crew.
  */
 export function reassignRecords(records, { replacedId, leadId, helperIds }) {
   if (!replacedId) return records.map((record) => ({ ...record, leadId, helperIds }));

@@ -20,6 +20,7 @@ import { createChoiceSchema } from '@utils/fieldSchemas';
 import { showSuccessToast } from '@utils/toasts';
 
 const WHOLE_CREW = 'wholeCrew';
+const NO_REPLACEMENT = 'noReplacement';
 const schema = object({ leadId: createChoiceSchema() });
 
 function getInitialValues(inactiveMemberId) {
@@ -33,10 +34,15 @@ function getInitialValues(inactiveMemberId) {
 
 function ReassignmentFields({ workOrders, memberSeries }) {
   const { t } = useTranslation('dispatch');
-  const { values } = useFormikContext();
+  const { values, setValues } = useFormikContext();
   const members = useRecords('members');
-  const crewIds = [...workOrders, ...memberSeries].flatMap(getCrewIds);
-  const replacementOptions = getMemberOptions(members).filter((option) => option.value !== values.replacedId);
+  const crews = [...workOrders, ...memberSeries].map(getCrewIds);
+  const crewIds = crews.flat();
+  const needsReplacement = crews.some((crew) => crew.every((memberId) => memberId === values.replacedId));
+  const replacementOptions = [
+    ...getMemberOptions(members).filter((option) => option.value !== values.replacedId),
+    ...(needsReplacement ? [] : [{ value: NO_REPLACEMENT, label: t('reassign.nobody') }]),
+  ];
   const replacedOptions = [
     { value: WHOLE_CREW, label: t('reassign.wholeCrew') },
     ...getMemberOptions(members, crewIds).filter((option) => crewIds.includes(option.value)),
@@ -44,7 +50,12 @@ function ReassignmentFields({ workOrders, memberSeries }) {
 
   return (
     <SectionCard>
-      <SelectField name="replacedId" label={t('reassign.replace')} options={replacedOptions} />
+      <SelectField
+        name="replacedId"
+        label={t('reassign.replace')}
+        options={replacedOptions}
+        onChange={(replacedId) => setValues({ ...values, replacedId, leadId: '' })}
+      />
       {values.replacedId === WHOLE_CREW ? (
         <CrewFields />
       ) : (
@@ -80,7 +91,11 @@ export default function ReassignmentFormScreen({ navigation, route }) {
   }
 
   async function saveCrews({ replacedId, leadId, helperIds, includesLaterVisits }) {
-    const reassignment = { replacedId: replacedId === WHOLE_CREW ? null : replacedId, leadId, helperIds };
+    const reassignment = {
+      replacedId: replacedId === WHOLE_CREW ? null : replacedId,
+      leadId: leadId === NO_REPLACEMENT ? null : leadId,
+      helperIds,
+    };
     const reassignedWorkOrders = reassignRecords(workOrders, reassignment);
     const seriesPlans = includesLaterVisits ? planLaterVisits(reassignedWorkOrders, reassignment) : [];
     if (!(await confirmConflicts([...reassignedWorkOrders, ...seriesPlans.flatMap((plan) => plan.laterVisits)])))
