@@ -65,6 +65,7 @@ async function seedWork({ owner, lead, helper, deactivatedAdmin }) {
     checklistTemplate: await owner.post('/checklist-templates', { name: 'Spring', itemTexts: ['Open the valve'] }),
     material: await addMaterial(helper, workOrder, priceListItem),
     crewMessage: await lead.post('/messages', { threadId: workOrder.id, text: MARKERS.crewMessage }),
+    pendingPhotoMessage: await lead.post('/messages', { threadId: workOrder.id, photoIds: [randomUUID()] }),
     calendarEvent: await createCalendarEvent(owner, { repeat: 'weekly' }),
   };
 }

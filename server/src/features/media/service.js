@@ -2,6 +2,7 @@ import { eq } from 'drizzle-orm';
 import { defineListQuery } from '../../db/listQuery.js';
 import { findRecord, getRecord, updateRecord } from '../../db/records.js';
 import { ApiError, createValidationError } from '../../errors.js';
+import { messageEntity } from '../messages/entity.js';
 import { messages } from '../messages/tables.js';
 import { restoreRemovedVisit, restoreVisitOfChildRow } from '../workOrderSeries/visits.js';
 import { attachFile, deleteOwnerMedia, insertMediaTombstone } from './attachments.js';
@@ -21,22 +22,18 @@ export const listMedia = defineListQuery({
   },
 });
 
-async function assertCanAddFiles(context, { ownerType, ownerId }) {
-  const { getOwner, canAdd } = mediaOwnerTypes[ownerType];
-  if (!canAdd(context.member, await getOwner(context, ownerId))) {
-    throw new ApiError(403, 'forbidden', `memberId ${context.member.id} may not add files to ${ownerType} ${ownerId}`);
-  }
-}
-
 async function attachUpload(context, storedFile, fields) {
   const { id, ownerType, ownerId } = fields;
+  const { getOwner, canAdd, replacesPrevious } = mediaOwnerTypes[ownerType];
   const previousAttempt = id && (await findRecord(context, mediaEntity, id));
   if (previousAttempt?.ownerId === ownerId) return previousAttempt;
 
   if (ownerType === 'workOrder') await restoreRemovedVisit(context, ownerId);
   if (ownerType === 'message') await restoreVisitOfChildRow(context, messages, ownerId);
-  await assertCanAddFiles(context, fields);
-  if (mediaOwnerTypes[ownerType].replacesPrevious) await deleteOwnerMedia(context, fields);
+  if (!canAdd(context.member, await getOwner(context, ownerId))) {
+    throw new ApiError(403, 'forbidden', `memberId ${context.member.id} may not add files to ${ownerType} ${ownerId}`);
+  }
+  if (replacesPrevious) await deleteOwnerMedia(context, fields);
   return attachFile(context, storedFile, fields);
 }
 
@@ -55,17 +52,17 @@ export async function moveMedia(context, mediaId, phase) {
   return updateRecord(context, mediaEntity, mediaId, { phase });
 }
 
-async function deletePendingPhoto(context, mediaId, messageId) {
-  const fields = { id: mediaId, ownerType: 'message', ownerId: messageId };
-  await assertCanAddFiles(context, fields);
-  await insertMediaTombstone(context, fields);
-  return { id: mediaId, deleted: true };
+async function isOwnPendingPhoto(context, mediaId, messageId) {
+  const message = await findRecord(context, messageEntity, messageId);
+  if (message?.senderId !== context.member.id || message.pendingPhotoCount === 0) return false;
+  return !(await findRecord(context, mediaEntity, mediaId));
 }
 
-/** With `messageId`, it also deletes a photo which that message announced and which has not been uploaded. */
+/** With `messageId`, that message's sender can also delete one of its photos before the upload. */
 export async function deleteMedia(context, mediaId, messageId) {
-  if (messageId && !(await findRecord(context, mediaEntity, mediaId))) {
-    return deletePendingPhoto(context, mediaId, messageId);
+  if (messageId && (await isOwnPendingPhoto(context, mediaId, messageId))) {
+    await insertMediaTombstone(context, { id: mediaId, ownerType: 'message', ownerId: messageId });
+    return { id: mediaId, deleted: true };
   }
   const mediaRecord = await getRecord(context, mediaEntity, mediaId);
   if (!mediaOwnerTypes[mediaRecord.ownerType].canDelete(context.member, mediaRecord)) {

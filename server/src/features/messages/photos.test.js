@@ -15,7 +15,7 @@ async function createPhotoMessage(otherPhotoIds = []) {
   const uploadPhoto = (session) => sendUpload(session, { id: photoId, ownerType: 'message', ownerId: message.id });
   const replica = createSyncReplica(crew.helper);
   const pullMessage = async () => (await replica.pull()).messages[message.id];
-  const deletePhoto = (session) => session.send('DELETE', `/media/${photoId}?messageId=${message.id}`);
+  const deletePhoto = (session, id = photoId) => session.send('DELETE', `/media/${id}?messageId=${message.id}`);
   return { ...crew, deletePhoto, photoId, uploadPhoto, pullMessage };
 }
 
@@ -66,7 +66,23 @@ test('an upload that arrives after its deletion is refused', async () => {
 test('only the sender deletes a pending photo', async () => {
   const { helper, deletePhoto } = await createPhotoMessage();
 
-  expectApiError(await deletePhoto(helper), 403, 'forbidden');
+  expectApiError(await deletePhoto(helper), 404, 'not_found');
+});
+
+test('no more pending photos can be deleted than the message announced', async () => {
+  const { lead, deletePhoto } = await createPhotoMessage();
+  await deletePhoto(lead);
+
+  expectApiError(await deletePhoto(lead, randomUUID()), 404, 'not_found');
+});
+
+// The app treats not_found as a completed deletion, and lists any other refusal in "Not sent".
+test('an admin who deletes a photo after its sender gets not_found', async () => {
+  const { owner, lead, deletePhoto, uploadPhoto } = await createPhotoMessage();
+  await uploadPhoto(lead);
+  await deletePhoto(lead);
+
+  expectApiError(await deletePhoto(owner), 404, 'not_found');
 });
 
 test('only the sender adds photos to a message', async () => {

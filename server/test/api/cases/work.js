@@ -92,7 +92,7 @@ function buildJobSiteCases({ workOrder, checklistItem, checklistTemplate, materi
   };
 }
 
-function buildMediaCases({ mediaRecords, crewMessage, jpegBytes }) {
+function buildMediaCases({ mediaRecords, pendingPhotoMessage, jpegBytes }) {
   const rules = [
     {
       record: mediaRecords.workOrder,
@@ -119,7 +119,7 @@ function buildMediaCases({ mediaRecords, crewMessage, jpegBytes }) {
     moveMedia: { callers: CREW_AND_ADMINS, params: mediaRecords.workOrder, body: { phase: 'after' } },
     deleteMedia: [
       ...rules.map(({ record, deleters }) => ({ callers: deleters, params: record })),
-      { callers: ['lead'], params: { id: NEW_ID }, query: { messageId: crewMessage.id } },
+      { callers: ['lead'], params: { id: NEW_ID }, query: { messageId: pendingPhotoMessage.id } },
     ],
     uploadMedia: rules
       .filter(({ uploaders }) => uploaders)
