@@ -4,7 +4,9 @@ import moment from 'moment-timezone';
 // the server agree on every date and wall-clock time.
 
 export function isTimeZone(timeZone) {
-  return moment.tz.zone(timeZone) !== null;
+  // The lookup alone would accept "America_Chicago", because it does not distinguish "_" from "/".
+  const zone = moment.tz.zone(timeZone);
+  return zone !== null && zone.name.toLowerCase() === timeZone.toLowerCase();
 }
 
 /** `country` is an ISO 3166-1 alpha-2 code. */

@@ -21,3 +21,7 @@ test.each([
 test('every time zone that the runtime can report is known', () => {
   expect(Intl.supportedValuesOf('timeZone').filter((timeZone) => !isTimeZone(timeZone))).toEqual([]);
 });
+
+test.each(['America_Chicago', 'America/New/York', 'GMT+1', null])('%s is not a time zone', (name) => {
+  expect(isTimeZone(name)).toBe(false);
+});
