@@ -46,7 +46,6 @@ export function useAccountActions() {
     return runAction({
       confirmation: buildDeleteConfirmation(t('delete.title'), { message: t('delete.message') }),
       action: deleteAccountAfterSync,
-      successMessage: t('delete.done'),
     });
   }
 

@@ -154,6 +154,7 @@ describe('account', () => {
     await openDrawerScreen('Account');
 
     await tapButton('Delete account');
+    await expectText(/Unsent hours on another phone will be erased/);
     await tapDialogButton('Delete');
 
     await expectText('Continue with Google');

@@ -9,7 +9,6 @@ import FormScreen from '@components/organisms/FormScreen';
 import { useSession } from '@context/SessionContext';
 import { useCompany } from '@hooks/useMembership';
 import { createTextSchema } from '@utils/fieldSchemas';
-import { showSuccessToast } from '@utils/toasts';
 import ArchiveCard from './ArchiveCard';
 
 export default function DeleteCompanyScreen({ route }) {
@@ -22,11 +21,6 @@ export default function DeleteCompanyScreen({ route }) {
     companyName: createTextSchema().test('name', t('errors.company_name_mismatch'), isCompanyName),
   });
 
-  async function submitDeletion({ companyName }) {
-    await deleteCompany({ companyName, deletesAccount });
-    if (deletesAccount) showSuccessToast(t('delete.done'));
-  }
-
   return (
     <FormScreen
       needsConnection
@@ -35,7 +29,7 @@ export default function DeleteCompanyScreen({ route }) {
       schema={schema}
       submitLabel={t('deleteCompany.submit')}
       submitVariant="danger"
-      onSubmit={submitDeletion}
+      onSubmit={({ companyName }) => deleteCompany({ companyName, deletesAccount })}
     >
       {deletesAccount && <NoticeBanner isInset icon="alert-outline" message={t('deleteCompany.soleOwner')} />}
       {planTier !== 'free' && <NoticeBanner isInset icon="credit-card-outline" message={t('deleteCompany.paidPlan')} />}
