@@ -136,7 +136,7 @@ test('a client accepts an estimate in Spanish', async () => {
   await openPage(estimate.portalUrl, { locale: 'es-MX' });
   await page.getByLabel('Tu nombre').fill('Elena Muñoz');
 
-  await clickAndWaitForText('Aceptar presupuesto', 'Aceptado por Elena Muñoz');
+  await clickAndWaitForText('Aceptar presupuesto', /Aceptado el .+ por Elena Muñoz/);
 
   assert.equal((await owner.get(`/financial-docs/${estimate.id}`)).status, 'accepted');
 });

@@ -151,8 +151,9 @@ export default {
     decline: 'Decline',
     declineTitle: 'Decline this estimate?',
     declineMessage: 'To change your answer later, call the company.',
-    accepted: 'Accepted by {{name}} · {{date}}',
-    declined: 'Declined by {{name}} · {{date}}',
+    // The name is last, because a right-to-left name would reorder a date after it.
+    accepted: 'Accepted on {{date}} by {{name}}',
+    declined: 'Declined on {{date}} by {{name}}',
   },
   scan: {
     title: 'Scan QR',

@@ -149,8 +149,8 @@ export default {
     decline: 'Rechazar',
     declineTitle: '¿Rechazar este presupuesto?',
     declineMessage: 'Para cambiar tu respuesta después, llama a la empresa.',
-    accepted: 'Aceptado por {{name}} · {{date}}',
-    declined: 'Rechazado por {{name}} · {{date}}',
+    accepted: 'Aceptado el {{date}} por {{name}}',
+    declined: 'Rechazado el {{date}} por {{name}}',
   },
   scan: {
     title: 'Escanear QR',

@@ -136,6 +136,7 @@ th {
 
 .typed-text {
   white-space: pre-line;
+  unicode-bidi: plaintext;
 }
 
 .stars {
