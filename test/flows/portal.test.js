@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { buildLine, createSentEstimate, createSentInvoice } from '../../server/test/financialDocFixtures';
 import { createOwner } from '../../server/test/fixtures';
@@ -67,6 +68,15 @@ test('acceptance 11: a request with 2 photos, sent after scanning the QR code, r
   expect(screen.getAllByLabelText(/^Photo \d of 2$/)).toHaveLength(2);
 });
 
+test('submitting an incomplete form focuses its first invalid field', async () => {
+  await openLink(`truckside://c/${owner.company.slug}`);
+  await typeText('Your name', 'Jordan Whitfield');
+
+  await tapButton('Send request');
+
+  await waitFor(() => expect(TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label']).toBe('Phone'));
+});
+
 test('sending again after a lost response makes one request', async () => {
   await openLink(`truckside://c/${owner.company.slug}`);
   await fillRequestForm();
@@ -114,7 +124,7 @@ test('an estimate edited while open is shown again before it can be accepted', a
   await expectText('$900.00');
   await tapButton('Accept estimate');
 
-  await expectText(/^Accepted by Priya Shah/);
+  await expectText(/^Accepted on .+ by Priya Shah$/);
 });
 
 test('the link of a deleted invoice is refused', async () => {

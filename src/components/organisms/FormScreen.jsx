@@ -63,6 +63,7 @@ export default function FormScreen({
     const errors = await form.validateForm();
     if (Object.keys(errors).length > 0) {
       await form.setTouched(setNestedObjectValues(errors, true), false);
+      form.setStatus({ firstInvalidName: Object.keys(form.values).find((name) => errors[name]) });
       showWarningToast(t('validation.summary'));
       return;
     }
