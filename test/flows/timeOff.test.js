@@ -10,7 +10,6 @@ import {
   pickDateTime,
   tapButton,
   tapDialogButton,
-  tapTab,
   typeText,
 } from '../support/interactions';
 import { launchSignedIn } from '../support/testPhone';
@@ -54,14 +53,13 @@ test('an employee deletes a pending request', async () => {
   await tapButton('Delete');
   await tapDialogButton('Delete');
 
-  await expectText('No requests waiting');
+  await expectText('No recent requests');
   await expectServerItems(owner, '/time-off-requests', []);
 });
 
 test("acceptance 12: an employee's approved request shows no edit or delete option", async () => {
   await launchWithRequest('helper', { isApproved: true });
   await openDrawerScreen('Time off');
-  await tapTab('Approved');
 
   await tapButton('Surgery');
 

@@ -16,10 +16,11 @@ import { useToday } from '@hooks/useToday';
 import { sortTimeOffRequests } from '@repositories/timeOff';
 import TimeOffCard from './TimeOffCard';
 
+/** `status` and `memberId` are optional filters. */
 function TimeOffList({ status, memberId }) {
   const { t } = useTranslation('timeOff');
   const navigation = useNavigation();
-  const isListed = (request) => request.status === status && (!memberId || request.memberId === memberId);
+  const isListed = (request) => (!status || request.status === status) && (!memberId || request.memberId === memberId);
   const requests = sortTimeOffRequests(useRecords('timeOffRequests').filter(isListed), useToday());
   const olderRecords = useOlderRecords({
     entityName: 'timeOffRequests',
@@ -30,9 +31,9 @@ function TimeOffList({ status, memberId }) {
   const openForm = () => navigation.navigate('TimeOffForm');
   const emptyState = {
     icon: 'beach',
-    title: t(`empty.${status}.title`),
-    message: t(`empty.${status}.message`),
-    action: status === 'pending' ? { label: t('empty.action'), onPress: openForm } : undefined,
+    title: t(`empty.${status ?? 'all'}.title`),
+    message: t(`empty.${status ?? 'all'}.message`),
+    action: status ? undefined : { label: t('empty.action'), onPress: openForm },
   };
 
   return (
@@ -61,9 +62,11 @@ export default function TimeOffListScreen() {
   return (
     <WorkspaceScreen title={t('title')} actions={[isAdmin(member) && filterAction]}>
       {filterElement}
-      <StatusTabs tabs={tabs}>
-        {(status) => <TimeOffList status={status} memberId={isAdmin(member) ? memberId : member.id} />}
-      </StatusTabs>
+      {isAdmin(member) ? (
+        <StatusTabs tabs={tabs}>{(status) => <TimeOffList status={status} memberId={memberId} />}</StatusTabs>
+      ) : (
+        <TimeOffList memberId={member.id} />
+      )}
     </WorkspaceScreen>
   );
 }
