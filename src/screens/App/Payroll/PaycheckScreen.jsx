@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
 import AppText from '@components/atoms/AppText';
 import ListRow from '@components/molecules/ListRow';
 import NoticeBanner from '@components/molecules/NoticeBanner';
@@ -55,17 +56,19 @@ function PaycheckDetails({ paycheck }) {
     disabled: isDownloading,
     onPress: () => fetchPayStub(workspace.services.localFiles.shareFile),
   };
-  const viewItem = { icon: 'file-pdf-box', label: t('paycheck.viewStub'), onPress: () => fetchPayStub(openFile) };
 
   return (
-    <WorkspaceScreen
-      title={t('paycheck.title')}
-      actions={[shareAction]}
-      menuItems={[viewItem, ...usePaycheckMenuItems(paycheck)]}
-    >
+    <WorkspaceScreen title={t('paycheck.title')} actions={[shareAction]} menuItems={usePaycheckMenuItems(paycheck)}>
       {paycheck.status === 'void' && <NoticeBanner tone="danger" icon="cancel" message={t('void.notice')} />}
       <ScrollContent refreshControl={useRefreshControl()}>
         <NetPayCard paycheck={paycheck} />
+        <ListRow
+          isCard
+          icon="file-pdf-box"
+          title={t('paycheck.viewStub')}
+          trailing={isDownloading && <ActivityIndicator />}
+          onPress={() => fetchPayStub(openFile)}
+        />
         <PaycheckBreakdown paycheck={paycheck} />
         {paycheck.entries.length > 0 && (
           <ListRow
