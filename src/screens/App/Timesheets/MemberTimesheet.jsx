@@ -39,7 +39,7 @@ function ReviewNotices({ memberId, week }) {
   const { t } = useTranslation('timesheets');
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
-  const { formatInstantDate } = useFormatter();
+  const { formatDateTime } = useFormatter();
   return useRecords('timeEntryReviews')
     .filter(
       (review) =>
@@ -51,7 +51,7 @@ function ReviewNotices({ memberId, week }) {
         isInset
         tone={status === 'open' ? 'warning' : 'neutral'}
         icon="clock-alert-outline"
-        message={t(`review.notices.${status}`, { date: formatInstantDate(startedAt) })}
+        message={t(`review.notices.${status}`, { date: formatDateTime(startedAt) })}
         onPress={isAdmin ? () => navigation.navigate('TimeEntryReview', { reviewId: id }) : undefined}
       />
     ));
