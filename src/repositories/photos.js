@@ -1,3 +1,9 @@
+import { isWorkOrderOpen } from '@truckside/domain/workOrders';
+import { groupByKey } from '@utils/collections';
+
+// Bounds the mobile data that a prefetch uses.
+const MAX_PREFETCH_COUNT = 30;
+
 /**
  * What the photo components show. A photo of a media record also has that record's fields.
  *
@@ -35,4 +41,14 @@ export function convertMediaToPhoto({ api, mediaFiles }, media, localPaths) {
     source: getSource(`/media/${media.id}`),
     thumbnailSource: getSource(`/media/${media.id}?size=thumbnail`),
   };
+}
+
+/** Returns the media records of the open `workOrders` and of their requests, in the order of `workOrders`. */
+export function selectPhotosToPrefetch(workOrders, media) {
+  const mediaByOwnerId = groupByKey(media, ({ ownerId }) => ownerId);
+  return workOrders
+    .filter(isWorkOrderOpen)
+    .flatMap(({ id, requestId }) => [requestId, id])
+    .flatMap((ownerId) => mediaByOwnerId.get(ownerId) ?? [])
+    .slice(0, MAX_PREFETCH_COUNT);
 }

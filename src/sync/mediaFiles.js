@@ -46,14 +46,30 @@ export function createMediaFiles({ localFiles, api, cache, memberId }) {
     localPaths.setValue(paths);
   }
 
+  function deleteUncachedCopies() {
+    const { recordsByEntity } = cache.getValue();
+    const isUncached = (mediaId) => !isAwaitingUpload(mediaId) && !recordsByEntity.media?.has(mediaId);
+    deleteFiles([...localPaths.getValue().keys()].filter(isUncached));
+  }
+
   function findLocalUri({ id }, pathsByMediaId = localPaths.getValue()) {
     const path = pathsByMediaId.get(id);
     return path && localFiles.hasFile(path) ? localFiles.getUri(path) : undefined;
   }
 
+  /** Returns the file's local URI, after downloading it if the phone does not have it. */
+  async function fetchLocalUri(media) {
+    if (!findLocalUri(media)) {
+      await localFiles.downloadFile(api.getFileSource(`/media/${media.id}`), getCopyPath(media));
+      setLocalPath(media.id, getCopyPath(media));
+    }
+    return findLocalUri(media);
+  }
+
   return {
     localPaths,
     findLocalUri,
+    fetchLocalUri,
     storeUpload: (media, sourceUri) => moveFile(media.id, sourceUri, getUploadPath(media)),
     deleteUpload: ({ id }) => deleteFiles([id].filter(isAwaitingUpload)),
     deleteAllFiles: () => deleteFiles([...localPaths.getValue().keys()]),
@@ -63,13 +79,13 @@ export function createMediaFiles({ localFiles, api, cache, memberId }) {
       if (uri) await moveFile(media.id, uri, getCopyPath(media));
     },
 
-    /** Returns the file's local URI, after downloading it if the phone does not have it. */
-    async fetchLocalUri(media) {
-      if (!findLocalUri(media)) {
-        await localFiles.downloadFile(api.getFileSource(`/media/${media.id}`), getCopyPath(media));
-        setLocalPath(media.id, getCopyPath(media));
+    /** Downloads one file at a time until `signal` aborts. A file that fails is skipped, and loads when it is shown. */
+    async prefetchFiles(mediaList, signal) {
+      for (const media of mediaList) {
+        if (!signal.aborted) await fetchLocalUri(media).catch(() => null);
       }
-      return findLocalUri(media);
+      // A download can finish after a sign-out has deleted the other copies.
+      if (cache.getValue().cursor === null) deleteUncachedCopies();
     },
 
     /** Downloads a generated file, which has no record, and returns its URI. */
@@ -81,10 +97,8 @@ export function createMediaFiles({ localFiles, api, cache, memberId }) {
 
     /** Deletes the copies whose records were deleted, hidden from the member, or cleared at sign-out. */
     async deleteStaleCopies() {
-      const { cursor, recordsByEntity } = cache.getValue();
-      const isStale = (mediaId) => !isAwaitingUpload(mediaId) && !recordsByEntity.media?.has(mediaId);
-      deleteFiles([...localPaths.getValue().keys()].filter(isStale));
-      if (cursor === null) await localFiles.clearCaches();
+      deleteUncachedCopies();
+      if (cache.getValue().cursor === null) await localFiles.clearCaches();
     },
   };
 }

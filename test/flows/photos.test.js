@@ -102,18 +102,34 @@ test('the viewer moves a photo from Before to After', async () => {
 });
 
 describe("a crewmate's photo", () => {
-  async function openCrewmatePhoto() {
-    const { phone } = await launchAsCrewMember('lead', {
+  function launchWithCrewmatePhoto() {
+    return launchAsCrewMember('lead', {
       seedCompany: ({ helper, workOrder }) =>
         helper.post(
           '/media',
           buildUploadForm({ ownerType: 'workOrder', ownerId: workOrder.id, phase: 'after' }, PNG_BYTES),
         ),
     });
+  }
+
+  async function openCrewmatePhoto() {
+    const { phone } = await launchWithCrewmatePhoto();
     await openWorkOrderTab('Photos');
     await tapButton('Photo 1 of 1');
     return phone;
   }
+
+  test('is downloaded by My day, and shows with no signal', async () => {
+    const { phone, lead } = await launchWithCrewmatePhoto();
+    const { localFiles } = phone.services;
+    await waitForScreen(() => expect(localFiles.listFileNames(`cache/media/${lead.member.id}`)).toHaveLength(1));
+    await phone.network.setMode('offline');
+
+    await openWorkOrderTab('Photos');
+
+    await expectLabel('Photo 1 of 1');
+    expect(localFiles.readBytes(screen.UNSAFE_getByType(Image).props.source.uri)).toBeDefined();
+  });
 
   test("is shared under the work order's title", async () => {
     const { localFiles } = (await openCrewmatePhoto()).services;

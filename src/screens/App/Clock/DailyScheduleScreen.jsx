@@ -21,6 +21,7 @@ import { spacing } from '@themes/metrics';
 import ClockInButton from './ClockInButton';
 import DailySummary from './DailySummary';
 import { useDailyTimeEntries } from './useDailyTimeEntries';
+import { usePhotoPrefetch } from './usePhotoPrefetch';
 
 const MAX_UPCOMING_COUNT = 5;
 
@@ -45,6 +46,7 @@ export default function DailyScheduleScreen() {
   const { isVisited } = useDailyTimeEntries(day);
   const nextWorkOrder = openTimeEntry ? undefined : findNextWorkOrder(schedule.today, isVisited);
   const { changes, acknowledgeChanges } = useScheduleChanges(day.start);
+  usePhotoPrefetch(schedule);
 
   function renderButtons(workOrder) {
     const canClockIn = openTimeEntry?.workOrderId !== workOrder.id;
