@@ -25,6 +25,21 @@ test('offline, a week outside the working set shows an error instead of zero hou
   await expectText('Total 2 h 45 min');
 });
 
+test('offline, a thread whose messages are outside the working set is not shown as empty', async () => {
+  await owner.post('/messages', { threadId: 'company', text: 'Welcome to the team' });
+  await server.setCurrentTime('2027-05-01T08:00:00Z');
+  const phone = await launchSignedIn(server, owner);
+  await openDrawerScreen(/^Messages/);
+  await phone.network.setMode('offline');
+
+  await tapButton(/Whole company/);
+
+  await expectText(/^Older records need a connection/);
+  await expectNoText('No messages yet');
+  await phone.network.setMode('online');
+  await expectText('Welcome to the team');
+});
+
 test('offline, a form whose write is not queued warns before any input', async () => {
   const phone = await launchSignedIn(server, owner);
   await phone.network.setMode('offline');

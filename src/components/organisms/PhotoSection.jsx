@@ -14,7 +14,8 @@ export default function PhotoSection({ title, target, addLabel }) {
 
   const uploadingIndex = photos.findIndex((photo) => photo.uploadFraction !== undefined);
   const uploadFailure = photos.find((photo) => photo.uploadFailure)?.uploadFailure;
-  const counter = (
+  // A count of 0 is omitted, because the photos of an owner outside the working set may not be fetched yet.
+  const counter = photos.length > 0 && (
     <AppText variant="label" color="secondaryText">
       {uploadingIndex === -1
         ? t('photoCount', { count: photos.length })

@@ -25,6 +25,12 @@ export default function ThreadView({ threadId, title, emptyMessage, mayHaveOlder
   const firstUnreadId = useReadMarker(threadId, isScrolledToLatest);
   const scrollToLatest = () => listRef.current?.scrollToOffset({ offset: 0 });
 
+  function renderPlaceholder() {
+    if (!hasPulled) return <FirstPullState />;
+    if (olderRecords?.hasMore) return <OlderRecordsFooter {...olderRecords} />;
+    return <EmptyState icon="message-outline" title={t('empty.title')} message={emptyMessage} />;
+  }
+
   function renderContent() {
     if (messages.length > 0) {
       return (
@@ -48,15 +54,7 @@ export default function ThreadView({ threadId, title, emptyMessage, mayHaveOlder
         />
       );
     }
-    return (
-      <ScrollView contentContainerStyle={styles.emptyContent}>
-        {hasPulled ? (
-          <EmptyState icon="message-outline" title={t('empty.title')} message={emptyMessage} />
-        ) : (
-          <FirstPullState />
-        )}
-      </ScrollView>
-    );
+    return <ScrollView contentContainerStyle={styles.placeholder}>{renderPlaceholder()}</ScrollView>;
   }
 
   return (
@@ -72,5 +70,5 @@ export default function ThreadView({ threadId, title, emptyMessage, mayHaveOlder
 
 const styles = StyleSheet.create({
   list: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  emptyContent: { flexGrow: 1 },
+  placeholder: { flexGrow: 1, padding: spacing.lg },
 });
