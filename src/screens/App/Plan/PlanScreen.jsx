@@ -17,7 +17,7 @@ export default function PlanScreen() {
   const { t } = useTranslation('plan');
   const { formatDecimal, formatFileSize } = useFormatter();
   const { planTier, purchasesEnabled, slug } = useCompany();
-  const { products, error, loadProducts } = useStoreProducts();
+  const { products, error, reloadProducts } = useStoreProducts();
   const purchases = usePurchases();
   const productsOnSale = purchasesEnabled ? products : [];
 
@@ -37,12 +37,12 @@ export default function PlanScreen() {
     <WorkspaceScreen needsConnection title={t('title')}>
       <ScrollContent refreshControl={useRefreshControl()}>
         <CurrentPlanCard />
+        {!productsOnSale && <LoadState error={error} onRetry={reloadProducts} />}
         {productsOnSale?.length === 0 && (
           <NoticeBanner isInset tone="neutral" icon="information-outline" message={t('noStore', { slug })} />
         )}
         {planTier === 'free' && renderProduct(TEAM_PRODUCT_ID, teamFeatures)}
         {renderProduct(TOPUP_PRODUCT_ID, topupFeatures)}
-        {!productsOnSale && <LoadState error={error} onRetry={loadProducts} />}
         {productsOnSale?.length > 0 && (
           <AppButton
             variant="text"

@@ -2,7 +2,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useWorkspace } from '@context/SessionContext';
 import { fetchStoreProducts } from '@repositories/purchases';
 
-/** Returns `{ products, error, loadProducts }`; `products` is undefined until the store answers. */
+/** Returns `{ products, error, reloadProducts }`; `products` is undefined until the store answers. */
 export function useStoreProducts() {
   const workspace = useWorkspace();
   const [result, setResult] = useState({});
@@ -15,5 +15,10 @@ export function useStoreProducts() {
   }, [workspace]);
   useEffect(loadProducts, [loadProducts]);
 
-  return { ...result, loadProducts };
+  function reloadProducts() {
+    setResult({});
+    loadProducts();
+  }
+
+  return { ...result, reloadProducts };
 }
