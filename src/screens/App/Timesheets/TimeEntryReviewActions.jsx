@@ -53,7 +53,7 @@ export default function TimeEntryReviewActions({ review, timeEntry }) {
   return (
     <ActionBar>
       <AppButton variant="dangerText" label={t('review.dismiss')} disabled={isRunning} onPress={dismissReview} />
-      <AppButton isLoading={isRunning} {...getMainAction()} />
+      <AppButton disabled={isRunning} {...getMainAction()} />
     </ActionBar>
   );
 }
