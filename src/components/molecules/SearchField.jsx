@@ -1,10 +1,11 @@
 import { MAX_NAME_LENGTH } from '@truckside/domain/limits';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
+import { StyleSheet, TextInput } from 'react-native';
 import AppIcon from '@components/atoms/AppIcon';
 import AppIconButton from '@components/atoms/AppIconButton';
 import Row from '@components/atoms/Row';
 import { useAppearance } from '@context/AppearanceContext';
+import { useScaledWindowWidth } from '@hooks/useScaledWindowWidth';
 import { useStyles } from '@hooks/useStyles';
 import { fontSizes, maxFontScales, radii, spacing, targetSizes } from '@themes/metrics';
 
@@ -14,7 +15,7 @@ export default function SearchField({ placeholder, value, onChangeText, ...props
   const { t } = useTranslation();
   const { colors } = useAppearance();
   const styles = useStyles(buildStyles);
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   return (
     <Row style={styles.field}>
       <AppIcon name="magnify" />
@@ -26,7 +27,7 @@ export default function SearchField({ placeholder, value, onChangeText, ...props
         enterKeyHint="search"
         maxLength={MAX_NAME_LENGTH}
         maxFontSizeMultiplier={maxFontScales.control}
-        placeholder={width / fontScale < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? t('search') : placeholder}
+        placeholder={scaledWidth < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? t('search') : placeholder}
         placeholderTextColor={colors.secondaryText}
         value={value}
         style={styles.input}

@@ -1,10 +1,11 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import AppIconButton from '@components/atoms/AppIconButton';
 import AppText from '@components/atoms/AppText';
 import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
 import OverflowMenu from '@components/molecules/OverflowMenu';
+import { useScaledWindowWidth } from '@hooks/useScaledWindowWidth';
 import { useStyles } from '@hooks/useStyles';
 import { maxFontScales, spacing, targetSizes } from '@themes/metrics';
 
@@ -13,8 +14,8 @@ const MIN_WIDTH_FOR_LARGE_TITLE = 360;
 /** `leadingAction` and each of `actions` and `menuItems` are `{ icon, label, onPress }`. Falsy entries are skipped. */
 export default function AppHeader({ title, leadingAction, actions = [], menuItems = [] }) {
   const styles = useStyles(buildStyles);
-  const { width, fontScale } = useWindowDimensions();
-  const titleVariant = width / fontScale < MIN_WIDTH_FOR_LARGE_TITLE ? 'heading' : 'title';
+  const scaledWidth = useScaledWindowWidth();
+  const titleVariant = scaledWidth < MIN_WIDTH_FOR_LARGE_TITLE ? 'heading' : 'title';
   return (
     <Row style={[styles.header, { paddingTop: useSafeAreaInsets().top + spacing.xs }]}>
       {leadingAction && <AppIconButton color="onToolbar" {...leadingAction} />}

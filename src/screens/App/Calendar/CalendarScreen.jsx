@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import AppIconButton from '@components/atoms/AppIconButton';
 import Fill from '@components/atoms/Fill';
 import Row from '@components/atoms/Row';
@@ -9,6 +9,7 @@ import WorkspaceScreen from '@components/organisms/WorkspaceScreen';
 import { useFormatter } from '@context/FormatterContext';
 import { useMemberFilter } from '@hooks/useMemberFilter';
 import { useIsAdmin } from '@hooks/useMembership';
+import { useScaledWindowWidth } from '@hooks/useScaledWindowWidth';
 import { useToday } from '@hooks/useToday';
 import { spacing } from '@themes/metrics';
 import { capitalizeFirstLetter } from '@utils/text';
@@ -25,7 +26,7 @@ const MIN_WIDTH_FOR_FULL_MONTH_NAME = 380;
 export default function CalendarScreen() {
   const { t } = useTranslation('calendar');
   const { formatDateAs } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const isAdmin = useIsAdmin();
   const today = useToday();
   const [period, setPeriod] = useState('month');
@@ -37,7 +38,7 @@ export default function CalendarScreen() {
 
   const shiftPeriod = (periodCount) => setChosenDate(addPeriods(selectedDate, period, periodCount));
 
-  const titlePattern = width / fontScale < MIN_WIDTH_FOR_FULL_MONTH_NAME ? 'LLL yyyy' : 'LLLL yyyy';
+  const titlePattern = scaledWidth < MIN_WIDTH_FOR_FULL_MONTH_NAME ? 'LLL yyyy' : 'LLLL yyyy';
   const actions = [
     { icon: 'chevron-left', label: t(`periods.${period}.previous`), onPress: () => shiftPeriod(-1) },
     { icon: 'calendar-today-outline', label: t('goToToday'), onPress: () => setChosenDate(null) },
