@@ -4,7 +4,7 @@ import { Dialog } from 'react-native-paper';
 import AppButton from '@components/atoms/AppButton';
 import AppText from '@components/atoms/AppText';
 import Row from '@components/atoms/Row';
-import { radii, spacing } from '@themes/metrics';
+import { maxFontScales, radii, spacing } from '@themes/metrics';
 import Overlay, { useMaxOverlayHeight } from './Overlay';
 
 /** Shown while mounted. A null `cancelLabel` leaves only the confirm button. */
@@ -24,7 +24,7 @@ export default function AppDialog({
     <Overlay>
       <Dialog visible testID="dialog" style={[styles.dialog, { maxHeight }]} onDismiss={onDismiss}>
         <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="title">
+          <AppText role="heading" variant="title" maxFontSizeMultiplier={maxFontScales.control}>
             {title}
           </AppText>
           {message && <AppText color="secondaryText">{message}</AppText>}
