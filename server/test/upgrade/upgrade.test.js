@@ -1,33 +1,15 @@
-import { cp, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { drizzle } from 'drizzle-orm/node-postgres';
-import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createApiSession } from '../../dev/apiSession.js';
 import { createDatabase, dropDatabase, getMediaDirectory } from '../../dev/database.js';
 import { createMediaStorage } from '../../src/adapters/mediaStorage.js';
 import { openDatabase } from '../../src/db/database.js';
-import { migrateDatabase, MIGRATIONS_DIRECTORY } from '../../src/db/migrate.js';
+import { migrateDatabase } from '../../src/db/migrate.js';
 import { createLogger } from '../../src/logger.js';
 import { createTestApp } from '../testApp.js';
 import { createTestDatabaseUrl } from '../testDatabase.js';
+import { applyFirstMigrations } from './applyFirstMigrations.js';
 import { dumpRows, listAppliedMigrations, loadRows, runWithClient } from './databaseDump.js';
 import { listRecordKeys, listReleasedVersions, readReleaseFixture } from './releaseFixtures.js';
-
-/** Drizzle applies every migration in a journal, so this gives it a copy whose journal ends earlier. */
-async function applyFirstMigrations(client, migrationCount) {
-  const directory = await mkdtemp(join(tmpdir(), 'truckside_migrations_'));
-  try {
-    await cp(MIGRATIONS_DIRECTORY, directory, { recursive: true });
-    const journalPath = join(directory, 'meta/_journal.json');
-    const journal = JSON.parse(await readFile(journalPath));
-    await writeFile(journalPath, JSON.stringify({ ...journal, entries: journal.entries.slice(0, migrationCount) }));
-    await migrate(drizzle({ client }), { migrationsFolder: directory });
-  } finally {
-    await rm(directory, { recursive: true });
-  }
-}
 
 /** Returns only `columnNames` of each row, in an order that does not depend on the table's. */
 function selectSortedRows(rows, columnNames) {
