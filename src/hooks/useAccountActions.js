@@ -43,8 +43,9 @@ export function useAccountActions() {
 
   function confirmAccountDeletion() {
     if (workspace && isSoleOwner(workspace)) return navigation.navigate('DeleteCompany', { deletesAccount: true });
+    const message = workspace ? t('delete.message') : t('delete.messageWithoutCompany');
     return runAction({
-      confirmation: buildDeleteConfirmation(t('delete.title'), { message: t('delete.message') }),
+      confirmation: buildDeleteConfirmation(t('delete.title'), { message }),
       action: deleteAccountAfterSync,
     });
   }

@@ -161,6 +161,16 @@ describe('account', () => {
     expect((await helper.send('GET', '/me')).status).toBe(401);
   });
 
+  test('deleting an account with no company mentions none', async () => {
+    const phone = await launchSignedOut();
+    await phone.tapSignIn(createEmail());
+    await tapButton('More actions');
+
+    await tapControl('menuitem', 'Delete account');
+
+    await expectText("Your Truckside account will be erased. This can't be undone.");
+  });
+
   test('the language choice survives a restart', async () => {
     const { phone } = await launchAsHelper();
     await openDrawerScreen('Account');
