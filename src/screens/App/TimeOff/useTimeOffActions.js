@@ -35,17 +35,15 @@ export function useTimeOffActions(request) {
       }),
   });
 
-  const authorActions =
-    isUnanswered && request.memberId === workspace.memberId
-      ? [
-          { icon: 'delete-outline', variant: 'dangerText', label: t('common:delete'), onPress: confirmDeletion },
-          { icon: 'pencil-outline', label: t('calendar:editButton'), onPress: openForm },
-        ]
-      : [];
-  if (!isAdmin) return { buttons: authorActions, menuItems: [] };
+  const canEdit = isUnanswered && request.memberId === workspace.memberId;
+  const editAction = { icon: 'pencil-outline', label: t('calendar:editButton'), onPress: openForm };
+  const deleteAction = { icon: 'delete-outline', label: t('common:delete'), onPress: confirmDeletion };
+  if (!isAdmin) {
+    return { buttons: canEdit ? [{ ...deleteAction, variant: 'dangerText' }, editAction] : [], menuItems: [] };
+  }
 
   const buttons = isUnanswered
     ? [createTransitionButton('reject', 'close', 'outlined'), createTransitionButton('approve', 'check', 'success')]
     : [createTransitionButton('reopen', 'restore', 'outlined')];
-  return { buttons, menuItems: authorActions };
+  return { buttons, menuItems: canEdit ? [editAction, { ...deleteAction, isDestructive: true }] : [] };
 }
