@@ -54,7 +54,7 @@ describe('the office', () => {
     await expectText('Added by the office');
   });
 
-  test('adds hours from a work order, which fills in that work order and its date', async () => {
+  test('adds hours from a work order, which fills in that work order and its times', async () => {
     const { server, owner, lead } = await setUpCompany();
     const schedule = { start: '2027-02-24T09:00:00Z', end: '2027-02-24T12:00:00Z' };
     const workOrder = await createWorkOrder(owner, { title: 'Fence repair', leadId: lead.member.id, ...schedule });
@@ -69,7 +69,7 @@ describe('the office', () => {
     await tapButton('Save');
 
     await expectServerItems(owner, '/time-entries', [
-      { workOrderId: workOrder.id, clockIn: '2027-02-24T08:00:00.000Z' },
+      { workOrderId: workOrder.id, clockIn: '2027-02-24T09:00:00.000Z', clockOut: '2027-02-24T12:00:00.000Z' },
     ]);
   });
 

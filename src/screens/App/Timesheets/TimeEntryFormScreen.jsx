@@ -19,7 +19,7 @@ import {
 
 /**
  * Corrects the entry `timeEntryId`, accepts the review `reviewId` with corrections, or adds an entry on `date` for an
- * optional `memberId`. With `closesEntry`, an open entry starts with a clock-out.
+ * optional `memberId` and `workOrderId`. With `closesEntry`, an open entry starts with a clock-out.
  */
 export default function TimeEntryFormScreen({ navigation, route: { params } }) {
   const { t } = useTranslation('timesheets');
@@ -27,9 +27,10 @@ export default function TimeEntryFormScreen({ navigation, route: { params } }) {
   const { timeZone } = useCompany();
   const review = useInitialRecord('timeEntryReviews', params.reviewId);
   const storedEntry = useInitialRecord('timeEntries', params.timeEntryId ?? params.reviewId);
+  const workOrder = useInitialRecord('workOrders', params.workOrderId);
   const timeEntry = review ? buildProposedEntry(review, storedEntry) : storedEntry;
   const [initialValues] = useState(() => {
-    const source = timeEntry ?? buildNewTimeEntry(params, timeZone);
+    const source = timeEntry ?? buildNewTimeEntry({ ...params, workOrder }, timeZone);
     return getInitialValues({ ...source, clockIn: source.clockIn ?? review.startedAt }, params);
   });
 

@@ -1,5 +1,5 @@
 import { closeOpenBreak, isStaleTimeEntry } from '@truckside/domain/clock';
-import { getInstantInZone } from '@truckside/domain/dates';
+import { getDateInZone, getInstantInZone } from '@truckside/domain/dates';
 import { MAX_TEXT_LENGTH } from '@truckside/domain/limits';
 import { findTimeEntryError } from '@truckside/domain/timeEntries';
 import { object, string } from 'yup';
@@ -14,13 +14,24 @@ function omitLocations(breaks) {
   return breaks.map(({ start, end }) => ({ start, end }));
 }
 
-export function buildNewTimeEntry({ memberId = '', workOrderId = null, date }, timeZone) {
+/** Returns the scheduled times of a `workOrder` that ends on `date`, or else a standard workday. */
+function getDefaultInstants(workOrder, date, timeZone) {
+  if (workOrder && getDateInZone(workOrder.end, timeZone) === date) {
+    return { clockIn: workOrder.start, clockOut: workOrder.end };
+  }
+  return {
+    clockIn: getInstantInZone(date, DEFAULT_START_TIME, timeZone),
+    clockOut: getInstantInZone(date, DEFAULT_END_TIME, timeZone),
+  };
+}
+
+/** `workOrder` is optional, and starts on `date`. */
+export function buildNewTimeEntry({ memberId = '', workOrder, date }, timeZone) {
   return {
     memberId,
     entryType: 'job',
-    workOrderId,
-    clockIn: getInstantInZone(date, DEFAULT_START_TIME, timeZone),
-    clockOut: getInstantInZone(date, DEFAULT_END_TIME, timeZone),
+    workOrderId: workOrder?.id ?? null,
+    ...getDefaultInstants(workOrder, date, timeZone),
     breaks: [],
   };
 }

@@ -1,5 +1,5 @@
 import { subHours } from 'date-fns/subHours';
-import { getInitialValues, timeEntryFormSchema } from './timeEntryForm';
+import { buildNewTimeEntry, getInitialValues, timeEntryFormSchema } from './timeEntryForm';
 
 function getClosingValues(hoursSinceClockIn) {
   const clockIn = subHours(new Date(), hoursSinceClockIn).toISOString();
@@ -19,4 +19,13 @@ test('a forgotten entry needs no typed reason', () => {
 
 test('a recent entry can be closed at its default end time', () => {
   expect(timeEntryFormSchema.isValidSync({ ...getClosingValues(3), reason: 'Phone battery ran out' })).toBe(true);
+});
+
+test('a new entry on a work order of several days defaults to one workday', () => {
+  const workOrder = { id: 'patio', start: '2027-03-01T09:00:00.000Z', end: '2027-03-03T12:00:00.000Z' };
+
+  expect(buildNewTimeEntry({ workOrder, date: '2027-03-01' }, 'UTC')).toMatchObject({
+    clockIn: '2027-03-01T08:00:00.000Z',
+    clockOut: '2027-03-01T16:00:00.000Z',
+  });
 });
