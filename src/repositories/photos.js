@@ -46,9 +46,6 @@ export function convertMediaToPhoto({ api, mediaFiles }, media, localPaths) {
 /** Returns the media records of the open `workOrders` and of their requests, in the order of `workOrders`. */
 export function selectPhotosToPrefetch(workOrders, media) {
   const mediaByOwnerId = groupByKey(media, ({ ownerId }) => ownerId);
-  return workOrders
-    .filter(isWorkOrderOpen)
-    .flatMap(({ id, requestId }) => [requestId, id])
-    .flatMap((ownerId) => mediaByOwnerId.get(ownerId) ?? [])
-    .slice(0, MAX_PREFETCH_COUNT);
+  const ownerIds = new Set(workOrders.filter(isWorkOrderOpen).flatMap(({ id, requestId }) => [requestId, id]));
+  return [...ownerIds].flatMap((ownerId) => mediaByOwnerId.get(ownerId) ?? []).slice(0, MAX_PREFETCH_COUNT);
 }

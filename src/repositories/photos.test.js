@@ -14,6 +14,14 @@ test("a done work order's photos are not prefetched", () => {
   expect(selectPhotosToPrefetch([{ ...workOrder, status: 'done' }], [workOrderPhoto])).toEqual([]);
 });
 
+test('the photo of a request with two work orders is prefetched once', () => {
+  const requestPhoto = { ownerType: 'request', ownerId: 'request' };
+
+  expect(selectPhotosToPrefetch([workOrder, { ...workOrder, id: 'secondJob' }], [requestPhoto])).toEqual([
+    requestPhoto,
+  ]);
+});
+
 test('at most 30 photos are prefetched', () => {
   expect(selectPhotosToPrefetch([workOrder], Array(31).fill(workOrderPhoto))).toHaveLength(30);
 });
