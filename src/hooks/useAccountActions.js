@@ -4,6 +4,7 @@ import { useSession } from '@context/SessionContext';
 import { isSoleOwner } from '@repositories/companyData';
 import { selectVisibleMutations } from '@repositories/failedMutations';
 import { isSkippedMutation } from '@sync/mutationQueue';
+import { isAwaitingStorage } from '@sync/uploadEngine';
 import { buildDeleteConfirmation } from '@utils/confirmations';
 import { AppError } from '@utils/errors';
 import { useConfirmedAction } from './useConfirmedAction';
@@ -15,13 +16,15 @@ export function useAccountActions() {
   const { workspace, signOut, deleteAccount } = useSession();
   const [runAction] = useConfirmedAction();
 
+  const listMutations = () => workspace?.allMutations.getValue() ?? [];
+
   function countUnsentMutations() {
-    const mutations = workspace?.allMutations.getValue() ?? [];
+    const mutations = listMutations();
     return selectVisibleMutations(mutations, 'pending').length + mutations.filter(isSkippedMutation).length;
   }
 
   function confirmSignOut() {
-    const count = countUnsentMutations();
+    const count = countUnsentMutations() + listMutations().filter(isAwaitingStorage).length;
     const message = count > 0 ? t('signOut.unsent', { count }) : t('signOut.message');
     const confirmation = {
       title: t('signOut.title'),

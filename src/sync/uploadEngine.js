@@ -14,6 +14,11 @@ export function isUploadMutation(mutation) {
   return mutation.type === UPLOAD_MUTATION_TYPE;
 }
 
+/** Tells whether `mutation` is a refused upload that is retried once the company has free storage. */
+export function isAwaitingStorage(mutation) {
+  return mutation.failure?.code === 'storage_quota_exceeded';
+}
+
 /** Returns the fields of the media record that an upload mutation creates. */
 export function getUploadedMedia({ recordId, payload, createdAt }) {
   return { ...payload, id: recordId, addedAt: createdAt };
@@ -138,8 +143,8 @@ export function createUploadEngine({ api, cache, queue, uploadQueue, engine, med
     const previousFreeBytes = freeStorageBytes;
     freeStorageBytes = getFreeStorageBytes(cache);
     if (freeStorageBytes <= previousFreeBytes) return;
-    for (const { id, payload, failure } of uploadQueue.getValue()) {
-      if (failure?.code === 'storage_quota_exceeded' && freeStorageBytes >= (payload.sizeBytes ?? 1)) {
+    for (const { id, payload } of uploadQueue.getValue().filter(isAwaitingStorage)) {
+      if (freeStorageBytes >= (payload.sizeBytes ?? 1)) {
         await uploadQueue.updateMutation(id, { status: 'pending', failure: undefined });
       }
     }

@@ -72,6 +72,19 @@ test('a photo refused for full storage can be retried', async () => {
   await expectServerPhotos([{ phase: 'before' }]);
 });
 
+test('sign-out warns of a photo that awaits storage', async () => {
+  const { server, owner } = await launchAtTab('Photos');
+  await setStorageQuota(server.queryRows, owner, 10);
+  await pickPhotos('Add Before photos');
+  await expectText(/^Your company's storage is full/);
+  await tapButton('Back');
+  await openDrawerScreen('Account');
+
+  await tapButton('Sign out');
+
+  await expectText(/1 change hasn't been sent/);
+});
+
 test('the viewer deletes the photo that it shows', async () => {
   const { server, expectServerPhotos } = await launchAtTab('Photos');
   await pickPhotos('Add Before photos');

@@ -10,7 +10,7 @@ import { translateError } from '@i18n/translations';
 import { isClockMutation, isStoredForReview } from '@repositories/clockActions';
 import { getMutationContent, getMutationTitleKey } from '@repositories/failedMutations';
 import PlanButton from '@screens/App/Plan/PlanButton';
-import { isUploadMutation } from '@sync/uploadEngine';
+import { isAwaitingStorage, isUploadMutation } from '@sync/uploadEngine';
 import MutationGroupActions from './MutationGroupActions';
 import UploadGroupContent from './UploadGroupContent';
 
@@ -48,7 +48,7 @@ export default function MutationGroupCard({ mutations }) {
         />
       )}
       {isInReview && <IconLabel icon="check-circle-outline" color="success" label={t('sentForReview')} />}
-      {failure?.code === 'storage_quota_exceeded' && <PlanButton />}
+      {isAwaitingStorage(firstMutation) && <PlanButton />}
       <MutationGroupActions mutations={mutations} />
     </SectionCard>
   );
