@@ -14,7 +14,7 @@ module.exports = {
   name: 'Truckside',
   slug: 'truckside',
   scheme: 'truckside',
-  version: '1.0.0',
+  version: '1.1.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
