@@ -11,6 +11,8 @@ import { radii, spacing, targetSizes } from '@themes/metrics';
 import PhotoViewer from './PhotoViewer';
 
 const PAGE_SIZE = 30;
+// At 100, Yoga's floating-point sum of the cells exceeds some screen widths, and a row's last cell wraps.
+const ROW_WIDTH_PERCENT = 99.99;
 
 /**
  * Thumbnails that open the viewer. It needs no session; AttachedPhotoGrid is the grid of a record's photos.
@@ -28,8 +30,7 @@ export default function PhotoGrid({ photos, columnCount = 3, addTile, onRemove, 
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
   if (viewerIndex !== null && photos.length === 0) setViewerIndex(null);
   const hiddenCount = Math.max(0, photos.length - visibleCount);
-  // Rounding down keeps floating-point error from wrapping a row's last cell.
-  const cellStyle = [styles.cell, { width: `${Math.floor(10_000 / columnCount) / 100}%` }];
+  const cellStyle = [styles.cell, { width: `${ROW_WIDTH_PERCENT / columnCount}%` }];
 
   function renderCell(photo, visibleIndex) {
     const index = hiddenCount + visibleIndex;
