@@ -2,7 +2,7 @@ import { MAX_TEXT_LENGTH } from '@truckside/domain/limits';
 import { MAX_MESSAGE_PHOTO_COUNT } from '@truckside/domain/messages';
 import { useEffect, useMemo, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { ScrollView, TextInput, View } from 'react-native';
 import AppIconButton from '@components/atoms/AppIconButton';
 import PhotoGrid from '@components/organisms/PhotoGrid';
 import { useAppearance } from '@context/AppearanceContext';
@@ -50,13 +50,18 @@ export default function MessageComposer({ threadId, title, onSend }) {
   return (
     <View style={styles.composer}>
       {photos.length > 0 && (
-        <View style={styles.photos}>
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          style={styles.photoScrollView}
+          contentContainerStyle={styles.photos}
+        >
           <PhotoGrid
             photos={photos}
             columnCount={PHOTO_COLUMN_COUNT}
             onRemove={(photo) => draftStore.discardPhoto(photo).catch(showErrorToast)}
           />
-        </View>
+        </ScrollView>
       )}
       <View style={styles.inputRow}>
         <AppIconButton

@@ -5,8 +5,9 @@ const MAX_INPUT_HEIGHT = 120;
 
 export const buildStyles = (colors) =>
   StyleSheet.create({
-    // Above a keyboard on a small screen, a long draft shrinks so that Send stays visible.
+    // Above a keyboard on a small screen, the photos and a long draft shrink so that Send stays visible.
     composer: { flexShrink: 1, borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.surface },
+    photoScrollView: { flexGrow: 0 },
     photos: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
     inputRow: {
       flexShrink: 1,
