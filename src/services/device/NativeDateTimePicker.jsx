@@ -5,7 +5,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, Platform, StyleSheet } from 'react-native';
 import { Button, Dialog, useTheme } from 'react-native-paper';
-import { radii, spacing, targetSizes } from '@themes/metrics';
+import { maxFontScales, radii, spacing, targetSizes } from '@themes/metrics';
 
 // The pickers work in the phone's time zone, so only wall-clock fields pass in and out of them.
 const VALUE_CONVERTERS = {
@@ -35,7 +35,7 @@ function IosPicker({ title, mode, initialDate, onConfirm, onDismiss }) {
   return (
     <Modal transparent>
       <Dialog visible testID="dialog" style={styles.dialog} onDismiss={onDismiss}>
-        <Dialog.Title>{title}</Dialog.Title>
+        <Dialog.Title maxFontSizeMultiplier={maxFontScales.control}>{title}</Dialog.Title>
         <SystemPicker
           mode={mode}
           display={mode === 'date' ? 'inline' : 'spinner'}
@@ -47,10 +47,14 @@ function IosPicker({ title, mode, initialDate, onConfirm, onDismiss }) {
           onValueChange={(event, date) => setSelectedDate(date)}
         />
         <Dialog.Actions>
-          <Button contentStyle={styles.button} onPress={onDismiss}>
+          <Button maxFontSizeMultiplier={maxFontScales.control} contentStyle={styles.button} onPress={onDismiss}>
             {t('cancel')}
           </Button>
-          <Button contentStyle={styles.button} onPress={() => onConfirm(selectedDate)}>
+          <Button
+            maxFontSizeMultiplier={maxFontScales.control}
+            contentStyle={styles.button}
+            onPress={() => onConfirm(selectedDate)}
+          >
             {t('ok')}
           </Button>
         </Dialog.Actions>
@@ -76,6 +80,7 @@ export default function NativeDateTimePicker({ title, mode, value, onConfirm, on
 
 const styles = StyleSheet.create({
   dialog: { marginHorizontal: spacing.sm, borderRadius: radii.card },
-  picker: { alignSelf: 'center' },
+  // The picker sets its own width, which can exceed the dialog's on a narrow screen.
+  picker: { alignSelf: 'center', maxWidth: '100%' },
   button: { minWidth: targetSizes.large, minHeight: targetSizes.standard },
 });
