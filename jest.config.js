@@ -1,16 +1,5 @@
-// The flows that hold an acceptance check or reach platform code. `npm run test:android` runs every flow on Android.
-const ANDROID_FLOW_NAMES = [
-  'appShell',
-  'assistant',
-  'calendar',
-  'clock',
-  'documents',
-  'invoices',
-  'payroll',
-  'portal',
-  'team',
-  'timeOff',
-];
+// The flows that reach platform code. `npm run test:android` runs every flow on Android.
+const ANDROID_FLOW_NAMES = ['appShell', 'clock', 'documents', 'timeOff'];
 
 function createProject(platform, testMatch) {
   return {
